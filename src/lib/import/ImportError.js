@@ -1,0 +1,48 @@
+/**
+ * A refusal of an input. `message` is technical; `describeImportError` gives the user's text.
+ *
+ * `code` is one of: 'damaged', 'passwordLocked', 'tooLarge' (with `maxBytes` when the limit is a
+ * size), 'textEncoding', 'noSongs', 'newerVersion', 'storageFull'.
+ */
+export class ImportError extends Error {
+  constructor(code, message, { cause, maxBytes } = {}) {
+    super(message, { cause });
+    this.name = 'ImportError';
+    this.code = code;
+    this.maxBytes = maxBytes;
+  }
+}
+
+/** Throws when `byteCount` exceeds `maxBytes`. */
+export function assertByteLimit(byteCount, maxBytes) {
+  if (byteCount > maxBytes) {
+    const message = `byteCount must be at most ${maxBytes}, received ${byteCount}`;
+    throw new ImportError('tooLarge', message, { maxBytes });
+  }
+}
+
+/**
+ * Returns the text that tells the user why `fileName` was not imported.
+ *
+ * @example describeImportError(new Error(), 'a.pdf') // 'Could not read a.pdf: unsupported or damaged'
+ */
+export function describeImportError(error, fileName) {
+  switch (error.code) {
+    case 'passwordLocked':
+      return `${fileName} is locked with a password. Save a copy without one and import that.`;
+    case 'tooLarge':
+      return error.maxBytes
+        ? `${fileName} is too large. The limit for this kind of file is ${error.maxBytes / 1e6} MB.`
+        : `${fileName} holds more than Gigstave can open at once.`;
+    case 'textEncoding':
+      return `Could not read the letters in ${fileName}. Save it again as UTF-8 and import that.`;
+    case 'noSongs':
+      return 'No songs found in file';
+    case 'newerVersion':
+      return `${fileName} was made by a newer Gigstave. Update the app to open it.`;
+    case 'storageFull':
+      return 'Not enough space to import';
+    default:
+      return `Could not read ${fileName}: unsupported or damaged`;
+  }
+}
