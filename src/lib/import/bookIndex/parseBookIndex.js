@@ -1,0 +1,119 @@
+import Papa from 'papaparse';
+
+import { parseKey } from '../../chords/keys';
+import { foldText } from '../../text/foldText';
+import { toTitle } from '../draftFields';
+
+const DELIMITERS = [',', ';', '\t'];
+const MAX_HEADER_ROW_INDEX = 20;
+const MIN_ENTRY_FRACTION = 0.5;
+
+// Matched against a header cell reduced to its letters.
+const HEADER_PATTERNS = {
+  title: /^(?:(?:song|tune)?(?:title|name)|song|tune|piece)s?$/,
+  firstPage: /^(?:(?:start|first|from)(?:page)?(?:bookmark)?|(?:pdf)?pages?(?:no|number|start)?)$/,
+  lastPage: /^(?:(?:end|last|to)(?:page)?(?:bookmark)?|pageend)$/,
+  composer: /^(?:composer|artist|author)s?$/,
+  key: /^key$/,
+};
+const HEADERLESS_COLUMNS = [
+  { title: 0, firstPage: 1, lastPage: 2 },
+  { firstPage: 0, lastPage: 1, title: 2 },
+];
+
+// "12", "12.0", "p. 12" or "12-13".
+const PAGE_PATTERN = /^(?:pp?\.? ?)?\+?(\d{1,5})(?:[.,]0+)?(?: ?[-–] ?(\d{1,5}))?$/i;
+// A title can start with # ("#9 Dream").
+const COMMENT_PATTERN = /^#(?!\d)/;
+const KEY_SUFFIX_PATTERN = /^(.+) \(([A-G][b#♭♯]?(?:m|min?|-)?)\)\*?$/;
+
+function findHeaderColumns(row) {
+  const names = row.map((cell) => foldText(cell).replace(/[^a-z]/g, ''));
+  const columns = Object.fromEntries(
+    Object.entries(HEADER_PATTERNS).map(([field, pattern]) => [
+      field,
+      names.findIndex((name) => pattern.test(name)),
+    ]),
+  );
+  return columns.title !== -1 && columns.firstPage !== -1 ? columns : null;
+}
+
+function readEntry(row, columns) {
+  const [, firstPage, rangeEnd] = PAGE_PATTERN.exec(row[columns.firstPage] ?? '') ?? [];
+  const fullTitle = toTitle(row[columns.title] ?? '');
+  if (!firstPage || !fullTitle) return null;
+
+  const [, title = fullTitle, titleKey] = KEY_SUFFIX_PATTERN.exec(fullTitle) ?? [];
+  const lastPage = rangeEnd ?? PAGE_PATTERN.exec(row[columns.lastPage] ?? '')?.[1];
+  return {
+    title,
+    composer: toTitle(row[columns.composer] ?? ''),
+    key: parseKey(row[columns.key] || titleKey),
+    firstPage: Number(firstPage),
+    lastPage: lastPage ? Math.max(Number(lastPage), Number(firstPage)) : null,
+  };
+}
+
+function readRows(rows, columns) {
+  const entries = [];
+  const skippedTitles = [];
+  for (const row of rows) {
+    const entry = readEntry(row, columns);
+    if (entry) entries.push(entry);
+    // Rows above the first entry are the table's own title.
+    else if (entries.length > 0 && row[columns.title]) skippedTitles.push(row[columns.title]);
+  }
+  return { entries, skippedTitles };
+}
+
+function listReadings(text, delimiter) {
+  const rows = Papa.parse(text, { delimiter, newline: '\n' })
+    .data.map((row) => row.map((cell) => cell.trim()))
+    .filter((row) => row.some(Boolean) && !COMMENT_PATTERN.test(row[0]));
+  const headerIndex = rows.slice(0, MAX_HEADER_ROW_INDEX).findIndex(findHeaderColumns);
+  if (headerIndex !== -1) {
+    return [readRows(rows.slice(headerIndex + 1), findHeaderColumns(rows[headerIndex]))];
+  }
+  // A header that names no page column belongs to another kind of table, such as a setlist.
+  if (rows[0]?.some((cell) => /^(?:bpm|tempo|year|length|duration)$/i.test(cell))) return [];
+
+  const marginWidth = rows.reduce(
+    (width, row) => Math.min(width, row.findIndex(Boolean)),
+    Infinity,
+  );
+  const unindentedRows = rows.map((row) => row.slice(marginWidth));
+  return HEADERLESS_COLUMNS.map((columns) => readRows(unindentedRows, columns)).filter(
+    ({ entries }) => entries.length >= rows.length * MIN_ENTRY_FRACTION,
+  );
+}
+
+// The wrong column order yields entries too, but their titles are page numbers.
+function countNamedEntries({ entries }) {
+  return entries.filter(({ title }) => !PAGE_PATTERN.test(title)).length;
+}
+
+// A song with no last page runs up to the next song in the book, whatever the order of the rows.
+function fillLastPages(entries) {
+  const firstPages = [...new Set(entries.map(({ firstPage }) => firstPage))].sort((a, b) => a - b);
+  const nextFirstPages = new Map(firstPages.map((page, index) => [page, firstPages[index + 1]]));
+  return entries.map((entry) => ({
+    ...entry,
+    lastPage: entry.lastPage ?? (nextFirstPages.get(entry.firstPage) ?? entry.firstPage + 1) - 1,
+  }));
+}
+
+/**
+ * Parses the CSV index of a fake book. Returns `{ entries, skippedTitles }`, or null when `text` is
+ * not an index. An entry is `{ title, composer, key, firstPage, lastPage }`, with pages counted
+ * from 1. `skippedTitles` are the rows that have no page number.
+ *
+ * @example parseBookIndex('Avalon,12\nIndiana,14').entries[0].lastPage // 13
+ */
+export function parseBookIndex(text) {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const [bestReading] = DELIMITERS.filter((delimiter) => normalizedText.includes(delimiter))
+    .flatMap((delimiter) => listReadings(normalizedText, delimiter))
+    .filter((reading) => countNamedEntries(reading) > 0)
+    .sort((first, second) => countNamedEntries(second) - countNamedEntries(first));
+  return bestReading ? { ...bestReading, entries: fillLastPages(bestReading.entries) } : null;
+}

@@ -1,0 +1,41 @@
+import { parseChord } from '../../chords/parseChord';
+import { quoteStaffText } from '../quoteStaffText';
+
+const CHORD_PATTERN = /^([A-GW][b#]?)(?:\*(.*)\*|([^/]*))(\/[A-G][b#]?)?$/;
+const INVISIBLE_ROOT = 'W';
+
+// Applied in order. A lone ^ or h stands for the seventh chord.
+const QUALITY_REPLACEMENTS = [
+  [/\^(?!\d)/, '^7'],
+  [/^h(?!\d)/, 'h7'],
+  [/^h(\d+)/, 'm$1b5'],
+  [/^-/, 'm'],
+  [/^o/, 'dim'],
+  [/^(m|dim)\^(\d+)/, '$1(maj$2)'],
+  [/\^/, 'maj'],
+  [/69/, '6/9'],
+];
+
+function convertQuality(quality) {
+  return QUALITY_REPLACEMENTS.reduce(
+    (converted, [pattern, replacement]) => converted.replace(pattern, replacement),
+    quality,
+  );
+}
+
+/**
+ * Returns an iReal Pro chord in the usual spelling, or '' when it shows nothing. A custom quality
+ * that is not a chord quality becomes staff text beside the root.
+ *
+ * @example convertIrealChord('Bh7/F') // 'Bm7b5/F'
+ */
+export function convertIrealChord(chord) {
+  const match = CHORD_PATTERN.exec(chord);
+  if (!match) return '';
+  const [, root, customQuality, standardQuality, bass = ''] = match;
+  if (root.startsWith(INVISIBLE_ROOT)) return bass;
+
+  const quality = (customQuality ?? standardQuality).trim();
+  const symbol = `${root}${convertQuality(quality)}${bass}`;
+  return parseChord(symbol) ? symbol : `${root}${bass} ${quoteStaffText(quality)}`;
+}

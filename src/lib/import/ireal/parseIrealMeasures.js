@@ -1,0 +1,103 @@
+const CELLS_PER_ROW = 16;
+
+// The first pattern that matches decides. Size marks (s, l), commas and the playback end (U) have
+// no equivalent in a chart, so no pattern matches them.
+const TOKEN_PATTERNS = [
+  ['text', /<[^<>]*>/],
+  ['chord', /[A-GW][b#]?(?:\*[^*|[\]{}]{1,16}\*|(?:sus|alt|add|[\d^h+#bo-])*)(?:\/[A-G][b#]?)?/],
+  ['alternate', /\([^()|]*\)/],
+  ['section', /\*[A-Za-z]/],
+  ['timeSig', /T\d\d/],
+  ['ending', /N\d/],
+  ['barline', /[|[\]{}Z]/],
+  ['symbol', /[xrpn]/],
+  ['sign', /[SQf]/],
+  ['empty', / /],
+  ['rowGap', /Y/],
+];
+const TOKEN_PATTERN = new RegExp(
+  TOKEN_PATTERNS.map(([, pattern]) => `(${pattern.source})`).join('|'),
+  'g',
+);
+
+const OPENING_BARLINES = '|[{';
+const CLOSING_BARLINES = '|]}Z';
+const PLAYED_TYPES = new Set(['chord', 'symbol']);
+const CELL_TYPES = new Set([...PLAYED_TYPES, 'empty']);
+
+function listTokens(music) {
+  return Array.from(music.matchAll(TOKEN_PATTERN), (match) => ({
+    type: TOKEN_PATTERNS[match.indexOf(match[0], 1) - 1][0],
+    value: match[0],
+  }));
+}
+
+/** Splits the music at its barlines. A span is a measure, or padding that aligns the next row. */
+function listSpans(music) {
+  const spans = [{ start: '', end: '', tokens: [], cellCount: 0 }];
+  for (const token of listTokens(music)) {
+    const span = spans.at(-1);
+    if (token.type === 'barline') {
+      if (CLOSING_BARLINES.includes(token.value)) span.end = token.value;
+      const start = OPENING_BARLINES.includes(token.value) ? token.value : '';
+      spans.push({ start, end: '', tokens: [], cellCount: 0 });
+    } else {
+      span.tokens.push(token);
+      if (CELL_TYPES.has(token.type)) span.cellCount += 1;
+    }
+  }
+  return spans;
+}
+
+function isMeasure(span) {
+  if (span.tokens.some((token) => PLAYED_TYPES.has(token.type))) return true;
+  return span.start !== '' && span.end !== '' && span.cellCount > 0;
+}
+
+/**
+ * Parses unscrambled iReal Pro music into measures of `{ start, end, tokens, cellCount, startsRow,
+ * followsGap }`. `start` and `end` are iReal's barline characters, and a token is `{ type, value }`.
+ *
+ * @example parseIrealMeasures('{C   |G7   }').map(({ end }) => end) // ['|', '}']
+ */
+export function parseIrealMeasures(music) {
+  const spans = listSpans(music);
+  const measures = [];
+  let pending = { tokens: [], start: '', followsGap: false };
+  let cellIndex = 0;
+
+  spans.forEach((span, spanIndex) => {
+    const previousMeasure = measures.at(-1);
+    if (isMeasure(span)) {
+      measures.push({
+        start: pending.start || span.start,
+        end: span.end,
+        tokens: [...pending.tokens, ...span.tokens],
+        cellCount: span.cellCount,
+        startsRow: cellIndex % CELLS_PER_ROW === 0,
+        followsGap: pending.followsGap,
+      });
+      pending = { tokens: [], start: '', followsGap: false };
+    } else {
+      // Text in padding annotates the measure before it. Other marks belong to the next measure.
+      const isTrailing = span.cellCount > 0 || spanIndex === spans.length - 1;
+      for (const token of span.tokens) {
+        if (token.type === 'text' && isTrailing && previousMeasure) {
+          previousMeasure.tokens.push(token);
+        } else if (token.type !== 'empty') {
+          pending.tokens.push(token);
+        }
+      }
+      if (span.start === '{' || span.start === '[') pending.start = span.start;
+      if (previousMeasure && span.end && span.end !== '|' && previousMeasure.end !== '}') {
+        previousMeasure.end = span.end;
+      }
+      pending.followsGap ||= span.cellCount > 1;
+    }
+    cellIndex += span.cellCount;
+  });
+
+  // Drummers keep songs that have a note and no bars. One empty measure carries the note.
+  const isOnlyText = measures.length === 0 && pending.tokens.some(({ type }) => type === 'text');
+  return isOnlyText ? [{ ...pending, end: '|', cellCount: 0, startsRow: true }] : measures;
+}

@@ -1,0 +1,128 @@
+import { isFieldName } from './chartFields';
+import { convertBodyLine, formatLyric, formatSection } from './convertBodyLine';
+import { convertGridLine } from './convertGridLine';
+import { hasInlineChords } from './textLines';
+
+const DIRECTIVE_PATTERN = /^\s*\{ *([A-Za-z][\w+]*)(?:-[\w!]+)?(?:[: ] *(.*))?\}$/;
+const ENVIRONMENT_PATTERN = /^(start|end)_of_(\w+)$/;
+const MAX_SECTION_LABEL_LENGTH = 24;
+
+const LONG_NAMES = {
+  soc: 'start_of_chorus',
+  eoc: 'end_of_chorus',
+  sov: 'start_of_verse',
+  eov: 'end_of_verse',
+  sob: 'start_of_bridge',
+  eob: 'end_of_bridge',
+  sot: 'start_of_tab',
+  eot: 'end_of_tab',
+  sog: 'start_of_grid',
+  eog: 'end_of_grid',
+};
+const COMMENT_NAMES = new Set([
+  'c',
+  'ci',
+  'cb',
+  'comment',
+  'comment_italic',
+  'comment_box',
+  'highlight',
+]);
+const DEFAULT_LABELS = new Map([
+  ['chorus', 'Chorus'],
+  ['verse', 'Verse'],
+  ['bridge', 'Bridge'],
+]);
+// These hold another language, which a chart cannot show.
+const EMBEDDED_ENVIRONMENTS = new Set(['abc', 'ly', 'svg']);
+
+/** @example readDirective('{t: Avalon}') // { name: 't', value: 'Avalon' } */
+export function readDirective(line) {
+  const match = DIRECTIVE_PATTERN.exec(line);
+  if (!match) return null;
+  const name = match[1].toLowerCase();
+  return {
+    name: Object.hasOwn(LONG_NAMES, name) ? LONG_NAMES[name] : name,
+    value: (match[2] ?? '').trim(),
+  };
+}
+
+function removeMarkup(text) {
+  return text.replace(/<\/?(?:span|img|sym|b|i|u|s|tt|big|small|su[bp])\b[^<>]*>/g, '');
+}
+
+function getEnvironmentLabel(environment, value) {
+  const hasOnlyAttributes = /^\w+=/.test(value) || environment === 'grid';
+  const label = /label="([^"]*)"/.exec(value)?.[1] ?? (hasOnlyAttributes ? '' : value);
+  return removeMarkup(label).trim() || DEFAULT_LABELS.get(environment);
+}
+
+function convertComment(value) {
+  const text = removeMarkup(value).replace(/:$/, '');
+  if (text === '') return [];
+  const isLabel = text.length <= MAX_SECTION_LABEL_LENGTH && !/[[|]/.test(text);
+  return isLabel ? [formatSection(text)] : convertBodyLine(text, { usesInlineChords: true });
+}
+
+function applyDirective(song, { name, value }) {
+  const [, edge, environment] = ENVIRONMENT_PATTERN.exec(name) ?? [];
+  if (edge === 'end') {
+    song.environment = null;
+  } else if (EMBEDDED_ENVIRONMENTS.has(environment)) {
+    song.environment = environment;
+    song.warnings.add('Embedded notation was left out.');
+  } else if (edge === 'start') {
+    song.environment = environment;
+    const label = getEnvironmentLabel(environment, value);
+    if (label) song.lines.push(formatSection(label));
+  } else if (name === 'chorus') {
+    song.lines.push(formatSection(getEnvironmentLabel('chorus', value)));
+  } else if (COMMENT_NAMES.has(name)) {
+    song.lines.push(...convertComment(value));
+  } else if (name === 'transpose' && song.lines.some(hasInlineChords)) {
+    song.warnings.add('A key change in the middle of the song was left out.');
+  } else if (name === 'meta') {
+    const [metaName, ...words] = value.split(' ');
+    if (isFieldName(metaName)) song.tags.push({ name: metaName, value: words.join(' ') });
+  } else if (isFieldName(name)) {
+    song.tags.push({ name, value: removeMarkup(value) });
+  }
+}
+
+function addLine(song, line) {
+  if (EMBEDDED_ENVIRONMENTS.has(song.environment)) return;
+  if (song.environment === 'grid') {
+    const gridLine = convertGridLine(line);
+    if (gridLine === null) song.warnings.add('Strumming patterns were left out.');
+    else song.lines.push(gridLine);
+  } else if (song.environment === 'textblock') {
+    song.lines.push(formatLyric(removeMarkup(line)));
+  } else {
+    song.lines.push(...convertBodyLine(removeMarkup(line), { usesInlineChords: true }));
+  }
+}
+
+function createSong() {
+  return { tags: [], lines: [], warnings: new Set(), environment: null };
+}
+
+/**
+ * Converts the lines of a ChordPro file to one `{ tags, lines, warnings }` for each song in it.
+ * `lines` are chart source. Unknown directives are ignored, as the format requires.
+ *
+ * @example readChordPro(['{soc}', 'Swing [D]low'])[0].lines // ['[Chorus]', 'Swing [D]low']
+ */
+export function readChordPro(lines) {
+  const songs = [createSong()];
+  for (const line of lines) {
+    const directive = readDirective(line);
+    if (directive?.name === 'new_song' || directive?.name === 'ns') songs.push(createSong());
+    else if (directive) applyDirective(songs.at(-1), directive);
+    else if (!line.startsWith('#')) addLine(songs.at(-1), line);
+  }
+  return songs.map((song) => ({
+    tags: song.tags,
+    lines: song.lines,
+    warnings: [...song.warnings],
+  }));
+}
