@@ -1,0 +1,173 @@
+import { measureText } from '../../glyphs/measureText';
+import { drawRun } from './chordRun';
+import { BAR_HEIGHT, CHORD_BASELINE, CHORD_SIZE } from './pageMetrics';
+import {
+  createDot,
+  createErrorUnderline,
+  createRect,
+  createSymbol,
+  measureSymbol,
+} from './primitives';
+import { FLAGS, RESTS, SYMBOLS } from './symbols';
+
+const SLOT_GAP = 12;
+const MIN_CONDENSATION = 0.7;
+// Scales are rounded down to a step, so that crowded bars share cached glyph outlines.
+const SCALE_STEP = 0.02;
+
+const SYMBOL_SIZE = 70;
+const REST_SIZE = 80;
+const REST_LEDGER_OVERHANG = 7;
+const UNKNOWN_SIZE = 48;
+const SPACE_WIDTH = 14;
+const DOT_WIDTH = 12;
+const DOT_RADIUS = 3;
+
+const RHYTHM_SIZE = 50;
+const RHYTHM_CENTER_Y = 88;
+const STEM_LENGTH = 44;
+const STEM_WIDTH = 2.2;
+
+/** The lowest y of a rhythm slash's stem. */
+export const RHYTHM_BOTTOM = RHYTHM_CENTER_Y + STEM_LENGTH;
+
+function getRhythmHead({ value }) {
+  return { 1: SYMBOLS.wholeSlash, 2: SYMBOLS.halfSlash }[value] ?? SYMBOLS.slash;
+}
+
+function getBarRepeatSymbol({ barCount }) {
+  return barCount === 1 ? SYMBOLS.repeatOneBar : SYMBOLS.repeatTwoBars;
+}
+
+function measureRhythm(duration) {
+  return measureSymbol(getRhythmHead(duration), RHYTHM_SIZE) + (duration.isDotted ? DOT_WIDTH : 0);
+}
+
+function measureSlot(slot, setChord) {
+  const { kind, duration } = slot;
+  switch (kind) {
+    case 'chord':
+    case 'noChord':
+      return Math.max(
+        setChord(slot).run.width * CHORD_SIZE,
+        duration ? measureRhythm(duration) : 0,
+      );
+    case 'slash':
+      return duration ? measureRhythm(duration) : measureSymbol(SYMBOLS.slash, SYMBOL_SIZE);
+    case 'rest':
+      return (
+        measureSymbol(RESTS[duration.value], REST_SIZE) +
+        (duration.value <= 2 ? 2 * REST_LEDGER_OVERHANG : 0) +
+        (duration.isDotted ? DOT_WIDTH : 0)
+      );
+    case 'barRepeat':
+      return measureSymbol(getBarRepeatSymbol(slot), SYMBOL_SIZE);
+    case 'unknown':
+      return measureText(slot.text, 'chord', UNKNOWN_SIZE);
+    default:
+      return SPACE_WIDTH;
+  }
+}
+
+function drawRhythm(shapes, duration, { x, scale, scaleX }, rowScale) {
+  const y = RHYTHM_CENTER_Y * rowScale;
+  const size = RHYTHM_SIZE * scale;
+  const head = getRhythmHead(duration);
+  shapes.push(createSymbol(head, x, y, size, scaleX));
+  if (duration.value > 1) {
+    const headBottom = y + size / 4;
+    const stemBottom = y + STEM_LENGTH * scale;
+    shapes.push(createRect(x, headBottom - 3, STEM_WIDTH, stemBottom - headBottom + 3));
+    const flag = FLAGS[duration.value];
+    if (flag) shapes.push(createSymbol(flag, x, stemBottom, size * 0.7, scaleX));
+  }
+  if (duration.isDotted) {
+    const dotX = x + (measureSymbol(head, size) + (DOT_WIDTH / 2) * scale) * scaleX;
+    shapes.push(createDot(dotX, y + 3 * scale, DOT_RADIUS * scale));
+  }
+}
+
+// Whole and half rests differ only by the line that they hang from or sit on.
+function drawRest(shapes, duration, { x, scale, scaleX }, middleY) {
+  const character = RESTS[duration.value];
+  const size = REST_SIZE * scale;
+  const overhang = duration.value <= 2 ? REST_LEDGER_OVERHANG * scale * scaleX : 0;
+  const width = measureSymbol(character, size) * scaleX + 2 * overhang;
+  shapes.push(createSymbol(character, x + overhang, middleY, size, scaleX));
+  if (overhang > 0) shapes.push(createRect(x, middleY - 1, width, STEM_WIDTH));
+  if (duration.isDotted) {
+    const dotX = x + width + (DOT_WIDTH / 2) * scale * scaleX;
+    shapes.push(createDot(dotX, middleY - 8 * scale, DOT_RADIUS * scale));
+  }
+}
+
+function drawSlot(shapes, slot, placement, { scale: rowScale, setChord }) {
+  const { kind, duration, text } = slot;
+  const { x, scale, scaleX, width } = placement;
+  const middleY = (BAR_HEIGHT / 2) * rowScale;
+  const baseline = CHORD_BASELINE * rowScale;
+  if (kind === 'chord' || kind === 'noChord') {
+    drawRun(shapes, setChord(slot).run, { x, y: baseline, size: CHORD_SIZE * scale, scaleX });
+  } else if (kind === 'rest') {
+    drawRest(shapes, duration, placement, middleY);
+  } else if (kind === 'unknown') {
+    const size = UNKNOWN_SIZE * scale * scaleX;
+    shapes.push({ type: 'text', text, x, y: baseline - 4, size, font: 'chord' });
+    shapes.push(...createErrorUnderline(x, baseline + 16 * rowScale, width));
+  } else if (kind === 'barRepeat' || (kind === 'slash' && !duration)) {
+    const character = kind === 'slash' ? SYMBOLS.slash : getBarRepeatSymbol(slot);
+    shapes.push(createSymbol(character, x, middleY, SYMBOL_SIZE * scale, scaleX));
+  }
+  if (hasRhythmSlash(slot)) drawRhythm(shapes, duration, placement, rowScale);
+}
+
+function roundScaleDown(scale) {
+  return scale < SCALE_STEP ? scale : Math.floor(scale / SCALE_STEP + 1e-9) * SCALE_STEP;
+}
+
+// Each slot goes at its beat, moves right to clear the one before, then left to stay in the bar.
+function getSlotPositions(widths, slotStarts, { left, right }, gap) {
+  let nextFreeX = left;
+  const positions = widths.map((width, index) => {
+    const x = Math.max(nextFreeX, left + slotStarts[index] * (right - left + gap));
+    nextFreeX = x + width + gap;
+    return x;
+  });
+  let limitX = right;
+  for (let index = widths.length - 1; index >= 0; index -= 1) {
+    positions[index] = Math.min(positions[index], limitX - widths[index]);
+    limitX = positions[index] - gap;
+  }
+  return positions;
+}
+
+/** Returns whether a slot has a rhythm slash below the bar. */
+export function hasRhythmSlash({ kind, duration }) {
+  return Boolean(duration) && kind !== 'rest';
+}
+
+/**
+ * Appends the shapes of a bar's slots between `span.left` and `span.right`, and returns each
+ * slot's x. Crowded slots are condensed to 70% before they shrink. A lone repeat sign or whole
+ * rest is centred on `span.centerX`.
+ */
+export function drawBarSlots(shapes, { slots, slotStarts }, span, context) {
+  if (slots.length === 0) return [];
+  const naturalWidths = slots.map((slot) => measureSlot(slot, context.setChord));
+  const naturalWidth = naturalWidths.reduce((sum, width) => sum + width + SLOT_GAP, -SLOT_GAP);
+  const fit = Math.min(1, (span.right - span.left) / (naturalWidth * context.scale));
+  const scaleX = fit === 1 ? 1 : Math.max(MIN_CONDENSATION, roundScaleDown(fit));
+  const scale = context.scale * (fit >= scaleX ? 1 : roundScaleDown(fit / scaleX));
+
+  const widths = naturalWidths.map((width) => width * scale * scaleX);
+  const [{ kind, duration }] = slots;
+  const isCentered =
+    slots.length === 1 && (kind === 'barRepeat' || (kind === 'rest' && duration.value === 1));
+  const positions = isCentered
+    ? [span.centerX - widths[0] / 2]
+    : getSlotPositions(widths, slotStarts, span, SLOT_GAP * scale * scaleX);
+  slots.forEach((slot, index) => {
+    drawSlot(shapes, slot, { x: positions[index], width: widths[index], scale, scaleX }, context);
+  });
+  return positions;
+}

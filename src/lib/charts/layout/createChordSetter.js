@@ -1,0 +1,35 @@
+import { convertToNashville } from '../../chords/nashvilleNumbers';
+import { formatChord } from '../../chords/parseChord';
+import { transposeChord } from '../../chords/transposeChordSymbol';
+import { createChordRun, createNoChordRun } from './chordRun';
+
+/**
+ * Returns a function that gives `{ run, label }` for a `chord`, `alternate` or `noChord` token as
+ * the view options show it. A song repeats few chords, so each is transposed and set once.
+ */
+export function createChordSetter(key, options) {
+  const { displaySemitones: semitones, accidentalPref, showsNashvilleNumbers } = options;
+  const settingsByText = new Map();
+
+  function createSetting({ kind, chord }) {
+    if (kind === 'noChord') return { run: createNoChordRun(), label: 'N.C.' };
+    const shownChord = showsNashvilleNumbers
+      ? convertToNashville(chord, key ?? 'C')
+      : transposeChord(chord, { key, semitones, accidentalPref });
+    const isParenthesized = kind === 'alternate';
+    const symbol = formatChord(shownChord).replace(/b/g, '♭').replace(/#/g, '♯');
+    return {
+      run: createChordRun(shownChord, { isParenthesized }),
+      label: isParenthesized ? `(${symbol})` : symbol,
+    };
+  }
+
+  return function setChord(token) {
+    let setting = settingsByText.get(token.text);
+    if (!setting) {
+      setting = createSetting(token);
+      settingsByText.set(token.text, setting);
+    }
+    return setting;
+  };
+}

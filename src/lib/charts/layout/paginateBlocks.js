@@ -1,0 +1,70 @@
+import { BOTTOM_MARGIN, PAGE_HEIGHT, ROW_PITCH } from './pageMetrics';
+
+/** The y below which nothing is placed. */
+export const CONTENT_BOTTOM = PAGE_HEIGHT - BOTTOM_MARGIN;
+
+// A paragraph moves whole to the next page when the gap that it leaves is no taller than this.
+const MAX_PARAGRAPH_GAP = 300;
+
+/** Returns the height of blocks set one under another with no spare room. */
+export function measureBlocks(blocks) {
+  return blocks.reduce((sum, block) => sum + (block.gapBefore ?? 0) + block.bottom - block.top, 0);
+}
+
+// Returns the blocks from `index` that must share a page: a label stays with what it names, and a
+// paragraph stays whole if little of the page is left.
+function listKeptBlocks(blocks, index, remainingHeight) {
+  const startsParagraph = blocks[index].kind !== 'bars' && blocks[index].gapBefore > 0;
+  const keepsParagraph = startsParagraph && remainingHeight <= MAX_PARAGRAPH_GAP;
+  let endIndex = index + 1;
+  while (endIndex < blocks.length) {
+    const { kind, gapBefore } = blocks[endIndex];
+    const followsLabel = blocks[endIndex - 1].kind === 'section' && kind !== 'section';
+    if (!followsLabel && !(keepsParagraph && kind === 'lyric' && !gapBefore)) break;
+    endIndex += 1;
+  }
+  return blocks.slice(index, endIndex);
+}
+
+// Spare height opens the rows of bars toward an even pitch.
+function placeBlocks(blocks, scale) {
+  const stretches = blocks.map((block, index) => {
+    const previousBlock = blocks[index - 1];
+    if (block.kind !== 'bars') return 0;
+    if (previousBlock.kind !== 'bars') return Math.max(0, 40 * scale + block.top);
+    return Math.max(0, ROW_PITCH * scale - previousBlock.bottom + block.top);
+  });
+  const totalStretch = stretches.reduce((sum, stretch) => sum + stretch, 0);
+  const spareHeight = Math.max(0, CONTENT_BOTTOM - measureBlocks(blocks));
+  const stretchRatio = totalStretch > spareHeight ? spareHeight / totalStretch : 1;
+
+  let bottom = 0;
+  const placements = blocks.map((block, index) => {
+    const y = bottom + (block.gapBefore ?? 0) + stretches[index] * stretchRatio - block.top;
+    bottom = y + block.bottom;
+    return { block, y };
+  });
+  return { placements, height: Math.max(PAGE_HEIGHT, Math.round(bottom + BOTTOM_MARGIN)) };
+}
+
+/**
+ * Distributes blocks over pages, each headed by `getHeader(pageIndex)`. Returns for each page its
+ * `height` and its `placements`: `{ block, y }`, where `y` is the page position of the block's 0.
+ */
+export function paginateBlocks(blocks, { getHeader, scale }) {
+  const pages = [[getHeader(0)]];
+  let usedHeight = measureBlocks(pages[0]);
+  blocks.forEach((block, index) => {
+    const remainingHeight = CONTENT_BOTTOM - usedHeight;
+    const followsLabel = blocks[index - 1]?.kind === 'section' && block.kind !== 'section';
+    const fits = measureBlocks(listKeptBlocks(blocks, index, remainingHeight)) <= remainingHeight;
+    if (!fits && !followsLabel && pages.at(-1).length > 1) {
+      pages.push([getHeader(pages.length)]);
+      usedHeight = measureBlocks(pages.at(-1));
+    }
+    const pageBlock = pages.at(-1).length === 1 ? { ...block, gapBefore: 0 } : block;
+    pages.at(-1).push(pageBlock);
+    usedHeight += measureBlocks([pageBlock]);
+  });
+  return pages.map((pageBlocks) => placeBlocks(pageBlocks, scale));
+}
