@@ -23,8 +23,8 @@ const SPACE_WIDTH = 14;
 const DOT_WIDTH = 12;
 const DOT_RADIUS = 3;
 
-const RHYTHM_SIZE = 50;
-const RHYTHM_CENTER_Y = 88;
+const RHYTHM_SIZE = 46;
+const RHYTHM_CENTER_Y = 86;
 const STEM_LENGTH = 44;
 const STEM_WIDTH = 2.2;
 

@@ -8,7 +8,7 @@ const LINE_GAP = 4;
 const DOT_RADIUS = 3.8;
 const DOT_OFFSET_X = 19;
 const DOT_OFFSET_Y = 12;
-const WING_SIZE = 44;
+const WING_SIZE = 38;
 
 const TIME_SIG_SIZE = 76;
 const MAX_TIME_SIG_WIDTH = 44;
@@ -40,7 +40,7 @@ export function drawBarline(shapes, style, x, direction, scale) {
   );
   const wingSize = WING_SIZE * Math.min(scale, 1);
   const createWing = (character, y) => createSymbol(character, outerEdge, y, wingSize, direction);
-  // A mirrored outline winds the other way, so the wings stay clear of the other glyphs.
+  // A negative scaleX mirrors the wings of a closing repeat.
   shapes.push(
     createWing(SYMBOLS.repeatWingTop, 1),
     createWing(SYMBOLS.repeatWingBottom, height - 1),

@@ -15,13 +15,13 @@ const STYLES = {
 
 // Bravura's chord glyphs have no side bearings.
 const MUSIC_GLYPH_PADDING = 0.022;
-const QUALITY_SYMBOL_SIZE = 0.8;
 
 const ACCIDENTALS = { b: SYMBOLS.flat, '#': SYMBOLS.sharp };
+// Each of these qualities has several typed forms and one drawn form.
 const QUALITY_SYMBOLS = [
-  [/^[o°º]/, SYMBOLS.diminished],
-  [/^[øØh]/, SYMBOLS.halfDiminished],
-  [/[\^Δ△∆]/g, SYMBOLS.majorSeventh],
+  [/^[o°º]/, 'o'],
+  [/^[øØh]/, 'ø'],
+  [/[\^Δ△∆]/g, '∆'],
 ];
 
 function appendGlyph(run, font, character, size, rise) {
@@ -34,10 +34,8 @@ function appendText(run, text, style) {
   for (const character of text) {
     if (ACCIDENTALS[character]) {
       appendGlyph(run, 'music', ACCIDENTALS[character], style.accidentalSize, style.accidentalRise);
-    } else if (getGlyph('chord', character)) {
-      appendGlyph(run, 'chord', character, style.size, style.rise);
     } else {
-      appendGlyph(run, 'music', character, QUALITY_SYMBOL_SIZE, style.rise + 0.02);
+      appendGlyph(run, 'chord', character, style.size, style.rise);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { measureText } from '../../glyphs/measureText';
+import { createSectionMark } from './marks';
 import { CONTENT_LEFT, CONTENT_WIDTH } from './pageMetrics';
 import { translateShape } from './primitives';
-import { createSectionMark } from './rowMarks';
 
 const TABLATURE_SIZE = 24;
 const MIN_TABLATURE_SIZE = 16;

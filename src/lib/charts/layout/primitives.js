@@ -2,7 +2,7 @@ import { getGlyph } from '../../glyphs/getGlyph';
 import { measureText } from '../../glyphs/measureText';
 import { SYMBOLS } from './symbols';
 
-const WAVE_SIZE = 44;
+const WAVE_SIZE = 56;
 
 /** Returns a filled rectangle shape. */
 export function createRect(x, y, width, height) {

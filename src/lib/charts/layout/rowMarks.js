@@ -1,98 +1,17 @@
-// Marks are what stands above a row of bars. A mark is `{ shapes, width }`, drawn from x = 0 and
-// upward from y = 0. Marks that would collide go in separate lanes.
-import { measureText } from '../../glyphs/measureText';
-import { drawRun } from './chordRun';
+// Marks stand in lanes above a row of bars. A lane is a list of the `{ left, right }` spans taken.
+import { createTextMarks, createTokenMarks } from './marks';
 import { CONTENT_LEFT, CONTENT_RIGHT, CONTENT_WIDTH } from './pageMetrics';
-import {
-  createRect,
-  createSymbol,
-  fitTextSize,
-  measureSymbol,
-  translateShape,
-  wrapText,
-} from './primitives';
-import { SYMBOLS } from './symbols';
+import { createRect, translateShape } from './primitives';
 
 const LANE_HEIGHT = 38;
-const LANE_BOTTOM = 11;
+const LANE_BOTTOM = 13;
 const MARK_GAP = 9;
-const TEXT_SIZE = 21;
-const TEXT_RISE = 3;
-const ALTERNATE_SIZE = 34;
-const SECTION_SIZE = 32;
-const SECTION_TEXT_SIZE = 22;
-const SECTION_PADDING = 9;
+// A mark moves this far to the right, at most, to stay in a lower lane.
+const MAX_MARK_SHIFT = 36;
+
 const BRACKET_WIDTH = 2;
+const BRACKET_HEIGHT = 30;
 const OPEN_BRACKET_INSET = 36;
-
-const SIGNS = {
-  segno: { character: SYMBOLS.segno, size: 40, rise: 1 },
-  coda: { character: SYMBOLS.coda, size: 35, rise: 4 },
-  fermata: { character: SYMBOLS.fermata, size: 58, rise: 0 },
-};
-
-/** Returns the mark for a section label: a filled box. */
-export function createSectionMark(label, scale) {
-  const height = SECTION_SIZE * scale;
-  const padding = 2 * SECTION_PADDING * scale;
-  const size = fitTextSize(label, {
-    font: 'bold',
-    size: SECTION_TEXT_SIZE * scale,
-    maxWidth: CONTENT_WIDTH - padding,
-  });
-  const width = label.length === 1 ? height : measureText(label, 'bold', size) + padding;
-  const text = { type: 'text', text: label, font: 'bold', align: 'center', color: 'background' };
-  return {
-    width,
-    shapes: [
-      { ...createRect(0, -height, width, height), radius: 5 * scale },
-      { ...text, size, x: width / 2, y: -height / 2 + size * 0.365 },
-    ],
-  };
-}
-
-// The last line comes first, so that it takes the lowest lane.
-function createTextMarks(label, font, scale) {
-  const size = TEXT_SIZE * scale;
-  return wrapText(label, { font, size, maxWidth: CONTENT_WIDTH })
-    .reverse()
-    .map((text) => ({
-      width: measureText(text, font, size),
-      shapes: [{ type: 'text', text, x: 0, y: -TEXT_RISE * scale, size, font }],
-    }));
-}
-
-function createSignMark(name, scale) {
-  const { character, size, rise } = SIGNS[name];
-  return {
-    width: measureSymbol(character, size * scale),
-    shapes: [createSymbol(character, 0, -rise * scale, size * scale)],
-  };
-}
-
-function createTokenMarks(token, { scale, setChord }) {
-  switch (token.kind) {
-    case 'section':
-      return [createSectionMark(token.label, scale)];
-    case 'sign':
-      return [createSignMark(token.sign, scale)];
-    case 'fermata':
-      return [createSignMark('fermata', scale)];
-    case 'jump':
-      return [
-        ...createTextMarks(token.label, 'bold', scale),
-        ...(token.sign ? [createSignMark(token.sign, scale)] : []),
-      ];
-    case 'alternate': {
-      const { run } = setChord(token);
-      const shapes = [];
-      drawRun(shapes, run, { x: 0, y: -2 * scale, size: ALTERNATE_SIZE * scale });
-      return [{ shapes, width: run.width * ALTERNATE_SIZE * scale }];
-    }
-    default:
-      return createTextMarks(token.label, 'italic', scale);
-  }
-}
 
 // Returns the slot that a mark stands over, or 'start' or 'end' of the bar. An alternate chord
 // follows its slot in the source, while a fermata and staff text precede theirs.
@@ -115,10 +34,6 @@ function listMarkGroups({ bar, left, right, slotPositions }, context) {
   const addMarks = (target, marks) =>
     marksByTarget.set(target, [...(marksByTarget.get(target) ?? []), ...marks]);
 
-  if (bar.endingLabel) {
-    const spacer = { shapes: [], width: 0 };
-    addMarks('start', [spacer, ...createTextMarks(bar.endingLabel, 'bold', context.scale)]);
-  }
   for (const mark of bar.marks) {
     addMarks(getMarkTarget(mark, bar.slots.length), createTokenMarks(mark.token, context));
   }
@@ -132,40 +47,80 @@ function listMarkGroups({ bar, left, right, slotPositions }, context) {
   });
 }
 
-// Takes the lowest lane with room for the span, and returns the lane's index and the span's x.
-function reserveSpan(lanes, preferredX, width) {
-  const x = Math.max(CONTENT_LEFT - 1, Math.min(preferredX, CONTENT_RIGHT - width));
-  const isClear = (span) => x >= span.right + MARK_GAP / 2 || x + width <= span.left - MARK_GAP / 2;
-  let laneIndex = lanes.findIndex((spans) => spans.every(isClear));
-  if (laneIndex < 0) laneIndex = lanes.push([]) - 1;
-  lanes[laneIndex].push({ left: x, right: x + width });
-  return { laneIndex, x };
+function findCollision(lane, left, right) {
+  return lane.find((span) => left < span.right + MARK_GAP / 2 && right > span.left - MARK_GAP / 2);
 }
 
-function drawMarkGroup(shapes, lanes, { marks, x: preferredX }, scale) {
-  const width = measureMarks(marks);
-  if (width > CONTENT_WIDTH + 1 && marks.length > 1) {
-    for (const mark of marks) drawMarkGroup(shapes, lanes, { marks: [mark], x: preferredX }, scale);
-    return;
+function findFreeX(lane, x, width) {
+  const collision = findCollision(lane, x, x + width);
+  if (!collision) return x;
+  const shiftedX = collision.right + MARK_GAP;
+  const canShift = shiftedX - x <= MAX_MARK_SHIFT && shiftedX + width <= CONTENT_RIGHT;
+  return canShift && !findCollision(lane, shiftedX, shiftedX + width) ? shiftedX : null;
+}
+
+// Takes the lowest lane with room for the span, and returns the lane's index and the span's x.
+function reserveSpan(lanes, preferredX, width) {
+  const clampedX = Math.max(CONTENT_LEFT - 1, Math.min(preferredX, CONTENT_RIGHT - width));
+  for (let laneIndex = 0; ; laneIndex += 1) {
+    lanes[laneIndex] ??= [];
+    const x = findFreeX(lanes[laneIndex], clampedX, width);
+    if (x !== null) {
+      lanes[laneIndex].push({ left: x, right: x + width });
+      return { laneIndex, x };
+    }
   }
-  const span = reserveSpan(lanes, preferredX, width);
-  const y = -(LANE_BOTTOM + span.laneIndex * LANE_HEIGHT) * scale;
-  let { x } = span;
+}
+
+function getLaneY(laneIndex, scale) {
+  return -(LANE_BOTTOM + laneIndex * LANE_HEIGHT) * scale;
+}
+
+function drawMarks(shapes, marks, left, y) {
+  let x = left;
   for (const mark of marks) {
     for (const shape of mark.shapes) shapes.push(translateShape(shape, x, y));
     x += mark.width + MARK_GAP;
   }
 }
 
-function drawEndingBracket(shapes, { bar, ending, left, right }, y, scale) {
-  const isOpenEnd = ending.isLast && !ending.isClosed;
-  const hookHeight = -y - (LANE_BOTTOM + 4) * scale;
-  const width = right - left + BRACKET_WIDTH - (isOpenEnd ? OPEN_BRACKET_INSET : 0);
-  shapes.push(createRect(left - 1, y, width, BRACKET_WIDTH));
-  if (bar.endingLabel) shapes.push(createRect(left - 1, y, BRACKET_WIDTH, hookHeight));
-  if (ending.isLast && ending.isClosed) {
-    shapes.push(createRect(right - 1, y, BRACKET_WIDTH, hookHeight));
+function drawMarkGroup(shapes, lanes, { marks, x: preferredX }, scale) {
+  const width = measureMarks(marks);
+  if (width > CONTENT_WIDTH && marks.length > 1) {
+    for (const mark of marks) drawMarkGroup(shapes, lanes, { marks: [mark], x: preferredX }, scale);
+    return;
   }
+  const { laneIndex, x } = reserveSpan(lanes, preferredX, width);
+  drawMarks(shapes, marks, x, getLaneY(laneIndex, scale));
+}
+
+// Returns the y of the brackets' line. They share the highest lane that has marks under them,
+// unless a label or a hook would touch one of those marks.
+function drawEndingBrackets(shapes, lanes, cells, scale) {
+  const brackets = cells.map(({ bar, ending, left, right }) => {
+    const label = bar.endingLabel ? createTextMarks(bar.endingLabel, 'bold', scale) : [];
+    const hooks = [];
+    if (bar.endingLabel) hooks.push({ x: left, labelWidth: measureMarks(label) + MARK_GAP });
+    if (ending.isLast && ending.isClosed) hooks.push({ x: right, labelWidth: 0 });
+    const inset = ending.isLast && !ending.isClosed ? OPEN_BRACKET_INSET : 0;
+    return { label, hooks, left, right: right - inset };
+  });
+  const markLaneIndex = lanes.findLastIndex((lane) =>
+    brackets.some(({ left, right }) => findCollision(lane, left, right)),
+  );
+  const touchesMark = ({ x, labelWidth }) => findCollision(lanes[markLaneIndex], x, x + labelWidth);
+  const sharesLane = markLaneIndex >= 0 && !brackets.some(({ hooks }) => hooks.some(touchesMark));
+  const lineY = sharesLane
+    ? getLaneY(markLaneIndex + 1, scale)
+    : getLaneY(markLaneIndex + 1, scale) - BRACKET_HEIGHT * scale;
+
+  const hookHeight = (BRACKET_HEIGHT - 3) * scale;
+  for (const { label, hooks, left, right } of brackets) {
+    shapes.push(createRect(left - 1, lineY, right - left + BRACKET_WIDTH, BRACKET_WIDTH));
+    for (const { x } of hooks) shapes.push(createRect(x - 1, lineY, BRACKET_WIDTH, hookHeight));
+    drawMarks(shapes, label, left + MARK_GAP, lineY + hookHeight);
+  }
+  return lineY;
 }
 
 /** Appends the marks and ending brackets above a row's cells, and returns their top y. */
@@ -173,18 +128,14 @@ export function drawRowMarks(shapes, cells, context) {
   const { scale } = context;
   const lanes = [];
   for (const cell of cells) {
-    const { marks, endingLabel, playCount } = cell.bar;
-    if (marks.length === 0 && !endingLabel && !playCount) continue;
+    if (cell.bar.marks.length === 0 && !cell.bar.playCount) continue;
     for (const group of listMarkGroups(cell, context)) {
       if (group.marks.length > 0) drawMarkGroup(shapes, lanes, group, scale);
     }
   }
 
+  const lanesTop = getLaneY(lanes.length, scale);
   const endingCells = cells.filter((cell) => cell.ending);
-  const laneCount = Math.max(lanes.length, endingCells.length > 0 ? 1 : 0);
-  const top = -(LANE_BOTTOM + laneCount * LANE_HEIGHT) * scale;
-  const hasMarksInBracket = endingCells.some(({ bar }) => bar.marks.length > 0);
-  const bracketY = top + (hasMarksInBracket ? 0 : 9 * scale);
-  for (const cell of endingCells) drawEndingBracket(shapes, cell, bracketY, scale);
-  return top;
+  if (endingCells.length === 0) return lanesTop;
+  return Math.min(lanesTop, drawEndingBrackets(shapes, lanes, endingCells, scale) - BRACKET_WIDTH);
 }

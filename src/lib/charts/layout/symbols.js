@@ -2,9 +2,6 @@
 export const SYMBOLS = {
   flat: '\uED60',
   sharp: '\uED62',
-  diminished: '\uE870',
-  halfDiminished: '\uE871',
-  majorSeventh: '\uE873',
   repeatWingTop: '\uE003',
   repeatWingBottom: '\uE004',
   segno: '\uE047',
@@ -12,10 +9,10 @@ export const SYMBOLS = {
   fermata: '\uE4C0',
   repeatOneBar: '\uE500',
   repeatTwoBars: '\uE501',
-  slash: '\uE100',
+  slash: '\uE101',
   wholeSlash: '\uE102',
   halfSlash: '\uE103',
-  wave: '\uEAB0',
+  wave: '\uEAB2',
 };
 
 /** Rests and down-stem flags by note value. */
