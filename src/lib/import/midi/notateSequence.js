@@ -1,0 +1,128 @@
+import { createNotation, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import { alignNotes } from './alignNotes';
+import { arrangeStaves, listMeasureClefs } from './arrangeStaves';
+import { assignVoices } from './assignVoices';
+import { getDrumHead, isKeyboardProgram } from './generalMidi';
+import { createCellFinder, createMeasureGrid, findMeasureIndex } from './measureGrid';
+import { listKeys, spellNote } from './midiKeys';
+import { assertMidiLimits } from './midiLimits';
+import { assignSyllables, attachSyllables } from './midiLyrics';
+import { listPartNames } from './midiText';
+import { notateVoice, sliceChords } from './notateVoice';
+import { isFreelyPlayed, quantizeNotes } from './quantizeNotes';
+
+// Quantising moves a note's end by less than this.
+const END_MARGIN_TICKS = 2 * TICKS_PER_QUARTER;
+
+/** Returns the file's bars, each with the `key` that is in force at its start. */
+function createMeasures(sources, { meta, endTick }) {
+  const notes = sources.flatMap((source) => source.notes);
+  const measures = createMeasureGrid(meta.timeSignature, endTick + END_MARGIN_TICKS);
+  const countHeldMeasures = ({ start, end }) =>
+    findMeasureIndex(measures, end) - findMeasureIndex(measures, start) + 1;
+  assertMidiLimits({
+    partMeasureCount: sources.length * measures.length,
+    heldNoteCount: notes.reduce((count, note) => count + countHeldMeasures(note), 0),
+  });
+
+  const pitchedNotes = sources.flatMap((source) => (source.isDrums ? [] : source.notes));
+  const keys = listKeys(meta.keySignature, pitchedNotes);
+  let keyIndex = 0;
+  return measures.map((measure) => {
+    while (keys[keyIndex + 1]?.tick < (measure.start + measure.end) / 2) keyIndex += 1;
+    return { ...measure, key: keys[keyIndex] };
+  });
+}
+
+function createDrumHeads({ noteNumbers }) {
+  const heads = noteNumbers.map(getDrumHead);
+  return [...new Map(heads.map((head) => [`${head.pitch} ${head.shape}`, head])).values()];
+}
+
+function createPitchedHeads(measures, { start, noteNumbers }, isTied) {
+  // A tied note keeps the spelling of its onset through a key change.
+  const { key } = measures[findMeasureIndex(measures, start)];
+  return noteNumbers.map((noteNumber) => ({
+    pitch: spellNote(noteNumber, key),
+    ...(isTied && { tie: true }),
+  }));
+}
+
+/** Returns the notation model's Staff in each bar, for one of a source's staves. */
+function notateStaff({ clef, notes }, syllables, { measures, findCell, isApproximate }) {
+  const isDrums = clef === 'percussion';
+  const quantizedNotes = quantizeNotes(notes, { findCell, isApproximate, isDrums });
+  const voices = assignVoices(quantizedNotes, { isSingleVoice: isApproximate });
+  const lyrics = attachSyllables(
+    voices.flat().sort((a, b) => a.start - b.start),
+    syllables,
+  );
+  const voiceSlices = voices.map((chords) => sliceChords(measures, chords));
+  const measureVoices = measures.map((_, measureIndex) =>
+    voiceSlices.map((slices) => slices[measureIndex]).filter((slices) => slices.length > 0),
+  );
+  const clefs = listMeasureClefs(
+    clef,
+    measureVoices.map((slices) => slices.flat().flatMap(({ chord }) => chord.noteNumbers)),
+  );
+  return measures.map(({ start, end, timeSig, key }, measureIndex) => ({
+    clef: clefs[measureIndex],
+    keyFifths: isDrums ? 0 : key.keyFifths,
+    voices: measureVoices[measureIndex].map((slices, voiceIndex) =>
+      notateVoice(slices, {
+        duration: end - start,
+        timeSig,
+        showsRests: voiceIndex === 0,
+        createHeads: (chord, isTied) =>
+          isDrums ? createDrumHeads(chord) : createPitchedHeads(measures, chord, isTied),
+        getLyric: (chord) => lyrics.get(chord),
+      }),
+    ),
+  }));
+}
+
+function hasNotes({ staves }) {
+  return staves.some(({ voices }) => voices.length > 0);
+}
+
+/**
+ * Writes a sequence as notation, with one part for each source and no silent bars at either end.
+ *
+ * @returns {{ notation, key, isApproximate }} `key` is the opening `{ keyFifths, isMinor }`.
+ */
+export function notateSequence(sequence, { trackNames, syllables }) {
+  const sources = sequence.sources.map((source) => ({
+    ...source,
+    notes: alignNotes(source.notes, sequence.microsecondsPerBeat),
+  }));
+  const measures = createMeasures(sources, sequence);
+  const isApproximate = isFreelyPlayed(sources.flatMap(({ notes }) => notes));
+  const context = { measures, findCell: createCellFinder(measures), isApproximate };
+  const keyboards = sources.filter(
+    ({ isDrums, programNumber }) => !isDrums && isKeyboardProgram(programNumber),
+  );
+  const syllablesBySource = assignSyllables(sources, syllables);
+
+  const partStaves = sources.map((source) => {
+    const isOnlyKeyboard = keyboards.length === 1 && keyboards[0] === source;
+    return arrangeStaves(source, { measures, isOnlyKeyboard }).map((staff, staffIndex) =>
+      notateStaff(staff, (staffIndex === 0 && syllablesBySource.get(source)) || [], context),
+    );
+  });
+  const parts = listPartNames(sources, trackNames).map((name, index) => ({
+    id: `P${index + 1}`,
+    name,
+    staffCount: partStaves[index].length,
+  }));
+  const staves = partStaves.flat();
+  const allMeasures = measures.map(({ start, end, timeSig }, measureIndex) => ({
+    duration: end - start,
+    timeSig,
+    staves: staves.map((staff) => staff[measureIndex]),
+  }));
+  const firstIndex = allMeasures.findIndex(hasNotes);
+  const playedMeasures = allMeasures.slice(firstIndex, allMeasures.findLastIndex(hasNotes) + 1);
+  playedMeasures.at(-1).barline = 'final';
+  const notation = createNotation({ parts, measures: playedMeasures });
+  return { notation, key: measures[firstIndex].key, isApproximate };
+}

@@ -1,0 +1,39 @@
+import { MAX_MIDI_BYTES, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../../constants/limits';
+import { getKeyFromFifths } from '../../chords/keys';
+import { getTitleFromFileName } from '../../text/fileNames';
+import { assertByteLimit } from '../ImportError';
+import { readMidiText } from './midiText';
+import { notateSequence } from './notateSequence';
+import { parseMidiFile } from './parseMidiFile';
+import { readSequence } from './readSequence';
+
+const APPROXIMATE_LABEL = 'Approximate rhythm';
+const APPROXIMATE_WARNING =
+  'This was played freely, so its rhythms and barlines are approximate. The pitches are as played.';
+
+/**
+ * Reads a MIDI file (format 0, 1 or 2, karaoke or RMID) into a score draft with notation. Throws
+ * an ImportError when the file is damaged, has no notes or exceeds a limit.
+ *
+ * @example readMidi({ fileName: 'Minuet.mid', bytes }).notation.parts[0].name // 'Piano'
+ */
+export function readMidi({ fileName, bytes }) {
+  assertByteLimit(bytes.length, MAX_MIDI_BYTES);
+  const sequence = readSequence(parseMidiFile(bytes));
+  const text = readMidiText(sequence);
+  const { notation, key, isApproximate } = notateSequence(sequence, text);
+  const tempoBpm = Math.round(60e6 / sequence.microsecondsPerBeat);
+  const hasPitches = sequence.sources.some(({ isDrums }) => !isDrums);
+  return {
+    type: 'midi',
+    title: text.title || getTitleFromFileName(fileName),
+    composer: text.composer,
+    styleLabel: isApproximate ? APPROXIMATE_LABEL : '',
+    key: hasPitches ? getKeyFromFifths(key.keyFifths, key.isMinor) : null,
+    timeSig: notation.measures[0].timeSig,
+    tempoBpm: tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM ? tempoBpm : null,
+    durationSeconds: sequence.durationSeconds || null,
+    notation,
+    warnings: [...(isApproximate ? [APPROXIMATE_WARNING] : []), ...text.warnings],
+  };
+}
