@@ -12,6 +12,8 @@ export const MAX_ARCHIVE_ENTRY_COUNT = 100_000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_CATEGORY_NAME_LENGTH = 60;
 export const MAX_SETLIST_NAME_LENGTH = 120;
+export const MAX_SETLIST_ITEM_COUNT = 5000;
+export const MAX_PERFORMANCE_NOTE_LENGTH = 500;
 
 export const MIN_TEMPO_BPM = 20;
 export const MAX_TEMPO_BPM = 300;

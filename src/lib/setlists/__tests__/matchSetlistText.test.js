@@ -1,0 +1,322 @@
+import fc from 'fast-check';
+
+import { matchSetlistText } from '../matchSetlistText';
+
+function createScores(titles) {
+  return titles.map((title) => ({ id: title, title, composer: '', key: null }));
+}
+
+const SCORES = createScores([
+  'Avalon',
+  'Dinah',
+  'Tiger Rag',
+  '12 to 4',
+  '1919',
+  '3:10 to Yuma',
+  'Minuet in G',
+  'Prelude in C',
+  'Prelude in C#',
+  'Suite: The Old Mill',
+  'The Sheik of Araby',
+  'A Good Man Is Hard to Find',
+  'Odéon',
+  "Ain't We Got Fun",
+  'Salt & Pepper',
+  '(Back Home Again in) Indiana',
+  'Deep River ~Burleigh~ [2b] SATB',
+  'Signed, Sealed, Returned',
+  'Stand',
+  'Калинка',
+  'さくらさくら',
+]);
+
+function matchLine(line, scores = SCORES) {
+  const results = matchSetlistText(line, scores);
+  expect(results).toHaveLength(1);
+  return results[0];
+}
+
+function listTitles(text, scores = SCORES) {
+  return matchSetlistText(text, scores).map(({ kind, title }) =>
+    kind === 'heading' ? `# ${title}` : title,
+  );
+}
+
+describe('titles', () => {
+  test.each([
+    ['avalon', 'Avalon'],
+    ['Sheik of Araby, The', 'The Sheik of Araby'],
+    ['Good Man Is Hard to Find, A', 'A Good Man Is Hard to Find'],
+    ['odeon', 'Odéon'],
+    ['🎵 Ain’t We Got Fun 🔥', "Ain't We Got Fun"],
+    ['Salt and Pepper', 'Salt & Pepper'],
+    ["Salt 'n' Pepper", 'Salt & Pepper'],
+    ['Tigerrag', 'Tiger Rag'],
+    ['Indiana', '(Back Home Again in) Indiana'],
+    ['Deep River', 'Deep River ~Burleigh~ [2b] SATB'],
+    ['Avalon ~Jolson~ [3b] SATB', 'Avalon'],
+    ['Prelude in C♯', 'Prelude in C#'],
+    ['**Dinah**', 'Dinah'],
+    ['Teo: Dinah', 'Dinah'],
+    ['Teo: 1. Dinah', 'Dinah'],
+    ['21:30 Dinah', 'Dinah'],
+    ['Fats Waller - Dinah', 'Dinah'],
+    ['КАЛИНКА', 'Калинка'],
+    ['３．さくらさくら', 'さくらさくら'],
+  ])('reads %s as %s with high confidence', (line, title) => {
+    expect(matchLine(line)).toMatchObject({ title, scoreId: title, confidence: 'high' });
+  });
+
+  test.each(['12 to 4', '1919', '3:10 to Yuma', 'Minuet in G', 'Suite: The Old Mill'])(
+    'keeps the whole title %s',
+    (title) => {
+      expect(matchLine(title)).toMatchObject({ title, confidence: 'high', performanceKey: null });
+    },
+  );
+
+  test.each(['1.', '1)', '(1)', '1 -', '01:', '#1', 'a)', 'iv.', '•', '-', '- [x]', '1️⃣', '①'])(
+    'strips the list marker %s once',
+    (marker) => {
+      expect(matchLine(`${marker} 12 to 4`)).toMatchObject({
+        title: '12 to 4',
+        confidence: 'high',
+      });
+    },
+  );
+
+  test('strips numbers without punctuation when they count up', () => {
+    expect(listTitles('1 Avalon\n2 New Tune')).toEqual(['Avalon', 'New Tune']);
+  });
+
+  test('marks a similarity of exactly 0.8 as medium', () => {
+    expect(matchLine('Donah')).toMatchObject({ title: 'Dinah', confidence: 'medium' });
+  });
+
+  test('leaves a similarity below 0.8 unmatched', () => {
+    expect(matchLine('Donna').confidence).toBe('none');
+  });
+
+  test.each(['Stand by Me', 'Stand Up Straight'])('does not shorten %s to Stand', (line) => {
+    expect(matchLine(line).confidence).toBe('none');
+  });
+
+  test('asks about a different movement of the same work', () => {
+    const scores = createScores(['Suite (Part 1)']);
+    expect(matchLine('Suite (Part 2)', scores).confidence).toBe('medium');
+  });
+
+  test('splits a line that lists several library songs', () => {
+    expect(listTitles('Avalon, Dinah / New Tune')).toEqual(['Avalon', 'Dinah', 'New Tune']);
+  });
+
+  test('does not split a title at its commas', () => {
+    const scores = createScores(['Signed, Sealed, Returned', 'Signed', 'Sealed']);
+    expect(listTitles('Signed, Sealed, Returned', scores)).toEqual(['Signed, Sealed, Returned']);
+  });
+
+  test('reports a song that is struck out', () => {
+    expect(matchLine('2. ~Dinah~')).toMatchObject({ title: 'Dinah', isStruckOut: true });
+  });
+});
+
+describe('placeholders', () => {
+  test.each([
+    ['2. New Tune', 'New Tune'],
+    ['Teo: New Tune', 'New Tune'],
+    ['500 Long Miles', '500 Long Miles'],
+    ['9.20 Express', '9.20 Express'],
+    ['Waltz in A', 'Waltz in A'],
+    ['Here I Am', 'Here I Am'],
+    ['New Tune (For Sam)', 'New Tune (For Sam)'],
+  ])('keeps %s as %s', (line, title) => {
+    expect(matchLine(line)).toMatchObject({ title, scoreId: null, confidence: 'none' });
+  });
+
+  test('keeps the key and the singer of an unmatched line', () => {
+    expect(matchLine('New Tune (F#m) - Tom')).toMatchObject({
+      title: 'New Tune',
+      performanceKey: 'F#m',
+      performanceNote: 'Tom',
+    });
+  });
+});
+
+describe('details beside a title', () => {
+  test.each([
+    ['Dinah (Eb)', 'Eb'],
+    ['Dinah [E♭]', 'Eb'],
+    ['Dinah: Bb', 'Bb'],
+    ['Dinah - A', 'A'],
+    ['Dinah, A', 'A'],
+    ['Dinah A', 'A'],
+    ['Dinah/F', 'F'],
+    ['Dinah in B flat minor', 'Bbm'],
+    ['Dinah – key of F#m', 'F#m'],
+    ['Dinah (Key: G major)', 'G'],
+    ['dinah eb', 'Eb'],
+    ['(Ab) Dinah', 'Ab'],
+    ['Minuet in G (F)', 'F'],
+  ])('reads the key of %s', (line, performanceKey) => {
+    expect(matchLine(line)).toMatchObject({ confidence: 'high', performanceKey });
+  });
+
+  test.each(['Dinah capo 3', 'Dinah (G, Capo III)', 'Dinah - capo on 3rd fret'])(
+    'reads the capo of %s',
+    (line) => {
+      expect(matchLine(line)).toMatchObject({ capoFret: 3, performanceNote: null });
+    },
+  );
+
+  test.each(['Dinah (Eb) - Ines', 'Dinah (Ines, Eb)', 'Dinah Eb Ines', '*Dinah* 🎤 Ines'])(
+    'keeps the singer of %s',
+    (line) => {
+      expect(matchLine(line).performanceNote).toBe('Ines');
+    },
+  );
+
+  test.each(['Dinah - Harry Akst', 'Dinah by Ethel Waters', 'Dinah - 180 bpm - 3:05'])(
+    'makes no note from %s',
+    (line) => {
+      const scores = [{ id: '1', title: 'Dinah', composer: 'Akst Harry', key: null }];
+      expect(matchLine(line, scores)).toMatchObject({ confidence: 'high', performanceNote: null });
+    },
+  );
+});
+
+describe('two scores with one title', () => {
+  const scores = [
+    { id: 'first', title: 'Home', composer: 'Nora Vale', key: 'C' },
+    { id: 'second', title: 'Home', composer: 'Ada Quill', key: 'Eb' },
+  ];
+
+  test('asks which, in the order of the library', () => {
+    expect(matchLine('Home', scores)).toMatchObject({
+      scoreId: 'first',
+      confidence: 'medium',
+      tiedScoreIds: ['first', 'second'],
+    });
+  });
+
+  test.each(['Home - Quill', 'Home, Ada Quill', 'Home (Eb)'])('lets %s decide', (line) => {
+    expect(matchLine(line, scores)).toMatchObject({ scoreId: 'second', confidence: 'high' });
+  });
+});
+
+describe('headings', () => {
+  test.each([
+    ['*SET 1*', 'SET 1'],
+    ['Encore:', 'Encore'],
+    ['--- 2nd set ---', '2nd set'],
+    ['Set 2 (45 min)', 'Set 2 (45 min)'],
+    ['15 min break', '15 min break'],
+    ['## Slow ones', 'Slow ones'],
+    ['First dance:', 'First dance'],
+    ['Zugabe', 'Zugabe'],
+  ])('reads %s as a heading', (line, title) => {
+    expect(matchLine(line)).toMatchObject({ kind: 'heading', title });
+  });
+
+  test('reads the songs that follow a heading on its line', () => {
+    expect(listTitles('Set 1: Avalon, Dinah')).toEqual(['# Set 1', 'Avalon', 'Dinah']);
+  });
+
+  test('prefers a library song named like a heading', () => {
+    expect(matchLine('Intermission', createScores(['Intermission'])).kind).toBe('song');
+  });
+
+  test('does not take the line above a numbered list for a song', () => {
+    expect(listTitles('Friday at the pub\n1. Avalon\n2. Dinah')).toEqual(['Avalon', 'Dinah']);
+  });
+});
+
+describe('spreadsheets', () => {
+  test.each(['\t', ';', ','])('reads columns by their header, delimited by %j', (delimiter) => {
+    const text = '#|Artist|Song|Key|Capo|Singer\n1|Waller|Dinah|Ab|1|Tom'.replaceAll(
+      '|',
+      delimiter,
+    );
+    expect(matchLine(text)).toMatchObject({
+      title: 'Dinah',
+      performanceKey: 'Ab',
+      capoFret: 1,
+      performanceNote: 'Tom',
+    });
+  });
+
+  test('finds the title in a later column without a header', () => {
+    expect(matchLine('1\tWaller\t1919\tF')).toMatchObject({ title: '1919', performanceKey: 'F' });
+  });
+
+  test('turns a set column into headings', () => {
+    expect(listTitles('Set\tTitle\n1\tAvalon\n1\tDinah\n2\t1919')).toEqual([
+      '# Set 1',
+      'Avalon',
+      'Dinah',
+      '# Set 2',
+      '1919',
+    ]);
+  });
+});
+
+describe('chat apps', () => {
+  const titles = ['Avalon', '3:10 to Yuma', 'Suite: The Old Mill', '12 to 4'];
+
+  describe.each([
+    ['WhatsApp Web', (name) => `[21:03, 14/03/2025] ${name}: `],
+    ['WhatsApp without a year', (name) => `[14/03, 21:03] ${name}: `],
+    ['WhatsApp for iOS', (name) => `\u200e[3/14/25, 9:03:15\u202fPM] ${name}: `],
+    ['WhatsApp in Spanish', (name) => `14/3/2025 9:03 p.\u00a0m. - ${name}: `],
+    ['WhatsApp in Finnish', (name) => `14.3.2025 klo 21.03 - ${name}: `],
+    ['WhatsApp in Arabic', (name) => `١٤/٣/٢٠٢٥، ٩:٠٣ م - ${name}: `],
+    ['an old WhatsApp', (name) => `14.03.25 21.03.15: ${name}: `],
+    ['Telegram Desktop', (name) => `\n${name}, [14/03/2025 21:03]\n`],
+    ['Telegram for macOS', (name) => `\n> ${name}:\n`],
+    ['Telegram for Android', (name) => `\n${name}:\n`],
+    ['Slack', (name) => `${name}\n  9:03 PM\n`],
+    ['Slack with a repeated name', (name) => `${name}\n${name}\n21:03\n`],
+    ['Slack with brackets', (name) => `${name}  [9:03 PM]\n`],
+    ['Discord', (name) => `${name} — Yesterday at 9:03 PM\n`],
+    ['Discord with a role', (name) => `${name}\nRole icon, Bass\n — 14/03/2025 21:03\n`],
+  ])('%s', (appName, createHeader) => {
+    const text = [
+      createHeader('Mara Quill') + titles[0],
+      titles[1],
+      createHeader('Teo') + titles[2],
+      titles[3],
+    ].join('\r\n');
+
+    test('gives the songs of the library', () => {
+      expect(listTitles(text)).toEqual(titles);
+    });
+
+    test('gives the same titles as placeholders', () => {
+      expect(listTitles(text, [])).toEqual(titles);
+    });
+  });
+
+  test.each([
+    '14/03/2025, 21:04 - Mara added Teo',
+    '14/03/2025, 21:04 - Mara: <Media omitted>',
+    '[14.03.25, 21:04:00] Mara: \u200eBild weggelassen',
+    ':thumbsup:\n2',
+    '9:04',
+    'https://example.com/playlist',
+  ])('drops %j', (notice) => {
+    expect(listTitles(`New Tune\n${notice}\nDinah`)).toEqual(['New Tune', 'Dinah']);
+  });
+});
+
+test('gives every result a title, for any text', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 4 }),
+    fc.constantFrom(
+      ...'\n|\t|1. |(|)| - |:|, |"|*|~|Eb|capo 2|Set 1|Title|Dinah|9:03|[|]'.split('|'),
+    ),
+  );
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) =>
+      matchSetlistText(fragments.join(''), SCORES).every(({ title }) => title.trim() !== ''),
+    ),
+    { seed: 4, numRuns: 2000 },
+  );
+});

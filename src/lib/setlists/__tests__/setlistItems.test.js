@@ -1,0 +1,43 @@
+import { formatEventDate, groupSetlistsByDate } from '../eventDates';
+import { formatRunningTime, listSetlistRows } from '../setlistItems';
+
+const HEADING = { kind: 'heading' };
+
+function createSong(durationSeconds) {
+  return { kind: 'song', score: { durationSeconds } };
+}
+
+test('a heading sums the songs up to the next heading', () => {
+  const [row] = listSetlistRows([HEADING, createSong(60), createSong(90), HEADING, createSong(30)]);
+  expect(row.summary).toEqual({ songCount: 2, durationSeconds: 150, isDurationComplete: true });
+});
+
+test('song numbers run on across headings', () => {
+  const rows = listSetlistRows([createSong(), HEADING, createSong()]);
+  expect(rows.map(({ songNumber }) => songNumber)).toEqual([1, undefined, 2]);
+});
+
+test.each([
+  [1260, true, '21 min'],
+  [4500, false, '1 h 15+ min'],
+  [0, false, null],
+])('formats %d seconds (complete: %s) as %s', (durationSeconds, isDurationComplete, expected) => {
+  expect(formatRunningTime({ durationSeconds, isDurationComplete })).toBe(expected);
+});
+
+test('an event date shows its year only in another year', () => {
+  const today = new Date(2027, 0, 10);
+  expect(['2027-01-15', '2026-12-31'].map((date) => formatEventDate(date, today))).toEqual([
+    'Fri 15 Jan',
+    'Thu 31 Dec 2026',
+  ]);
+});
+
+test('a gig stays upcoming until its day ends', () => {
+  const setlists = [{ eventDate: '2027-01-10' }, { eventDate: '2027-01-09' }];
+  expect(groupSetlistsByDate(setlists, new Date(2027, 0, 10, 23, 59))).toEqual({
+    upcoming: [setlists[0]],
+    undated: [],
+    past: [setlists[1]],
+  });
+});

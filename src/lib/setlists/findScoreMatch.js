@@ -1,0 +1,108 @@
+import { foldText } from '../text/foldText';
+import { normalizeTitle } from './normalizeTitle';
+import { parseSongDetails } from './songDetails';
+import { listTitleCandidates } from './titleCandidates';
+import { findExactEntry, findSimilarEntry } from './titleIndex';
+
+// A shorter later field is a name, and "Ines" is one edit from "Lines".
+const MIN_SIMILAR_LATER_FIELD_LENGTH = 8;
+const MIN_NAME_LENGTH = 3;
+
+function listNames(text) {
+  return normalizeTitle(text)
+    .split(' ')
+    .filter((word) => word.length >= MIN_NAME_LENGTH && word !== 'and');
+}
+
+/** "Silver Horace", "Horace Silver" and "Silver" are one composer. "Horace Parlan" is another. */
+function isSameComposer(text, composer) {
+  const [fewerNames, moreNames] = [listNames(text), listNames(composer ?? '')].sort(
+    (first, second) => first.length - second.length,
+  );
+  return fewerNames.length > 0 && fewerNames.every((name) => moreNames.includes(name));
+}
+
+function narrowScores(scores, predicates) {
+  return predicates.reduce((remainingScores, predicate) => {
+    const matchingScores = remainingScores.filter(predicate);
+    return matchingScores.length > 0 ? matchingScores : remainingScores;
+  }, scores);
+}
+
+/** In "Blue Moon, A" the letter is a key, and in "Foggy Day, A" it is the title's article. */
+function getDetailText({ title, detailText }, entryScores) {
+  const hasArticle = entryScores.some((score) => /^a |, a\b/i.test(score.title));
+  return /, ?A$/.test(title) && !hasArticle ? `A|${detailText}` : detailText;
+}
+
+function createMatch(candidate, entry, { isExact, hints }) {
+  const entryScores = [entry.byTitle, entry.byShortTitle, entry.byTitlePart].find(
+    (scores) => scores.length > 0,
+  );
+  const details = parseSongDetails(getDetailText(candidate, entryScores));
+  const names = [hints.composer, details.artist, ...details.remarks].filter(Boolean);
+  const key = hints.performanceKey ?? details.performanceKey;
+  const scores = narrowScores(entryScores, [
+    (score) => names.some((name) => isSameComposer(name, score.composer)),
+    (score) => Boolean(key) && score.key === key,
+    (score) => foldText(score.title) === foldText(candidate.title),
+  ]);
+  const [score] = scores;
+  const remarks = details.remarks.filter((remark) => !isSameComposer(remark, score.composer));
+
+  // "Suite (Part 1)" and "Suite (Part 2)" share a short title and are different pieces.
+  const hasOtherQualifier =
+    entryScores === entry.byShortTitle &&
+    remarks.some((remark) => candidate.detailText.includes(`(${remark}`));
+  const isCertain =
+    (candidate.isCertain || remarks.length < details.remarks.length) &&
+    entryScores !== entry.byTitlePart &&
+    !hasOtherQualifier;
+  return {
+    score,
+    confidence: isExact && isCertain && scores.length === 1 ? 'high' : 'medium',
+    tiedScores: scores.length > 1 ? scores : [],
+    details: { ...details, remarks },
+  };
+}
+
+function findExactMatch(index, candidates, hints) {
+  for (const candidate of candidates) {
+    const entry = findExactEntry(index, candidate.text);
+    if (entry) return createMatch(candidate, entry, { isExact: true, hints });
+  }
+  return null;
+}
+
+function findSimilarMatch(index, candidates, hints) {
+  let best = null;
+  // The shorter reading is usually the closer one, and its similarity narrows the later searches.
+  const shortestFirst = [...candidates].sort(
+    (first, second) => first.text.length - second.text.length,
+  );
+  for (const candidate of shortestFirst) {
+    if (!candidate.isFirstField && candidate.text.length < MIN_SIMILAR_LATER_FIELD_LENGTH) continue;
+    const result = findSimilarEntry(index, candidate.text, best?.similarity);
+    if (result) best = { ...result, candidate };
+  }
+  return best && createMatch(best.candidate, best.entry, { isExact: false, hints });
+}
+
+/**
+ * Finds the score that a line names: the first exact reading, else the most similar one, else an
+ * uncertain exact one. `hints` (`composer`, `performanceKey`) choose among scores with one title.
+ * Returns `{ score, confidence, tiedScores, details }`, or null.
+ *
+ * @example findScoreMatch(index, 'Valarie (Eb)').confidence // 'medium'
+ */
+export function findScoreMatch(index, line, hints = {}) {
+  const candidates = listTitleCandidates(line)
+    .map((candidate) => ({ ...candidate, text: normalizeTitle(candidate.title) }))
+    .filter(({ text }) => text !== '');
+  const certainCandidates = candidates.filter(({ isCertain }) => isCertain);
+  return (
+    findExactMatch(index, certainCandidates, hints) ??
+    findSimilarMatch(index, certainCandidates, hints) ??
+    findExactMatch(index, candidates, hints)
+  );
+}

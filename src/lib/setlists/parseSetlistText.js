@@ -1,0 +1,180 @@
+import Papa from 'papaparse';
+
+import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
+import { ImportError } from '../import/ImportError';
+import { readChatLines } from './chatLines';
+import { parseHeading } from './parseHeading';
+import { removeMarkup } from './removeMarkup';
+import { parseSongDetails } from './songDetails';
+import { joinCells, parseHeaderRow, readTableRow } from './tableRows';
+import { removeListMarker, splitSongLine } from './titleCandidates';
+
+const MAX_LINE_LENGTH = 1000;
+const MAX_PREAMBLE_LINE_COUNT = 5;
+const CELL_DELIMITERS = ['\t', ';', ',', '|'];
+
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const WORD_PATTERN = /[\p{L}\p{N}]/u;
+const BARE_NUMBER_PATTERN = /^#?(\d{1,3}) (?=[^-–—])/;
+const LIST_NAME_PATTERN = /^set ?list\b|\bset ?list:?$/i;
+
+/** Throws an `ImportError` for more items than a setlist holds. */
+export function assertItemCountLimit(itemCount) {
+  if (itemCount > MAX_SETLIST_ITEM_COUNT) {
+    const message = `itemCount must be at most ${MAX_SETLIST_ITEM_COUNT}, received ${itemCount}`;
+    throw new ImportError('tooLarge', message);
+  }
+}
+
+function splitLines(text) {
+  const lines = text.split(LINE_BREAK_PATTERN);
+  assertItemCountLimit(lines.filter(Boolean).length);
+  return lines
+    .filter((line, index) => line !== '' || lines[index - 1] !== '')
+    .map((line) => line.slice(0, MAX_LINE_LENGTH));
+}
+
+function parseRows(text, delimiter) {
+  const { data } = Papa.parse(text, { delimiter, newline: '\n' });
+  return data.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()));
+}
+
+/** Returns the cell delimiter of a header row among the first lines, or null. */
+function findTableDelimiter(lines) {
+  for (const { text } of lines.slice(0, MAX_PREAMBLE_LINE_COUNT + 1)) {
+    for (const delimiter of CELL_DELIMITERS.filter((character) => text.includes(character))) {
+      if (parseHeaderRow(parseRows(text, delimiter)[0])) return delimiter;
+    }
+  }
+  return null;
+}
+
+/**
+ * Turns table rows into lines. Below a header row each column has its meaning; without one the
+ * cells are joined by tabs, and the library decides which is the title.
+ *
+ * @example convertRowsToLines([['Band', 'Song'], ['Toto', 'Africa']])[0].text // 'Africa'
+ */
+export function convertRowsToLines(rows) {
+  const lines = [];
+  let columnKinds = null;
+  let currentSetName = '';
+  for (const cells of rows) {
+    const headerKinds = parseHeaderRow(cells);
+    // Below the header, a row is a header again only when it repeats the columns.
+    if (headerKinds && (!columnKinds || String(headerKinds) === String(columnKinds))) {
+      if (!columnKinds) lines.forEach((line) => Object.assign(line, { isHeadingOnly: true }));
+      columnKinds = headerKinds;
+    } else if (!columnKinds) {
+      lines.push({ text: joinCells(cells) });
+    } else {
+      const { text, hasTitle, setName, fields } = readTableRow(cells, columnKinds);
+      if (hasTitle && setName && setName !== currentSetName) {
+        lines.push({ text: setName, isHeading: true });
+        currentSetName = setName;
+      }
+      lines.push({ text, fields, isHeadingOnly: !hasTitle });
+    }
+  }
+  return lines;
+}
+
+/** "1 Blue Moon" has a list number only beside "2 Avalon". Alone it is like "500 Miles High". */
+function punctuateBareNumbers(lines) {
+  const numbers = lines.map(({ text }) => Number(BARE_NUMBER_PATTERN.exec(text)?.[1]));
+  return lines.map((line, index) => {
+    const number = numbers[index];
+    const follows = numbers.slice(Math.max(0, index - 2), index).includes(number - 1);
+    const precedes = numbers.slice(index + 1, index + 3).includes(number + 1);
+    if (!follows && !precedes) return line;
+    return { ...line, text: line.text.replace(BARE_NUMBER_PATTERN, '$1. ') };
+  });
+}
+
+/** Returns how many unnumbered lines introduce a list whose other lines are mostly numbered. */
+function countPreambleLines(lines) {
+  const hasMarker = lines.map(({ text }) => removeListMarker(text) !== text);
+  const firstIndex = hasMarker.indexOf(true);
+  const markedCount = hasMarker.filter(Boolean).length;
+  const isMarkedList = markedCount >= 2 && markedCount * 2 > lines.length - firstIndex;
+  return isMarkedList && firstIndex <= MAX_PREAMBLE_LINE_COUNT ? firstIndex : 0;
+}
+
+function createSongItem({ text, fields, isStruckOut, requiresMatch }) {
+  const { title, detailText } = splitSongLine(text);
+  const { performanceKey, capoFret, remarks } = parseSongDetails(detailText);
+  return {
+    kind: 'song',
+    title,
+    composer: fields?.composer ?? '',
+    performanceKey: fields?.performanceKey ?? performanceKey,
+    capoFret: fields?.capoFret ?? capoFret,
+    performanceNote: fields?.performanceNote ?? (remarks.join(', ') || null),
+    line: { text, fields, isStruckOut, requiresMatch },
+  };
+}
+
+function createItems(line) {
+  const { text } = line;
+  if (line.isHeading) return [{ kind: 'heading', title: text.replace(/:$/, '') }];
+  const heading = parseHeading(text) ?? parseHeading(removeListMarker(text));
+  if (heading?.isEncore && /^\p{L}/u.test(heading.inlineText)) {
+    const song = createSongItem({ ...line, text: heading.inlineText });
+    return [{ kind: 'heading', title: heading.label }, song];
+  }
+  if (heading) return [{ kind: 'heading', title: heading.title, heading }];
+  if (line.isHeadingOnly) return [];
+  // A line that ends in a colon is a sender or an introduction.
+  const requiresMatch = Boolean(line.requiresMatch) || /[:：]$/.test(text);
+  return [createSongItem({ ...line, requiresMatch })];
+}
+
+/**
+ * Reads lines `{ text, isHeading?, requiresMatch?, fields? }` as a setlist draft `{ name, items }`.
+ * An item holds the reading that is safe without a library, and keeps its `line` for the matcher.
+ *
+ * @example parseSetlistLines([{ text: '1. Avalon (F)' }]).items[0].performanceKey // 'F'
+ */
+export function parseSetlistLines(rawLines) {
+  assertItemCountLimit(rawLines.length);
+  const lines = punctuateBareNumbers(
+    rawLines
+      .map((line) => ({ ...line, ...removeMarkup(line.text.slice(0, MAX_LINE_LENGTH)) }))
+      .filter(({ text }) => WORD_PATTERN.test(text)),
+  );
+  const hasListName = lines.length > 1 && LIST_NAME_PATTERN.test(lines[0].text);
+  const preambleCount = Math.max(countPreambleLines(lines), hasListName ? 1 : 0);
+  const nameLine = lines.find(
+    (line, index) =>
+      (index < preambleCount || (index === 0 && line.isHeadingOnly)) &&
+      !line.requiresMatch &&
+      createItems(line)[0]?.kind !== 'heading' &&
+      (LIST_NAME_PATTERN.test(line.text) || !line.text.endsWith(':')),
+  );
+  return {
+    name: nameLine?.text.replace(/:$/, '').replaceAll('\t', ' ') ?? '',
+    items: lines.flatMap((line, index) =>
+      createItems(index < preambleCount ? { ...line, requiresMatch: true } : line),
+    ),
+  };
+}
+
+/**
+ * Reads a list as a chat app, a notes app or a spreadsheet copies it. `name` is empty unless a line
+ * above the list names it.
+ *
+ * @example parseSetlistText('Friday\n1. Avalon\n2. Whispering').name // 'Friday'
+ */
+export function parseSetlistText(text) {
+  const lines = readChatLines(splitLines(text));
+  const delimiter = findTableDelimiter(lines);
+  if (delimiter) {
+    const tableText = lines.map((line) => line.text).join('\n');
+    return parseSetlistLines(convertRowsToLines(parseRows(tableText, delimiter)));
+  }
+  const hasLoneHeader = lines.length > 1 && parseHeaderRow([lines[0].text]);
+  if (hasLoneHeader) lines[0].requiresMatch = true;
+  return parseSetlistLines(
+    lines.map((line) => ({ ...line, text: joinCells(line.text.split(/ *\t */)) })),
+  );
+}

@@ -1,0 +1,139 @@
+import { parseSongDetails, startsWithSongDetail } from './songDetails';
+
+const BULLET = String.raw`(?:[-*+>]+\s+|-(?=\p{L})|[•◦▪▫‣⁃∙·●○■□►▸▶➤→–—☐☑☒✓✔・]\s*)`;
+const CHECKBOX = String.raw`\[[ xX]?\]\s*`;
+// "9.20 Special" and "26-2" have a digit straight after the punctuation, and a list number does not.
+const LIST_NUMBER = [
+  String.raw`(?:#|No\.? ?)?\p{Nd}{1,3}[a-z]?\s*(?:\.?[-–—:/.,;|．、]+(?!\p{Nd})|\.?[)）\]]|\t)`,
+  String.raw`[(\[（]\p{Nd}{1,3}[)\]）]`,
+  String.raw`(?:[a-z]|[ivx]{2,5})[.)]\s|[A-Z]\)\s|[IVX]{1,5}[.)]\s(?![A-Z]\.)`,
+].join('|');
+const LIST_MARKER_PATTERN = new RegExp(
+  String.raw`^${BULLET}?(?:${CHECKBOX})?(?:${LIST_NUMBER})?\s*`,
+  'u',
+);
+const SENDER_PATTERN = /^[^:：([\t]{1,40}(?:：|:(?!\d\d))\s*/;
+// With no library to ask, only one capitalised word counts as a sender, unless titles begin with it.
+const FIRST_NAME_SENDER_PATTERN =
+  /^(?!(?:Re|Suite|Medley|Hymn|Psalm|Theme|Intro|Prelude|Overture|Finale|Mission):)\p{Lu}\p{Ll}+: (?=\S)/u;
+const BARE_NUMBER_PATTERN = /^\d{1,3} +/;
+// A start time or a rank. Titles have these too: "9:20 Special", "#9 Dream".
+const SLOT_PATTERN = /^(?:\d{1,2}[:.]\d\d ?(?:[ap]m)?|#\d{1,3})\s+(?:[-–—]\s+)?/i;
+
+const FIELD_BREAK = String.raw`\s[-/•·=]+\s|\s*[–—|\t]\s*|\s-(?=\S)|-\s`;
+const FIELD_START_PATTERN = new RegExp(String.raw`${FIELD_BREAK}|^[(\[][^)\]]*[)\]]\s*`, 'g');
+// "by the Riverside" and "by Me" continue a title.
+const ARTIST_BREAK = String.raw`\sby\s(?!(?:the|[Mm][ey]|[Yy]our?|a)\b)|\s(?:feat|ft)\.?\s`;
+const TITLE_END_PATTERN = new RegExp(
+  String.raw`^(?:${FIELD_BREAK}|\s*[(\[{~（【]|${ARTIST_BREAK})`,
+);
+const BOUNDARY_PATTERN = /\s+|[-–—|,;:：/([{~（【]/g;
+const PARENTHESISED_WORDS_PATTERN = /\(([^()\s]+ [^()]+)\)/;
+
+// These bound the work for a line of prose.
+const MAX_FIELD_COUNT = 4;
+const MAX_TITLE_END_COUNT = 6;
+
+/**
+ * Removes one bullet, checkbox and list number.
+ *
+ * @example removeListMarker('1. 9 to 5') // '9 to 5'
+ */
+export function removeListMarker(line) {
+  return line.replace(LIST_MARKER_PATTERN, '') || line;
+}
+
+/** Returns the offsets where a title may end, last first. Punctuation inside titles is uncertain. */
+function listTitleEnds(text) {
+  const ends = [];
+  for (const { index } of text.matchAll(BOUNDARY_PATTERN)) {
+    const remainder = text.slice(index);
+    if (index === 0 || !/[\p{L}\p{N}]/u.test(text.slice(ends[0]?.index ?? 0, index))) continue;
+    if (TITLE_END_PATTERN.test(remainder) || startsWithSongDetail(remainder)) {
+      ends.unshift({ index, isCertain: true });
+    } else if (/^[,;:：]/.test(remainder)) {
+      ends.unshift({ index, isCertain: false });
+    }
+    if (ends.length === MAX_TITLE_END_COUNT) break;
+  }
+  return ends;
+}
+
+function createCandidate(title, { detailText = '', isCertain = true, isFirstField = true } = {}) {
+  return { title, detailText, isCertain, isFirstField };
+}
+
+function listShortenedCandidates(text, { prefix = '', isFirstField = true } = {}) {
+  return listTitleEnds(text).map(({ index, isCertain }) =>
+    createCandidate(text.slice(0, index), {
+      detailText: `${prefix}|${text.slice(index).replace(/^[-:：/]/, '')}`,
+      isCertain,
+      isFirstField,
+    }),
+  );
+}
+
+/** Reads the title from a later field, as in "Amy Winehouse - Valerie" or "(Eb) Valerie". */
+function listLaterFieldCandidates(text) {
+  return [...text.matchAll(FIELD_START_PATTERN)].slice(0, MAX_FIELD_COUNT).flatMap((match) => {
+    const offset = match.index + match[0].length;
+    const prefix = text.slice(0, offset);
+    const remainder = text.slice(offset);
+    return [
+      createCandidate(remainder, { detailText: prefix, isFirstField: false }),
+      ...listShortenedCandidates(remainder, { prefix, isFirstField: false }),
+    ];
+  });
+}
+
+/**
+ * Returns the readings of a line, from the whole line down to the most stripped one. Each is
+ * `{ title, detailText, isCertain, isFirstField }`. An uncertain one can at best be a medium match.
+ *
+ * @example listTitleCandidates('1. Valerie (Eb)').map(({ title }) => title)
+ * // ['1. Valerie (Eb)', 'Valerie (Eb)', '1. Valerie', 'Valerie']
+ */
+export function listTitleCandidates(line) {
+  const body = removeListMarker(line);
+  const afterSender = body.replace(SENDER_PATTERN, '');
+  const message = body === line ? removeListMarker(afterSender) : afterSender;
+  const texts = [...new Set([line, body, body.replace(SLOT_PATTERN, ''), message])];
+  const uncertainTitles = [
+    BARE_NUMBER_PATTERN.test(body) && body.replace(BARE_NUMBER_PATTERN, ''),
+    PARENTHESISED_WORDS_PATTERN.exec(body)?.[1],
+  ].filter(Boolean);
+
+  return [
+    ...texts.map((text) => createCandidate(text)),
+    ...texts.flatMap((text) => listShortenedCandidates(text)),
+    ...listLaterFieldCandidates(body),
+    ...uncertainTitles.map((title) => createCandidate(title, { isCertain: false })),
+  ];
+}
+
+function isUnambiguousDetail(remainder) {
+  if (remainder.startsWith('\t')) return true;
+  // "Minuet in G" and "Here I Am" end like a key. "Bb" and "capo 2" end no title.
+  if (/^ [\p{L}\p{N}]/u.test(remainder)) return /^ (?:[A-G][#b♯♭]|capo|key)/i.test(remainder);
+  if (/^(?:, A$|[-/]\S)/.test(remainder)) return false;
+  const bracketedText = /^\s*[([][^)\]]*/.exec(remainder)?.[0];
+  if (!bracketedText) return startsWithSongDetail(remainder);
+  const { performanceKey, capoFret } = parseSongDetails(bracketedText);
+  return Boolean(performanceKey || capoFret);
+}
+
+/**
+ * Splits a line without the library's help, removing only what is rarely part of a title.
+ *
+ * @example splitSongLine('2. Minuet in G (F) - Ines') // { title: 'Minuet in G', detailText: ' (F) - Ines' }
+ */
+export function splitSongLine(line) {
+  const message = line.replace(FIRST_NAME_SENDER_PATTERN, '');
+  const body = removeListMarker(startsWithSongDetail(message) ? line : message);
+  const end = listTitleEnds(body).findLast(
+    ({ index, isCertain }) => isCertain && isUnambiguousDetail(body.slice(index)),
+  );
+  const index = end?.index ?? body.length;
+  const title = body.slice(0, index).trim();
+  return { title: title.replace(/^["“«](.+)["”»]$/, '$1'), detailText: body.slice(index) };
+}
