@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FONTS, RADIUS, SIZE, SPACE } from '../constants/theme';
+import { useStyles } from '../contexts/ThemeContext';
+import { formatKey, MAJOR_KEYS, MINOR_KEYS } from '../lib/chords/keys';
+import { ActionButton } from './ActionButton';
+import { BottomSheet } from './BottomSheet';
+import { PressableArea } from './PressableArea';
+import { ThemedText } from './ThemedText';
+
+const KEY_GROUPS = [
+  { mode: 'major', label: 'Major', keys: MAJOR_KEYS },
+  { mode: 'minor', label: 'Minor', keys: MINOR_KEYS },
+];
+
+function KeyGroup({ label, keys, value, onSelect }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.group}>
+      <ThemedText role="heading" variant="sectionLabel" color="tertiaryTextColor">
+        {label}
+      </ThemedText>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {keys.map((musicKey) => (
+          <PressableArea
+            key={musicKey}
+            role="radio"
+            aria-checked={musicKey === value}
+            aria-label={formatKey(musicKey)}
+            onPress={() => onSelect(musicKey)}
+            style={[styles.key, musicKey === value && styles.selectedKey]}
+          >
+            <ThemedText
+              color={musicKey === value ? 'onAccentColor' : 'primaryTextColor'}
+              maxFontSizeMultiplier={1.2}
+              style={styles.keyLabel}
+            >
+              {formatKey(musicKey)}
+            </ThemedText>
+          </PressableArea>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * A sheet that picks a key such as 'Bb' or 'F#m', and closes. `mode` limits it to 'major' or
+ * 'minor' keys. The button named `clearLabel` picks null; a `clearLabel` of null removes it.
+ */
+export function KeyPickerSheet({
+  title = 'Key',
+  message,
+  mode,
+  clearLabel = 'No key',
+  value,
+  onChange,
+  onClose,
+}) {
+  function selectKey(musicKey) {
+    onClose();
+    onChange(musicKey);
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      footer={clearLabel && <ActionButton label={clearLabel} onPress={() => selectKey(null)} />}
+      onClose={onClose}
+    >
+      {Boolean(message) && <ThemedText color="secondaryTextColor">{message}</ThemedText>}
+      {KEY_GROUPS.filter((group) => !mode || group.mode === mode).map(({ label, keys }) => (
+        <KeyGroup key={label} label={label} keys={keys} value={value} onSelect={selectKey} />
+      ))}
+    </BottomSheet>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    group: { gap: SPACE.sm },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    key: {
+      // Five keys fill a row.
+      flexBasis: '17%',
+      flexGrow: 1,
+      minHeight: SIZE.touchTarget + SPACE.xs,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+    },
+    selectedKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
+    keyLabel: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },
+  });
