@@ -1,0 +1,16 @@
+export const ROUTES = {
+  tabs: 'Tabs',
+  library: 'Library',
+  setlists: 'Setlists',
+  tools: 'Tools',
+  viewer: 'Viewer',
+  chartEditor: 'ChartEditor',
+  manuscriptEditor: 'ManuscriptEditor',
+  import: 'Import',
+  capture: 'Capture',
+  splitBook: 'SplitBook',
+  setlistMatch: 'SetlistMatch',
+  categories: 'Categories',
+  settings: 'Settings',
+  archiveImport: 'ArchiveImport',
+};

@@ -1,0 +1,37 @@
+import { MAX_TEMPO_BPM, MAX_TITLE_LENGTH, MIN_TEMPO_BPM } from '../../constants/limits';
+import { inferChartKey } from '../charts/inferChartKey';
+import { createSearchText } from './searchText';
+import { createSortKey } from './sortKeys';
+
+function limitTempo(tempoBpm) {
+  return tempoBpm ? Math.min(Math.max(Math.round(tempoBpm), MIN_TEMPO_BPM), MAX_TEMPO_BPM) : null;
+}
+
+/**
+ * Fills the fields that a draft omits and computes the derived ones.
+ *
+ * @example completeScore({ type: 'chart', source: '| G | C | D | G |' }).inferredKey // 'G'
+ */
+export function completeScore(draft) {
+  const title = [...(draft.title ?? '').trim()].slice(0, MAX_TITLE_LENGTH).join('') || 'Untitled';
+  const composer = (draft.composer ?? '').trim();
+  const notes = draft.notes ?? '';
+  return {
+    ...draft,
+    title,
+    composer,
+    notes,
+    styleLabel: draft.styleLabel ?? '',
+    key: draft.key ?? null,
+    inferredKey: draft.type === 'chart' && !draft.key ? inferChartKey(draft.source) : null,
+    tempoBpm: limitTempo(draft.tempoBpm),
+    transposeSemitones: draft.transposeSemitones ?? 0,
+    accidentalPref: draft.accidentalPref ?? 'auto',
+    capoFret: draft.capoFret ?? 0,
+    pageCount: draft.pageCount ?? 1,
+    firstPageIndex: draft.firstPageIndex ?? 0,
+    sortKey: createSortKey(title),
+    composerSortKey: createSortKey(composer),
+    searchText: createSearchText({ title, composer, notes }),
+  };
+}

@@ -1,0 +1,45 @@
+import { assertByteLimit } from '../lib/import/ImportError';
+
+const CHUNK_BYTES = 256 * 1024;
+// File handles are synchronous on the phone, so long transfers must let the UI run.
+const MAX_BLOCKING_MS = 12;
+
+/** Returns an async function that yields to the event loop when it has not done so for a frame. */
+export function createYielder() {
+  let lastYieldMs = Date.now();
+  return async function yieldWhenDue() {
+    if (Date.now() - lastYieldMs < MAX_BLOCKING_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    lastYieldMs = Date.now();
+  };
+}
+
+/** Reads a whole file into one array and closes `reader`. A file over `maxBytes` is not read. */
+export async function readAllBytes(reader, maxBytes = Infinity) {
+  try {
+    assertByteLimit(reader.byteCount, maxBytes);
+    const yieldWhenDue = createYielder();
+    const bytes = new Uint8Array(reader.byteCount);
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+      bytes.set(await reader.read(offset, Math.min(CHUNK_BYTES, bytes.length - offset)), offset);
+      await yieldWhenDue();
+    }
+    return bytes;
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Creates or replaces the file at `relativePath` of the `files` adapter. */
+export async function writeAllBytes(files, relativePath, bytes) {
+  const writer = await files.openWriter(relativePath);
+  try {
+    const yieldWhenDue = createYielder();
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+      await writer.write(bytes.slice(offset, offset + CHUNK_BYTES));
+      await yieldWhenDue();
+    }
+  } finally {
+    await writer.close();
+  }
+}

@@ -1,0 +1,24 @@
+import { IN_LIST } from './defineTable';
+
+/** Returns every category with its `scoreCount`, ordered by name. */
+export async function listCategories(reader) {
+  const categories = await reader.getAll(
+    `SELECT *, (SELECT count(*) FROM ScoreCategory WHERE categoryId = id) AS scoreCount
+     FROM Category`,
+  );
+  return categories.sort((first, second) => first.name.localeCompare(second.name));
+}
+
+/** Returns the ScoreCategory rows of `scoreIds`. */
+export function listCategoryLinks(reader, scoreIds) {
+  return reader.getAll(`SELECT * FROM ScoreCategory WHERE scoreId ${IN_LIST}`, [
+    JSON.stringify(scoreIds),
+  ]);
+}
+
+export function deleteCategoryLinks(transaction, categoryId, scoreIds) {
+  return transaction.run(`DELETE FROM ScoreCategory WHERE categoryId = ? AND scoreId ${IN_LIST}`, [
+    categoryId,
+    JSON.stringify(scoreIds),
+  ]);
+}

@@ -1,0 +1,63 @@
+import { completeScore } from '../lib/scores/completeScore';
+import { createId } from './createId';
+import {
+  chordChartTable,
+  manuscriptTable,
+  notationTable,
+  scoreTable,
+  storedFileTable,
+} from './tables';
+
+const CONTENT_TABLES = [chordChartTable, manuscriptTable, notationTable];
+const JOINED_TABLES = [scoreTable, storedFileTable, ...CONTENT_TABLES];
+
+/** Returns a score with its content and its file's path and page sizes, or null. */
+export async function getScore(reader, scoreId) {
+  const [row] = await reader.getAll(
+    `SELECT Score.*, source, manuscript, notation, relativePath, pageSizes, contentHash
+     FROM Score
+     LEFT JOIN ChordChart ON ChordChart.scoreId = Score.id
+     LEFT JOIN Manuscript ON Manuscript.scoreId = Score.id
+     LEFT JOIN Notation ON Notation.scoreId = Score.id
+     LEFT JOIN StoredFile ON StoredFile.id = Score.fileId
+     WHERE Score.id = ?`,
+    [scoreId],
+  );
+  return row ? JOINED_TABLES.reduce((score, table) => table.parseRow(score), row) : null;
+}
+
+/** Stores drafts and returns the scores. A draft keeps its `id` and timestamps if it has them. */
+export async function insertScores(transaction, drafts) {
+  const now = Date.now();
+  const scores = drafts.map((draft) =>
+    completeScore({ createdAt: now, updatedAt: now, ...draft, id: draft.id ?? createId() }),
+  );
+  await scoreTable.insertRows(transaction, scores);
+  for (const table of CONTENT_TABLES) {
+    const [, contentColumn] = table.columns;
+    const contentRows = scores
+      .filter((score) => (score[contentColumn] ?? null) !== null)
+      .map((score) => ({ scoreId: score.id, [contentColumn]: score[contentColumn] }));
+    await table.insertRows(transaction, contentRows);
+  }
+  return scores;
+}
+
+/** Applies `changes` to a score and its content, and returns the updated score. */
+export async function updateScoreRow(transaction, scoreId, changes) {
+  const storedScore = await getScore(transaction, scoreId);
+  if (!storedScore) throw new Error(`scoreId ${scoreId} does not exist`);
+  const score = completeScore({ ...storedScore, ...changes, id: scoreId, updatedAt: Date.now() });
+  await scoreTable.updateRow(transaction, scoreId, score);
+  for (const table of CONTENT_TABLES) await table.updateRow(transaction, scoreId, changes);
+  return score;
+}
+
+/** Returns the Score rows whose stored file has `contentHash`. */
+export function findScoresByFileHash(reader, contentHash) {
+  return scoreTable.selectRows(
+    reader,
+    'fileId IN (SELECT id FROM StoredFile WHERE contentHash = ?) ORDER BY firstPageIndex',
+    [contentHash],
+  );
+}
