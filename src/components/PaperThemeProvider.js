@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { FONTS } from '../constants/theme';
+import { useColors } from '../contexts/ThemeContext';
+import { Icon } from './Icon';
+
+// Each font file has one weight. Asking for another makes Android fall back to the system font.
+const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } });
+const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> };
+
+function createPaperTheme(colors) {
+  const baseTheme = colors.isDark ? MD3DarkTheme : MD3LightTheme;
+  const elevationLevels = Object.keys(baseTheme.colors.elevation);
+  return {
+    ...baseTheme,
+    fonts: PAPER_FONTS,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accentColor,
+      onPrimary: colors.cardBackground,
+      primaryContainer: colors.accentBackground,
+      onPrimaryContainer: colors.onAccentColor,
+      secondaryContainer: colors.raisedBackground,
+      onSecondaryContainer: colors.primaryTextColor,
+      background: colors.screenBackground,
+      onBackground: colors.primaryTextColor,
+      surface: colors.cardBackground,
+      onSurface: colors.primaryTextColor,
+      surfaceVariant: colors.raisedBackground,
+      onSurfaceVariant: colors.secondaryTextColor,
+      outline: colors.trackColor,
+      outlineVariant: colors.dividerColor,
+      error: colors.errorColor,
+      backdrop: colors.backdropColor,
+      elevation: Object.fromEntries(elevationLevels.map((level) => [level, colors.cardBackground])),
+    },
+  };
+}
+
+/** Themes react-native-paper from the app's tokens. */
+export function PaperThemeProvider({ children }) {
+  const colors = useColors();
+  const theme = useMemo(() => createPaperTheme(colors), [colors]);
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {children}
+    </PaperProvider>
+  );
+}

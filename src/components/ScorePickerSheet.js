@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../constants/theme';
+import { useScoreSearch } from '../hooks/useScoreSearch';
+import { formatCount } from '../lib/text/formatValues';
+import { ActionButton } from './ActionButton';
+import { BottomSheet } from './BottomSheet';
+import { CheckMark } from './CheckMark';
+import { EmptyListMessage } from './EmptyListMessage';
+import { PressableArea } from './PressableArea';
+import { QueryContent } from './QueryContent';
+import { ScoreSummary } from './ScoreSummary';
+import { SearchField } from './SearchField';
+
+function NoScoresMessage({ hasQuery }) {
+  return hasQuery ? (
+    <EmptyListMessage icon="search-outline" title="No matches" message="Try fewer words." />
+  ) : (
+    <EmptyListMessage
+      icon="musical-notes-outline"
+      title="Your library is empty"
+      message="Type or import some music in the Library tab first."
+    />
+  );
+}
+
+function ScorePicker({ isMultiple, initialQuery, onPick }) {
+  const [query, setQuery] = useState(initialQuery);
+  const [selectedScores, setSelectedScores] = useState([]);
+  const search = useScoreSearch({ query });
+
+  function renderScore({ item: score }) {
+    const otherScores = selectedScores.filter(({ id }) => id !== score.id);
+    const isChecked = otherScores.length < selectedScores.length;
+    const toggleScore = () => setSelectedScores(isChecked ? otherScores : [...otherScores, score]);
+    return (
+      <PressableArea
+        role={isMultiple ? 'checkbox' : 'button'}
+        aria-checked={isMultiple ? isChecked : undefined}
+        onPress={isMultiple ? toggleScore : () => onPick([score])}
+        style={styles.row}
+      >
+        <ScoreSummary score={score} />
+        {isMultiple && <CheckMark isChecked={isChecked} />}
+      </PressableArea>
+    );
+  }
+
+  const selectedCount = selectedScores.length;
+  return (
+    <>
+      <SearchField value={query} onChangeText={setQuery} autoFocus={!isMultiple} />
+      <View style={styles.results}>
+        <QueryContent query={search}>
+          {({ scores }) =>
+            scores.length === 0 ? (
+              <NoScoresMessage hasQuery={query !== ''} />
+            ) : (
+              <FlashList
+                data={scores}
+                renderItem={renderScore}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+              />
+            )
+          }
+        </QueryContent>
+      </View>
+      {isMultiple && (
+        <ActionButton
+          variant="primary"
+          isLarge
+          label={selectedCount ? `Add ${formatCount(selectedCount, 'song')}` : 'Choose songs'}
+          disabled={selectedCount === 0}
+          onPress={() => onPick(selectedScores)}
+          style={styles.addButton}
+        />
+      )}
+    </>
+  );
+}
+
+/** Searches the library, closes, and calls `onPick` with score summaries in the order chosen. */
+export function ScorePickerSheet({
+  title,
+  isMultiple = false,
+  initialQuery = '',
+  onPick,
+  onClose,
+}) {
+  function pickScores(scores) {
+    onClose();
+    onPick(scores);
+  }
+
+  return (
+    <BottomSheet title={title} isTall onClose={onClose}>
+      <ScorePicker isMultiple={isMultiple} initialQuery={initialQuery} onPick={pickScores} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  addButton: { marginBottom: SPACE.md },
+});

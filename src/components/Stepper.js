@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZE } from '../constants/theme';
+import { useStyles } from '../contexts/ThemeContext';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+/** A number with buttons named "Decrease <label>" and "Increase <label>". */
+export function Stepper({ label, value, min, max, step = 1, valueText = value, onChange, style }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.frame, style]}>
+      <IconButton
+        icon="remove"
+        iconSize={20}
+        label={`Decrease ${label}`}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <ThemedText variant="rowTitle" isTabular aria-live="polite" style={styles.value}>
+        {valueText}
+      </ThemedText>
+      <IconButton
+        icon="add"
+        iconSize={20}
+        label={`Increase ${label}`}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    frame: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      backgroundColor: colors.screenBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+    },
+    value: { flexGrow: 1, minWidth: 56, fontSize: 15, textAlign: 'center' },
+  });

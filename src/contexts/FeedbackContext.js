@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+
+export const FeedbackContext = createContext(null);
+
+/**
+ * Returns stable functions that talk to the user:
+ * - `showMessage({ text, actionLabel, onAction })` shows a passing message, such as one with Undo.
+ * - `requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves
+ *   to the user's answer.
+ * - `runAction(task, failureText)` awaits `task()` and resolves to true, or shows the failure and
+ *   resolves to false. Without `failureText` it says that the change was not saved.
+ */
+export function useFeedback() {
+  return useContext(FeedbackContext);
+}

@@ -1,0 +1,37 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { findScoreIds, listScoreSummaries } from '../storage/scoreSearch';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+async function loadScoresById(database) {
+  const summaries = await listScoreSummaries(database);
+  return new Map(summaries.map((summary) => [summary.id, summary]));
+}
+
+/**
+ * Searches the library. Summaries load once for each change of the library, and a keystroke
+ * fetches only ids. `filter` is the argument of `findScoreIds`. `data` is `{ scores, scoresById }`.
+ */
+export function useScoreSearch(filter) {
+  const summaryQuery = useDatabaseQuery(['scoreSummaries'], loadScoresById);
+  const idQuery = useDatabaseQuery(
+    ['scoreIds', filter],
+    (database) => findScoreIds(database, filter),
+    { placeholderData: keepPreviousData, structuralSharing: false, gcTime: 0 },
+  );
+
+  const scoresById = summaryQuery.data;
+  const scoreIds = idQuery.data;
+  const data = useMemo(() => {
+    if (!scoresById || !scoreIds) return undefined;
+    // The two queries finish separately, so either may be one change ahead.
+    return { scoresById, scores: scoreIds.map((id) => scoresById.get(id)).filter(Boolean) };
+  }, [scoresById, scoreIds]);
+
+  return {
+    data,
+    error: summaryQuery.error ?? idQuery.error,
+    refetch: () => Promise.all([summaryQuery.refetch(), idQuery.refetch()]),
+  };
+}
