@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { CategoryNameSheet } from '../../components/CategoryNameSheet';
+import { FormScroll } from '../../components/FormScroll';
+import { ListRow } from '../../components/ListRow';
+import { QueryContent } from '../../components/QueryContent';
+import { RowGroup } from '../../components/RowGroup';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { CATEGORY_KINDS } from '../../constants/categoryKinds';
+import { useCategories } from '../../hooks/useCategories';
+import { CategoryRow } from './CategoryRow';
+
+export function CategoriesScreen({ navigation }) {
+  const categoryQuery = useCategories();
+  const [nameRequest, setNameRequest] = useState(null);
+
+  function renderGroup(categoryKind, categories) {
+    return (
+      <RowGroup key={categoryKind.kind} title={categoryKind.label}>
+        {categories
+          .filter((category) => category.kind === categoryKind.kind)
+          .map((category) => (
+            <CategoryRow
+              key={category.id}
+              category={category}
+              icon={categoryKind.icon}
+              onRename={() => setNameRequest({ categoryKind, category })}
+            />
+          ))}
+        <ListRow
+          icon="add"
+          label={`New ${categoryKind.noun}`}
+          onPress={() => setNameRequest({ categoryKind })}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <ScreenLayout>
+      <ScreenHeader title="Categories" isCentered onBack={navigation.goBack} />
+      <QueryContent query={categoryQuery}>
+        {(categories) => (
+          <FormScroll>
+            {CATEGORY_KINDS.map((categoryKind) => renderGroup(categoryKind, categories))}
+          </FormScroll>
+        )}
+      </QueryContent>
+      {nameRequest && <CategoryNameSheet {...nameRequest} onClose={() => setNameRequest(null)} />}
+    </ScreenLayout>
+  );
+}

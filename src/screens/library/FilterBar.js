@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '../../components/ThemedText';
+import { SPACE } from '../../constants/theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { formatCount } from '../../lib/text/formatValues';
+import { FilterChips } from './FilterChips';
+import { SortButton } from './SortButton';
+
+export function FilterBar({ resultCount, ...chipProps }) {
+  const isWide = useIsWideLayout();
+  return (
+    <View style={styles.bar}>
+      <FilterChips {...chipProps} />
+      {isWide && (
+        <View style={styles.summary}>
+          <ThemedText variant="detail" color="tertiaryTextColor" isTabular>
+            {formatCount(resultCount, 'score')}
+          </ThemedText>
+          <SortButton showsLabel />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACE.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+  },
+});

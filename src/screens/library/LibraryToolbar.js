@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { SPACE } from '../../constants/theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { LibraryActions } from './LibraryActions';
+import { SortButton } from './SortButton';
+
+export function LibraryToolbar({ query, onQueryChange }) {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <View style={{ paddingTop: insets.top }}>
+      {!isWide && (
+        <ScreenHeader title="Library">
+          <LibraryActions />
+        </ScreenHeader>
+      )}
+      <View style={[styles.row, isWide && styles.wideRow]}>
+        <SearchField value={query} onChangeText={onQueryChange} style={styles.search} />
+        {isWide ? <LibraryActions /> : <SortButton />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  wideRow: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingTop: SPACE.md },
+  search: { flex: 1 },
+});

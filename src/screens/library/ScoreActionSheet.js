@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { AddToSetlistSheet } from '../../components/AddToSetlistSheet';
+import { BackingTrackSheet } from '../../components/backingTrack/BackingTrackSheet';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { ScoreDetailsSheet } from '../../components/ScoreDetailsSheet';
+import { ScoreSummary } from '../../components/ScoreSummary';
+import { ShareScoreSheet } from '../../components/ShareScoreSheet';
+import { ROUTES } from '../../constants/routes';
+import { SCORE_TYPES } from '../../constants/scoreTypes';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useDatabase } from '../../contexts/StorageContext';
+import { duplicateScore } from '../../services/duplicateScore';
+import { AssignCategoriesSheet } from './AssignCategoriesSheet';
+import { useDeleteScores } from './useDeleteScores';
+
+const EDITOR_ROUTES = { chart: ROUTES.chartEditor, manuscript: ROUTES.manuscriptEditor };
+
+/** The long-press menu of a score, and the sheets that it leads to. */
+export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
+  const navigation = useNavigation();
+  const database = useDatabase();
+  const { runAction, showMessage } = useFeedback();
+  const confirmAndDeleteScores = useDeleteScores();
+  const [nextSheet, setNextSheet] = useState(null);
+  const scoreId = score.id;
+
+  if (nextSheet === 'details') return <ScoreDetailsSheet scoreId={scoreId} onClose={onClose} />;
+  if (nextSheet === 'track') return <BackingTrackSheet scoreId={scoreId} onClose={onClose} />;
+  if (nextSheet === 'share') return <ShareScoreSheet scoreId={scoreId} onClose={onClose} />;
+  if (nextSheet === 'setlist') return <AddToSetlistSheet scoreIds={[scoreId]} onClose={onClose} />;
+  if (nextSheet === 'categories') {
+    return <AssignCategoriesSheet scoreIds={[scoreId]} onClose={onClose} />;
+  }
+
+  function openRoute(routeName) {
+    onClose();
+    navigation.navigate(routeName, { scoreId });
+  }
+
+  function editScore() {
+    if (EDITOR_ROUTES[score.type]) openRoute(EDITOR_ROUTES[score.type]);
+    else setNextSheet('details');
+  }
+
+  function startSelection() {
+    onClose();
+    onSelect(scoreId);
+  }
+
+  function copyScore() {
+    onClose();
+    return runAction(async () => {
+      const copy = await duplicateScore(database, scoreId);
+      showMessage({ text: `Added “${copy.title}”` });
+    });
+  }
+
+  function deleteScore() {
+    onClose();
+    return confirmAndDeleteScores([scoreId], `“${score.title}”`);
+  }
+
+  const details = [SCORE_TYPES[score.type].label, score.tempoBpm && `${score.tempoBpm} BPM`];
+  const categoryNames = categories
+    .filter((category) => score.categoryIds.includes(category.id))
+    .map((category) => category.name);
+  const canSplit = ['pdf', 'image'].includes(score.type) && score.pageCount > 1;
+
+  return (
+    <BottomSheet
+      title={score.title}
+      header={<ScoreSummary score={score} details={details} />}
+      onClose={onClose}
+    >
+      <RowGroup isRaised>
+        <ListRow icon="create-outline" label="Edit" onPress={editScore} />
+        <ListRow
+          icon="list-outline"
+          label="Add to setlist"
+          onPress={() => setNextSheet('setlist')}
+        />
+        <ListRow
+          icon="pricetag-outline"
+          label="Categories"
+          value={categoryNames.join(', ')}
+          onPress={() => setNextSheet('categories')}
+        />
+        <ListRow
+          icon="headset-outline"
+          label="Backing track"
+          value={score.hasBackingTrack ? 'Attached' : ''}
+          onPress={() => setNextSheet('track')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          label="Details and notes"
+          onPress={() => setNextSheet('details')}
+        />
+        {canSplit && (
+          <ListRow
+            icon="cut-outline"
+            label="Split into songs"
+            onPress={() => openRoute(ROUTES.splitBook)}
+          />
+        )}
+      </RowGroup>
+      <RowGroup isRaised>
+        <ListRow icon="checkmark-circle-outline" label="Select" onPress={startSelection} />
+        <ListRow icon="copy-outline" label="Duplicate" onPress={copyScore} />
+        <ListRow icon="share-outline" label="Share" onPress={() => setNextSheet('share')} />
+      </RowGroup>
+      <RowGroup isRaised>
+        <ListRow icon="trash-outline" label="Delete" isDestructive onPress={deleteScore} />
+      </RowGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { useCallback, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ROUTES } from '../../constants/routes';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { CategorySidebar } from './CategorySidebar';
+import { EmptyLibrary } from './EmptyLibrary';
+import { FilterBar } from './FilterBar';
+import { LibraryToolbar } from './LibraryToolbar';
+import { NoResultsMessage } from './NoResultsMessage';
+import { ScoreActionSheet } from './ScoreActionSheet';
+import { ScoreList } from './ScoreList';
+import { SelectionBar } from './SelectionBar';
+import { useLibrarySearch } from './useLibrarySearch';
+import { useSelection } from './useSelection';
+
+export function ScoreLibraryScreen({ navigation }) {
+  const isWide = useIsWideLayout();
+  const library = useLibrarySearch();
+  const selection = useSelection();
+  const [actionScoreId, setActionScoreId] = useState(null);
+
+  const openScore = useCallback(
+    (scoreId) => {
+      Keyboard.dismiss();
+      navigation.navigate(ROUTES.viewer, { scoreId });
+    },
+    [navigation],
+  );
+
+  function renderLibrary({ scoresById }) {
+    if (scoresById.size === 0) return <EmptyLibrary />;
+    const actionScore = scoresById.get(actionScoreId);
+    return (
+      <View style={styles.panes}>
+        {isWide && (
+          <CategorySidebar
+            categories={library.categories}
+            filter={library.filter}
+            scoreCount={scoresById.size}
+            onFilterChange={library.setFilter}
+          />
+        )}
+        <View style={styles.main}>
+          <LibraryToolbar query={library.query} onQueryChange={library.setQuery} />
+          <FilterBar
+            categories={library.categories}
+            filter={library.filter}
+            scoresById={scoresById}
+            resultCount={library.scores.length}
+            onFilterChange={library.setFilter}
+          />
+          {library.scores.length === 0 ? (
+            <NoResultsMessage query={library.query} onClear={library.clearSearch} />
+          ) : (
+            <ScoreList
+              scores={library.scores}
+              categories={library.categories}
+              searchKey={library.searchKey}
+              selectedIds={selection.selectedIds}
+              onPress={selection.selectedIds ? selection.toggleScore : openScore}
+              onShowActions={setActionScoreId}
+            />
+          )}
+          {selection.selectedIds && <SelectionBar selection={selection} scores={library.scores} />}
+        </View>
+        {actionScore && (
+          <ScoreActionSheet
+            score={actionScore}
+            categories={library.categories}
+            onSelect={selection.toggleScore}
+            onClose={() => setActionScoreId(null)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenLayout edges={[]}>
+      <QueryContent query={library.search}>{renderLibrary}</QueryContent>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckMark } from '../../components/CheckMark';
+import { IconButton } from '../../components/IconButton';
+import { PressableArea } from '../../components/PressableArea';
+import { ScoreSummary } from '../../components/ScoreSummary';
+import { StatusPill } from '../../components/StatusPill';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+
+const MAX_PILL_COUNT = 3;
+
+/** One score of the library. `isSelected` is undefined unless scores are being selected. */
+export const ScoreRow = memo(function ScoreRow({
+  score,
+  categories,
+  isFirst,
+  isLast,
+  isSelected,
+  showsCategoryPills,
+  onPress,
+  onShowActions,
+}) {
+  const styles = useStyles(createStyles);
+  const isSelecting = isSelected !== undefined;
+  const categoryNames = categories
+    .filter((category) => score.categoryIds.includes(category.id))
+    .map((category) => category.name);
+
+  return (
+    <View
+      style={[styles.row, isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}
+    >
+      <PressableArea
+        testID="score-row"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        onPress={() => onPress(score.id)}
+        onLongPress={isSelecting ? undefined : () => onShowActions(score.id)}
+        style={styles.summary}
+      >
+        <ScoreSummary score={score} details={showsCategoryPills ? [] : categoryNames}>
+          {showsCategoryPills && (
+            <View style={styles.pills}>
+              {categoryNames.slice(0, MAX_PILL_COUNT).map((name, pillIndex) => (
+                <StatusPill key={pillIndex} label={name} />
+              ))}
+            </View>
+          )}
+        </ScoreSummary>
+        {isSelecting && (
+          <View style={styles.checkMark}>
+            <CheckMark isChecked={isSelected} />
+          </View>
+        )}
+      </PressableArea>
+      {!isSelecting && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          iconSize={18}
+          color="secondaryTextColor"
+          label={`More for ${score.title}`}
+          onPress={() => onShowActions(score.id)}
+        />
+      )}
+    </View>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderWidth: SIZE.hairline,
+    },
+    firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+    // Padding replaces the border, so that every row has the same height.
+    laterRow: { borderTopWidth: 0, paddingTop: SIZE.hairline },
+    lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    summary: {
+      flex: 1,
+      flexDirection: 'row',
+      paddingLeft: SPACE.sm + SPACE.xs,
+      paddingVertical: 10,
+    },
+    pills: { flexDirection: 'row', gap: SPACE.xs, width: 260 },
+    checkMark: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  });

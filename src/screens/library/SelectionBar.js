@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { AddToSetlistSheet } from '../../components/AddToSetlistSheet';
+import { IconButton } from '../../components/IconButton';
+import { ThemedText } from '../../components/ThemedText';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+import { formatCount } from '../../lib/text/formatValues';
+import { AssignCategoriesSheet } from './AssignCategoriesSheet';
+import { useDeleteScores } from './useDeleteScores';
+
+/** The actions on the selected scores. `scores` are the listed ones, for "Select all". */
+export function SelectionBar({ selection, scores }) {
+  const styles = useStyles(createStyles);
+  const confirmAndDeleteScores = useDeleteScores();
+  const [openSheet, setOpenSheet] = useState(null);
+  const scoreIds = [...selection.selectedIds];
+  const isEmpty = scoreIds.length === 0;
+  const closeSheet = () => setOpenSheet(null);
+
+  async function deleteSelection() {
+    const description = formatCount(scoreIds.length, 'score');
+    if (await confirmAndDeleteScores(scoreIds, description)) selection.endSelection();
+  }
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <ThemedText variant="rowTitle" isTabular style={styles.fill}>
+          {scoreIds.length} selected
+        </ThemedText>
+        <ActionButton
+          variant="text"
+          label="Select all"
+          onPress={() => selection.selectScores(scores)}
+        />
+        <ActionButton variant="text" label="Done" onPress={selection.endSelection} />
+      </View>
+      <View style={styles.row}>
+        <ActionButton
+          label="Add to setlist"
+          disabled={isEmpty}
+          onPress={() => setOpenSheet('setlist')}
+          style={styles.fill}
+        />
+        <ActionButton
+          label="Categories"
+          disabled={isEmpty}
+          onPress={() => setOpenSheet('categories')}
+          style={styles.fill}
+        />
+        <IconButton
+          variant="raised"
+          icon="trash-outline"
+          color="errorColor"
+          label="Delete selected"
+          disabled={isEmpty}
+          onPress={deleteSelection}
+        />
+      </View>
+      {openSheet === 'setlist' && <AddToSetlistSheet scoreIds={scoreIds} onClose={closeSheet} />}
+      {openSheet === 'categories' && (
+        <AssignCategoriesSheet scoreIds={scoreIds} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    bar: {
+      backgroundColor: colors.cardBackground,
+      borderTopColor: colors.dividerColor,
+      borderTopWidth: SIZE.hairline,
+      paddingBottom: SPACE.sm,
+      paddingHorizontal: SPACE.md,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    fill: { flex: 1 },
+  });
