@@ -1,0 +1,42 @@
+import { readWord } from './tokenizeLine';
+
+// A root starts a new word after a barline or a finished symbol, but not after "D/", "[" or "4".
+function needsSpaceBeforeRoot(previousWord) {
+  if (/[|\]]$|\|[:.]$/.test(previousWord)) return true;
+  return !['unknown', 'rest', 'slash'].includes(readWord(previousWord).kind);
+}
+
+function getInsertion({ text, spacing }, textBefore, textAfter) {
+  const previousWord = /\S*$/.exec(textBefore.slice(textBefore.lastIndexOf('\n') + 1))[0];
+  if (spacing === 'none') return text;
+  if (spacing === 'root')
+    return previousWord && needsSpaceBeforeRoot(previousWord) ? ` ${text}` : text;
+  const suffix = spacing === 'both' && !textAfter.startsWith(' ') ? ' ' : '';
+  return `${previousWord ? ' ' : ''}${text}${suffix}`;
+}
+
+/**
+ * Replaces the selection with the text of an editor key, and returns the new `source` and `caret`.
+ * The key's `spacing` adds the spaces that the syntax needs: `none`, `before`, `both`, or `root`
+ * (before, unless the note continues the previous word). The caret ends up `caretBack` characters
+ * from the end of the key's text, when that is given.
+ *
+ * @example insertKeyText('| C', { start: 3, end: 3 }, { text: '|', spacing: 'both' }).source // '| C | '
+ */
+export function insertKeyText(source, selection, key) {
+  const textBefore = source.slice(0, selection.start);
+  const textAfter = source.slice(selection.end);
+  const insertion = getInsertion(key, textBefore, textAfter);
+  const caretOffset = key.caretBack ? insertion.trimEnd().length - key.caretBack : insertion.length;
+  return { source: textBefore + insertion + textAfter, caret: textBefore.length + caretOffset };
+}
+
+/**
+ * Returns the zero-based line of a position in `source`, and that line's text before the position.
+ *
+ * @example locateOffset('| C |\n| G |', 8) // { lineIndex: 1, textBefore: '| ' }
+ */
+export function locateOffset(source, offset) {
+  const lines = source.slice(0, offset).split('\n');
+  return { lineIndex: lines.length - 1, textBefore: lines.at(-1) };
+}

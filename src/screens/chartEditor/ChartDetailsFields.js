@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KeyPickerSheet } from '../../components/KeyPickerSheet';
+import { LabeledField, PickerField } from '../../components/LabeledField';
+import { OptionSheet } from '../../components/OptionSheet';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { SPACE } from '../../constants/theme';
+import { TIME_SIGNATURES } from '../../constants/timeSignatures';
+import { formatKey, transposeKey } from '../../lib/chords/keys';
+import { parseTempoText } from '../../lib/scores/parseDetails';
+
+const TIME_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
+
+// While its text is not a valid tempo, the chart keeps the tempo that it had before the edit.
+function useTempoText(tempoBpm, onType) {
+  const [edit, setEdit] = useState(null);
+  const currentEdit = edit?.tempoBpm === tempoBpm ? edit : null;
+  const text = currentEdit?.text ?? String(tempoBpm ?? '');
+
+  function changeText(nextText) {
+    const previousBpm = currentEdit ? currentEdit.previousBpm : tempoBpm;
+    const { value = previousBpm } = parseTempoText(nextText);
+    setEdit({ text: nextText, tempoBpm: value, previousBpm });
+    onType('tempoBpm', value);
+  }
+
+  const { error } = parseTempoText(text);
+  return { value: text, error, onChangeText: changeText, onBlur: () => error || setEdit(null) };
+}
+
+/** The chart's header fields. The key shown and picked is the sounding one. */
+export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onType }) {
+  const [openPicker, setOpenPicker] = useState(null);
+  const tempoProps = useTempoText(draft.tempoBpm, onType);
+  const closePicker = () => setOpenPicker(null);
+  const bindText = (field) => ({
+    value: draft[field],
+    onChangeText: (text) => onType(field, text),
+    autoCapitalize: 'words',
+    maxLength: MAX_TITLE_LENGTH,
+  });
+
+  const textCellStyle = isWide ? styles.wideCell : styles.cell;
+  const composerField = (
+    <LabeledField label="Composer" style={textCellStyle} {...bindText('composer')} />
+  );
+  const feelField = <LabeledField label="Feel" style={textCellStyle} {...bindText('styleLabel')} />;
+
+  return (
+    <View style={styles.rows}>
+      <View style={styles.row}>
+        <LabeledField
+          label="Title"
+          placeholder="Untitled"
+          style={styles.cell}
+          {...bindText('title')}
+        />
+        {isWide && composerField}
+      </View>
+      {!isWide && (
+        <View style={styles.row}>
+          {composerField}
+          {feelField}
+        </View>
+      )}
+      <View style={styles.row}>
+        <PickerField
+          label="Key"
+          value={soundingKey && formatKey(soundingKey)}
+          placeholder="Auto"
+          onPress={() => setOpenPicker('key')}
+          style={styles.cell}
+        />
+        <LabeledField
+          label="Tempo"
+          placeholder="BPM"
+          inputMode="numeric"
+          maxLength={3}
+          style={styles.cell}
+          {...tempoProps}
+        />
+        <PickerField
+          label="Time"
+          value={draft.timeSig}
+          onPress={() => setOpenPicker('timeSig')}
+          style={styles.cell}
+        />
+        {isWide && feelField}
+      </View>
+      {openPicker === 'key' && (
+        <KeyPickerSheet
+          message="This names the key and leaves the chords as they are. To move them, use Transpose."
+          clearLabel="Work it out from the chords"
+          value={soundingKey}
+          onChange={(key) => onChange('key', key && transposeKey(key, -draft.transposeSemitones))}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'timeSig' && (
+        <OptionSheet
+          title="Time signature"
+          options={TIME_OPTIONS}
+          value={draft.timeSig}
+          onChange={(timeSig) => onChange('timeSig', timeSig)}
+          onClose={closePicker}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACE.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  cell: { flex: 1 },
+  wideCell: { width: '36%' },
+});

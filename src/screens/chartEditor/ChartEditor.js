@@ -1,0 +1,188 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AccidentalControl } from '../../components/AccidentalControl';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { TransposeControl } from '../../components/TransposeControl';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useSettings } from '../../contexts/SettingsContext';
+import { useStyles } from '../../contexts/ThemeContext';
+import { layoutChartBlocks } from '../../lib/charts/layoutChartBlocks';
+import { getSoundingKey } from '../../lib/scores/scoreKeys';
+import { ChartDetailsFields } from './ChartDetailsFields';
+import { ChartEditorHeader, DetailsToggle, EditorTitle } from './ChartEditorHeader';
+import { ChartPreview } from './ChartPreview';
+import { ChartViewSheet } from './ChartViewSheet';
+import { ChordKeyBar } from './ChordKeyBar';
+import { SourceField } from './SourceField';
+import { SourceStatus } from './SourceStatus';
+import { SyntaxHelpSheet } from './SyntaxHelpSheet';
+import { useChartDraft } from './useChartDraft';
+import { useSourceCaret } from './useSourceCaret';
+
+const TABLET_MIN_SIDE = 600;
+// Below this height, which an open keyboard leaves, only the source and the page are shown.
+const MIN_UNCROWDED_HEIGHT = 380;
+const SOURCE_FONT_SIZES = { phone: 14, tablet: 15 };
+
+/** The editor of one chart: its details and source, beside or under the live page. */
+export function ChartEditor({ score, initialTitle, setlistItemId }) {
+  const styles = useStyles(createStyles);
+  const { width, height } = useWindowDimensions();
+  const { instrument, showsNashvilleNumbers, textScale } = useSettings().settings;
+  const { draft, changeField, typeInField, history, autosave } = useChartDraft({
+    score,
+    initialTitle,
+    setlistItemId,
+  });
+  const changeSource = useCallback((source) => typeInField('source', source), [typeInField]);
+  const { caret, inputProps, moveCaret, insertKey } = useSourceCaret(draft.source, changeSource);
+  const [openSheet, setOpenSheet] = useState(null);
+  const [isDetailsExpanded, setIsDetailsExpanded] = useState(!score);
+  const [isSourceFocused, setIsSourceFocused] = useState(false);
+  const [bodyHeight, setBodyHeight] = useState(height);
+
+  // The page may trail the text by a frame, so a long chart never delays a keystroke.
+  const shownDraft = useDeferredValue(draft);
+  const {
+    chart,
+    key: sourceKey,
+    pages,
+  } = useMemo(
+    () => layoutChartBlocks(shownDraft, { instrument, showsNashvilleNumbers, textScale }),
+    [shownDraft, instrument, showsNashvilleNumbers, textScale],
+  );
+  const soundingKey = getSoundingKey({ ...draft, inferredKey: sourceKey });
+
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
+  const isLandscape = width > height;
+  const hasToolsInHeader = width >= SIZE.twoPaneMinWidth;
+  const isCrowded = isSourceFocused && bodyHeight < MIN_UNCROWDED_HEIGHT;
+  const showsDetails = isTablet ? !isCrowded : isDetailsExpanded;
+
+  const tools = (
+    <View style={[styles.tools, hasToolsInHeader && styles.headerTools]}>
+      <TransposeControl
+        sourceKey={sourceKey}
+        semitones={draft.transposeSemitones}
+        accidentalPref={draft.accidentalPref}
+        onChange={(semitones) => changeField('transposeSemitones', semitones)}
+        style={styles.transposeControl}
+      />
+      <AccidentalControl
+        value={draft.accidentalPref}
+        onChange={(value) => changeField('accidentalPref', value)}
+      />
+    </View>
+  );
+
+  const title = isTablet ? (
+    <EditorTitle isNew={!score} autosave={autosave} />
+  ) : (
+    <DetailsToggle
+      draft={draft}
+      soundingKey={soundingKey}
+      isExpanded={isDetailsExpanded}
+      onPress={() => setIsDetailsExpanded(!isDetailsExpanded)}
+    />
+  );
+
+  return (
+    <ScreenLayout edges={['bottom']}>
+      <ChartEditorHeader
+        title={title}
+        tools={hasToolsInHeader && tools}
+        history={history}
+        isCompact={!hasToolsInHeader}
+        onShowViewOptions={() => setOpenSheet('view')}
+      />
+      <View
+        style={[styles.body, isLandscape && styles.landscapeBody]}
+        onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+      >
+        {(isTablet || isLandscape || !showsDetails) && (
+          <ChartPreview
+            pages={pages}
+            caret={caret}
+            onSelectOffset={moveCaret}
+            style={[styles.preview, isLandscape && styles.landscapePreview]}
+          />
+        )}
+        <View style={styles.editingPane}>
+          {showsDetails && (
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.details}>
+              <ChartDetailsFields
+                draft={draft}
+                soundingKey={soundingKey}
+                isWide={isTablet}
+                onChange={changeField}
+                onType={typeInField}
+              />
+            </ScrollView>
+          )}
+          {!hasToolsInHeader && !isCrowded && tools}
+          <View style={[styles.sourceCard, isSourceFocused && styles.focusedCard]}>
+            <SourceField
+              source={draft.source}
+              caret={caret}
+              fontSize={SOURCE_FONT_SIZES[isTablet ? 'tablet' : 'phone']}
+              inputProps={{
+                ...inputProps,
+                onFocus() {
+                  setIsSourceFocused(true);
+                  setIsDetailsExpanded(false);
+                },
+                onBlur: () => setIsSourceFocused(false),
+              }}
+            />
+            <SourceStatus
+              chart={chart}
+              autosave={isTablet ? null : autosave}
+              onJump={moveCaret}
+              onShowHelp={() => setOpenSheet('help')}
+            />
+          </View>
+        </View>
+      </View>
+      {(isTablet || !showsDetails) && <ChordKeyBar isOneRow={isLandscape} onPressKey={insertKey} />}
+      {openSheet === 'help' && <SyntaxHelpSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'view' && (
+        <ChartViewSheet
+          capoFret={draft.capoFret}
+          soundingKey={soundingKey}
+          onChangeCapo={(fret) => changeField('capoFret', fret)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const PANE_PADDING = SPACE.sm + SPACE.xs;
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    body: { flex: 1 },
+    landscapeBody: { flexDirection: 'row-reverse' },
+    preview: { flex: 0.9 },
+    landscapePreview: {
+      flex: 1.05,
+      margin: PANE_PADDING,
+      marginLeft: 0,
+      borderRadius: RADIUS.control,
+    },
+    editingPane: { flex: 1, gap: SPACE.sm, padding: PANE_PADDING },
+    details: { flexGrow: 0 },
+    tools: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    headerTools: { marginHorizontal: SPACE.sm },
+    transposeControl: { flexGrow: 1, flexShrink: 1, minWidth: 180 },
+    sourceCard: {
+      flex: 1,
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+      overflow: 'hidden',
+    },
+    focusedCard: { borderColor: colors.accentColor },
+  });

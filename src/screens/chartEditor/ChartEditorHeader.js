@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { EditorHeader } from '../../components/EditorHeader';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { PressableArea } from '../../components/PressableArea';
+import { SaveStatus } from '../../components/SaveStatus';
+import { ThemedText } from '../../components/ThemedText';
+import { SIZE, SPACE } from '../../constants/theme';
+import { formatKey } from '../../lib/chords/keys';
+
+/** The title and a summary of the details, as the button that shows and hides their fields. */
+export function DetailsToggle({ draft, soundingKey, isExpanded, onPress }) {
+  const summary = [
+    soundingKey && formatKey(soundingKey),
+    draft.tempoBpm && `${draft.tempoBpm} BPM`,
+    draft.timeSig,
+    draft.composer,
+  ];
+  return (
+    <PressableArea
+      aria-label="Chart details"
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.toggle}
+    >
+      <View style={styles.titleRow}>
+        <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          {draft.title.trim() || 'Untitled'}
+        </ThemedText>
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={15}
+          color="secondaryTextColor"
+        />
+      </View>
+      <ThemedText variant="detail" color="secondaryTextColor" numberOfLines={1}>
+        {summary.filter(Boolean).join(' · ')}
+      </ThemedText>
+    </PressableArea>
+  );
+}
+
+/** The screen's name and the state of the autosave, for a header with room for them. */
+export function EditorTitle({ isNew, autosave }) {
+  return (
+    <View style={styles.editorTitle}>
+      <ThemedText role="heading" variant="heading" numberOfLines={1}>
+        {isNew ? 'New chart' : 'Edit chart'}
+      </ThemedText>
+      <SaveStatus autosave={autosave} />
+    </View>
+  );
+}
+
+/** The editor's bar. A compact one shows Redo only when there is a step to redo. */
+export function ChartEditorHeader({ title, tools, history, isCompact, onShowViewOptions }) {
+  const navigation = useNavigation();
+  const leaveEditor = () => navigation.goBack();
+  return (
+    <EditorHeader onBack={leaveEditor}>
+      {title}
+      <View style={styles.buttons}>
+        {isCompact && history.canRedo && (
+          <IconButton
+            icon="arrow-redo-outline"
+            label="Redo"
+            color="secondaryTextColor"
+            onPress={history.redo}
+          />
+        )}
+        <IconButton
+          icon="arrow-undo-outline"
+          label="Undo"
+          color="secondaryTextColor"
+          disabled={!history.canUndo}
+          onPress={history.undo}
+        />
+        {!isCompact && (
+          <IconButton
+            icon="arrow-redo-outline"
+            label="Redo"
+            color="secondaryTextColor"
+            disabled={!history.canRedo}
+            onPress={history.redo}
+          />
+        )}
+        {tools}
+        <IconButton
+          icon="options-outline"
+          label="Capo and instrument"
+          color="secondaryTextColor"
+          onPress={onShowViewOptions}
+        />
+      </View>
+      <ActionButton variant="primary" label="Done" onPress={leaveEditor} />
+    </EditorHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  title: { flexShrink: 1 },
+  editorTitle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,93 @@
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { ThemedText } from '../../components/ThemedText';
+import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+import { NARROW_KEY_PAGES, WIDE_KEY_PAGES } from './chordKeys';
+
+const TONE_COLORS = { mark: 'noteColor', rhythm: 'accentColor' };
+const MAX_SHORT_LABEL_LENGTH = 2;
+const KEY_GAP = SPACE.xs;
+
+function ChordKey({ name, onPress, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <PressableArea aria-label={name} hitSlop={KEY_GAP / 2} onPress={onPress} style={styles.key}>
+      {children}
+    </PressableArea>
+  );
+}
+
+function ChordKeyBarView({ isOneRow, onPressKey }) {
+  const styles = useStyles(createStyles);
+  const [pageTurnCount, setPageTurnCount] = useState(0);
+  const pages = isOneRow ? WIDE_KEY_PAGES : NARROW_KEY_PAGES;
+  const rows = pages[pageTurnCount % pages.length];
+
+  return (
+    <View role="toolbar" aria-label="Chord keys" style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.rows}
+      >
+        {rows.map((keys, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {keys.map((key) => (
+              <ChordKey key={key.name} name={key.name} onPress={() => onPressKey(key)}>
+                <ThemedText
+                  color={TONE_COLORS[key.tone]}
+                  maxFontSizeMultiplier={1.1}
+                  numberOfLines={1}
+                  style={[
+                    styles.label,
+                    key.label.length > MAX_SHORT_LABEL_LENGTH && styles.longLabel,
+                  ]}
+                >
+                  {key.label}
+                </ThemedText>
+              </ChordKey>
+            ))}
+            {rowIndex === rows.length - 1 && (
+              <ChordKey name="More keys" onPress={() => setPageTurnCount(pageTurnCount + 1)}>
+                <Icon name="ellipsis-horizontal" color="accentColor" />
+              </ChordKey>
+            )}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The keys above the keyboard, in one row or two. "More keys" steps through their pages. */
+export const ChordKeyBar = memo(ChordKeyBarView);
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    bar: {
+      backgroundColor: colors.cardBackground,
+      borderTopColor: colors.dividerColor,
+      borderTopWidth: SIZE.hairline,
+    },
+    rows: { flexGrow: 1, flexDirection: 'column', gap: KEY_GAP, padding: KEY_GAP },
+    row: { flexDirection: 'row', gap: KEY_GAP },
+    key: {
+      // With its hit slop, a key is a full touch target.
+      width: SIZE.touchTarget - KEY_GAP,
+      flexGrow: 1,
+      height: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control - 2,
+      borderWidth: SIZE.hairline,
+    },
+    label: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },
+    longLabel: { fontSize: 16 },
+  });

@@ -1,0 +1,104 @@
+// A key types `text` with the `spacing` of insertKeyText, and shows `label` or else its text.
+// `name` is for screen readers. Keys of the `mark` tone type structure and not chords.
+
+const createSuffixKey = (text, name = text, label = text) => ({
+  text,
+  name,
+  label,
+  spacing: 'none',
+});
+const createMarkKey = (text, name, label = text) => ({
+  text,
+  name,
+  label,
+  spacing: 'both',
+  tone: 'mark',
+});
+const createDurationKey = (text, name) => ({
+  text,
+  name,
+  label: text,
+  spacing: 'before',
+  tone: 'rhythm',
+});
+
+const ROOTS = [...'CDEFGAB'].map((text) => ({ text, name: text, label: text, spacing: 'root' }));
+const FLAT = createSuffixKey('b', 'Flat', '♭');
+const SHARP = createSuffixKey('#', 'Sharp', '♯');
+const MINOR = createSuffixKey('m', 'Minor');
+const SEVENTH = createSuffixKey('7');
+const MAJOR_SEVENTH = createSuffixKey('maj7');
+const SLASH = createSuffixKey('/', 'Slash');
+const DIMINISHED = createSuffixKey('dim');
+const SUSPENDED = createSuffixKey('sus4');
+const BARLINE = createMarkKey('|', 'Barline');
+const REPEAT_START = createMarkKey('|:', 'Start repeat');
+const REPEAT_END = createMarkKey(':|', 'End repeat');
+const BAR_REPEAT = createMarkKey('%', 'Repeat the bar');
+const SECTION = { ...createMarkKey('[]', 'Section', '[A]'), caretBack: 1 };
+const QUARTER = createDurationKey('4', 'Quarter note');
+const SPACE = { ...createMarkKey('S', 'Empty beat'), tone: 'rhythm' };
+
+const EXTENSIONS = [
+  createSuffixKey('6'),
+  createSuffixKey('9'),
+  createSuffixKey('m7b5', 'Minor 7 flat 5', 'm7♭5'),
+  createSuffixKey('add9'),
+  createSuffixKey('alt'),
+  createSuffixKey('+', 'Augmented'),
+];
+const CLOSING_BARLINES = [
+  createMarkKey('||', 'Double barline'),
+  createMarkKey('|.', 'Final barline'),
+];
+const ENDINGS = [
+  createMarkKey('[1.]', 'First ending', '1.'),
+  createMarkKey('[2.]', 'Second ending', '2.'),
+];
+const SIGNS = [
+  createMarkKey('segno', 'Segno'),
+  createMarkKey('coda', 'Coda'),
+  createMarkKey('tocoda', 'To Coda'),
+  createMarkKey('fine', 'Fine'),
+  createMarkKey('D.C.', 'Da capo'),
+  createMarkKey('D.S.', 'Dal segno'),
+];
+const NO_CHORD = createMarkKey('N.C.', 'No chord');
+const HALF = createDurationKey('2', 'Half note');
+const EIGHTH = createDurationKey('8', 'Eighth note');
+
+/** The pages of keys for a narrow screen. A page is a list of rows; its last row has room for "More". */
+export const NARROW_KEY_PAGES = [
+  [
+    [...ROOTS, BARLINE],
+    [FLAT, SHARP, MINOR, SEVENTH, MAJOR_SEVENTH, SLASH, BAR_REPEAT],
+  ],
+  [
+    [DIMINISHED, SUSPENDED, ...EXTENSIONS],
+    [REPEAT_START, REPEAT_END, ...CLOSING_BARLINES, SECTION, ...ENDINGS],
+  ],
+  [
+    [...SIGNS, NO_CHORD, createMarkKey('fermata', 'Fermata', 'hold')],
+    [
+      createDurationKey('1', 'Whole note'),
+      HALF,
+      QUARTER,
+      EIGHTH,
+      createDurationKey('16', 'Sixteenth note'),
+      createSuffixKey('.', 'Dot'),
+      SPACE,
+    ],
+  ],
+];
+
+/** The pages of keys for a wide screen, each one row. */
+export const WIDE_KEY_PAGES = [
+  [
+    [
+      ...ROOTS,
+      ...[FLAT, SHARP, MINOR, SEVENTH, MAJOR_SEVENTH, DIMINISHED, SUSPENDED, SLASH],
+      ...[BARLINE, REPEAT_START, REPEAT_END, BAR_REPEAT, SECTION, QUARTER, SPACE],
+    ],
+  ],
+  [[...EXTENSIONS, ...CLOSING_BARLINES, ...ENDINGS, ...SIGNS, NO_CHORD, HALF, EIGHTH]],
+];
