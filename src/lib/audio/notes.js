@@ -5,7 +5,7 @@ export const A4_NOTE = 69;
 export const LOWEST_NOTE = 23; // B0
 export const HIGHEST_NOTE = 96; // C7
 
-const IN_TUNE_CENTS = 3;
+export const IN_TUNE_CENTS = 3;
 
 const NOTE_NAMES = {
   sharp: ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B'],

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { MAX_BEATS_PER_MEASURE } from '../../lib/audio/tempo';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { Stepper } from '../Stepper';
+import { SwitchRow } from '../SwitchRow';
+import { VolumeSlider } from '../VolumeSlider';
+import { useMetronomeOption } from './useMetronomeOptions';
+
+export function MetronomeOptions() {
+  const beatCount = useMetronomeOption('beatsPerMeasure');
+  const accent = useMetronomeOption('hasAccent');
+  const silence = useMetronomeOption('isSilent');
+  const volume = useMetronomeOption('volume');
+
+  return (
+    <RowGroup>
+      <ListRow label="Beats per bar">
+        <Stepper
+          label="beats per bar"
+          value={beatCount.value}
+          min={1}
+          max={MAX_BEATS_PER_MEASURE}
+          onChange={beatCount.save}
+        />
+      </ListRow>
+      <SwitchRow label="Accent beat 1" value={accent.value} onChange={accent.save} />
+      <SwitchRow label="Silent, light only" value={silence.value} onChange={silence.save} />
+      <VolumeSlider
+        label="Metronome volume"
+        value={volume.value}
+        disabled={silence.value}
+        onValueChange={volume.preview}
+        onSlidingComplete={volume.save}
+        style={styles.volume}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  volume: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+});

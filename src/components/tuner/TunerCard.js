@@ -1,0 +1,128 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACE } from '../../constants/theme';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useStyles } from '../../contexts/ThemeContext';
+import { ActionButton } from '../ActionButton';
+import { EmptyListMessage } from '../EmptyListMessage';
+import { StatusPill } from '../StatusPill';
+import { ThemedText } from '../ThemedText';
+import { ToolCard } from '../ToolCard';
+import { CentsMeter, formatCents } from './CentsMeter';
+import { NoteDisplay } from './NoteDisplay';
+import {
+  INTONATION_COLORS,
+  useIntonation,
+  useMicrophoneStatus,
+  useTunerReading,
+} from './useTunerReading';
+
+const STATUS_PILLS = {
+  inTune: { label: 'In tune', icon: 'checkmark' },
+  flat: { label: 'Flat, tune up', icon: 'arrow-up' },
+  sharp: { label: 'Sharp, tune down', icon: 'arrow-down' },
+  listening: { label: 'Play a note', icon: 'mic' },
+  starting: { label: 'Starting', icon: 'mic-outline' },
+  off: { label: 'Not listening', icon: 'mic-off-outline' },
+};
+
+function TunerStatus({ microphoneStatus }) {
+  const intonation = useIntonation();
+  return (
+    <StatusPill
+      {...STATUS_PILLS[intonation ?? microphoneStatus]}
+      color={INTONATION_COLORS[intonation]}
+    />
+  );
+}
+
+function Figure({ unit, format }) {
+  const styles = useStyles(createStyles);
+  const text = useTunerReading(format);
+  return (
+    <View accessible role="img" aria-label={`${text ?? 'No'} ${unit}`} style={styles.figure}>
+      <ThemedText
+        variant="pageTitle"
+        color={text ? 'primaryTextColor' : 'tertiaryTextColor'}
+        isTabular
+      >
+        {text ?? '–'}
+      </ThemedText>
+      <ThemedText variant="sectionLabel" color="tertiaryTextColor">
+        {unit}
+      </ThemedText>
+    </View>
+  );
+}
+
+function MicrophoneDeniedMessage() {
+  const { microphone } = useAdapters();
+  const { runAction } = useFeedback();
+  return (
+    <EmptyListMessage
+      icon="mic-off-outline"
+      title="Microphone needed for tuning"
+      message="Allow the microphone in your device’s settings. Gigstave only listens: it records nothing."
+    >
+      <ActionButton
+        variant="primary"
+        label="Open settings"
+        onPress={() => runAction(microphone.openSettings, 'Settings could not be opened.')}
+      />
+    </EmptyListMessage>
+  );
+}
+
+/** The meter and the note, or the reason why there is none. `scale` enlarges them for a tablet. */
+export function TunerCard({ scale = 1 }) {
+  const styles = useStyles(createStyles);
+  const microphoneStatus = useMicrophoneStatus();
+
+  if (microphoneStatus === 'denied') {
+    return (
+      <ToolCard>
+        <MicrophoneDeniedMessage />
+      </ToolCard>
+    );
+  }
+  if (microphoneStatus === 'failed') {
+    return (
+      <ToolCard>
+        <EmptyListMessage
+          isError
+          icon="mic-off-outline"
+          title="The microphone is not available"
+          message="A call or another app may be using it. Start listening to try again."
+        />
+      </ToolCard>
+    );
+  }
+  return (
+    <ToolCard>
+      <CentsMeter scale={scale} />
+      <View>
+        <NoteDisplay scale={scale} />
+        <View style={styles.centeredRow}>
+          <TunerStatus microphoneStatus={microphoneStatus} />
+        </View>
+      </View>
+      <View style={styles.centeredRow}>
+        <Figure unit="cents" format={({ cents }) => formatCents(cents)} />
+        <View style={styles.divider} />
+        <Figure unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
+      </View>
+    </ToolCard>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    centeredRow: { flexDirection: 'row', justifyContent: 'center' },
+    figure: { flex: 1, alignItems: 'center' },
+    divider: {
+      width: SIZE.hairline,
+      marginVertical: SPACE.xs,
+      backgroundColor: colors.dividerColor,
+    },
+  });

@@ -1,0 +1,17 @@
+import { BottomSheet } from '../BottomSheet';
+import { ListenButton } from './ListenButton';
+import { TunerCard } from './TunerCard';
+import { TunerOptions } from './TunerOptions';
+import { useTunerSession } from './useTunerSession';
+
+/** The tuner over the open song. It listens at once, and stops the click and the track to do so. */
+export function TunerSheet({ onClose }) {
+  useTunerSession({ isActive: true, isRequested: true });
+
+  return (
+    <BottomSheet title="Tuner" footer={<ListenButton />} onClose={onClose}>
+      <TunerCard />
+      <TunerOptions />
+    </BottomSheet>
+  );
+}

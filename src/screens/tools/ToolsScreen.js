@@ -1,0 +1,100 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MetronomeButtons } from '../../components/metronome/MetronomeButtons';
+import { MetronomeOptions } from '../../components/metronome/MetronomeOptions';
+import { TempoCard } from '../../components/metronome/TempoCard';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SettingsButton } from '../../components/SettingsButton';
+import { ListenButton } from '../../components/tuner/ListenButton';
+import { TunerCard } from '../../components/tuner/TunerCard';
+import { TunerOptions } from '../../components/tuner/TunerOptions';
+import { useTunerSession } from '../../components/tuner/useTunerSession';
+import { SPACE } from '../../constants/theme';
+import { usePlayback } from '../../contexts/PlaybackContext';
+import { getToolsLayout } from './getToolsLayout';
+import { ToolPane } from './ToolPane';
+
+const TOOL_OPTIONS = [
+  { value: 'tuner', label: 'Tuner', icon: 'tuning-fork' },
+  { value: 'metronome', label: 'Metronome', icon: 'metronome' },
+];
+
+/** The tuner and the metronome: both at once on a tablet, one at a time on a phone. */
+export function ToolsScreen() {
+  const isFocused = useIsFocused();
+  const { metronome, tuner } = usePlayback();
+  const { showsBothTools, stacksTools, isPaneSplit, scale } = getToolsLayout(useWindowDimensions());
+  const [selectedTool, setSelectedTool] = useState('tuner');
+  const showsTuner = showsBothTools || selectedTool === 'tuner';
+  const showsMetronome = showsBothTools || selectedTool === 'metronome';
+
+  useTunerSession({ isActive: isFocused && showsTuner, isRequested: false });
+
+  // The floating control is hidden here, so a running click must be in view.
+  useFocusEffect(
+    useCallback(() => {
+      if (metronome.store.getState().isRunning) setSelectedTool('metronome');
+    }, [metronome]),
+  );
+
+  function selectTool(tool) {
+    setSelectedTool(tool);
+    if (tool === 'tuner') tuner.startListening({ canPrompt: true });
+  }
+
+  const toolSelector = !showsBothTools && (
+    <SegmentedControl
+      label="Tool"
+      options={TOOL_OPTIONS}
+      value={selectedTool}
+      onChange={selectTool}
+    />
+  );
+
+  return (
+    <ScreenLayout edges={['top']}>
+      <ScreenHeader title="Tools">
+        {isPaneSplit && toolSelector}
+        <SettingsButton />
+      </ScreenHeader>
+      <View style={styles.content}>
+        {!isPaneSplit && toolSelector}
+        <View style={[styles.panes, !stacksTools && styles.adjacentPanes]}>
+          {showsTuner && (
+            <ToolPane
+              title={showsBothTools && 'Tuner'}
+              isSplit={isPaneSplit}
+              card={<TunerCard scale={scale} />}
+              options={<TunerOptions />}
+              buttons={<ListenButton />}
+            />
+          )}
+          {showsMetronome && (
+            <ToolPane
+              title={showsBothTools && 'Metronome'}
+              isSplit={isPaneSplit}
+              card={<TempoCard scale={scale} />}
+              options={<MetronomeOptions />}
+              buttons={<MetronomeButtons />}
+            />
+          )}
+        </View>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    gap: SPACE.sm + SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm + SPACE.xs,
+  },
+  panes: { flex: 1, gap: SPACE.lg },
+  adjacentPanes: { flexDirection: 'row' },
+});
