@@ -1,0 +1,46 @@
+import { drawStroke, insertAt } from '../../../../testing/markFixtures';
+import { createManuscript } from '../../manuscripts/manuscriptModel';
+import {
+  getInsertionManuscript,
+  resizeInsertion,
+  setInsertionManuscript,
+  setStaveCount,
+} from '../insertions';
+
+test.each([
+  [10, 40],
+  [900, 800],
+])('limits a height of %d to %d', async (height, expectedHeight) => {
+  const marks = await insertAt(400, { kind: 'space' });
+  expect(resizeInsertion(marks.insertions[0], height, marks).height).toBe(expectedHeight);
+});
+
+test('does not shrink above the bottom of its stave', async () => {
+  const marks = await insertAt(400);
+  expect(resizeInsertion(marks.insertions[0], 40, marks).height).toBe(120);
+});
+
+test('does not shrink above what is written on it', async () => {
+  const marks = await drawStroke([[100, 500]], { marks: await insertAt(400, { kind: 'space' }) });
+  expect(resizeInsertion(marks.insertions[0], 40, marks).height).toBe(100);
+});
+
+test('fits six staves within the maximum height', async () => {
+  const marks = await insertAt(400);
+  expect(setStaveCount(marks.insertions[0], 6, marks)).toMatchObject({
+    staveCount: 6,
+    height: 785,
+  });
+});
+
+test('starts notes in the key and time of the score', async () => {
+  const [insertion] = (await insertAt(400)).insertions;
+  const score = { key: 'Em', transposeSemitones: 2, timeSig: '2/4' };
+  expect(getInsertionManuscript(insertion, score)).toMatchObject({ keyFifths: 3, timeSig: '2/4' });
+});
+
+test('adds a stave when the bars no longer fit', async () => {
+  const marks = await insertAt(400);
+  const insertion = setInsertionManuscript(marks.insertions[0], createManuscript({}, 8), marks);
+  expect(insertion.staveCount).toBe(2);
+});

@@ -1,0 +1,116 @@
+import { PAGE_WIDTH } from '../../constants/pageColors';
+import { getMarkPageIndex } from '../annotations/anchors';
+import { placeAnnotation } from '../annotations/placeAnnotation';
+import { resolveAnchorIndex } from '../annotations/revisions';
+import { createBlankStaveShapes } from './insertedStaves';
+import { createSegments } from './pagePositions';
+import { getSplitY } from './splitLines';
+
+// Adding a stroke composes the page again, so each annotation keeps its last placement.
+const placementsByAnnotation = new WeakMap();
+
+function groupAnchorsByIndex(page) {
+  const anchorsByIndex = new Map();
+  for (const anchor of page.anchors ?? []) {
+    anchorsByIndex.set(anchor.index, [...(anchorsByIndex.get(anchor.index) ?? []), anchor]);
+  }
+  return anchorsByIndex;
+}
+
+function listSplits({ page, marks, markPageIndex, listPageAnchors }) {
+  return marks.insertions.flatMap((insertion) => {
+    if (!insertion.anchor) {
+      return insertion.page === markPageIndex ? [{ insertion, y: getSplitY(insertion, page) }] : [];
+    }
+    // An insertion belongs to the system, so it stays when its own part is hidden.
+    const pageAnchors = listPageAnchors(insertion.anchor);
+    const pageAnchor =
+      pageAnchors.find(({ partId }) => partId === insertion.anchor.partId) ?? pageAnchors.at(-1);
+    return pageAnchor ? [{ insertion, y: getSplitY(insertion, page, pageAnchor) }] : [];
+  });
+}
+
+/** Returns what an annotation is attached to on this page, or null when it is not on the page. */
+function findAttachment(annotation, { segments, markPageIndex, listPageAnchors }) {
+  const { insertionId, anchor } = annotation;
+  if (insertionId) {
+    const insertionSegment = segments.find((segment) => segment.insertion?.id === insertionId);
+    return insertionSegment ? { insertionSegment } : null;
+  }
+  if (anchor) {
+    const pageAnchor = listPageAnchors(anchor).find(({ partId }) => partId === anchor.partId);
+    return pageAnchor ? { pageAnchor } : null;
+  }
+  return annotation.page === markPageIndex ? {} : null;
+}
+
+function placeAnnotations({ page, marks, segments, ...lookups }) {
+  const segmentsKey = JSON.stringify(segments.map(({ top, sourceBox }) => [top, sourceBox]));
+  const placedAnnotations = [];
+  for (const annotation of marks.annotations) {
+    const attachment = findAttachment(annotation, { segments, ...lookups });
+    if (!attachment) continue;
+    const { insertionSegment, pageAnchor: box } = attachment;
+    const boxKey = box ? `${box.x} ${box.y} ${box.width} ${box.height}` : '';
+    const layoutKey = insertionSegment ? insertionSegment.top : segmentsKey + boxKey;
+    if (placementsByAnnotation.get(annotation)?.layoutKey !== layoutKey) {
+      const placement = placeAnnotation(annotation, { page, segments, ...attachment });
+      placementsByAnnotation.set(annotation, { layoutKey, placement });
+    }
+    const { placement } = placementsByAnnotation.get(annotation);
+    if (placement) placedAnnotations.push(placement);
+  }
+  return placedAnnotations;
+}
+
+async function createInsertionShapes({ insertion, top }) {
+  return insertion ? createBlankStaveShapes(insertion.staveCount, top) : [];
+}
+
+function listAnnotationShapes(placedAnnotations) {
+  return ['highlighter', 'pen', 'cue'].flatMap((tool) =>
+    placedAnnotations
+      .filter(({ annotation }) => annotation.tool === tool)
+      .flatMap((placement) => placement.shapes),
+  );
+}
+
+/**
+ * Crops a page, splits it at its insertions and positions its annotations. The viewer and PDF export
+ * only draw the result: each source segment, and then `shapes` over the whole composed page.
+ *
+ * Resolves to `{ page, pageIndex, width, height, segments, shapes, placedAnnotations }`, in
+ * composed page units:
+ * - `segments` run from top to bottom and none is empty. A source segment is
+ *   `{ kind: 'source', top, height, scale, sourceBox }`: it shows `sourceBox` of the page, in source
+ *   page units, magnified by `scale` to the full width. The other kind is
+ *   `{ kind: 'insertion', top, height, insertion }`.
+ * - `shapes` are the inserted staves, then highlights, ink and cues.
+ * - `placedAnnotations` are the results of placeAnnotation, for hit testing.
+ *
+ * `pageIndex` locates marks only on a generated page that has no anchors.
+ *
+ * @example (await composePage(page, { score, marks })).height // page.height + 150
+ */
+export async function composePage(page, { score, marks, pageIndex = 0 }) {
+  const anchorsByIndex = groupAnchorsByIndex(page);
+  const lookups = {
+    markPageIndex: getMarkPageIndex(page, pageIndex),
+    listPageAnchors: (anchor) =>
+      anchorsByIndex.get(resolveAnchorIndex(anchor, score, marks.revisions)) ?? [],
+  };
+  const segments = createSegments(page, listSplits({ page, marks, ...lookups }));
+  const placedAnnotations = placeAnnotations({ page, marks, segments, ...lookups });
+  const insertionShapes = await Promise.all(segments.map(createInsertionShapes));
+  const lastSegment = segments.at(-1);
+
+  return {
+    page,
+    pageIndex,
+    width: PAGE_WIDTH,
+    height: lastSegment.top + lastSegment.height,
+    segments,
+    shapes: [...insertionShapes.flat(), ...listAnnotationShapes(placedAnnotations)],
+    placedAnnotations,
+  };
+}
