@@ -14,7 +14,8 @@ export function exportGigset({ cacheFiles }, setlist) {
   return writeTextExport(cacheFiles, {
     fileName: createFileName(setlist.name, 'gigset'),
     text: JSON.stringify(createGigset(setlist)),
-    mimeType: 'application/json',
+    // The type that the Android intent filter accepts for the app’s own formats.
+    mimeType: 'application/octet-stream',
   });
 }
 

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { ListRow } from '../../components/ListRow';
+import { PressableArea } from '../../components/PressableArea';
+import { RowGroup } from '../../components/RowGroup';
+import { ScoreSummary } from '../../components/ScoreSummary';
+import { SPACE } from '../../constants/theme';
+import { confirmRow, unlinkRow } from '../../lib/setlists/matchReview';
+
+/** What can become of one line. `scores` is the library. */
+export function MatchOptionsSheet({ row, scores, onChange, onPickScore, onClose }) {
+  const suggestedIds = row.tiedScoreIds.length > 0 ? row.tiedScoreIds : [row.scoreId];
+  const suggestedScores = scores.filter(({ id }) => suggestedIds.includes(id));
+  const isPlaceholder = row.kind === 'song' && !row.scoreId && !row.isDropped;
+
+  function applyChange(changedRow) {
+    onClose();
+    onChange(changedRow);
+  }
+
+  return (
+    <BottomSheet title={row.sourceText.replaceAll('\t', ' · ')} onClose={onClose}>
+      {suggestedScores.length > 0 && (
+        <RowGroup isRaised title={suggestedScores.length > 1 ? 'Which one?' : 'Best match'}>
+          {suggestedScores.map((score) => (
+            <PressableArea
+              key={score.id}
+              onPress={() => applyChange(confirmRow(row, score))}
+              style={styles.score}
+            >
+              <ScoreSummary score={score} />
+            </PressableArea>
+          ))}
+        </RowGroup>
+      )}
+      <RowGroup isRaised>
+        <ListRow
+          icon="swap-horizontal"
+          label={row.scoreId ? 'Choose another score' : 'Choose score'}
+          onPress={() => onPickScore(row)}
+        />
+        {!isPlaceholder && (
+          <ListRow
+            icon="help-circle-outline"
+            label="Keep as placeholder"
+            detail={row.placeholderTitle}
+            onPress={() => applyChange(unlinkRow(row, 'song'))}
+          />
+        )}
+        {row.kind === 'song' && (
+          <ListRow
+            icon="text-outline"
+            label="Use as a heading"
+            onPress={() => applyChange(unlinkRow(row, 'heading'))}
+          />
+        )}
+        <ListRow
+          icon={row.isDropped ? 'arrow-undo-outline' : 'remove-circle-outline'}
+          label={row.isDropped ? 'Put back' : 'Leave out'}
+          isDestructive={!row.isDropped}
+          onPress={() => applyChange({ ...row, isDropped: !row.isDropped })}
+        />
+      </RowGroup>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { flexDirection: 'row', padding: SPACE.sm + SPACE.xs },
+});

@@ -1,0 +1,175 @@
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { LabeledField } from '../../components/LabeledField';
+import { ScorePickerSheet } from '../../components/ScorePickerSheet';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { ThemedText } from '../../components/ThemedText';
+import { MAX_SETLIST_NAME_LENGTH } from '../../constants/limits';
+import { SIZE, SPACE } from '../../constants/theme';
+import { formatEventDate, toEventDate } from '../../lib/setlists/eventDates';
+import {
+  confirmRow,
+  countReviewRows,
+  createReviewRows,
+  listItemDrafts,
+} from '../../lib/setlists/matchReview';
+import { matchSetlistItems } from '../../lib/setlists/matchSetlistItems';
+import { formatCount } from '../../lib/text/formatValues';
+import { MatchHeader } from './MatchHeader';
+import { MatchOptionsSheet } from './MatchOptionsSheet';
+import { MatchRow } from './MatchRow';
+import { MatchSummary } from './MatchSummary';
+
+const SAVE_MODES = [
+  { value: 'append', label: 'Add to the end' },
+  { value: 'replace', label: 'Replace all' },
+];
+
+function getInitialName({ name }) {
+  const today = new Date();
+  const fallbackName = `Setlist ${formatEventDate(toEventDate(today), today)}`;
+  return name.slice(0, MAX_SETLIST_NAME_LENGTH) || fallbackName;
+}
+
+function TargetFields({ setlist, mode, onChangeMode }) {
+  return (
+    <>
+      <ThemedText variant="heading" numberOfLines={2}>
+        {setlist.name}
+      </ThemedText>
+      {setlist.items.length > 0 && (
+        <SegmentedControl
+          label="Where the songs go"
+          options={SAVE_MODES}
+          value={mode}
+          onChange={onChangeMode}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * Matches `draft` to `scores` once, and lets the user settle each line. With a `targetSetlist` the
+ * songs go there, and otherwise into a new one. `onSave({ name, items, mode })` returns a promise.
+ */
+export function MatchReview({
+  title,
+  draft,
+  scores,
+  targetSetlist,
+  onEdit,
+  onSave,
+  onSkip,
+  onBack,
+}) {
+  const [rows, setRows] = useState(() => createReviewRows(matchSetlistItems(draft.items, scores)));
+  const [name, setName] = useState(() => getInitialName(draft));
+  const [mode, setMode] = useState('append');
+  const [sheet, setSheet] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const counts = countReviewRows(rows);
+  const nameError = name.trim() === '' ? 'Give the setlist a name.' : null;
+
+  const changeRow = useCallback(
+    (changedRow) => {
+      onEdit();
+      setRows((oldRows) => oldRows.map((row) => (row.id === changedRow.id ? changedRow : row)));
+    },
+    [onEdit],
+  );
+  const openOptions = useCallback((row) => setSheet({ name: 'options', row }), []);
+  const openScorePicker = useCallback((row) => setSheet({ name: 'scorePicker', row }), []);
+
+  async function saveRows() {
+    setIsSaving(true);
+    await onSave({ name: name.trim(), items: listItemDrafts(rows), mode });
+    setIsSaving(false);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {targetSetlist ? (
+        <TargetFields setlist={targetSetlist} mode={mode} onChangeMode={setMode} />
+      ) : (
+        <LabeledField
+          label="Setlist name"
+          value={name}
+          error={nameError}
+          maxLength={MAX_SETLIST_NAME_LENGTH}
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={setName}
+        />
+      )}
+      <MatchSummary counts={counts} />
+    </View>
+  );
+
+  const footer = (
+    <>
+      {counts.doubtfulCount > 0 && (
+        <ThemedText variant="detail" color="secondaryTextColor" style={styles.footnote}>
+          {`${formatCount(counts.doubtfulCount, 'song')} to check will be saved as suggested.`}
+        </ThemedText>
+      )}
+      <ActionButton
+        variant="primary"
+        isLarge
+        label="Save setlist"
+        disabled={isSaving || Boolean(nameError) || counts.songCount === 0}
+        onPress={saveRows}
+      />
+      {onSkip && <ActionButton variant="text" label="Skip this setlist" onPress={onSkip} />}
+    </>
+  );
+
+  return (
+    <ScreenLayout edges={['bottom']} footer={footer}>
+      <MatchHeader title={title} onBack={onBack} />
+      <FlatList
+        data={rows}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item: row, index }) => (
+          <MatchRow
+            row={row}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            onChange={changeRow}
+            onOpenOptions={openOptions}
+            onPickScore={openScorePicker}
+          />
+        )}
+        ListHeaderComponent={header}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {sheet?.name === 'options' && (
+        <MatchOptionsSheet
+          row={sheet.row}
+          scores={scores}
+          onChange={changeRow}
+          onPickScore={openScorePicker}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet?.name === 'scorePicker' && (
+        <ScorePickerSheet
+          title={`Score for ${sheet.row.placeholderTitle}`}
+          onPick={([score]) => changeRow(confirmRow(sheet.row, score))}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'center', width: '100%', maxWidth: SIZE.formWidth, padding: SPACE.md },
+  header: { gap: SPACE.md, marginBottom: SPACE.md },
+  footnote: { textAlign: 'center' },
+});

@@ -1,0 +1,155 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { StatusPill } from '../../components/StatusPill';
+import { ThemedText } from '../../components/ThemedText';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+import { formatKey } from '../../lib/chords/keys';
+import { confirmRow } from '../../lib/setlists/matchReview';
+
+const PILLS = {
+  high: { label: 'High', icon: 'checkmark', color: 'successColor' },
+  confirmed: { label: 'Confirmed', icon: 'checkmark', color: 'successColor' },
+  medium: { label: 'Check', icon: 'help', color: 'warningColor' },
+  none: { label: 'Not in library', icon: 'remove' },
+  dropped: { label: 'Left out', icon: 'close' },
+};
+
+function getPill({ kind, confidence, isDropped }) {
+  if (isDropped) return PILLS.dropped;
+  return kind === 'song' ? PILLS[confidence] : null;
+}
+
+function SongTexts({ row }) {
+  const styles = useStyles(createStyles);
+  const { performanceKey, capoFret, performanceNote, scoreId } = row;
+  const details = [
+    performanceKey && formatKey(performanceKey),
+    capoFret && `Capo ${capoFret}`,
+    performanceNote,
+  ];
+  const detailText = details.filter(Boolean).join(' · ');
+  const isLinked = Boolean(scoreId) && !row.isDropped;
+  return (
+    <>
+      <ThemedText variant="detail" color="tertiaryTextColor" numberOfLines={2}>
+        {row.sourceText.replaceAll('\t', ' · ')}
+      </ThemedText>
+      <ThemedText
+        variant="rowTitle"
+        color={isLinked ? 'primaryTextColor' : 'secondaryTextColor'}
+        numberOfLines={2}
+        style={row.isDropped && styles.droppedText}
+      >
+        {scoreId || row.isDropped ? row.title : 'Keep as placeholder'}
+      </ThemedText>
+      {detailText !== '' && (
+        <ThemedText variant="detail" color="noteColor" numberOfLines={1}>
+          {detailText}
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+function DoubtButtons({ row, onChange, onOpenOptions, onPickScore }) {
+  const styles = useStyles(createStyles);
+  const tiedCount = row.tiedScoreIds.length;
+  return (
+    <View style={styles.buttons}>
+      {tiedCount > 0 ? (
+        <ActionButton
+          icon="albums-outline"
+          label={`${tiedCount} scores fit. Which one?`}
+          onPress={() => onOpenOptions(row)}
+          style={styles.button}
+        />
+      ) : (
+        <>
+          <ActionButton
+            icon="checkmark"
+            label="Confirm"
+            onPress={() => onChange(confirmRow(row))}
+            style={styles.button}
+          />
+          <ActionButton
+            icon="swap-horizontal"
+            label="Change"
+            onPress={() => onPickScore(row)}
+            style={styles.button}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+/** One line with its match. The rows join into a card. */
+export const MatchRow = memo(function MatchRow({ row, isFirst, isLast, ...callbacks }) {
+  const styles = useStyles(createStyles);
+  const pill = getPill(row);
+  const isHeading = row.kind === 'heading';
+  return (
+    <View
+      testID="match-row"
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      <PressableArea onPress={() => callbacks.onOpenOptions(row)} style={styles.line}>
+        <View style={styles.texts}>
+          {isHeading ? (
+            <ThemedText
+              variant="sectionLabel"
+              color="accentColor"
+              style={row.isDropped && styles.droppedText}
+            >
+              {row.title}
+            </ThemedText>
+          ) : (
+            <SongTexts row={row} />
+          )}
+        </View>
+        {pill && <StatusPill {...pill} />}
+        <Icon name="chevron-forward" size={18} color="tertiaryTextColor" />
+      </PressableArea>
+      {pill === PILLS.medium && <DoubtButtons row={row} {...callbacks} />}
+    </View>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderWidth: SIZE.hairline,
+      borderTopWidth: 0,
+    },
+    firstRow: {
+      borderTopWidth: SIZE.hairline,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    line: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.xs,
+      minHeight: SIZE.touchTarget,
+      paddingLeft: SPACE.md,
+      paddingRight: SPACE.sm,
+      paddingVertical: SPACE.sm + SPACE.xs,
+    },
+    texts: { flex: 1, gap: 2 },
+    droppedText: { textDecorationLine: 'line-through' },
+    buttons: {
+      flexDirection: 'row',
+      gap: SPACE.sm,
+      paddingHorizontal: SPACE.md,
+      paddingBottom: SPACE.sm + SPACE.xs,
+    },
+    button: { flex: 1 },
+  });

@@ -1,0 +1,134 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { PressableArea } from '../../components/PressableArea';
+import { ThemedText } from '../../components/ThemedText';
+import { SIZE, SPACE } from '../../constants/theme';
+import { formatEventDate } from '../../lib/setlists/eventDates';
+import { formatRunningTime, summarizeSongs } from '../../lib/setlists/setlistItems';
+import { formatCount } from '../../lib/text/formatValues';
+
+// Below this height, a phone on its side, the header shrinks to one row.
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 500;
+
+function Fact({ icon, text, color = 'secondaryTextColor' }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} color={color} />
+      <ThemedText variant="detail" color={color} isTabular>
+        {text}
+      </ThemedText>
+    </View>
+  );
+}
+
+function Facts({ setlist: { eventDate, items }, onEditDate }) {
+  const summary = summarizeSongs(items);
+  const runningTime = formatRunningTime(summary);
+  const dateText = eventDate && formatEventDate(eventDate, new Date());
+  return (
+    <View style={styles.facts}>
+      <PressableArea
+        aria-label={dateText ? `Date: ${dateText}` : 'Add a date'}
+        onPress={onEditDate}
+        style={styles.dateButton}
+      >
+        <Fact
+          icon="calendar-outline"
+          text={dateText ?? 'Add a date'}
+          color={dateText ? 'secondaryTextColor' : 'accentColor'}
+        />
+      </PressableArea>
+      <Fact icon="musical-notes-outline" text={formatCount(summary.songCount, 'song')} />
+      {runningTime && <Fact icon="time-outline" text={`${runningTime} total`} />}
+    </View>
+  );
+}
+
+/** A setlist's name, facts and buttons. `onBack` is set where the list of setlists is not beside it. */
+export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onOpenSheet }) {
+  const isShort = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const hasSongs = setlist.items.some(({ kind }) => kind === 'song');
+  const actions = [
+    { icon: 'add', label: 'Add songs', onPress: () => onOpenSheet('addSongs') },
+    { icon: 'clipboard-outline', label: 'Paste', onPress: onPaste },
+    {
+      icon: 'share-outline',
+      label: 'Export',
+      disabled: !hasSongs,
+      onPress: () => onOpenSheet('export'),
+    },
+  ];
+  const title = (
+    <ThemedText
+      role="heading"
+      variant={isShort ? 'heading' : 'pageTitle'}
+      numberOfLines={2}
+      style={styles.title}
+    >
+      {setlist.name}
+    </ThemedText>
+  );
+  const hasTitleRow = Boolean(onBack) && !isShort;
+
+  return (
+    <View style={[styles.header, isWide && styles.wideHeader]}>
+      <View style={styles.topRow}>
+        {onBack && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            iconSize={26}
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        )}
+        <View style={styles.topRowFill}>{!hasTitleRow && title}</View>
+        {isShort && actions.map((action) => <IconButton key={action.label} {...action} />)}
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More for this setlist"
+          color="secondaryTextColor"
+          onPress={() => onOpenSheet('menu')}
+        />
+        <ActionButton
+          variant="primary"
+          icon="play"
+          label="Perform"
+          disabled={!hasSongs}
+          onPress={onPerform}
+        />
+      </View>
+      {hasTitleRow && title}
+      {!isShort && (
+        <View style={isWide && styles.wideDetails}>
+          <Facts setlist={setlist} onEditDate={() => onOpenSheet('date')} />
+          {setlist.items.length > 0 && (
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <ActionButton key={action.label} {...action} style={styles.action} />
+              ))}
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  wideHeader: { paddingHorizontal: SPACE.lg },
+  topRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 60 },
+  topRowFill: { flex: 1 },
+  backButton: { marginLeft: -SPACE.md },
+  title: { marginRight: SPACE.xs },
+  wideDetails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dateButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  action: { flexGrow: 1 },
+});
