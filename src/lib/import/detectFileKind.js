@@ -11,6 +11,8 @@ import { assertByteLimit, ImportError } from './ImportError';
 /** The number of leading bytes that `detectFileKind` examines. */
 export const HEAD_BYTE_COUNT = 16_384;
 
+const IREAL_LINK_PATTERN = /irealb(?:ook)?:\/\//i;
+
 // Matched against the head with one character for each byte. The first match decides.
 const BINARY_SIGNATURES = [
   ['pdf', /^[^]{0,1024}?%PDF-\d/],
@@ -25,7 +27,7 @@ const BINARY_SIGNATURES = [
 
 // Matched against the head without its byte order mark and the zero bytes of UTF-16.
 const TEXT_SIGNATURES = [
-  ['ireal', /irealb(?:ook)?:\/\//i],
+  ['ireal', IREAL_LINK_PATTERN],
   ['musicXml', /^<[^]*score-(?:partwise|timewise)/],
   [
     'setlist',
@@ -52,6 +54,11 @@ const MAX_BYTES_BY_KIND = {
   ireal: MAX_TEXT_BYTES,
   text: MAX_TEXT_BYTES,
 };
+
+/** @example containsIrealLink('See irealb://Avalon=…') // true */
+export function containsIrealLink(text) {
+  return IREAL_LINK_PATTERN.test(text);
+}
 
 function findKind(signatures, head) {
   return signatures.find(([, pattern]) => pattern.test(head))?.[0];

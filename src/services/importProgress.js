@@ -1,0 +1,20 @@
+import { createYielder } from './fileBytes';
+
+/**
+ * Returns an async `reportProgress(fraction)` for long work. It calls `onProgress`, lets the UI
+ * draw, and rejects with an 'AbortError' once `signal` is aborted.
+ */
+export function createProgressReporter({ signal, onProgress } = {}) {
+  const yieldWhenDue = createYielder();
+  return async function reportProgress(fraction) {
+    onProgress?.(fraction);
+    await yieldWhenDue();
+    if (signal?.aborted)
+      throw Object.assign(new Error('signal is aborted'), { name: 'AbortError' });
+  };
+}
+
+/** Returns a reporter whose 0 to 1 covers `start` to `end` of `reportProgress`. */
+export function scaleProgress(reportProgress, start, end) {
+  return (fraction) => reportProgress(start + fraction * (end - start));
+}

@@ -1,0 +1,36 @@
+import { createPickedFile } from './createMemoryFiles';
+import { LANDSCAPE_JPEG_BYTES } from './sampleImages';
+
+export function createPhoto(name = 'Photo.jpg') {
+  return createPickedFile(name, LANDSCAPE_JPEG_BYTES);
+}
+
+/** A permitted camera that returns one photo each time. Every edit gives the same small JPEG. */
+export function createFakeCamera() {
+  return {
+    requestPermission: jest.fn(async () => true),
+    openSettings: jest.fn(async () => {}),
+    takePhotos: jest.fn(async () => [createPhoto()]),
+    pickPhotos: jest.fn(async () => []),
+    getInterruptedPhotos: jest.fn(async () => []),
+    editImage: jest.fn(async () => ({ ...createPhoto(), width: 8, height: 4 })),
+  };
+}
+
+/** `initialFile` starts the app, and `openFile(pickedFile)` arrives while it runs. */
+export function createFakeIncomingFiles(initialFile) {
+  const subscribers = new Set();
+  const filesByUrl = new Map([[initialFile?.uri, initialFile]]);
+  return {
+    getInitialUrl: async () => initialFile?.uri ?? null,
+    copyFile: async (url) => filesByUrl.get(url),
+    subscribe(onUrl) {
+      subscribers.add(onUrl);
+      return () => subscribers.delete(onUrl);
+    },
+    openFile(pickedFile) {
+      filesByUrl.set(pickedFile.uri, pickedFile);
+      subscribers.forEach((onUrl) => onUrl(pickedFile.uri));
+    },
+  };
+}
