@@ -17,7 +17,9 @@ function createInsertionFields(points, { top, insertion }) {
   return {
     insertionId: insertion.id,
     anchor: null,
-    points: points.map(([x, y, pressure]) => [x, y - top, pressure].map((n) => roundTo(n, 2))),
+    points: points.map(([x, y, pressure]) =>
+      [x, y - top, pressure].map((value) => roundTo(value, 2)),
+    ),
   };
 }
 
@@ -52,11 +54,12 @@ function listSourceFields(points, { segment, page, revision }) {
 /** A stroke that lies mostly on an insertion belongs to it whole, as a stem that pokes out does. */
 function splitAtSegments(segments, points) {
   const pieces = splitStroke(points, (point) => findSegment(segments, point[1]));
-  const totalCount = pieces.reduce((count, piece) => count + piece.points.length, 0);
-  const mainPiece = pieces.find(({ region }) => {
-    const count = pieces.filter((piece) => piece.region === region).flatMap((p) => p.points).length;
-    return region.kind === 'insertion' && count > totalCount / 2;
-  });
+  const countPoints = (pieceList) => pieceList.flatMap((piece) => piece.points).length;
+  const mainPiece = pieces.find(
+    ({ region }) =>
+      region.kind === 'insertion' &&
+      countPoints(pieces.filter((piece) => piece.region === region)) > countPoints(pieces) / 2,
+  );
   return mainPiece ? [{ region: mainPiece.region, points }] : pieces;
 }
 

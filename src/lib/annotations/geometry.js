@@ -18,11 +18,13 @@ export function clamp(value, min, max) {
 export function getBounds(points) {
   let [left, top] = points[0];
   let [right, bottom] = points[0];
-  for (const point of points) {
-    left = Math.min(left, point[0]);
-    right = Math.max(right, point[0]);
-    top = Math.min(top, point[1]);
-    bottom = Math.max(bottom, point[1]);
+  for (let index = 1; index < points.length; index++) {
+    const x = points[index][0];
+    const y = points[index][1];
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
   return { x: left, y: top, width: right - left, height: bottom - top };
 }

@@ -3,7 +3,7 @@ import {
   MAX_INSERTION_STAVE_COUNT,
   MIN_INSERTION_HEIGHT,
 } from '../../constants/limits';
-import { getKeyFifths } from '../chords/keys';
+import { getKeyFifths, isMinorKey } from '../chords/keys';
 import { createManuscript } from '../manuscripts/manuscriptModel';
 import { INSERTED_STAVE } from '../pages/insertedStaves';
 import { createSplitFields } from '../pages/splitLines';
@@ -89,7 +89,11 @@ export function getInsertionManuscript(insertion, score) {
   if (insertion.measures) return createManuscript(insertion);
   const key = getSoundingKey({ ...score, accidentalPref: 'auto' });
   return createManuscript(
-    { keyFifths: key && getKeyFifths(key), isMinor: key?.endsWith('m'), timeSig: score.timeSig },
+    {
+      keyFifths: key && getKeyFifths(key),
+      isMinor: key && isMinorKey(key),
+      timeSig: score.timeSig,
+    },
     insertion.staveCount * NEW_MEASURES_PER_STAVE,
   );
 }

@@ -5,31 +5,44 @@ import { getBounds, splitStroke } from './geometry';
 import { layoutCue } from './layoutCue';
 import { createStrokeShapes } from './strokeShapes';
 
-function placeOnInsertion(annotation, segment) {
-  const points = annotation.points.map(([x, y, pressure]) => [x, y + segment.top, pressure]);
-  return [{ points, scale: 1 }];
+// This runs for every point on a page. Indexing is several times faster than destructuring in an
+// interpreter.
+function transformPoints(points, { scaleX = 1, scaleY = 1, offset = { x: 0, y: 0 } }) {
+  return points.map((point) => [
+    point[0] * scaleX + offset.x,
+    point[1] * scaleY + offset.y,
+    point[2],
+  ]);
+}
+
+function splitAtSourceSegments(points, segments) {
+  const { y, height } = getBounds(points);
+  const region = findSourceSegment(segments, y);
+  return region && region === findSourceSegment(segments, y + height)
+    ? [{ region, points }]
+    : splitStroke(points, (point) => findSourceSegment(segments, point[1]));
+}
+
+function placeOnInsertion({ points }, segment) {
+  return [{ points: transformPoints(points, { offset: { x: 0, y: segment.top } }), scale: 1 }];
 }
 
 function placeOnSource(annotation, { page, segments, pageAnchor }) {
-  const pageHeight = annotation.anchor?.pageHeight ?? page.height;
-  const drawnPoints = annotation.points.map(([x, y, pressure]) => [
-    x * PAGE_WIDTH,
-    y * pageHeight,
-    pressure,
-  ]);
+  const drawnPoints = transformPoints(annotation.points, {
+    scaleX: PAGE_WIDTH,
+    scaleY: annotation.anchor?.pageHeight ?? page.height,
+  });
   const sourcePoints = pageAnchor
     ? followAnchor(drawnPoints, annotation.anchor.box, pageAnchor)
     : drawnPoints;
 
-  return splitStroke(sourcePoints, (point) => findSourceSegment(segments, point[1]))
+  return splitAtSourceSegments(sourcePoints, segments)
     .filter((piece) => piece.region)
-    .map(({ region: segment, points }) => ({
-      scale: segment.scale,
-      points: points.map((point) => {
-        const { x, y } = mapSourceToSegment(segment, { x: point[0], y: point[1] });
-        return [x, y, point[2]];
-      }),
-    }));
+    .map(({ region: segment, points }) => {
+      const { scale } = segment;
+      const offset = mapSourceToSegment(segment, { x: 0, y: 0 });
+      return { scale, points: transformPoints(points, { scaleX: scale, scaleY: scale, offset }) };
+    });
 }
 
 /**
@@ -56,5 +69,5 @@ export function placeAnnotation(annotation, { page, segments, insertionSegment, 
   const width = annotation.width * scaledPieces[0].scale;
   const style = { tool: annotation.tool, color: annotation.color, width };
   const shapes = pieces.flatMap((points) => createStrokeShapes(points, style));
-  return { annotation, pieces, width, bounds: getBounds(pieces.flat()), shapes };
+  return { annotation, pieces, width, bounds: getBounds([].concat(...pieces)), shapes };
 }

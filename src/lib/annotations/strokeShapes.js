@@ -3,7 +3,7 @@ export const DEFAULT_PRESSURE = 0.5;
 export const HIGHLIGHTER_OPACITY = 0.42;
 
 // Widths come in steps, so that all the strokes of a page merge into a few paths.
-const PRESSURE_STEP_COUNT = 4;
+const PRESSURE_STEPS = [0, 0.25, 0.5, 0.75, 1];
 const WIDTH_STEP = 0.25;
 const PRESSURE_WIDTH_RANGE = 0.9;
 
@@ -49,9 +49,7 @@ export function formatStrokeEnd(point) {
 }
 
 function getStrokeWidth(tool, width, pressure) {
-  const steppedPressure = Math.round(pressure * PRESSURE_STEP_COUNT) / PRESSURE_STEP_COUNT;
-  const factor =
-    tool === 'pen' ? 1 + (steppedPressure - DEFAULT_PRESSURE) * PRESSURE_WIDTH_RANGE : 1;
+  const factor = tool === 'pen' ? 1 + (pressure - DEFAULT_PRESSURE) * PRESSURE_WIDTH_RANGE : 1;
   return Math.max(1, Math.round((width * factor) / WIDTH_STEP)) * WIDTH_STEP;
 }
 
@@ -63,10 +61,11 @@ function getStrokeWidth(tool, width, pressure) {
  */
 export function createStrokeShapes(points, { tool, color, width }) {
   const opacity = tool === 'highlighter' ? HIGHLIGHTER_OPACITY : 1;
+  const widths = PRESSURE_STEPS.map((pressure) => getStrokeWidth(tool, width, pressure));
   const shapes = [];
   let shape = null;
   points.forEach((point, index) => {
-    const strokeWidth = getStrokeWidth(tool, width, point[2]);
+    const strokeWidth = widths[Math.round(point[2] * (widths.length - 1))];
     if (shape?.strokeWidth !== strokeWidth) {
       const d = shape ? `M${formatMidpoint(points[index - 1], point)}` : formatStrokeStart(point);
       shape = { type: 'path', d, strokeWidth, color, opacity };

@@ -6,8 +6,9 @@ import { createBlankStaveShapes } from './insertedStaves';
 import { createSegments } from './pagePositions';
 import { getSplitY } from './splitLines';
 
-// Adding a stroke composes the page again, so each annotation keeps its last placement.
+// Adding a stroke composes the page again, so each mark keeps its last layout.
 const placementsByAnnotation = new WeakMap();
+const engravingsByInsertion = new WeakMap();
 
 function groupAnchorsByIndex(page) {
   const anchorsByIndex = new Map();
@@ -64,7 +65,13 @@ function placeAnnotations({ page, marks, segments, ...lookups }) {
 }
 
 async function createInsertionShapes({ insertion, top }) {
-  return insertion ? createBlankStaveShapes(insertion.staveCount, top) : [];
+  if (!insertion) return [];
+  if (!insertion.measures) return createBlankStaveShapes(insertion.staveCount, top);
+  if (engravingsByInsertion.get(insertion)?.top !== top) {
+    const { layoutInsertedStaves } = await import('../manuscripts/layoutInsertedStaves');
+    engravingsByInsertion.set(insertion, { top, shapes: layoutInsertedStaves(insertion, top) });
+  }
+  return engravingsByInsertion.get(insertion).shapes;
 }
 
 function listAnnotationShapes(placedAnnotations) {

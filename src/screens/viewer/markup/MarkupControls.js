@@ -9,6 +9,7 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { isStorageFullError } from '../../../services/storageErrors';
 import { CueSheet } from './CueSheet';
+import { InsertionNotesEditor } from './InsertionNotesEditor';
 import { CompactToolbar, WideToolbar } from './MarkupToolbar';
 
 const WIDE_TOOLBAR_WIDTH = 700;
@@ -96,6 +97,7 @@ export function MarkupControls({ markup, ...toolbarProps }) {
           )}
         </View>
       )}
+      {markup.isWritingNotes && <InsertionNotesEditor markup={markup} />}
       {markup.cueDraft && <CueSheet markup={markup} />}
     </View>
   );
