@@ -1,3 +1,5 @@
+import { encodeWav, MAX_SAMPLE_VALUE } from '../src/lib/audio/encodeWav';
+
 /** Returns a tone whose harmonics, from the fundamental up, have the given amplitudes. */
 export function createTone({
   frequencyHz,
@@ -21,4 +23,11 @@ export function createNoise({ amplitude = 0.5, seed = 1, sampleCount = 4096 } = 
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return amplitude * (state / 2 ** 31 - 1);
   });
+}
+
+/** Returns the bytes of a WAV file that holds a sine. */
+export function createToneWav({ frequencyHz = 440, durationSeconds = 1, sampleRate = 8000 } = {}) {
+  const tone = createTone({ frequencyHz, sampleRate, sampleCount: durationSeconds * sampleRate });
+  const samples = Int16Array.from(tone, (sample) => sample * MAX_SAMPLE_VALUE);
+  return encodeWav({ samples, sampleRate });
 }
