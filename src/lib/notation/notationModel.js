@@ -4,7 +4,9 @@
  * A field marked `?` is omitted when it does not apply.
  *
  * Notation  { version, parts, measures, spans }
- * Part      { id, name, abbreviation?, staffCount, hasExplicitBeams?, staffLineCount? }
+ * Part      { id, name, abbreviation?, staffCount, hasExplicitBeams? }
+ *   bracketIndex?   Neighbouring parts with the same value share a bracket.
+ *   writtenOffset?  Semitones from sounding to written pitch: 2 for a B-flat trumpet.
  *
  * Measure   One bar of the whole score. It states its own meter, clefs and keys, and the engraver
  *           prints one wherever it differs from the measure before.
@@ -30,7 +32,7 @@
  *   tuplets?      [{ label: '3', noteCount, hasBracket? }], on the first note of each tuplet.
  *   graceNotes?   Note[] without ticks, before this note. The first may have `hasSlash`.
  *   lyrics?       [{ verseIndex, text, hasHyphen?, hasExtender? }]
- *   symbols?      SMuFL-like names of articulations and ornaments: 'staccato', 'fermata', 'trill'.
+ *   symbols?      Articulations and ornaments, named in engraver/glyphs.js: 'staccato', 'trill'.
  *   fingerings?   ['1', '3']
  *   stem?         'up', 'down' or 'none'. The default follows the rules of engraving.
  *   beam?         'begin', 'continue' or 'end', in a part with hasExplicitBeams. Other parts are
@@ -38,14 +40,16 @@
  *   staffOffset?  -1 or 1: printed on the neighbouring staff of the same part.
  *   tremolo?      Number of strokes.
  *   isArpeggio?, isCue?, isMeasureRest?   true
+ *   isHidden?     true on a rest that takes room and prints nothing.
+ *   color?        A page colour role, for the editor's selection.
  *   restPitch?    Staff position of a rest.
  *
- * Head      { pitch, tie?, accidental?, shape? }
+ * Head      { pitch, tie?, accidental?, quarterTone?, shape? }
  *   pitch         Written pitch: 'C4', 'F#5', 'Bbb3'. Middle C is C4.
  *   tie?          true when tied to the same pitch in the following note.
  *   accidental?   The engraver prints every accidental that the key and the bar require. 'shown'
- *                 and 'parenthesized' add a courtesy one. A MusicXML name such as 'quarter-flat'
- *                 gives a microtonal sign.
+ *                 and 'parenthesized' add a courtesy one.
+ *   quarterTone?  1 or -1: a quarter tone above or below `pitch`.
  *   shape?        'x', 'circleX', 'diamond', 'triangle', 'square' or 'slash'.
  *
  * Mark      { type, tick, text?, isBelow? }

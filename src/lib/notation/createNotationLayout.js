@@ -1,0 +1,169 @@
+import { createScoreView } from './createScoreView';
+import { buildMeasure } from './engraver/buildMeasure';
+import { drawSystem, placeSystem } from './engraver/drawSystem';
+import { breakSystem } from './engraver/fitSystem';
+import { STAFF_HEIGHT, STAFF_SPACE } from './engraver/metrics';
+import { placeBox } from './engraver/placeShapes';
+import { layoutTitle } from './layoutTitle';
+
+const PAGE_WIDTH = 1000;
+const PAGE_HEIGHT = 1300;
+const SIDE_MARGIN = 46;
+const TOP_MARGIN = 36;
+const BOTTOM_MARGIN = 40;
+const SYSTEM_WIDTH = PAGE_WIDTH - 2 * SIDE_MARGIN;
+
+// In staff spaces, between the ink of two systems.
+const MIN_SYSTEM_GAP = 2;
+const LAST_PAGE_SYSTEM_GAP = 4;
+const MAX_SYSTEM_GAP = 11;
+
+// In page units, for 1, 2, 3... staves. 8.3 is the 7 mm staff of printed A4 music.
+const STAFF_SPACES = [10, 8.8, 8.2, 7.6, 7, 6.7, 6.5, 6.4];
+const MIN_STAFF_SPACE = 4.4;
+const SPACES_PER_ROW = 11;
+
+function getStaffSpace(rowCount) {
+  const fittingSpace = (PAGE_HEIGHT - 200) / (rowCount * SPACES_PER_ROW);
+  return (
+    STAFF_SPACES[rowCount - 1] ??
+    Math.max(MIN_STAFF_SPACE, Math.min(STAFF_SPACES.at(-1), fittingSpace))
+  );
+}
+
+function sumHeights(systems) {
+  return systems.reduce((sum, { top, bottom }) => sum + bottom - top, 0);
+}
+
+/** Returns a box for each measure of each part. The measures of a multi-bar rest share its box. */
+function listAnchors(view, { bars, rowYs }, origin) {
+  return view.parts.flatMap((part) => {
+    const y = rowYs[view.rows.findIndex((row) => row.part === part)];
+    const height = rowYs[view.rows.findLastIndex((row) => row.part === part)] + STAFF_HEIGHT - y;
+    return bars.flatMap(({ measureIndex, mergedCount, notesX, endX }) => {
+      const width = (endX - notesX) / mergedCount;
+      return Array.from({ length: mergedCount }, (_, offset) => ({
+        index: measureIndex + offset,
+        partId: part.id,
+        ...placeBox({ x: notesX + offset * width, y, width, height }, origin),
+      }));
+    });
+  });
+}
+
+function composeNotationPage(view, heading, systems, gap) {
+  const page = {
+    kind: 'generated',
+    width: PAGE_WIDTH,
+    height: PAGE_HEIGHT,
+    shapes: heading.shapes,
+    anchors: [],
+    noteheads: [],
+    systemGaps: [],
+  };
+  let y = heading.bottom;
+  for (const system of systems) {
+    if (system !== systems[0]) {
+      page.systemGaps.push(y + gap / 2);
+      y += gap;
+    }
+    const { shapes, noteheads, origin } = placeSystem(system, SIDE_MARGIN, y - system.top);
+    page.shapes = page.shapes.concat(shapes);
+    page.noteheads = page.noteheads.concat(noteheads);
+    page.anchors = page.anchors.concat(listAnchors(view, system, origin));
+    y += system.bottom - system.top;
+  }
+  page.height = Math.max(PAGE_HEIGHT, Math.ceil(y + BOTTOM_MARGIN));
+  return page;
+}
+
+/**
+ * Returns the pages of a notation, engraved on demand, one system at a time.
+ *
+ * `options` are the resolved view options with `title`, `composer`, `styleLabel` and `key`.
+ * `getPage(pageIndex)` engraves what is missing and returns null past the end.
+ * `layOutNextSystem()` does one system of that work, and returns false when none is left.
+ * `getPageCount()` is null until then.
+ *
+ * @example createNotationLayout(notation, { title: 'Air', displaySemitones: 2 }).getPage(0)
+ */
+export function createNotationLayout(notation, options = {}) {
+  const view = createScoreView(notation, options);
+  const staffSpace = getStaffSpace(view.rows.length) * (options.textScale ?? 1);
+  const pages = [];
+  const waitingBars = new Map();
+  let waitingSystems = [];
+  let nextMeasureIndex = 0;
+  let isComplete = false;
+
+  const title = layoutTitle(options, {
+    left: SIDE_MARGIN,
+    right: PAGE_WIDTH - SIDE_MARGIN,
+    top: TOP_MARGIN,
+  });
+  const firstHeading = { shapes: title.shapes, bottom: title.bottom + staffSpace };
+  const getHeading = () => (pages.length === 0 ? firstHeading : { shapes: [], bottom: TOP_MARGIN });
+
+  function getBar(measureIndex) {
+    if (!waitingBars.has(measureIndex))
+      waitingBars.set(measureIndex, buildMeasure(view, measureIndex));
+    return waitingBars.get(measureIndex);
+  }
+
+  /** Returns the gap, in staff spaces, at which `systems` would fill the current page. */
+  function getFillingGap(systems) {
+    const freeHeight = PAGE_HEIGHT - BOTTOM_MARGIN - getHeading().bottom - sumHeights(systems);
+    return freeHeight / Math.max(1, systems.length - 1) / staffSpace;
+  }
+
+  function finishPage(maxGap) {
+    const gap = Math.min(maxGap, getFillingGap(waitingSystems)) * staffSpace;
+    pages.push(composeNotationPage(view, getHeading(), waitingSystems, gap));
+    waitingSystems = [];
+  }
+
+  function drawNextSystem() {
+    const bars = breakSystem(
+      view,
+      getBar,
+      nextMeasureIndex,
+      (SYSTEM_WIDTH * STAFF_SPACE) / staffSpace,
+    );
+    bars.forEach(({ measureIndex }) => waitingBars.delete(measureIndex));
+    nextMeasureIndex = bars.at(-1).measureIndex + bars.at(-1).mergedCount;
+    const justification = nextMeasureIndex < view.measureCount ? 'always' : 'unlessSparse';
+    return drawSystem(view, bars, {
+      width: SYSTEM_WIDTH,
+      staffSpace,
+      justification,
+      showsMeasureNumber: true,
+    });
+  }
+
+  function layOutNextSystem() {
+    if (isComplete) return false;
+    if (nextMeasureIndex < view.measureCount) {
+      const system = drawNextSystem();
+      const isPageFull =
+        waitingSystems.length > 0 && getFillingGap([...waitingSystems, system]) < MIN_SYSTEM_GAP;
+      if (isPageFull) finishPage(MAX_SYSTEM_GAP);
+      waitingSystems.push(system);
+    }
+    isComplete = nextMeasureIndex >= view.measureCount;
+    if (isComplete) finishPage(LAST_PAGE_SYSTEM_GAP);
+    return !isComplete;
+  }
+
+  function getPage(pageIndex) {
+    while (pages.length <= pageIndex && !isComplete) layOutNextSystem();
+    return pages[pageIndex] ?? null;
+  }
+
+  return {
+    measureCount: view.measureCount,
+    getPage,
+    layOutNextSystem,
+    getReadyPageCount: () => pages.length,
+    getPageCount: () => (isComplete ? pages.length : null),
+  };
+}

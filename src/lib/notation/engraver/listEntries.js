@@ -1,0 +1,141 @@
+import { CLEFS, getValueTicks } from '../notationModel';
+import { getDiatonicIndex } from '../pitches';
+import { groupBeamsByMeter, groupExplicitBeams, groupGraceBeams } from './beamGroups';
+import { DOWN, UP } from './metrics';
+
+/**
+ * An *entry* is a model note while it is engraved. Later steps add their results to it.
+ *
+ *   note, measureIndex, voiceIndex, noteIndex, tick, duration
+ *   homeRowIndex, rowIndex   The row of its voice, and the row that it is printed on.
+ *   order                    0, or for a grace note its negative distance from the main note.
+ *   positions                For each head: lines and spaces above the middle line.
+ *   voiceSide                UP or DOWN where voices share a staff, otherwise undefined.
+ *   stemDirection, beamGroup
+ */
+
+const WHOLE_BAR_REST = { tick: 0, value: 1, isMeasureRest: true };
+
+function getClefAt({ clef, clefChanges }, tick) {
+  return clefChanges?.findLast((change) => change.tick <= tick)?.clef ?? clef;
+}
+
+function createEntry(note, location, measure) {
+  const rowIndex = location.homeRowIndex + (note.staffOffset ?? 0);
+  const middleIndex = getDiatonicIndex(CLEFS[getClefAt(measure.staves[rowIndex], location.tick)]);
+  return {
+    ...location,
+    note,
+    rowIndex,
+    positions: note.heads?.map(({ pitch }) => getDiatonicIndex(pitch) - middleIndex) ?? [],
+    restPosition: note.restPitch && getDiatonicIndex(note.restPitch) - middleIndex,
+  };
+}
+
+function listVoiceEntries(voice, location, measure) {
+  return voice.flatMap((note, noteIndex) => {
+    const { tick, graceNotes = [] } = note;
+    const nextTick = voice[noteIndex + 1]?.tick ?? measure.duration;
+    const duration = Math.min(nextTick - tick, getValueTicks(note.value, note.dots));
+    const noteLocation = { ...location, noteIndex, tick, duration, order: 0 };
+    const graceEntries = graceNotes.map((graceNote, graceIndex) =>
+      createEntry(
+        graceNote,
+        { ...noteLocation, graceIndex, order: graceIndex - graceNotes.length },
+        measure,
+      ),
+    );
+    return [...graceEntries, createEntry(note, noteLocation, measure)];
+  });
+}
+
+function listBeamGroups(voiceEntries, part, measure) {
+  const mainEntries = voiceEntries.filter(({ order }) => order === 0);
+  const isPickup = mainEntries[0]?.measureIndex === 0;
+  const graceGroups = mainEntries
+    .filter(({ note }) => note.graceNotes)
+    .flatMap(({ noteIndex }) =>
+      groupGraceBeams(voiceEntries.filter((entry) => entry.noteIndex === noteIndex && entry.order)),
+    );
+  const mainGroups = part.hasExplicitBeams
+    ? groupExplicitBeams(mainEntries)
+    : groupBeamsByMeter(mainEntries, measure, isPickup);
+  return [...mainGroups, ...graceGroups];
+}
+
+/** Sends the first voice of a shared staff up and the second down, wherever they sound together. */
+function assignVoiceSides(voices) {
+  const isPrinted = ({ note }) => !note.isHidden;
+  voices.forEach((voiceEntries, voiceIndex) => {
+    const otherEntries = voices
+      .filter((other) => other !== voiceEntries)
+      .flat()
+      .filter(isPrinted);
+    for (const entry of voiceEntries) {
+      const endTick = entry.note.isMeasureRest ? Infinity : entry.tick + entry.duration;
+      const isShared = otherEntries.some(
+        (other) =>
+          other.rowIndex === entry.rowIndex &&
+          other.tick < endTick &&
+          (other.note.isMeasureRest || entry.tick < other.tick + other.duration),
+      );
+      if (isShared) entry.voiceSide = voiceIndex % 2 === 0 ? UP : DOWN;
+    }
+  });
+}
+
+function chooseStemDirection(group, usesStoredDirections) {
+  const voiceSide = group.find((entry) => entry.voiceSide)?.voiceSide;
+  const { stem } = group.find(({ note }) => note.heads)?.note ?? {};
+  if ((stem === 'up' || stem === 'down') && (voiceSide || usesStoredDirections)) {
+    return stem === 'up' ? UP : DOWN;
+  }
+  if (voiceSide) return voiceSide;
+  if (group[0].order < 0) return UP;
+  // The head furthest from the middle line decides.
+  const positions = group.flatMap((entry) => entry.positions);
+  return Math.max(...positions) + Math.min(...positions) < 0 ? UP : DOWN;
+}
+
+/** Returns whether a beam joins notes on two staves. */
+export function isCrossStaff(group) {
+  return group.some(({ rowIndex }) => rowIndex !== group[0].rowIndex);
+}
+
+function assignStems(group, usesStoredDirections) {
+  const upperRowIndex = isCrossStaff(group) && Math.min(...group.map(({ rowIndex }) => rowIndex));
+  const direction = chooseStemDirection(group, usesStoredDirections);
+  for (const entry of group) {
+    if (upperRowIndex === false) entry.stemDirection = direction;
+    else entry.stemDirection = entry.rowIndex === upperRowIndex ? DOWN : UP;
+    if (entry.voiceSide && entry.note.heads) entry.voiceSide = entry.stemDirection;
+  }
+}
+
+/** Returns a measure's `voices` (lists of entries) and `beamGroups`, with stems decided. */
+export function listEntries(view, measureIndex, { showsEmptyMeasureRests }) {
+  const measure = view.getMeasure(measureIndex);
+  const voices = [];
+  const beamGroups = [];
+  measure.staves.forEach((staff, homeRowIndex) => {
+    const row = view.rows[homeRowIndex];
+    const usesStoredDirections = row.usesStoredDirections || staff.clef === 'percussion';
+    const hasRest = staff.voices.length === 0 && showsEmptyMeasureRests;
+    const staffVoices = (hasRest ? [[WHOLE_BAR_REST]] : staff.voices).map((voice, voiceIndex) =>
+      listVoiceEntries(voice, { measureIndex, homeRowIndex, voiceIndex }, measure),
+    );
+    if (staffVoices.length > 1) assignVoiceSides(staffVoices);
+    for (const voiceEntries of staff.repeatsMeasure ? [] : staffVoices) {
+      for (const group of listBeamGroups(voiceEntries, row.part, measure)) {
+        group.forEach((entry) => (entry.beamGroup = group));
+        assignStems(group, usesStoredDirections);
+        beamGroups.push(group);
+      }
+      for (const entry of voiceEntries) {
+        if (!entry.beamGroup) assignStems([entry], usesStoredDirections);
+      }
+      voices.push(voiceEntries);
+    }
+  });
+  return { voices, beamGroups };
+}

@@ -1,0 +1,68 @@
+import { getKeyFifths, getKeyFromFifths, transposeKey } from '../chords/keys';
+import { getNoteFifths, getNoteFromFifths } from '../chords/notes';
+import { formatChord, parseChord } from '../chords/parseChord';
+import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex } from './pitches';
+
+const MAX_KEY_FIFTHS = 7;
+const MAX_ALTER = 2;
+
+/** Returns the transposition as a distance in semitones, in staff positions and in fifths. */
+function getInterval(keyFifths, { semitones, accidentalPref, isMinor }) {
+  const targetKey = transposeKey(getKeyFromFifths(keyFifths, isMinor), semitones, accidentalPref);
+  let targetFifths = getKeyFifths(targetKey);
+  if (Math.abs(targetFifths) > MAX_KEY_FIFTHS) targetFifths -= 12 * Math.sign(targetFifths);
+  const fifths = targetFifths - keyFifths;
+  // A fifth is 7 semitones and 4 positions; an octave is 12 and 7.
+  const octaves = (semitones - 7 * fifths) / 12;
+  return { semitones, fifths, positions: 4 * fifths + 7 * octaves };
+}
+
+function transposePitch(pitch, interval) {
+  const midiNumber = getMidiNumber(pitch) + interval.semitones;
+  const getAlter = (index) => midiNumber - getMidiNumber(getPitchAtDiatonicIndex(index));
+  let diatonicIndex = getDiatonicIndex(pitch) + interval.positions;
+  while (Math.abs(getAlter(diatonicIndex)) > MAX_ALTER) {
+    diatonicIndex += Math.sign(getAlter(diatonicIndex));
+  }
+  return getPitchAtDiatonicIndex(diatonicIndex, getAlter(diatonicIndex));
+}
+
+function transposeNote(note, interval) {
+  return {
+    ...note,
+    heads: note.heads?.map((head) =>
+      head.shape === 'slash' ? head : { ...head, pitch: transposePitch(head.pitch, interval) },
+    ),
+    graceNotes: note.graceNotes?.map((graceNote) => transposeNote(graceNote, interval)),
+  };
+}
+
+// Chord symbols move by the notes' interval, so the two are always spelled alike.
+function transposeMark(mark, interval) {
+  const chord = mark.type === 'chord' && parseChord(mark.text);
+  if (!chord) return mark;
+  const transpose = (name) => name && getNoteFromFifths(getNoteFifths(name) + interval.fifths);
+  const text = formatChord({ ...chord, root: transpose(chord.root), bass: transpose(chord.bass) });
+  return { ...mark, text };
+}
+
+/**
+ * Transposes one staff of one measure: its key signature, notes and chord symbols. Every note moves
+ * by the same interval, and is respelled only where it would need a triple accidental. On a
+ * percussion staff only the chord symbols move.
+ *
+ * @example
+ * transposeStaff({ clef: 'treble', keyFifths: 0, voices: [] }, { semitones: 3 }).keyFifths // -3
+ */
+export function transposeStaff(staff, { semitones, accidentalPref = 'auto', isMinor = false }) {
+  if (semitones === 0) return staff;
+  const interval = getInterval(staff.keyFifths, { semitones, accidentalPref, isMinor });
+  const marks = staff.marks?.map((mark) => transposeMark(mark, interval));
+  if (staff.clef === 'percussion') return { ...staff, marks };
+  return {
+    ...staff,
+    marks,
+    keyFifths: staff.keyFifths + interval.fifths,
+    voices: staff.voices.map((voice) => voice.map((note) => transposeNote(note, interval))),
+  };
+}
