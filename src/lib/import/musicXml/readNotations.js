@@ -1,0 +1,149 @@
+import {
+  cleanText,
+  findChild,
+  getChildNumber,
+  isPrinted,
+  listChildren,
+  lookUp,
+  readIsBelow,
+} from './elements';
+import { readDynamicText } from './readDirection';
+
+const SYMBOLS_BY_ELEMENT = {
+  accent: ['accent'],
+  'strong-accent': ['marcato'],
+  staccato: ['staccato'],
+  staccatissimo: ['staccatissimo'],
+  spiccato: ['staccatissimo'],
+  tenuto: ['tenuto'],
+  'detached-legato': ['staccato', 'tenuto'],
+  'breath-mark': ['breath'],
+  caesura: ['caesura'],
+  fermata: ['fermata'],
+  'trill-mark': ['trill'],
+  turn: ['turn'],
+  'delayed-turn': ['turn'],
+  'inverted-turn': ['invertedTurn'],
+  'delayed-inverted-turn': ['invertedTurn'],
+  mordent: ['mordent'],
+  'inverted-mordent': ['shortTrill'],
+  shake: ['shortTrill'],
+  'up-bow': ['upBow'],
+  'down-bow': ['downBow'],
+  harmonic: ['harmonic'],
+  'open-string': ['harmonic'],
+  open: ['harmonic'],
+  stopped: ['stopped'],
+  'snap-pizzicato': ['snapPizzicato'],
+};
+const ORNAMENT_ACCIDENTALS = {
+  flat: 'ornamentFlat',
+  natural: 'ornamentNatural',
+  sharp: 'ornamentSharp',
+};
+const GROUP_NAMES = ['articulations', 'ornaments', 'technical'];
+
+function addSymbols(note, symbols) {
+  note.symbols = [...new Set([...(note.symbols ?? []), ...symbols])];
+}
+
+// The location is shared by the note's spans, and is filled in when the measure is complete.
+function addSpanEvent(type, element, item, state) {
+  const { type: action, number = '1' } = element.attributes;
+  const fields = { type, isBelow: readIsBelow(element) };
+  state.spanEvents.push({ kind: type, action, number, fields, item, location: item.location });
+}
+
+function readTuplet(element, item) {
+  const { type, number = '1', bracket, 'show-number': showNumber } = element.attributes;
+  const readCount = (name) => getChildNumber(findChild(element, name), 'tuplet-number');
+  const counts = [readCount('tuplet-actual') ?? item.ratio?.actual];
+  if (showNumber === 'both') counts.push(readCount('tuplet-normal') ?? item.ratio?.normal);
+  const isShown =
+    showNumber !== 'none' && counts.every((count) => Number.isSafeInteger(count) && count > 0);
+  const hasBracket = bracket ? bracket === 'yes' : undefined;
+  item.tupletEvents.push({
+    type,
+    number,
+    hasBracket,
+    label: isShown ? counts.join(':') : undefined,
+  });
+}
+
+function readFingering({ text }, { note }) {
+  if (cleanText(text)) note.fingerings = [...(note.fingerings ?? []), cleanText(text)];
+}
+
+const NOTATION_READERS = {
+  // readNote reads a tie with its head.
+  tied() {},
+  slur: (element, item, state) => addSpanEvent('slur', element, item, state),
+  slide: (element, item, state) => addSpanEvent('glissando', element, item, state),
+  glissando: (element, item, state) => addSpanEvent('glissando', element, item, state),
+  'wavy-line': (element, item, state) => addSpanEvent('trill', element, item, state),
+  tuplet: readTuplet,
+  fingering: readFingering,
+  pluck: readFingering,
+  arpeggiate(element, { note }) {
+    note.isArpeggio = true;
+  },
+  tremolo({ attributes, text }, item, { warnings }) {
+    item.note.tremolo = Math.max(1, Math.min(8, Math.round(Number(text)) || 3));
+    item.isPairedTremolo = attributes.type === 'start' || attributes.type === 'stop';
+    if (item.isPairedTremolo) warnings.addSubstitution('tremolo');
+  },
+  dynamics(element, item, state) {
+    const mark = {
+      type: 'dynamic',
+      tick: item.tick,
+      text: readDynamicText(element),
+      isBelow: readIsBelow(element),
+    };
+    if (mark.text) state.staves[item.staffIndex].marks.push(mark);
+  },
+  'accidental-mark'({ name, text }, { note }, { warnings }) {
+    const symbol = lookUp(ORNAMENT_ACCIDENTALS, text);
+    if (symbol) addSymbols(note, [symbol]);
+    else warnings.addOmission(name);
+  },
+};
+
+/** Applies the `notations` of a note element to its item. */
+export function readNotations(noteElement, item, state) {
+  const elements = listChildren(noteElement, 'notations')
+    .filter(isPrinted)
+    .flatMap(({ children }) => children)
+    .flatMap((child) => (GROUP_NAMES.includes(child.name) ? child.children : [child]));
+  for (const element of elements) {
+    const symbols = lookUp(SYMBOLS_BY_ELEMENT, element.name);
+    const readNotation = lookUp(NOTATION_READERS, element.name);
+    if (symbols) addSymbols(item.note, symbols);
+    else if (readNotation) readNotation(element, item, state);
+    else state.warnings.addOmission(element.name);
+  }
+}
+
+function getVerseIndex(name, state) {
+  if (/^\d{1,2}$/.test(name)) return Number(name) - 1;
+  // Named verses follow the numbered ones, in the order of their first use.
+  if (!state.verseNames.includes(name)) state.verseNames.push(name);
+  return 100 + state.verseNames.indexOf(name);
+}
+
+/** Adds the `lyric` children of a note element to its note. */
+export function readLyrics(noteElement, note, state) {
+  for (const element of listChildren(noteElement, 'lyric').filter(isPrinted)) {
+    const separator = findChild(element, 'elision') ? '‿' : ' ';
+    const syllables = listChildren(element, 'text').map(({ text }) => cleanText(text));
+    const text = syllables.filter(Boolean).join(separator).replaceAll('\n', ' ');
+    if (!text) continue;
+    const lyric = { verseIndex: getVerseIndex(element.attributes.number ?? '1', state), text };
+    note.lyrics ??= [];
+    while (note.lyrics.some(({ verseIndex }) => verseIndex === lyric.verseIndex))
+      lyric.verseIndex += 1;
+    const syllabic = listChildren(element, 'syllabic').at(-1)?.text;
+    if (syllabic === 'begin' || syllabic === 'middle') lyric.hasHyphen = true;
+    else if (findChild(element, 'extend')) lyric.hasExtender = true;
+    note.lyrics.push(lyric);
+  }
+}
