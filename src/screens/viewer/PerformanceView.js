@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSongPlayback } from '../../components/backingTrack/useSongPlayback';
+import { HIDDEN_OPACITY } from '../../components/PdfTileLayer';
+import { useSettings } from '../../contexts/SettingsContext';
+import { useStyles } from '../../contexts/ThemeContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import { usePdfScheduler } from '../../hooks/usePdfScheduler';
+import { usePedal } from '../../hooks/usePedal';
+import { formatPageRange, formatSetPosition } from '../../lib/viewer/labels';
+import { BottomBar } from './controls/BottomBar';
+import { ViewerHeader } from './controls/ViewerHeader';
+import { MarkupControls } from './markup/MarkupControls';
+import { useMarkup } from './markup/useMarkup';
+import { PageArea } from './PageArea';
+import { ViewerSheet } from './sheets/ViewerSheet';
+import { usePerformance } from './usePerformance';
+import { useOpenedRecord, useResumeRecord } from './useProgressRecord';
+import { INITIAL_OVERLAYS, useViewerActions } from './useViewerActions';
+import { useViewerFrame } from './useViewerFrame';
+
+// In annotate mode the page can be dragged this much further up, clear of the toolbar.
+const TOOLBAR_CLEARANCE = 180;
+
+function getPositionText({ song, position, songCount, pageRange, isRequest }) {
+  if (isRequest) return 'Request';
+  if (song.item) return formatSetPosition(song, position.songIndex, songCount);
+  return `Page ${formatPageRange(pageRange, '/')}`;
+}
+
+/** Plays `entries`: the songs of `setlist`, or one score when that is null. */
+export function PerformanceView({ setlist, entries, startIndex, startPageIndex }) {
+  const styles = useStyles(createStyles);
+  const { settings } = useSettings();
+  const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
+  const frame = useViewerFrame(setlist !== null);
+  const { scheduler, isLeaving, runWhenSettled } = usePdfScheduler();
+  const performance = usePerformance({
+    setEntries: entries,
+    startIndex,
+    startPageIndex,
+    viewport: frame.viewport,
+    bottomInset: overlays.isAnnotating ? TOOLBAR_CLEARANCE : 0,
+  });
+  const { song, songs, positionInSet } = performance;
+  const { isAnnotating, areControlsShown, sheetName } = overlays;
+  const isAutoScrolling = overlays.autoScrollSongKey === song.key && settings.viewMode === 'scroll';
+
+  const markup = useMarkup({
+    score: song.score ?? undefined,
+    marks: song.marks,
+    onMarksChange: performance.setMarks,
+    isActive: isAnnotating,
+  });
+  const actions = useViewerActions({ performance, markup, overlays, setOverlays, runWhenSettled });
+
+  usePedal(actions.turnPage, sheetName === null && !markup.isSheetOpen && !isLeaving);
+  useBackButton(actions.stopAnnotating, isAnnotating);
+  useSongPlayback(song.score);
+  useOpenedRecord(song.score?.id);
+  useResumeRecord(
+    setlist && {
+      setlistId: setlist.id,
+      itemId: songs[positionInSet.songIndex].key,
+      pageIndex: positionInSet.pageIndex,
+    },
+  );
+
+  return (
+    <View
+      collapsable={false}
+      onLayout={frame.onLayout}
+      style={[styles.screen, isLeaving && styles.leaving]}
+    >
+      <ViewerHeader
+        song={song}
+        positionText={getPositionText(performance)}
+        isWide={frame.isWide}
+        areControlsShown={areControlsShown}
+        actions={actions}
+      />
+      <View collapsable={false} style={styles.body}>
+        <PageArea
+          performance={performance}
+          scheduler={scheduler}
+          markup={markup}
+          isAutoScrolling={isAutoScrolling}
+          actions={actions}
+          style={frame.margins}
+        />
+        {!isAnnotating && (
+          <BottomBar
+            performance={performance}
+            frame={frame}
+            areControlsShown={areControlsShown}
+            isAutoScrolling={isAutoScrolling}
+            actions={actions}
+          />
+        )}
+        <MarkupControls
+          markup={markup}
+          onPreviousPage={() => actions.turnPage(-1)}
+          onNextPage={() => actions.turnPage(1)}
+          onDone={actions.stopAnnotating}
+        />
+      </View>
+      <ViewerSheet
+        name={sheetName}
+        setlistName={setlist?.name}
+        performance={performance}
+        actions={actions}
+      />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.screenBackground },
+    leaving: { opacity: HIDDEN_OPACITY, pointerEvents: 'none' },
+    body: { flex: 1 },
+  });

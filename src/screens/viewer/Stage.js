@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { ActionButton } from '../../components/ActionButton';
+import { PDF_PAPER_COLOR, PdfTileLayer } from '../../components/PdfTileLayer';
+import { PAGE_COLORS } from '../../constants/pageColors';
+import { useColors } from '../../contexts/ThemeContext';
+import { hasPdfPages } from '../../lib/pages/pdfPages';
+import { getRasterZoom } from '../../lib/viewer/viewTransform';
+import { ComposedPage } from './ComposedPage';
+import { getSliceFrame, PageSlice } from './PageSlice';
+import { StageMessage } from './StageMessage';
+import { useRenderedPages } from './useRenderedPages';
+
+const DIVIDER_HEIGHT = 3;
+
+function useTransformStyle({ zoom, x, y }) {
+  return useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
+  }));
+}
+
+function PageFailure({ slice, onRetry }) {
+  return (
+    <View style={[styles.failure, getSliceFrame(slice)]}>
+      <StageMessage
+        icon="alert-circle-outline"
+        title={`Page ${slice.pageIndex + 1} could not be drawn`}
+        message="Turn the page to go on."
+      >
+        <ActionButton label="Try again" focusable={false} onPress={onRetry} />
+      </StageMessage>
+    </View>
+  );
+}
+
+/**
+ * The page area, in three layers with one transform: the native PDF views, everything drawn over
+ * them, and the messages of failed pages. `renderOverlay(slice, capturePixels)` adds to each shown
+ * page. Buttons lie outside the gesture's view, so pressing one never turns a page.
+ */
+export function Stage({ performance, scheduler, gesture, isNightMode, renderOverlay }) {
+  const { song, plan, transform, retryFailedPages } = performance;
+  const { accentBackground } = useColors();
+  const colors = isNightMode ? PAGE_COLORS.night : PAGE_COLORS.day;
+  const rasterZoom = getRasterZoom(transform.settledZoom);
+  const { slices, layerProps, capturePixels } = useRenderedPages(
+    scheduler,
+    plan.slices,
+    rasterZoom,
+  );
+  const transformStyle = useTransformStyle(transform.values);
+  const [unrenderablePages, setUnrenderablePages] = useState([]);
+
+  const hasFailed = ({ error, hasPdfFailed, composedPage }) =>
+    Boolean(error) || hasPdfFailed || unrenderablePages.includes(composedPage);
+  const getPaperColor = ({ score }) =>
+    hasPdfPages(score) && !isNightMode ? PDF_PAPER_COLOR : colors.background;
+
+  function retryPages() {
+    setUnrenderablePages([]);
+    retryFailedPages();
+    scheduler.retryFailedViews();
+  }
+
+  function renderSlice(slice) {
+    const { key, composedPage, scale, isVisible, isCovered } = slice;
+    const isDrawable = Boolean(composedPage) && !hasFailed(slice);
+    const paperColor = getPaperColor(slice.song);
+    return (
+      <PageSlice
+        key={key}
+        slice={slice}
+        paperColor={paperColor}
+        isBlank={!isDrawable}
+        isLoading={isDrawable ? isCovered : !hasFailed(slice)}
+        overlay={isVisible && isDrawable && renderOverlay?.(slice, capturePixels)}
+      >
+        {isDrawable && (
+          <ErrorBoundary
+            fallback={null}
+            onError={() => setUnrenderablePages((pages) => [...pages, composedPage])}
+          >
+            <ComposedPage
+              composedPage={composedPage}
+              scale={scale}
+              rasterZoom={isVisible ? rasterZoom : 1}
+              isCovered={isCovered}
+              paperColor={paperColor}
+              colors={colors}
+            />
+          </ErrorBoundary>
+        )}
+      </PageSlice>
+    );
+  }
+
+  // Generated music has no sheet of its own, so its paper fills the screen.
+  const fillsScreen = song.status === 'ready' && !hasPdfPages(song.score);
+  const failedSlices = slices.filter((slice) => slice.isVisible && hasFailed(slice));
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} testID="stage" style={styles.stage}>
+          <PdfTileLayer {...layerProps} isInverted={isNightMode} contentStyle={transformStyle} />
+          <View style={[styles.fill, fillsScreen && { backgroundColor: colors.background }]} />
+          <Animated.View style={[styles.layer, transformStyle]}>
+            {slices.map(renderSlice)}
+            {plan.dividerY !== null && (
+              <View
+                testID="half-page-divider"
+                style={[styles.divider, { top: plan.dividerY, backgroundColor: accentBackground }]}
+              />
+            )}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Animated.View style={[styles.layer, transformStyle]}>
+        {failedSlices.map((slice) => (
+          <PageFailure key={slice.key} slice={slice} onRetry={retryPages} />
+        ))}
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'box-none' },
+  failure: { position: 'absolute', pointerEvents: 'box-none' },
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: DIVIDER_HEIGHT,
+    marginTop: -DIVIDER_HEIGHT / 2,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ThemedText } from '../../components/ThemedText';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+
+/**
+ * Stands in place of a page. Only `children`, its buttons, take touches, so the turn zones around
+ * them still work. `details` go under the title, which `isTitleCard` sets large enough for a stage.
+ */
+export function StageMessage({ icon, title, isTitleCard = false, details, message, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.area}>
+      <View style={styles.background} />
+      <View style={styles.texts}>
+        {icon && <Icon name={icon} size={40} color="warningColor" />}
+        <ThemedText
+          role="heading"
+          variant={isTitleCard ? 'pageTitle' : 'heading'}
+          numberOfLines={3}
+          adjustsFontSizeToFit
+          style={[styles.text, isTitleCard && styles.cardTitle]}
+        >
+          {title}
+        </ThemedText>
+        {details}
+        <ThemedText color="secondaryTextColor" style={[styles.text, styles.message]}>
+          {message}
+        </ThemedText>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    area: {
+      position: 'absolute',
+      inset: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.lg,
+      padding: SPACE.md,
+      pointerEvents: 'box-none',
+    },
+    background: {
+      position: 'absolute',
+      inset: 0,
+      backgroundColor: colors.screenBackground,
+      pointerEvents: 'none',
+    },
+    texts: { flexShrink: 1, alignItems: 'center', gap: SPACE.sm + SPACE.xs, pointerEvents: 'none' },
+    text: { maxWidth: SIZE.formWidth, textAlign: 'center' },
+    cardTitle: { fontSize: 40, lineHeight: 46, letterSpacing: -1 },
+    message: { maxWidth: SIZE.sheetWidth },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      pointerEvents: 'box-none',
+    },
+  });

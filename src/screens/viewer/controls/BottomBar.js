@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../../../components/Icon';
+import { ThemedText } from '../../../components/ThemedText';
+import { SIZE, SPACE } from '../../../constants/theme';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { formatPageRange } from '../../../lib/viewer/labels';
+import { describeSong } from '../../../lib/viewer/songs';
+import { ControlPanel } from './ControlPanel';
+import { SetFooter } from './SetFooter';
+
+function SongNotice({ text }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.notice}>
+      <Icon name="flag" size={15} color="warningColor" />
+      <ThemedText variant="label" color="warningColor" numberOfLines={2} style={styles.noticeText}>
+        {text}
+      </ThemedText>
+    </View>
+  );
+}
+
+/**
+ * Everything along the bottom edge. It overlays the page and never resizes it. A narrow header has
+ * no room for the song's notice, so it shows here, under the page.
+ */
+export function BottomBar({ performance, frame, areControlsShown, isAutoScrolling, actions }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { song, pageRange, isRequest } = performance;
+  const { isWide, hasFixedFooter } = frame;
+  const notice = isWide ? '' : describeSong(song);
+  const hasFooter = hasFixedFooter || (areControlsShown && (isRequest || song.item !== null));
+  const pageText = pageRange.pageCount === 1 ? '' : `Page ${formatPageRange(pageRange, ' of ')}`;
+
+  if (!notice && !areControlsShown && !hasFooter) return null;
+  return (
+    <View style={styles.area}>
+      <View
+        style={[
+          styles.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {Boolean(notice) && <SongNotice text={notice} />}
+        {areControlsShown && (
+          <ControlPanel
+            performance={performance}
+            isWide={isWide}
+            isAutoScrolling={isAutoScrolling}
+            actions={actions}
+          />
+        )}
+        {hasFooter && (
+          <SetFooter
+            performance={performance}
+            pageText={pageText}
+            isWide={isWide}
+            onOpenSongList={actions.openSongList}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    area: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    bar: { flexShrink: 1, backgroundColor: colors.cardBackground },
+    notice: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.sm,
+      borderTopColor: colors.dividerColor,
+      borderTopWidth: SIZE.hairline,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+    },
+    noticeText: { flex: 1 },
+  });

@@ -1,0 +1,140 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../../components/IconButton';
+import { KeyBadge } from '../../../components/KeyBadge';
+import { MetronomeToggle } from '../../../components/metronome/MetronomeToggle';
+import { PressableArea } from '../../../components/PressableArea';
+import { ThemedText } from '../../../components/ThemedText';
+import { SIZE, SPACE } from '../../../constants/theme';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { formatKey } from '../../../lib/chords/keys';
+import { describeSong, getSongKey } from '../../../lib/viewer/songs';
+import { HEADER_HEIGHT } from '../useViewerFrame';
+
+// The header has a fixed height, which two lines of larger text would overflow.
+const MAX_FONT_SCALE = 1.3;
+
+function HeaderText(props) {
+  return <ThemedText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
+function KeyButton({ musicKey, hasCaption, onPress }) {
+  const styles = useStyles(createStyles);
+  return (
+    <PressableArea
+      aria-label={`Key: ${musicKey ? formatKey(musicKey) : 'none'}`}
+      focusable={false}
+      onPress={onPress}
+      style={styles.field}
+    >
+      {hasCaption && (
+        <HeaderText variant="sectionLabel" color="tertiaryTextColor">
+          Key
+        </HeaderText>
+      )}
+      <KeyBadge musicKey={musicKey} />
+    </PressableArea>
+  );
+}
+
+function Tempo({ tempoBpm }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessible aria-label={`${tempoBpm} BPM`} role="group" style={styles.tempo}>
+      <HeaderText variant="heading" isTabular>
+        {tempoBpm}
+      </HeaderText>
+      <HeaderText variant="sectionLabel" color="tertiaryTextColor">
+        BPM
+      </HeaderText>
+    </View>
+  );
+}
+
+/** The bar that always shows. Its title opens the controls, which `halves` turn zones rely on. */
+export function ViewerHeader({ song, positionText, isWide, areControlsShown, actions }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { tempoBpm = null, timeSig = null } = song.score ?? {};
+  const subtitle = isWide ? describeSong(song) : positionText;
+  const divider = <View style={styles.divider} />;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View testID="viewer-header" style={styles.row}>
+        <IconButton icon="chevron-back" label="Back" focusable={false} onPress={actions.goBack} />
+        <PressableArea
+          aria-label={areControlsShown ? 'Hide controls' : 'Show controls'}
+          accessibilityHint={`${song.title}, ${subtitle}`}
+          focusable={false}
+          onPress={actions.toggleControls}
+          style={styles.titles}
+        >
+          <HeaderText variant="rowTitle">{song.title}</HeaderText>
+          {Boolean(subtitle) && (
+            <HeaderText
+              variant="detail"
+              color={isWide ? 'warningColor' : 'secondaryTextColor'}
+              isTabular={!isWide}
+            >
+              {subtitle}
+            </HeaderText>
+          )}
+        </PressableArea>
+        <KeyButton musicKey={getSongKey(song)} hasCaption={isWide} onPress={actions.openKey} />
+        {isWide && divider}
+        {isWide && tempoBpm !== null && <Tempo tempoBpm={tempoBpm} />}
+        <MetronomeToggle tempoBpm={tempoBpm} timeSig={timeSig} isCompact={!isWide} />
+        {isWide && (
+          <>
+            {divider}
+            <PressableArea focusable={false} onPress={actions.openPosition} style={styles.position}>
+              <HeaderText variant="label" color="secondaryTextColor" isTabular>
+                {positionText}
+              </HeaderText>
+            </PressableArea>
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Song menu"
+              color="secondaryTextColor"
+              iconSize={20}
+              focusable={false}
+              onPress={actions.openMenu}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    bar: { backgroundColor: colors.cardBackground },
+    row: {
+      height: HEADER_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.sm,
+      borderBottomColor: colors.dividerColor,
+      borderBottomWidth: SIZE.hairline,
+      paddingLeft: SPACE.xs,
+      paddingRight: SPACE.sm,
+    },
+    titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: -SPACE.xs },
+    field: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
+    tempo: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs, marginRight: SPACE.xs },
+    position: { maxWidth: 180, alignSelf: 'stretch', justifyContent: 'center' },
+    divider: {
+      width: SIZE.hairline,
+      height: SPACE.lg,
+      marginHorizontal: SPACE.sm,
+      backgroundColor: colors.dividerColor,
+    },
+  });

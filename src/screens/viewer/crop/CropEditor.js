@@ -1,0 +1,154 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionButton } from '../../../components/ActionButton';
+import { IconButton } from '../../../components/IconButton';
+import { PdfPagePreview } from '../../../components/PdfPagePreview';
+import { HIDDEN_OPACITY } from '../../../components/PdfTileLayer';
+import { ThemedText } from '../../../components/ThemedText';
+import { SIZE, SPACE } from '../../../constants/theme';
+import { useFeedback } from '../../../contexts/FeedbackContext';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useDatabase } from '../../../contexts/StorageContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { compactCropBoxes } from '../../../lib/viewer/cropBoxes';
+import { getFitScale } from '../../../lib/viewer/splitPage';
+import { updateScore } from '../../../services/scores';
+import { CropFrame, HANDLE_MARGIN } from './CropFrame';
+import { CropTools } from './CropTools';
+import { useCropDraft } from './useCropDraft';
+
+function CropPage({ draft, previewRef }) {
+  const styles = useStyles(createStyles);
+  const { isNightMode } = useSettings().settings;
+  const [area, setArea] = useState({ width: 320, height: 320 });
+  const { page } = draft;
+  const scale = getFitScale(page.height, {
+    width: area.width - 2 * HANDLE_MARGIN,
+    height: area.height - 2 * HANDLE_MARGIN,
+  });
+  const size = { width: page.width * scale, height: page.height * scale };
+
+  return (
+    <View
+      collapsable={false}
+      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+      style={styles.pageArea}
+    >
+      <View collapsable={false} style={styles.page}>
+        <PdfPagePreview ref={previewRef} page={page} width={size.width} isInverted={isNightMode} />
+        <CropFrame
+          box={draft.box}
+          size={size}
+          isEditable={draft.searchFraction === null}
+          onChange={draft.setBox}
+        />
+      </View>
+    </View>
+  );
+}
+
+function PageStepper({ draft, pageCount }) {
+  const styles = useStyles(createStyles);
+  const { pageNumber, stepPage } = draft;
+  const isSearching = draft.searchFraction !== null;
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous page"
+        disabled={isSearching || pageNumber === 1}
+        onPress={() => stepPage(-1)}
+      />
+      <ThemedText variant="label" isTabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {`Crop ${pageNumber}/${pageCount}`}
+      </ThemedText>
+      <IconButton
+        icon="chevron-forward"
+        label="Next page"
+        disabled={isSearching || pageNumber === pageCount}
+        onPress={() => stepPage(1)}
+      />
+    </View>
+  );
+}
+
+/** Covers the viewer and edits the margins of each page of a PDF score. The file is not changed. */
+export function CropEditor({ score, startPageIndex, onClose }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const database = useDatabase();
+  const { runAction, requestConfirmation } = useFeedback();
+  const previewRef = useRef(null);
+  const draft = useCropDraft({ score, startPageIndex, previewRef });
+  const [isClosing, setIsClosing] = useState(false);
+  const cropBoxes = compactCropBoxes(draft.cropBoxes);
+
+  function close() {
+    draft.cancelSearch();
+    setIsClosing(true);
+    previewRef.current.runWhenSettled(onClose);
+  }
+
+  async function saveAndClose() {
+    if (await runAction(() => updateScore(database, score.id, { cropBoxes }))) close();
+  }
+
+  async function confirmClose() {
+    const canClose =
+      JSON.stringify(cropBoxes) === JSON.stringify(score.cropBoxes) ||
+      (await requestConfirmation({
+        title: 'Discard this crop?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep cropping',
+        isDestructive: true,
+      }));
+    if (canClose) close();
+  }
+
+  useBackButton(confirmClose);
+
+  const sideInsets = { paddingLeft: insets.left + SPACE.sm, paddingRight: insets.right + SPACE.sm };
+  return (
+    <View
+      collapsable={false}
+      role="dialog"
+      aria-label="Crop margins"
+      aria-modal
+      style={[styles.screen, isClosing && styles.closing]}
+    >
+      <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>
+        <View style={styles.header}>
+          <ActionButton variant="text" label="Cancel" onPress={confirmClose} />
+          <PageStepper draft={draft} pageCount={score.pageCount} />
+          <ActionButton variant="primary" label="Done" onPress={saveAndClose} />
+        </View>
+      </View>
+      <CropPage draft={draft} previewRef={previewRef} />
+      <View style={[styles.bar, sideInsets, { paddingBottom: insets.bottom }]}>
+        <View style={styles.tools}>
+          <CropTools draft={draft} hasSeveralPages={score.pageCount > 1} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { position: 'absolute', inset: 0, backgroundColor: colors.screenBackground },
+    closing: { opacity: HIDDEN_OPACITY, pointerEvents: 'none' },
+    bar: { backgroundColor: colors.cardBackground },
+    header: { height: SIZE.stageControl, flexDirection: 'row', alignItems: 'center' },
+    stepper: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+    pageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    page: { padding: HANDLE_MARGIN },
+    tools: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: SIZE.sheetWidth,
+      marginVertical: SPACE.sm,
+    },
+  });

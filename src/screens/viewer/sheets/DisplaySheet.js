@@ -1,0 +1,141 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { PressableArea } from '../../../components/PressableArea';
+import { RowGroup } from '../../../components/RowGroup';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { ThemedText } from '../../../components/ThemedText';
+import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+
+const VIEW_MODES = [
+  { value: 'page', label: 'Page', icon: 'document-outline', detail: 'One page at a time.' },
+  {
+    value: 'half',
+    label: 'Half page',
+    icon: 'chevron-collapse-outline',
+    detail: 'A turn shows the top of the next page while you finish this one.',
+  },
+  {
+    value: 'twoPage',
+    label: 'Two pages',
+    icon: 'book-outline',
+    detail: 'Two pages side by side in landscape, and one in portrait.',
+  },
+  {
+    value: 'scroll',
+    label: 'Scroll',
+    icon: 'swap-vertical-outline',
+    detail: 'The whole song in one strip. Start auto-scroll from the controls.',
+  },
+];
+const MODES_WITH_FIT = ['page', 'scroll'];
+const FIT_OPTIONS = [
+  { value: 'page', label: 'Page', accessibilityLabel: 'Fit page' },
+  { value: 'width', label: 'Width', accessibilityLabel: 'Fit width' },
+];
+const TURN_ZONE_OPTIONS = [
+  { value: 'thirds', label: 'Thirds' },
+  { value: 'halves', label: 'Halves' },
+];
+
+function ViewModePicker({ value, onChange }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label="Layout" style={styles.modes}>
+      {VIEW_MODES.map((mode) => {
+        const isSelected = mode.value === value;
+        return (
+          <PressableArea
+            key={mode.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={mode.label}
+            onPress={() => onChange(mode.value)}
+            style={[styles.mode, isSelected && styles.selectedMode]}
+          >
+            <Icon name={mode.icon} size={26} color={isSelected ? 'onAccentColor' : 'accentColor'} />
+            <ThemedText
+              variant="caption"
+              color={isSelected ? 'onAccentColor' : 'primaryTextColor'}
+              style={styles.modeLabel}
+            >
+              {mode.label}
+            </ThemedText>
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+}
+
+/** How every score is shown and turned. The choices are settings, so they apply to each song. */
+export function DisplaySheet({ onClose }) {
+  const { settings, updateSettings } = useSettings();
+  const { viewMode, pageFit, isNightMode, turnZones } = settings;
+  const createSetter = (key) => (value) => updateSettings({ [key]: value });
+
+  return (
+    <BottomSheet title="Display" onClose={onClose}>
+      <ViewModePicker value={viewMode} onChange={createSetter('viewMode')} />
+      <ThemedText variant="detail" color="secondaryTextColor" aria-live="polite">
+        {VIEW_MODES.find((mode) => mode.value === viewMode).detail}
+      </ThemedText>
+      <RowGroup isRaised>
+        {MODES_WITH_FIT.includes(viewMode) && (
+          <ListRow icon="scan-outline" label="Fit">
+            <SegmentedControl
+              label="Fit"
+              options={FIT_OPTIONS}
+              value={pageFit}
+              onChange={createSetter('pageFit')}
+            />
+          </ListRow>
+        )}
+        <ListRow
+          icon="hand-left-outline"
+          label="Turn zones"
+          detail={turnZones === 'halves' ? 'Tap the title for controls' : undefined}
+        >
+          <SegmentedControl
+            label="Turn zones"
+            options={TURN_ZONE_OPTIONS}
+            value={turnZones}
+            onChange={createSetter('turnZones')}
+          />
+        </ListRow>
+        <SwitchRow
+          icon="moon-outline"
+          label="Night mode"
+          detail="White music on black"
+          value={isNightMode}
+          onChange={createSetter('isNightMode')}
+        />
+      </RowGroup>
+    </BottomSheet>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    modes: { flexDirection: 'row', gap: SPACE.sm },
+    mode: {
+      flex: 1,
+      alignItems: 'center',
+      gap: 6,
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+      paddingVertical: SPACE.sm + SPACE.xs,
+    },
+    selectedMode: {
+      backgroundColor: colors.accentBackground,
+      borderColor: colors.accentBackground,
+    },
+    modeLabel: { textAlign: 'center' },
+  });

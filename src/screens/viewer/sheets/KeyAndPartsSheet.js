@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+
+import { BottomSheet } from '../../../components/BottomSheet';
+import {
+  CapoRow,
+  InstrumentRow,
+  NashvilleRow,
+  TextSizeRow,
+} from '../../../components/ChartViewRows';
+import { CheckMark } from '../../../components/CheckMark';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { TransposeControl } from '../../../components/TransposeControl';
+import { getSourceKey } from '../../../lib/scores/scoreKeys';
+import { getSongKey, togglePart } from '../../../lib/viewer/songs';
+
+function PartRows({ song, onChange }) {
+  const { parts } = song.score.notation;
+  const { visiblePartIds } = song.viewOptions;
+  return (
+    <RowGroup isRaised title={song.score.type === 'midi' ? 'Tracks to show' : 'Parts to show'}>
+      {parts.map(({ id, name }, index) => {
+        const isChecked = visiblePartIds?.includes(id) ?? true;
+        return (
+          <ListRow
+            key={id}
+            role="checkbox"
+            aria-checked={isChecked}
+            label={name || `Part ${index + 1}`}
+            onPress={() => onChange({ visiblePartIds: togglePart(parts, visiblePartIds, id) })}
+          >
+            <CheckMark isChecked={isChecked} />
+          </ListRow>
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+/** The view options of a chart or of notation. `onChange` takes the changes of this song. */
+export function KeyAndPartsSheet({ song, onChange, onClose }) {
+  const { score, item, viewOptions } = song;
+  const { transposeSemitones, accidentalPref, capoFret } = viewOptions;
+  const hasParts = score.notation?.parts.length > 1;
+
+  return (
+    <BottomSheet title={hasParts ? 'Key and parts' : 'Key and size'} onClose={onClose}>
+      <RowGroup isRaised title={item ? 'This song, in this set only' : 'This song'}>
+        <ListRow label="Transpose">
+          <TransposeControl
+            sourceKey={getSourceKey(score)}
+            semitones={transposeSemitones}
+            accidentalPref={accidentalPref}
+            onChange={(semitones) => onChange({ transposeSemitones: semitones })}
+            style={styles.control}
+          />
+        </ListRow>
+        <CapoRow
+          capoFret={capoFret}
+          soundingKey={getSongKey(song)}
+          onChange={(fret) => onChange({ capoFret: fret })}
+        />
+      </RowGroup>
+      {hasParts && <PartRows song={song} onChange={onChange} />}
+      <RowGroup isRaised title="Every song">
+        <InstrumentRow />
+        {score.type === 'chart' && <NashvilleRow />}
+        <TextSizeRow />
+      </RowGroup>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { minWidth: 196 },
+});

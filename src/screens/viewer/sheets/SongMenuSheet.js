@@ -1,0 +1,37 @@
+import { BottomSheet } from '../../../components/BottomSheet';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { ThemedText } from '../../../components/ThemedText';
+
+const EDIT_LABELS = { chart: 'Edit chart', manuscript: 'Edit manuscript' };
+
+/** What can be done with the song besides playing it. It also shows the score's notes. */
+export function SongMenuSheet({ song, actions, onClose }) {
+  const { score, status } = song;
+  const editLabel = EDIT_LABELS[score?.type];
+  const rows = [
+    editLabel && { icon: 'create-outline', label: editLabel, onPress: actions.editScore },
+    score && {
+      icon: 'information-circle-outline',
+      label: 'Details and notes',
+      onPress: actions.openDetails,
+    },
+    score && { icon: 'headset-outline', label: 'Backing track', onPress: actions.openBackingTrack },
+    score && { icon: 'list-outline', label: 'Add to setlist', onPress: actions.openAddToSetlist },
+    status === 'placeholder' &&
+      song.item && { icon: 'link', label: 'Link to a score', onPress: actions.openLink },
+    { icon: 'metronome', label: 'Metronome', onPress: actions.openMetronome },
+    { icon: 'book-outline', label: 'Display', onPress: actions.openDisplay },
+  ].filter(Boolean);
+
+  return (
+    <BottomSheet title={song.title} onClose={onClose}>
+      {Boolean(score?.notes) && <ThemedText color="secondaryTextColor">{score.notes}</ThemedText>}
+      <RowGroup isRaised>
+        {rows.map((row) => (
+          <ListRow key={row.label} hasChevron {...row} />
+        ))}
+      </RowGroup>
+    </BottomSheet>
+  );
+}
