@@ -7,29 +7,43 @@ import {
   isPickupMeasure,
   listFillerRests,
 } from './manuscriptModel';
-import { getNoteTicks, toPrintedValue } from './rhythm';
+import { getNoteTicks, sumNoteTicks, toPrintedValue } from './rhythm';
 
 const PARTS = [{ id: 'P1', name: '', staffCount: 1 }];
+const MEASURE_REST = { tick: 0, value: 1, isMeasureRest: true };
 
-function convertNotes({ clef, keyFifths }, notes) {
-  const voice = [];
-  const marks = [];
-  let tick = 0;
-  for (const note of notes) {
+function convertNotes(notes, startTick) {
+  let tick = startTick;
+  return notes.map((note) => {
     const head = { pitch: note.pitch, ...(note.tieNext && { tie: true }) };
-    voice.push({ tick, ...toPrintedValue(note), ...(note.pitch && { heads: [head] }) });
-    if (note.chordSymbol) marks.push({ type: 'chord', tick, text: note.chordSymbol });
+    const converted = { tick, ...toPrintedValue(note), ...(note.pitch && { heads: [head] }) };
     tick += getNoteTicks(note);
-  }
-  return { clef, keyFifths, voices: voice.length > 0 ? [voice] : [], marks };
+    return converted;
+  });
 }
 
-function convertMeasure(manuscript, measureIndex, hasFillerRests) {
-  const { notes, barline } = manuscript.measures[measureIndex];
-  // The engraver gives an empty full bar its own whole-bar rest.
-  const isFilled =
-    hasFillerRests && (notes.length > 0 || isPickupMeasure(manuscript, measureIndex));
-  const rests = isFilled ? listFillerRests(manuscript, measureIndex) : [];
+function convertFillerRests(manuscript, measureIndex) {
+  const { notes } = manuscript.measures[measureIndex];
+  if (notes.length === 0 && !isPickupMeasure(manuscript, measureIndex)) return [MEASURE_REST];
+  return convertNotes(listFillerRests(manuscript, measureIndex), sumNoteTicks(notes));
+}
+
+function convertStaff(manuscript, measureIndex, fillerFields) {
+  const { notes } = manuscript.measures[measureIndex];
+  const voice = convertNotes(notes, 0);
+  const rests = convertFillerRests(manuscript, measureIndex);
+  return {
+    clef: manuscript.clef,
+    keyFifths: manuscript.keyFifths,
+    voices: [[...voice, ...rests.map((rest) => ({ ...rest, ...fillerFields }))]],
+    marks: notes.flatMap(({ chordSymbol }, noteIndex) =>
+      chordSymbol ? { type: 'chord', tick: voice[noteIndex].tick, text: chordSymbol } : [],
+    ),
+  };
+}
+
+function convertMeasure(manuscript, measureIndex, fillerFields) {
+  const { barline } = manuscript.measures[measureIndex];
   const endBarline = getEndBarline(barline);
   return {
     duration: getMeasureTicks(manuscript, measureIndex),
@@ -37,17 +51,17 @@ function convertMeasure(manuscript, measureIndex, hasFillerRests) {
     number: getMeasureNumber(manuscript, measureIndex),
     ...(startsRepeat(barline) && { repeatStart: true }),
     ...(endBarline !== 'single' && { barline: endBarline }),
-    staves: [convertNotes(manuscript, [...notes, ...rests])],
+    staves: [convertStaff(manuscript, measureIndex, fillerFields)],
   };
 }
 
 /**
- * Returns the notation of the measures from `startIndex` up to `endIndex`, exclusive. Without
- * `hasFillerRests`, the unwritten remainder of a bar stays blank.
+ * Returns the notation of the measures from `startIndex` up to `endIndex`, exclusive. Rests fill
+ * the unwritten time, with `fillerFields` (such as a `color`) merged into each.
  */
-export function convertMeasureRange(manuscript, { startIndex, endIndex, hasFillerRests }) {
+export function convertMeasureRange(manuscript, { startIndex, endIndex, fillerFields }) {
   const measures = Array.from({ length: endIndex - startIndex }, (_, offset) =>
-    convertMeasure(manuscript, startIndex + offset, hasFillerRests),
+    convertMeasure(manuscript, startIndex + offset, fillerFields),
   );
   return createNotation({ parts: PARTS, measures });
 }
@@ -61,5 +75,5 @@ export function convertMeasureRange(manuscript, { startIndex, endIndex, hasFille
 export function convertManuscriptToNotation(storedManuscript, score = {}) {
   const manuscript = createManuscript({ timeSig: score.timeSig, ...storedManuscript });
   const endIndex = manuscript.measures.length;
-  return convertMeasureRange(manuscript, { startIndex: 0, endIndex, hasFillerRests: true });
+  return convertMeasureRange(manuscript, { startIndex: 0, endIndex });
 }

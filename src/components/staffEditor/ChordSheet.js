@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { setChordSymbol } from '../../lib/manuscripts/editNotes';
+import { listChordSuggestions, readChordInput } from '../../lib/manuscripts/chordInput';
+import { describeSelection } from '../../lib/manuscripts/selection';
+import { ActionButton } from '../ActionButton';
+import { BottomSheet } from '../BottomSheet';
+import { FilterChip } from '../FilterChip';
+import { LabeledField } from '../LabeledField';
+
+const MAX_SYMBOL_LENGTH = 24;
+
+function ChordForm({ editor, onSubmit }) {
+  const { manuscript, selection, note } = editor;
+  const [text, setText] = useState(note.chordSymbol ?? '');
+  const [error, setError] = useState(null);
+
+  function submitText() {
+    const chordSymbol = readChordInput(text);
+    if (chordSymbol === null) setError('That is not a chord. Try one like Am7, Bb or D/F#.');
+    else onSubmit(chordSymbol);
+  }
+
+  return (
+    <>
+      <LabeledField
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        label="Chord"
+        placeholder={`Above ${describeSelection(manuscript, selection)}`}
+        maxLength={MAX_SYMBOL_LENGTH}
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={text}
+        error={error}
+        onChangeText={(newText) => {
+          setText(newText);
+          setError(null);
+        }}
+        onSubmitEditing={submitText}
+      />
+      <View style={styles.suggestions}>
+        {listChordSuggestions(manuscript).map((symbol) => (
+          <FilterChip key={symbol} label={symbol} onPress={() => onSubmit(symbol)} />
+        ))}
+      </View>
+      <ActionButton variant="primary" isLarge label="Set chord" onPress={submitText} />
+      {Boolean(note.chordSymbol) && (
+        <ActionButton variant="danger" label="Remove chord" onPress={() => onSubmit('')} />
+      )}
+    </>
+  );
+}
+
+/** Sets the chord symbol above the selected note. */
+export function ChordSheet({ editor, onClose }) {
+  function applyChord(chordSymbol) {
+    editor.commit(setChordSymbol(editor.manuscript, editor.selection, chordSymbol));
+    onClose();
+  }
+
+  return (
+    <BottomSheet title="Chord symbol" onClose={onClose}>
+      <ChordForm editor={editor} onSubmit={applyChord} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SIZE } from '../../constants/theme';
+import { useColors, useStyles } from '../../contexts/ThemeContext';
+import { Icon } from '../Icon';
+import { PressableArea } from '../PressableArea';
+import { ShapeCanvas } from '../ShapeCanvas';
+import { ThemedText } from '../ThemedText';
+import { KEY_ICON_SIZE } from './keyIcons';
+
+const VIEW_BOX = { x: 0, y: 0, width: KEY_ICON_SIZE, height: KEY_ICON_SIZE };
+
+export const KEY_GAP = 4;
+
+/**
+ * A key that shows `shapes`, an `icon` or a `text`. With `isActive` set to true or false, it is a
+ * toggle.
+ */
+export function PaletteKey({ label, shapes, icon, text, color, isActive, disabled, onPress }) {
+  const styles = useStyles(createStyles);
+  const colorName = isActive ? 'onAccentColor' : (color ?? 'primaryTextColor');
+  const foreground = useColors()[colorName];
+  const shapeColors = useMemo(() => ({ foreground }), [foreground]);
+
+  return (
+    <PressableArea
+      role={isActive === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isActive}
+      disabled={disabled}
+      hitSlop={KEY_GAP / 2}
+      onPress={onPress}
+      style={[styles.key, isActive && styles.activeKey]}
+    >
+      {shapes && (
+        <ShapeCanvas
+          shapes={shapes}
+          viewBox={VIEW_BOX}
+          width={KEY_ICON_SIZE}
+          height={KEY_ICON_SIZE}
+          colors={shapeColors}
+        />
+      )}
+      {icon && <Icon name={icon} color={colorName} />}
+      {text && (
+        <ThemedText variant="label" color={colorName} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+          {text}
+        </ThemedText>
+      )}
+    </PressableArea>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    key: {
+      flex: 1,
+      height: 50,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+    },
+    activeKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
+  });

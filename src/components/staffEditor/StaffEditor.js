@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PAGE_COLORS } from '../../constants/pageColors';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { getKeyFifths, getKeyFromFifths, isMinorKey } from '../../lib/chords/keys';
+import { EditorHeader } from '../EditorHeader';
+import { IconButton } from '../IconButton';
+import { KeyPickerSheet } from '../KeyPickerSheet';
+import { OptionSheet } from '../OptionSheet';
+import { ScreenLayout } from '../ScreenLayout';
+import { ChordSheet } from './ChordSheet';
+import { MeasureSheet } from './MeasureSheet';
+import { NotePalette } from './NotePalette';
+import { StaffSettings } from './StaffSettings';
+import { SystemList } from './SystemList';
+import { TimeSheet } from './TimeSheet';
+import { useStaffEditor } from './useStaffEditor';
+
+// From this width, the clef, key and time buttons fit in the header.
+const HEADER_SETTINGS_MIN_WIDTH = 800;
+
+const CLEF_OPTIONS = [
+  { value: 'treble', label: 'Treble' },
+  { value: 'bass', label: 'Bass' },
+];
+
+function ClefSheet({ editor: { manuscript, commit }, onClose }) {
+  return (
+    <OptionSheet
+      title="Clef"
+      options={CLEF_OPTIONS}
+      value={manuscript.clef}
+      onChange={(clef) => clef !== manuscript.clef && commit({ ...manuscript, clef })}
+      onClose={onClose}
+    />
+  );
+}
+
+function KeySheet({ editor: { manuscript, commit }, onClose }) {
+  const currentKey = getKeyFromFifths(manuscript.keyFifths, manuscript.isMinor);
+
+  function changeKey(key) {
+    if (key === currentKey) return;
+    commit({ ...manuscript, keyFifths: getKeyFifths(key), isMinor: isMinorKey(key) });
+  }
+
+  return (
+    <KeyPickerSheet
+      message="Notes that you have written keep their pitch."
+      clearLabel={null}
+      value={currentKey}
+      onChange={changeKey}
+      onClose={onClose}
+    />
+  );
+}
+
+const SHEETS = {
+  clef: ClefSheet,
+  key: KeySheet,
+  time: TimeSheet,
+  measure: MeasureSheet,
+  chord: ChordSheet,
+};
+
+/**
+ * A full-screen editor for one staff of notes: a manuscript, or an inserted stave. It starts from
+ * `initialValue` (see createManuscript) and calls `onChange(manuscript)` after each edit.
+ *
+ * `headerStart` and `headerEnd` go at the ends of its header, and `heading` above the first system.
+ */
+export function StaffEditor({ initialValue, onChange, onBack, headerStart, headerEnd, heading }) {
+  const editor = useStaffEditor(initialValue, onChange);
+  const [sheetName, setSheetName] = useState(null);
+  const [paperSize, setPaperSize] = useState(null);
+  const isWide = useWindowDimensions().width >= HEADER_SETTINGS_MIN_WIDTH;
+  const Sheet = SHEETS[sheetName];
+  const settings = (
+    <StaffSettings
+      manuscript={editor.manuscript}
+      onOpenSheet={setSheetName}
+      style={isWide ? styles.headerSettings : styles.settingsRow}
+    />
+  );
+
+  return (
+    <ScreenLayout edges={[]}>
+      <EditorHeader onBack={onBack}>
+        <View style={styles.headerStart}>{headerStart}</View>
+        {isWide && settings}
+        <IconButton
+          icon="arrow-undo-outline"
+          label="Undo"
+          color="primaryTextColor"
+          disabled={!editor.canUndo}
+          onPress={editor.undo}
+        />
+        <IconButton
+          icon="arrow-redo-outline"
+          label="Redo"
+          color="primaryTextColor"
+          disabled={!editor.canRedo}
+          onPress={editor.redo}
+        />
+        {headerEnd}
+      </EditorHeader>
+      {!isWide && settings}
+      <View
+        testID="staff-paper"
+        onLayout={({ nativeEvent }) => setPaperSize(nativeEvent.layout)}
+        style={[styles.paper, isWide && styles.widePaper]}
+      >
+        {paperSize?.width > 0 && (
+          <SystemList
+            editor={editor}
+            heading={heading}
+            width={paperSize.width}
+            height={paperSize.height}
+          />
+        )}
+      </View>
+      <NotePalette editor={editor} onOpenSheet={setSheetName} />
+      {Sheet && <Sheet editor={editor} onClose={() => setSheetName(null)} />}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerStart: { flex: 1 },
+  headerSettings: { width: 400, marginHorizontal: SPACE.sm, marginVertical: SPACE.xs },
+  settingsRow: { padding: SPACE.sm },
+  paper: { flex: 1, backgroundColor: PAGE_COLORS.day.background, overflow: 'hidden' },
+  widePaper: {
+    marginHorizontal: SPACE.md,
+    marginTop: SPACE.sm,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+  },
+});

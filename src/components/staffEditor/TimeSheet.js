@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { TIME_SIGNATURES } from '../../constants/timeSignatures';
+import { setPickup, setTimeSignature } from '../../lib/manuscripts/editMeter';
+import { sumNoteTicks } from '../../lib/manuscripts/rhythm';
+import { getMeterTicks, getValueTicks } from '../../lib/notation/notationModel';
+import { formatCount } from '../../lib/text/formatValues';
+import { BottomSheet } from '../BottomSheet';
+import { ListRow } from '../ListRow';
+import { RowGroup } from '../RowGroup';
+import { Stepper } from '../Stepper';
+import { ThemedText } from '../ThemedText';
+import { KEY_GAP, PaletteKey } from './PaletteKey';
+
+const TIME_SIGNATURE_ROWS = [TIME_SIGNATURES.slice(0, 7), TIME_SIGNATURES.slice(7)];
+const EIGHTH_TICKS = getValueTicks(8);
+
+function describePickup(eighthCount, timeSig) {
+  if (eighthCount === 0) return 'None';
+  const isInQuarters = eighthCount % 2 === 0 && !timeSig.endsWith('/8');
+  return isInQuarters
+    ? formatCount(eighthCount / 2, 'quarter')
+    : formatCount(eighthCount, 'eighth');
+}
+
+/** Sets the time signature and the length of the pickup bar. */
+export function TimeSheet({ editor, onClose }) {
+  const { manuscript, commit } = editor;
+  const { timeSig, pickupTicks } = manuscript;
+  const pickupNoteTicks = pickupTicks > 0 ? sumNoteTicks(manuscript.measures[0].notes) : 0;
+
+  // A pickup cannot shrink below its notes. The next step down makes it a full bar.
+  function changePickup(eighthCount) {
+    const ticks = eighthCount * EIGHTH_TICKS;
+    commit(setPickup(manuscript, ticks < pickupNoteTicks ? 0 : ticks));
+  }
+
+  return (
+    <BottomSheet title="Time signature" onClose={onClose}>
+      <View style={styles.rows}>
+        {TIME_SIGNATURE_ROWS.map((row) => (
+          <View key={row[0]} style={styles.row}>
+            {row.map((option) => (
+              <PaletteKey
+                key={option}
+                label={option}
+                text={option}
+                isActive={option === timeSig}
+                onPress={() => commit(setTimeSignature(manuscript, option))}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      <ThemedText variant="detail" color="secondaryTextColor">
+        Your notes keep their lengths and flow into the new bars.
+      </ThemedText>
+      <RowGroup isRaised>
+        <ListRow label="Pickup bar">
+          <Stepper
+            label="pickup"
+            value={pickupTicks / EIGHTH_TICKS}
+            valueText={describePickup(pickupTicks / EIGHTH_TICKS, timeSig)}
+            min={0}
+            max={getMeterTicks(timeSig) / EIGHTH_TICKS - 1}
+            onChange={changePickup}
+            style={styles.stepper}
+          />
+        </ListRow>
+      </RowGroup>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: KEY_GAP },
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  stepper: { minWidth: 180, marginLeft: SPACE.sm },
+});

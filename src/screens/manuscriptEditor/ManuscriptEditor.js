@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { SaveStatus } from '../../components/SaveStatus';
+import { StaffEditor } from '../../components/staffEditor/StaffEditor';
+import { ThemedText } from '../../components/ThemedText';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { ManuscriptDetailsSheet } from './ManuscriptDetailsSheet';
+import { ManuscriptHeading } from './ManuscriptHeading';
+import { useManuscriptDraft } from './useManuscriptDraft';
+
+/** The staff editor for a manuscript `score`, or a new one for null, with its title and autosave. */
+export function ManuscriptEditor({ score, onClose }) {
+  const { draft, updateDraft, autosave } = useManuscriptDraft(score);
+  const [isDetailsOpen, setIsDetailsOpen] = useState(false);
+  const isWide = useIsWideLayout();
+  const title = draft.title.trim() || 'Untitled';
+  const openDetails = () => setIsDetailsOpen(true);
+
+  const titleArea = (
+    <View style={isWide && styles.wideTitleArea}>
+      <PressableArea
+        aria-label={`Title and composer: ${title}`}
+        hitSlop={{ top: SPACE.sm, bottom: SPACE.md }}
+        onPress={openDetails}
+        style={[styles.titleButton, isWide && styles.wideTitleButton]}
+      >
+        <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          {title}
+        </ThemedText>
+        <Icon name="pencil" size={14} color="tertiaryTextColor" />
+      </PressableArea>
+      <SaveStatus autosave={autosave} />
+    </View>
+  );
+
+  return (
+    <>
+      <StaffEditor
+        initialValue={draft.manuscript}
+        onChange={(manuscript) => updateDraft({ manuscript })}
+        onBack={onClose}
+        headerStart={titleArea}
+        headerEnd={<ActionButton variant="primary" label="Done" onPress={onClose} />}
+        heading={<ManuscriptHeading draft={draft} onPress={openDetails} />}
+      />
+      {isDetailsOpen && (
+        <ManuscriptDetailsSheet
+          draft={draft}
+          onChange={updateDraft}
+          onClose={() => setIsDetailsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideTitleArea: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titleButton: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: SPACE.lg,
+  },
+  wideTitleButton: { minHeight: SIZE.touchTarget },
+  title: { flexShrink: 1 },
+});
