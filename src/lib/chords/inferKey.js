@@ -5,7 +5,7 @@ import { isMinorQuality } from './parseChord';
 // How strongly each chord suggests a key, by the chord's family and its semitones above the tonic.
 const MAJOR_WEIGHTS = {
   major: { 0: 3, 5: 2, 7: 2, 2: 0.5, 10: 0.5 },
-  dominant: { 0: 1.5, 7: 2.5, 2: 1, 5: 1, 9: 1, 4: 0.5 },
+  dominant: { 0: 1.75, 7: 2.5, 2: 1, 5: 1, 9: 1, 4: 0.5 },
   minor: { 2: 2, 4: 1.5, 9: 1.5, 5: 0.5 },
   diminished: { 11: 1, 6: 0.5, 4: 0.5 },
 };
@@ -19,6 +19,8 @@ const MINOR_WEIGHTS = {
 // Bonuses for a tonic chord, on the scale of the mean weight above.
 const FIRST_CHORD_BONUS = 0.35;
 const LAST_CHORD_BONUS = 0.35;
+// A chart that loops ends on the dominant, which leads back to the top.
+const TURNAROUND_BONUS = 0.3;
 
 function getChordFamily(quality) {
   if (/^(?:dim|[o°ºøØh])|^m7?\(?b5/.test(quality)) return 'diminished';
@@ -48,6 +50,11 @@ function isTonicChord({ root, quality }, key) {
   );
 }
 
+function isDominantChord({ root, quality }, key) {
+  const semitones = getModulo(getPitchClass(root) - getPitchClass(getTonic(key)), 12);
+  return semitones === 7 && getChordFamily(quality) === 'dominant';
+}
+
 function rateKey(key, chords, countedChords) {
   const weights = isMinorKey(key) ? MINOR_WEIGHTS : MAJOR_WEIGHTS;
   const tonicPitchClass = getPitchClass(getTonic(key));
@@ -58,7 +65,8 @@ function rateKey(key, chords, countedChords) {
   return (
     totalWeight / chords.length +
     (isTonicChord(chords[0], key) ? FIRST_CHORD_BONUS : 0) +
-    (isTonicChord(chords.at(-1), key) ? LAST_CHORD_BONUS : 0)
+    (isTonicChord(chords.at(-1), key) ? LAST_CHORD_BONUS : 0) +
+    (isDominantChord(chords.at(-1), key) ? TURNAROUND_BONUS : 0)
   );
 }
 
