@@ -6,6 +6,7 @@ import { commitStagedFile } from '../storage/storedFiles';
 import { withStagedFiles } from './storedFiles';
 
 const SCORES_PER_BATCH = 100;
+const PLAYLIST_KINDS = new Set(['ireal', 'songbookPro']);
 const EXTENSIONS_BY_KIND = { pdf: 'pdf', midi: 'mid', musicXml: 'musicxml' };
 
 function stageDraftFile(staging, draft, { kind, original }) {
@@ -90,7 +91,7 @@ function summarizeScore({ id, type, title, pageCount }) {
  * not added. To add copies of those, call again with their indexes as `copiedIndexes`.
  *
  * Resolves to `{ addedScores, duplicates, setlists, setlistDrafts }`. A duplicate is the library's
- * score plus the draft's `index`. An iReal playlist brings all its songs, so it is stored at once
+ * score plus the draft's `index`. A playlist brings all its songs, so it is stored at once
  * and listed in `setlists`. Any other setlist is in `setlistDrafts`, for Setlist Match.
  */
 export function saveImportedContent(storage, content, { original, copiedIndexes, reportProgress }) {
@@ -108,7 +109,8 @@ export function saveImportedContent(storage, content, { original, copiedIndexes,
     const linkedSetlists = copiedIndexes
       ? []
       : content.setlists.map((setlist) => linkSetlist(setlist, assignments));
-    const playlists = content.kind === 'ireal' ? linkedSetlists : [];
+    const isPlaylist = PLAYLIST_KINDS.has(content.kind);
+    const playlists = isPlaylist ? linkedSetlists : [];
 
     const setlists = await database.runTransaction((transaction) =>
       insertContent(transaction, { newAssignments, playlists, reportProgress }),
@@ -119,7 +121,7 @@ export function saveImportedContent(storage, content, { original, copiedIndexes,
         isDuplicate ? [{ ...summarizeScore(score), index }] : [],
       ),
       setlists,
-      setlistDrafts: content.kind === 'ireal' ? [] : linkedSetlists,
+      setlistDrafts: isPlaylist ? [] : linkedSetlists,
     };
   });
 }

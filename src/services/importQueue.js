@@ -12,16 +12,23 @@ async function runImport({ storage, camera }, { pickedFile, options, result }, p
   };
 }
 
+/** Returns whether an entry is still to be imported. */
+export function isActiveEntry({ status }) {
+  return status === 'waiting' || status === 'running';
+}
+
 /**
  * Returns a queue that imports files one at a time, so that one failure never stops the others.
  *
- * An entry is `{ id, pickedFile, options, status, fraction, result?, error? }`, where `status` is
- * 'waiting', 'running', 'done', 'failed' or 'cancelled'. `getEntries` and `subscribe` follow
- * React's external store contract.
+ * An entry is `{ id, pickedFile, options, status, fraction, runId, result?, error? }`, where `status`
+ * is 'waiting', 'running', 'done', 'failed' or 'cancelled'. Entries that were queued with no pause
+ * between them share a `runId`. The latest batch is listed first. `getEntries` and `subscribe`
+ * follow React's external store contract.
  */
 export function createImportQueue({ storage, camera }) {
   const subscribers = new Set();
   let entries = [];
+  let runId = 0;
   let abortController = null;
   let queueTail = Promise.resolve();
 
@@ -51,6 +58,11 @@ export function createImportQueue({ storage, camera }) {
     }
   }
 
+  function joinRun() {
+    if (!entries.some(isActiveEntry)) runId += 1;
+    return runId;
+  }
+
   // Resolves to the entries once each has left the queue.
   function scheduleEntries(entryIds) {
     for (const entryId of entryIds) queueTail = queueTail.then(() => runEntry(entryId));
@@ -78,21 +90,28 @@ export function createImportQueue({ storage, camera }) {
 
     /** Imports `pickedFiles` and resolves to their finished entries. */
     addFiles(pickedFiles) {
+      const entryRunId = joinRun();
       const newEntries = pickedFiles.map((pickedFile, index) => ({
         id: entries.length + index,
         pickedFile,
         options: {},
         status: 'waiting',
         fraction: 0,
+        runId: entryRunId,
       }));
-      setEntries([...entries, ...newEntries]);
+      setEntries([...newEntries, ...entries]);
       return scheduleEntries(newEntries.map(({ id }) => id));
     },
 
     /** Imports an entry's file again with further `importFile` options, and resolves to the entry. */
     async rerunEntry(entryId, options) {
       const mergedOptions = { ...getEntry(entryId).options, ...options };
-      updateEntry(entryId, { options: mergedOptions, status: 'waiting', fraction: 0 });
+      updateEntry(entryId, {
+        options: mergedOptions,
+        status: 'waiting',
+        fraction: 0,
+        runId: joinRun(),
+      });
       const [entry] = await scheduleEntries([entryId]);
       return entry;
     },

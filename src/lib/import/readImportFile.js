@@ -48,7 +48,9 @@ async function readZipFile(file) {
     throw new ImportError('damaged', 'ZIP directory is invalid', { cause });
   }
   if (entryNames.includes('gigpack.json')) return { kind: 'archive' };
-  return entryNames.includes(SONGBOOK_PRO_ENTRY_NAME) ? readSetlist(file) : readMusicXmlFile(file);
+  if (!entryNames.includes(SONGBOOK_PRO_ENTRY_NAME)) return readMusicXmlFile(file);
+  const { readSongbookPro } = await import('./readSongbookPro');
+  return { kind: 'songbookPro', ...readSongbookPro(file, SONGBOOK_PRO_ENTRY_NAME) };
 }
 
 async function readIrealFile({ fileName, bytes }, { onProgress }) {
@@ -94,8 +96,8 @@ const READERS = {
  * Recognises a file by its content and reads it. Rejects with an `ImportError`.
  *
  * Resolves to `{ kind, scores, setlists, warnings, isSwitchable, bookIndex? }`. `kind` is 'pdf',
- * 'image', 'midi', 'musicXml', 'ireal', 'chart', 'setlist', 'bookIndex', 'audio' or 'archive'; the
- * last three have no drafts. `warnings` are user text, each listed once.
+ * 'image', 'midi', 'musicXml', 'ireal', 'songbookPro', 'chart', 'setlist', 'bookIndex', 'audio' or
+ * 'archive'; the last three have no drafts. `warnings` are user text, each listed once.
  *
  * @param {object} [options]
  * @param {'chart'|'setlist'} [options.textKind] Overrides the guess for a file that `isSwitchable`.

@@ -24,7 +24,8 @@ const HEADERLESS_COLUMNS = [
 // "12", "12.0", "p. 12" or "12-13".
 const PAGE_PATTERN = /^(?:pp?\.? ?)?\+?(\d{1,5})(?:[.,]0+)?(?: ?[-–] ?(\d{1,5}))?$/i;
 // A title can start with # ("#9 Dream").
-const COMMENT_PATTERN = /^#(?!\d)/;
+const COMMENT_PATTERN = /^(?:#(?!\d)|```)/;
+const TOTAL_ROW_PATTERN = /^(?:grand )?totals?:?$/i;
 const KEY_SUFFIX_PATTERN = /^(.+) \(([A-G][b#♭♯]?(?:m|min?|-)?)\)\*?$/;
 
 function findHeaderColumns(row) {
@@ -39,16 +40,18 @@ function findHeaderColumns(row) {
 }
 
 function readEntry(row, columns) {
-  const [, firstPage, rangeEnd] = PAGE_PATTERN.exec(row[columns.firstPage] ?? '') ?? [];
+  // NFKC turns full-width digits and letters into ASCII.
+  const getValue = (field) => (row[columns[field]] ?? '').normalize('NFKC');
+  const [, firstPage, rangeEnd] = PAGE_PATTERN.exec(getValue('firstPage')) ?? [];
   const fullTitle = toTitle(row[columns.title] ?? '');
   if (!firstPage || !fullTitle) return null;
 
   const [, title = fullTitle, titleKey] = KEY_SUFFIX_PATTERN.exec(fullTitle) ?? [];
-  const lastPage = rangeEnd ?? PAGE_PATTERN.exec(row[columns.lastPage] ?? '')?.[1];
+  const lastPage = rangeEnd ?? PAGE_PATTERN.exec(getValue('lastPage'))?.[1];
   return {
     title,
     composer: toTitle(row[columns.composer] ?? ''),
-    key: parseKey(row[columns.key] || titleKey),
+    key: parseKey(getValue('key') || titleKey),
     firstPage: Number(firstPage),
     lastPage: lastPage ? Math.max(Number(lastPage), Number(firstPage)) : null,
   };
@@ -58,10 +61,12 @@ function readRows(rows, columns) {
   const entries = [];
   const skippedTitles = [];
   for (const row of rows) {
+    const title = row[columns.title];
+    if (!title || TOTAL_ROW_PATTERN.test(title)) continue;
     const entry = readEntry(row, columns);
+    const isTableTitle = entries.length === 0 && row.filter(Boolean).length === 1;
     if (entry) entries.push(entry);
-    // Rows above the first entry are the table's own title.
-    else if (entries.length > 0 && row[columns.title]) skippedTitles.push(row[columns.title]);
+    else if (!isTableTitle) skippedTitles.push(title);
   }
   return { entries, skippedTitles };
 }

@@ -23,6 +23,7 @@ const TOKEN_PATTERN = new RegExp(
 const OPENING_BARLINES = '|[{';
 const CLOSING_BARLINES = '|]}Z';
 const PLAYED_TYPES = new Set(['chord', 'symbol']);
+const FORWARD_TYPES = new Set(['timeSig', 'section', 'ending']);
 const CELL_TYPES = new Set([...PLAYED_TYPES, 'empty']);
 
 function listTokens(music) {
@@ -49,6 +50,16 @@ function listSpans(music) {
   return spans;
 }
 
+// A time signature, section mark or ending after a bar's last cell is written for the next bar.
+function splitForwardTokens(tokens) {
+  const lastCellIndex = tokens.findLastIndex(({ type }) => CELL_TYPES.has(type));
+  const isForward = ({ type }, index) => index > lastCellIndex && FORWARD_TYPES.has(type);
+  return {
+    ownTokens: tokens.filter((token, index) => !isForward(token, index)),
+    forwardTokens: tokens.filter(isForward),
+  };
+}
+
 function isMeasure(span) {
   if (span.tokens.some((token) => PLAYED_TYPES.has(token.type))) return true;
   return span.start !== '' && span.end !== '' && span.cellCount > 0;
@@ -69,15 +80,16 @@ export function parseIrealMeasures(music) {
   spans.forEach((span, spanIndex) => {
     const previousMeasure = measures.at(-1);
     if (isMeasure(span)) {
+      const { ownTokens, forwardTokens } = splitForwardTokens(span.tokens);
       measures.push({
         start: pending.start || span.start,
         end: span.end,
-        tokens: [...pending.tokens, ...span.tokens],
+        tokens: [...pending.tokens, ...ownTokens],
         cellCount: span.cellCount,
         startsRow: cellIndex % CELLS_PER_ROW === 0,
         followsGap: pending.followsGap,
       });
-      pending = { tokens: [], start: '', followsGap: false };
+      pending = { tokens: forwardTokens, start: '', followsGap: false };
     } else {
       // Text in padding annotates the measure before it. Other marks belong to the next measure.
       const isTrailing = span.cellCount > 0 || spanIndex === spans.length - 1;

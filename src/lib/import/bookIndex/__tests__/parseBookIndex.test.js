@@ -23,6 +23,8 @@ test.each([
   ['an empty first column', ',Avalon,3,4\n,Indiana,5,5'],
   ['page ranges', 'Title,Pages\nAvalon,3-4\nIndiana,5'],
   ['decimal page numbers', 'Avalon,3.0,4.0\nIndiana,5.0,5.0'],
+  ['full-width digits', 'Avalon,３,４\nIndiana,5,5'],
+  ['a total row', 'Avalon,3,4\nIndiana,5,5\nTotal,8,9'],
   ['comments', '# Whispering,1,2\nAvalon,3,4\nIndiana,5,5'],
 ])('reads an index with %s', (_, text) => {
   expect(listRanges(text)).toEqual([
@@ -53,6 +55,10 @@ test('moves a key from the title to the key field', () => {
 test('reads the composer and key columns', () => {
   const [entry] = parseBookIndex('page,title,composer,key\n4,Avalon,Rose,F').entries;
   expect(entry).toMatchObject({ composer: 'Rose', key: 'F' });
+});
+
+test('lists a first row whose page is not a number', () => {
+  expect(parseBookIndex('Elsa,n/a\nAvalon,3\nIndiana,5').skippedTitles).toEqual(['Elsa']);
 });
 
 test('lists the rows that have no page', () => {

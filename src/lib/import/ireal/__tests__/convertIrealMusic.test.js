@@ -35,6 +35,10 @@ describe('convertIrealMusic', () => {
     expect(getSource('*A{C   }')).toBe('|: [A] C :|');
   });
 
+  test('moves a time signature at the end of a bar to the next bar', () => {
+    expect(getSource('|C   T24|F |')).toBe('| C | 2/4 F |');
+  });
+
   test('does not count the padding before a second ending as bars', () => {
     expect(getSource('{C   |N1G7   }        |N2C   Z')).toBe('|: C | [1.] G7 :|\n| [2.] C |.');
   });

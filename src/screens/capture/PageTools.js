@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { ThemedText } from '../../components/ThemedText';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
+
+function ToolButton({ icon, label, color = 'accentColor', ...pressableProps }) {
+  const styles = useStyles(createStyles);
+  return (
+    <PressableArea aria-label={label} style={styles.tool} {...pressableProps}>
+      <Icon name={icon} color={color} />
+      <ThemedText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </ThemedText>
+    </PressableArea>
+  );
+}
+
+/** The edits of the selected page. `draft` comes from `useCaptureDraft`. */
+export function PageTools({ draft }) {
+  const styles = useStyles(createStyles);
+  const { pages, page, pageIndex } = draft;
+  return (
+    <View style={styles.tools}>
+      <ToolButton icon="refresh-outline" label="Rotate" onPress={draft.rotate} />
+      <ToolButton
+        icon="scan-outline"
+        label="Uncrop"
+        disabled={!page.cropBox}
+        onPress={() => draft.crop(null)}
+      />
+      <ToolButton
+        icon="arrow-back-outline"
+        label="Earlier"
+        disabled={pageIndex === 0}
+        onPress={() => draft.move(-1)}
+      />
+      <ToolButton
+        icon="arrow-forward-outline"
+        label="Later"
+        disabled={pageIndex === pages.length - 1}
+        onPress={() => draft.move(1)}
+      />
+      <ToolButton
+        icon="camera-reverse-outline"
+        label="Retake"
+        disabled={draft.isAdding}
+        onPress={draft.retake}
+      />
+      <ToolButton icon="trash-outline" label="Remove" color="errorColor" onPress={draft.remove} />
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    tools: {
+      flexDirection: 'row',
+      paddingHorizontal: SPACE.xs,
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderWidth: SIZE.hairline,
+      borderRadius: RADIUS.card,
+    },
+    tool: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      minHeight: SIZE.stageControl,
+    },
+  });

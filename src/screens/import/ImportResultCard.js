@@ -1,0 +1,134 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StatusPill } from '../../components/StatusPill';
+import { ThemedText } from '../../components/ThemedText';
+import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useColors, useStyles } from '../../contexts/ThemeContext';
+import { describeEntry, getSwitchableKind } from './describeEntry';
+
+const TEXT_KIND_OPTIONS = [
+  { value: 'chart', label: 'Chart' },
+  { value: 'setlist', label: 'Setlist' },
+];
+
+function Summary({ fileName, description: { icon, status, detail, scoreId } }) {
+  const colors = useColors();
+  const styles = useStyles(createStyles);
+  return (
+    <>
+      <View style={[styles.iconTile, { backgroundColor: getTint(colors[status.color]) }]}>
+        <Icon name={icon} color={status.color} />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <ThemedText
+            variant="rowTitle"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.title}
+          >
+            {fileName}
+          </ThemedText>
+          {status.label && <StatusPill {...status} />}
+        </View>
+        {Boolean(detail) && (
+          <ThemedText variant="detail" color="secondaryTextColor">
+            {detail}
+          </ThemedText>
+        )}
+      </View>
+      {scoreId && <Icon name="chevron-forward" size={18} color="tertiaryTextColor" />}
+    </>
+  );
+}
+
+/** The result of one file. `actions` comes from `useEntryActions`. */
+export const ImportResultCard = memo(function ImportResultCard({ entry, actions }) {
+  const styles = useStyles(createStyles);
+  const description = describeEntry(entry);
+  const switchableKind = getSwitchableKind(entry);
+  const warnings = (entry.status === 'done' && entry.result.warnings) || [];
+  const summary = <Summary fileName={entry.pickedFile.name} description={description} />;
+
+  return (
+    <View testID="import-result" style={styles.card}>
+      {description.scoreId ? (
+        <PressableArea
+          onPress={() => actions.openScore(description.scoreId)}
+          style={styles.summary}
+        >
+          {summary}
+        </PressableArea>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      {warnings.map((warning) => (
+        <View key={warning} style={styles.warning}>
+          <Icon name="warning-outline" size={16} color="warningColor" />
+          <ThemedText variant="detail" color="warningColor" style={styles.title}>
+            {warning}
+          </ThemedText>
+        </View>
+      ))}
+      {(switchableKind !== null || description.actions.length > 0) && (
+        <View style={styles.actions}>
+          {switchableKind && (
+            <SegmentedControl
+              label={`Read ${entry.pickedFile.name} as`}
+              options={TEXT_KIND_OPTIONS}
+              value={switchableKind}
+              onChange={(textKind) => actions.switchTextKind(entry, textKind)}
+              style={styles.kindSwitch}
+            />
+          )}
+          {description.actions.map(({ name, label }) => (
+            <ActionButton
+              key={name}
+              label={label}
+              onPress={() => actions[name](entry)}
+              style={styles.action}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+});
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: {
+      gap: SPACE.sm + SPACE.xs,
+      padding: SPACE.sm + SPACE.xs,
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderWidth: SIZE.hairline,
+      borderRadius: RADIUS.card,
+    },
+    summary: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.sm + SPACE.xs,
+      minHeight: SIZE.touchTarget,
+    },
+    iconTile: {
+      alignSelf: 'flex-start',
+      width: SIZE.touchTarget,
+      height: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.control,
+    },
+    texts: { flex: 1, gap: 2 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    title: { flex: 1 },
+    warning: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+    kindSwitch: { flexGrow: 1, flexBasis: 170 },
+    action: { flexGrow: 1 },
+  });

@@ -1,0 +1,114 @@
+import { useEffect, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { CameraDeniedNotice } from '../../components/CameraDeniedNotice';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ROUTES } from '../../constants/routes';
+import { SIZE, SPACE } from '../../constants/theme';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useCapturePages } from '../../hooks/useCapturePages';
+import { usePhotoCapture } from '../../hooks/usePhotoCapture';
+import { formatCount } from '../../lib/text/formatValues';
+import { ImportFooter } from './ImportFooter';
+import { ImportResultCard } from './ImportResultCard';
+import { ImportSheets } from './ImportSheets';
+import { ImportSources } from './ImportSources';
+import { SupportedFormats } from './SupportedFormats';
+import { useEntryActions } from './useEntryActions';
+import { useImportQueue } from './useImportQueue';
+
+export function ImportScreen({ navigation, route }) {
+  const { documentPicker } = useAdapters();
+  const { runAction } = useFeedback();
+  const [sheet, setSheet] = useState(null);
+  const importQueue = useImportQueue();
+  const actions = useEntryActions(importQueue.queue, setSheet);
+  const photoCapture = usePhotoCapture();
+  const draftPageCount = useCapturePages().data?.length ?? 0;
+  const { entries } = importQueue;
+  const pickedFiles = route.params?.pickedFiles;
+
+  useEffect(() => {
+    if (pickedFiles) actions.importFiles(pickedFiles);
+  }, [actions, pickedFiles]);
+
+  function chooseFiles() {
+    const importChosenFiles = async () =>
+      actions.importFiles(await documentPicker.pickFiles({ isMultiple: true }));
+    runAction(
+      importChosenFiles,
+      'Those files could not be opened. Check that they are downloaded.',
+    );
+  }
+
+  async function openCaptureAfter(addPages) {
+    const pageId = await addPages();
+    if (pageId) navigation.navigate(ROUTES.capture, { pageId });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ImportSources
+        isAddingPhotos={photoCapture.isAdding}
+        onChooseFiles={chooseFiles}
+        onTakePhoto={() => openCaptureAfter(photoCapture.takePhoto)}
+        onPickPhotos={() => openCaptureAfter(photoCapture.pickPhotos)}
+        onPasteLink={() => setSheet({ name: 'link' })}
+      />
+      {photoCapture.isCameraDenied && <CameraDeniedNotice />}
+      {draftPageCount > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="crop-outline"
+            label="Finish your photo score"
+            detail={`${formatCount(draftPageCount, 'page')} waiting to be saved`}
+            hasChevron
+            onPress={() => navigation.navigate(ROUTES.capture)}
+          />
+        </RowGroup>
+      )}
+    </View>
+  );
+
+  return (
+    <ScreenLayout
+      footer={
+        entries.length > 0 && (
+          <ImportFooter importQueue={importQueue} onAddChart={actions.addChart} />
+        )
+      }
+    >
+      <ScreenHeader title="Import" isCentered onBack={() => navigation.goBack()} />
+      <FlatList
+        data={entries}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <ImportResultCard entry={item} actions={actions} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={SupportedFormats}
+        contentContainerStyle={styles.content}
+      />
+      <ImportSheets
+        sheet={sheet}
+        queue={importQueue.queue}
+        onImportFiles={actions.importFiles}
+        onClose={() => setSheet(null)}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.formWidth,
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    paddingTop: SPACE.sm,
+  },
+  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,147 @@
+import { SCORE_TYPES } from '../../constants/scoreTypes';
+import { describeImportError } from '../../lib/import/ImportError';
+import { formatCount } from '../../lib/text/formatValues';
+
+// Shorter PDFs are nearly always one piece. Any PDF can be split from the library.
+const MIN_BOOK_PAGE_COUNT = 10;
+
+const STATUSES = {
+  waiting: { label: 'Waiting', icon: 'time-outline', color: 'secondaryTextColor' },
+  running: { label: 'Reading', icon: 'sync-outline', color: 'accentColor' },
+  added: { label: 'Added', icon: 'checkmark', color: 'successColor' },
+  duplicate: { label: 'Duplicate', icon: 'copy-outline', color: 'warningColor' },
+  needsAction: { color: 'accentColor' },
+  failed: { label: 'Not added', icon: 'close', color: 'errorColor' },
+  cancelled: { label: 'Cancelled', icon: 'remove', color: 'secondaryTextColor' },
+};
+
+function describeScore({ type, title, pageCount }) {
+  const hasPageCount = type === 'pdf' || type === 'image';
+  return [title, SCORE_TYPES[type].label, hasPageCount && formatCount(pageCount, 'page')]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeCounts({ addedScores, duplicates, setlists }) {
+  if (addedScores.length + duplicates.length === 1) {
+    return addedScores[0]
+      ? describeScore(addedScores[0])
+      : `Already in your library as “${duplicates[0].title}”`;
+  }
+  return [
+    addedScores.length > 0 && `${formatCount(addedScores.length, 'song')} added`,
+    duplicates.length > 0 && `${formatCount(duplicates.length, 'song')} already in your library`,
+    ...setlists.map(({ name }) => `Setlist “${name}”`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeScores(result) {
+  const { addedScores, duplicates, setlists } = result;
+  const scores = [...addedScores, ...duplicates];
+  const onlyScore = scores.length === 1 ? scores[0] : null;
+  const isBook = onlyScore?.type === 'pdf' && onlyScore.pageCount >= MIN_BOOK_PAGE_COUNT;
+  const hasAdded = addedScores.length > 0 || setlists.some(({ isNew }) => isNew);
+  return {
+    icon: SCORE_TYPES[scores[0].type].icon,
+    status: hasAdded ? STATUSES.added : STATUSES.duplicate,
+    detail: describeCounts(result),
+    scoreId: onlyScore?.id,
+    actions: [
+      setlists.length > 0 && { name: 'openSetlist', label: 'Open setlist' },
+      isBook && hasAdded && { name: 'splitBook', label: 'Split into songs' },
+      duplicates.length > 0 && {
+        name: 'addCopies',
+        label: duplicates.length === 1 ? 'Add a copy' : 'Add copies',
+      },
+    ].filter(Boolean),
+  };
+}
+
+function describeSetlists({ setlistDrafts, addedScores }) {
+  const songs = setlistDrafts
+    .flatMap(({ items }) => items)
+    .filter(({ kind }) => kind !== 'heading');
+  return [
+    setlistDrafts.length === 1 ? 'Setlist' : formatCount(setlistDrafts.length, 'setlist'),
+    formatCount(songs.length, 'song'),
+    addedScores.length > 0 && `${formatCount(addedScores.length, 'score')} added`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function createNextStep(icon, detail, ...actions) {
+  return { icon, detail, status: STATUSES.needsAction, actions };
+}
+
+function describeResult(result) {
+  if (result.unsavedTitle) {
+    const action = { name: 'addChart', label: 'Add chart' };
+    return createNextStep('chart', `${result.unsavedTitle} · Not saved yet`, action);
+  }
+  if (result.attachedTitle) {
+    const detail = `Backing track for “${result.attachedTitle}”`;
+    return { icon: 'headset-outline', status: STATUSES.added, detail, actions: [] };
+  }
+  switch (result.kind) {
+    case 'image':
+      return {
+        icon: 'image-outline',
+        status: STATUSES.added,
+        detail: 'One page of a photo score',
+        actions: [],
+      };
+    case 'audio':
+      return createNextStep('headset-outline', 'Which score is this backing track for?', {
+        name: 'chooseAudioScore',
+        label: 'Choose score',
+      });
+    case 'archive':
+      return createNextStep('archive-outline', 'Gigstave pack', {
+        name: 'openArchive',
+        label: 'Open pack',
+      });
+    case 'bookIndex':
+      return createNextStep(
+        'book-outline',
+        `Fake-book index · ${formatCount(result.bookIndex.entries.length, 'song')}`,
+        { name: 'chooseBook', label: 'Choose book' },
+        { name: 'readAsSetlist', label: 'It’s a setlist' },
+      );
+    default:
+      return result.setlistDrafts.length > 0
+        ? createNextStep('list-outline', describeSetlists(result), {
+            name: 'matchSetlists',
+            label: 'Match songs',
+          })
+        : describeScores(result);
+  }
+}
+
+/**
+ * Returns what the row of an import queue entry shows: `{ icon, status, detail, actions, scoreId? }`.
+ * An action's `name` is a key of `useEntryActions`.
+ */
+export function describeEntry({ status, pickedFile, result, error }) {
+  if (status === 'done') return describeResult(result);
+  const canRetry = status === 'cancelled' || (status === 'failed' && error.code === 'storageFull');
+  return {
+    icon: status === 'failed' ? 'alert-circle-outline' : 'document-outline',
+    status: STATUSES[status],
+    detail: status === 'failed' ? describeImportError(error, pickedFile.name) : '',
+    actions: canRetry ? [{ name: 'retry', label: 'Try again' }] : [],
+  };
+}
+
+/** Returns whether an entry is a text chart that waits for the user to confirm it. */
+export function isUnsavedChart({ status, result }) {
+  return status === 'done' && Boolean(result.unsavedTitle);
+}
+
+/** Returns 'chart' or 'setlist' while the user can still switch an entry's kind, otherwise null. */
+export function getSwitchableKind({ status, options, result }) {
+  if (status === 'failed') return options.textKind ?? null;
+  return status === 'done' && result.isSwitchable ? result.kind : null;
+}
