@@ -120,3 +120,8 @@ export const capturePageTable = defineTable('CapturePage', {
   columns: ['id', 'position', 'fileId', 'width', 'height', 'rotationDegrees'],
   jsonColumns: ['cropBox'],
 });
+
+export const cachedPageTable = defineTable('CachedPage', {
+  columns: ['scoreId', 'cacheKey'],
+  jsonColumns: ['page'],
+});
