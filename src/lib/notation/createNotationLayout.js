@@ -101,7 +101,7 @@ export function createNotationLayout(notation, options = {}) {
     right: PAGE_WIDTH - SIDE_MARGIN,
     top: TOP_MARGIN,
   });
-  const firstHeading = { shapes: title.shapes, bottom: title.bottom + staffSpace };
+  const firstHeading = { shapes: title.shapes, bottom: title.bottom + 2 * staffSpace };
   const getHeading = () => (pages.length === 0 ? firstHeading : { shapes: [], bottom: TOP_MARGIN });
 
   function getBar(measureIndex) {

@@ -64,17 +64,23 @@ export function groupBeamsByMeter(entries, { timeSig = '4/4', duration }, isPick
   );
 }
 
-/** Groups one voice's notes as their `beam` fields say. A short rest may lie under a beam. */
+/**
+ * Groups one voice's notes as their `beam` fields say. A short rest may lie under a beam. A group
+ * runs to the next 'begin', because Noteworthy Composer writes 'end' on inner notes too.
+ */
 export function groupExplicitBeams(entries) {
   const groups = [];
   let openGroup = null;
   for (const entry of entries) {
     const { beam, heads } = entry.note;
-    if (!isBeamable(entry.note) || (heads && !beam) || beam === 'begin') openGroup = null;
-    if (!isBeamable(entry.note) || (heads && !beam)) continue;
-    if (heads && !openGroup) groups.push((openGroup = []));
-    openGroup?.push(entry);
-    if (beam === 'end') openGroup = null;
+    if (!isBeamable(entry.note) || (heads && !beam)) {
+      openGroup = null;
+    } else if (beam === 'begin' || (heads && !openGroup)) {
+      openGroup = [entry];
+      groups.push(openGroup);
+    } else {
+      openGroup?.push(entry);
+    }
   }
   return groups
     .map((group) => group.slice(0, group.findLastIndex(({ note }) => note.heads) + 1))

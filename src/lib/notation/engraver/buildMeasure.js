@@ -2,7 +2,7 @@ import { layoutChordSymbol } from '../../charts/layoutChordSymbol';
 import { measureText } from '../../glyphs/measureText';
 import { assignAccidentals, markTiedHeads } from './accidentals';
 import { createBeam, createVexNote, formatSimultaneousEntries } from './createVexNotes';
-import { measureGlyphs } from './Drawing';
+import { measureDynamic } from './drawDynamics';
 import { formatDynamic } from './glyphs';
 import { listEntries } from './listEntries';
 import { CHORD_SIZE, LYRIC_SIZE, NOTEHEAD_WIDTH } from './metrics';
@@ -115,7 +115,7 @@ function addMarks(columns, marks, rowIndex) {
       const right = (lanes.get(`chord ${rowIndex}`)?.right ?? 0) + width + 9;
       lanes.set(`chord ${rowIndex}`, { left: 0, right, barlineGap: 0 });
     } else if (type === 'dynamic' && formatDynamic(text)) {
-      const right = measureGlyphs(formatDynamic(text)).width * 0.8;
+      const right = measureDynamic(text).width + NOTE_GAP;
       columns
         .getColumn(tick)
         .lanes.set(`dynamic ${rowIndex} ${isBelow}`, { left: 0, right, barlineGap: 0 });

@@ -23,6 +23,7 @@ const HEAD_CODES = {
 const MIDDLE_LINE_INDEX = getDiatonicIndex('B4');
 const FLAG_WIDTH = 9;
 const DOT_WIDTH = 5;
+const TREMOLO_STEM_LENGTH = 48;
 const ARPEGGIO_WIDTH = 13;
 
 // How many positions a rest's centre keeps from a head of another voice.
@@ -54,8 +55,12 @@ function getRestPosition(entry, rowEntries) {
   return voiceSide * 2 * Math.ceil(distance / 2);
 }
 
-/** Returns whether an entry is drawn at grace size. */
-export function isSmallEntry({ order, note }) {
+/** A note without the box that VexFlow measures for mouse events. */
+class PrintedNote extends StaveNote {
+  drawPointerRect() {}
+}
+
+function isSmallEntry({ order, note }) {
   return order < 0 || note.isCue === true;
 }
 
@@ -63,7 +68,7 @@ export function isSmallEntry({ order, note }) {
 export function createVexNote(entry, rowEntries) {
   const { note, positions, stemDirection } = entry;
   const duration = note.value < 1 ? '1/2' : String(note.value);
-  const vexNote = new (isSmallEntry(entry) ? GraceNote : StaveNote)({
+  const vexNote = new (isSmallEntry(entry) ? GraceNote : PrintedNote)({
     keys: note.heads?.map(({ shape }, index) => formatKey(positions[index], shape)) ?? [
       formatKey(getRestPosition(entry, rowEntries)),
     ],
@@ -81,6 +86,7 @@ export function createVexNote(entry, rowEntries) {
     Dot.buildAndAttach([vexNote], { all: true });
   }
   if (note.stem === 'none') vexNote.getStem().setVisibility(false);
+  if (note.tremolo && note.value >= 8) vexNote.setStemLength(TREMOLO_STEM_LENGTH);
   entry.vexNote = vexNote;
 }
 

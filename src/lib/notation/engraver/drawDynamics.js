@@ -12,9 +12,14 @@ const ITEM_GAP = 5;
 // Dynamics and hairpins nearer to each other than this share a baseline.
 const MAX_CHAIN_GAP = 60;
 
+/** Returns the width, ascent and descent of a dynamic such as 'mf'. */
+export function measureDynamic(text) {
+  return measureGlyphs(formatDynamic(text), DYNAMIC_SIZE);
+}
+
 function createDynamicItem({ x, text, side }) {
   const characters = formatDynamic(text);
-  const { width, ascent, descent } = measureGlyphs(characters, DYNAMIC_SIZE);
+  const { width, ascent, descent } = measureDynamic(text);
   const left = x + NOTEHEAD_WIDTH / 2 - Math.min(width / 2, 12);
   return { characters, side, left, right: left + width, ascent, descent };
 }
@@ -27,6 +32,7 @@ function createHairpinItem(span, dynamics) {
     if (dynamic.left - left < right - dynamic.right) left = dynamic.right + ITEM_GAP;
     else right = dynamic.left - ITEM_GAP;
   }
+  if (!span.endsHere) left = Math.min(left, right - MIN_HAIRPIN_LENGTH);
   const ascent = HAIRPIN_AXIS_HEIGHT + HAIRPIN_OPENING;
   return {
     span,

@@ -13,6 +13,8 @@ const BRACE_WIDTH = 12;
 const PART_NAME_SIZE = 16;
 const PART_NAME_GAP = 22;
 const MAX_PART_NAME_WIDTH = 110;
+// Some files repeat the full name as the abbreviation, which would narrow every system.
+const MAX_ABBREVIATION_LENGTH = 10;
 
 // The strokes of each barline, from left to right.
 const BARLINE_STROKES = {
@@ -107,8 +109,11 @@ function drawBracket(drawing, { top, bottom }, x) {
 
 /** Full names open the score and abbreviations follow. A single part needs neither. */
 function layoutPartName(view, part, isFirstSystem) {
-  const name = view.parts.length > 1 ? (isFirstSystem ? part.name : part.abbreviation) : '';
-  const lines = wrapText(name ?? '', 'regular', PART_NAME_SIZE, MAX_PART_NAME_WIDTH).slice(0, 3);
+  const abbreviation =
+    part.abbreviation?.length <= MAX_ABBREVIATION_LENGTH ? part.abbreviation : '';
+  const shownName = isFirstSystem ? part.name : abbreviation;
+  const name = view.parts.length > 1 ? shownName : '';
+  const lines = wrapText(name, 'regular', PART_NAME_SIZE, MAX_PART_NAME_WIDTH).slice(0, 3);
   const width = Math.max(0, ...lines.map((line) => measureText(line, 'regular', PART_NAME_SIZE)));
   const size = PART_NAME_SIZE * Math.min(1, MAX_PART_NAME_WIDTH / width);
   return { lines, size, width: Math.min(width, MAX_PART_NAME_WIDTH) };

@@ -122,6 +122,11 @@ export function drawSlur(slur, entries, { drawing, rowYs, usesStoredDirections }
   const end = endEntry
     ? getSlurEnd(endEntry, side, false, rowYs)
     : [slur.right - 2, getOpenEndY(entries.at(-1))];
+  // A slur from a grace note goes head to head, whichever way the main stem points.
+  if (startEntry?.order < 0 && endEntry?.order === 0 && endEntry.stemDirection === side) {
+    end[0] = endEntry.x - 1;
+    end[1] = rowYs[endEntry.rowIndex] + (side === UP ? endEntry.headTop : endEntry.headBottom);
+  }
   if (end[0] <= start[0]) return;
   const curve = fitCurve(start, end, side, listObstacles(slur, entries, side, rowYs));
   drawCurve(drawing, { ...curve, side, shoulder: SHOULDER });

@@ -1,13 +1,5 @@
 // Runs VexFlow without a DOM: it measures from the glyph table and draws into a Drawing.
-import {
-  Element,
-  Font,
-  Metrics,
-  MetricsDefaults,
-  RenderContext,
-  Stave,
-  VexFlow,
-} from 'vexflow/core';
+import VexFlow, { Element, Font, RenderContext, Stave } from 'vexflow/core';
 
 import { measureGlyphs } from './Drawing';
 import { THIN_LINE_THICKNESS } from './metrics';
@@ -31,7 +23,6 @@ const measurementContext = {
 
 Element.setTextMeasurementCanvas({ getContext: () => measurementContext });
 VexFlow.STEM_WIDTH = THIN_LINE_THICKNESS;
-MetricsDefaults.StaveNote.pointerRect = false;
 
 /** Implements the calls that notes, beams and signatures make. The page decides the colours. */
 class RecordingContext extends RenderContext {
@@ -109,7 +100,8 @@ const recordingContext = new RecordingContext();
 export function createStave(y) {
   const stave = new Stave(0, y, 0, { spaceAboveStaffLn: 0 });
   stave.setDefaultLedgerLineStyle({ lineWidth: LEDGER_LINE_THICKNESS });
-  return stave.setNoteStartX(-Metrics.get('Stave.padding')).setContext(recordingContext);
+  const leftPadding = Stave.defaultPadding - Stave.rightPadding;
+  return stave.setNoteStartX(-leftPadding).setContext(recordingContext);
 }
 
 /** Every staff is drawn at y = 0 and moved afterwards, so one stave serves them all. */
