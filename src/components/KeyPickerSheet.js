@@ -2,7 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { FONTS, RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
-import { formatKey, MAJOR_KEYS, MINOR_KEYS } from '../lib/chords/keys';
+import {
+  formatKey,
+  getSemitonesBetweenKeys,
+  isMinorKey,
+  MAJOR_KEYS,
+  MINOR_KEYS,
+  transposeKey,
+} from '../lib/chords/keys';
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
 import { PressableArea } from './PressableArea';
@@ -13,8 +20,22 @@ const KEY_GROUPS = [
   { mode: 'minor', label: 'Minor', keys: MINOR_KEYS },
 ];
 
+// A transposition has one target for each pitch, so enharmonic keys are offered once.
+function listTranspositionTargets([lowestKey], value) {
+  return Array.from({ length: 12 }, (_, semitones) => {
+    const musicKey = transposeKey(lowestKey, semitones);
+    const isCurrent =
+      value &&
+      isMinorKey(value) === isMinorKey(musicKey) &&
+      getSemitonesBetweenKeys(musicKey, value) === 0;
+    return isCurrent ? value : musicKey;
+  });
+}
+
 function KeyGroup({ label, keys, value, onSelect }) {
   const styles = useStyles(createStyles);
+  // Either count of keys fills three rows.
+  const flexBasis = keys.length === MAJOR_KEYS.length ? '17%' : '22%';
   return (
     <View style={styles.group}>
       <ThemedText role="heading" variant="sectionLabel" color="tertiaryTextColor">
@@ -28,7 +49,7 @@ function KeyGroup({ label, keys, value, onSelect }) {
             aria-checked={musicKey === value}
             aria-label={formatKey(musicKey)}
             onPress={() => onSelect(musicKey)}
-            style={[styles.key, musicKey === value && styles.selectedKey]}
+            style={[styles.key, { flexBasis }, musicKey === value && styles.selectedKey]}
           >
             <ThemedText
               color={musicKey === value ? 'onAccentColor' : 'primaryTextColor'}
@@ -45,8 +66,9 @@ function KeyGroup({ label, keys, value, onSelect }) {
 }
 
 /**
- * A sheet that picks a key such as 'Bb' or 'F#m', and closes. `mode` limits it to 'major' or
- * 'minor' keys. The button named `clearLabel` picks null; a `clearLabel` of null removes it.
+ * A sheet that picks a key such as 'Bb' or 'F#m', and closes. `mode`, 'major' or 'minor', limits
+ * it to the 12 targets of a transposition. The button named `clearLabel` picks null; a `clearLabel`
+ * of null removes it.
  */
 export function KeyPickerSheet({
   title = 'Key',
@@ -70,7 +92,13 @@ export function KeyPickerSheet({
     >
       {Boolean(message) && <ThemedText color="secondaryTextColor">{message}</ThemedText>}
       {KEY_GROUPS.filter((group) => !mode || group.mode === mode).map(({ label, keys }) => (
-        <KeyGroup key={label} label={label} keys={keys} value={value} onSelect={selectKey} />
+        <KeyGroup
+          key={label}
+          label={label}
+          keys={mode ? listTranspositionTargets(keys, value) : keys}
+          value={value}
+          onSelect={selectKey}
+        />
       ))}
     </BottomSheet>
   );
@@ -81,8 +109,6 @@ const createStyles = (colors) =>
     group: { gap: SPACE.sm },
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     key: {
-      // Five keys fill a row.
-      flexBasis: '17%',
       flexGrow: 1,
       minHeight: SIZE.touchTarget + SPACE.xs,
       alignItems: 'center',

@@ -17,6 +17,12 @@ function formatSemitones(semitones) {
 
 function KeyChange({ sourceKey, targetKey, semitones }) {
   const isTransposed = semitones !== 0;
+  if (!sourceKey && !isTransposed)
+    return (
+      <ThemedText variant="label" numberOfLines={1}>
+        Transpose
+      </ThemedText>
+    );
   return (
     <ThemedText variant="rowTitle" isTabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {sourceKey && isTransposed && (
@@ -24,7 +30,7 @@ function KeyChange({ sourceKey, targetKey, semitones }) {
           {`${formatKey(sourceKey)} → `}
         </ThemedText>
       )}
-      {targetKey ? formatKey(targetKey) : !isTransposed && '–'}
+      {targetKey && formatKey(targetKey)}
       {isTransposed && (
         <ThemedText variant="label" color="accentColor">
           {` ${formatSemitones(semitones)}`}

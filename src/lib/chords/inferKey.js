@@ -5,7 +5,7 @@ import { isMinorQuality } from './parseChord';
 // How strongly each chord suggests a key, by the chord's family and its semitones above the tonic.
 const MAJOR_WEIGHTS = {
   major: { 0: 3, 5: 2, 7: 2, 2: 0.5, 10: 0.5 },
-  dominant: { 0: 1.75, 7: 2.5, 2: 1, 5: 1, 9: 1, 4: 0.5 },
+  dominant: { 0: 1.5, 7: 2.5, 2: 1, 5: 1, 9: 1, 4: 0.5 },
   minor: { 2: 2, 4: 1.5, 9: 1.5, 5: 0.5 },
   diminished: { 11: 1, 6: 0.5, 4: 0.5 },
 };
@@ -19,7 +19,7 @@ const MINOR_WEIGHTS = {
 // Bonuses for a tonic chord, on the scale of the mean weight above.
 const FIRST_CHORD_BONUS = 0.35;
 const LAST_CHORD_BONUS = 0.35;
-// A chart that loops ends on the dominant, which leads back to the top.
+// A chart that loops ends on the dominant, which leads back to a tonic at the top.
 const TURNAROUND_BONUS = 0.3;
 
 function getChordFamily(quality) {
@@ -58,15 +58,16 @@ function isDominantChord({ root, quality }, key) {
 function rateKey(key, chords, countedChords) {
   const weights = isMinorKey(key) ? MINOR_WEIGHTS : MAJOR_WEIGHTS;
   const tonicPitchClass = getPitchClass(getTonic(key));
+  const startsOnTonic = isTonicChord(chords[0], key);
   let totalWeight = 0;
   for (const { count, family, pitchClass } of countedChords) {
     totalWeight += count * (weights[family][getModulo(pitchClass - tonicPitchClass, 12)] ?? 0);
   }
   return (
     totalWeight / chords.length +
-    (isTonicChord(chords[0], key) ? FIRST_CHORD_BONUS : 0) +
+    (startsOnTonic ? FIRST_CHORD_BONUS : 0) +
     (isTonicChord(chords.at(-1), key) ? LAST_CHORD_BONUS : 0) +
-    (isDominantChord(chords.at(-1), key) ? TURNAROUND_BONUS : 0)
+    (startsOnTonic && isDominantChord(chords.at(-1), key) ? TURNAROUND_BONUS : 0)
   );
 }
 

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
 import { PAGE_COLORS, PAGE_WIDTH } from '../../constants/pageColors';
 import { SPACE } from '../../constants/theme';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { listPageAnchors, PreviewPage } from './PreviewPage';
-import { useScrollIntoView } from './useScrollIntoView';
 
 const PAGE_GAP = 4;
 // The page units kept in view above and below the bar being typed: its marks and its rhythm.
@@ -34,8 +34,12 @@ export function ChartPreview({ pages, caret, onSelectOffset, style }) {
   const anchorTop = anchor && getPageTop(anchor.pageIndex) + (anchor.y - ANCHOR_MARGIN) * scale;
   const anchorBottom = anchor && anchorTop + (anchor.height + 2 * ANCHOR_MARGIN) * scale;
   const listRef = useRef(null);
-  const scrollProps = useScrollIntoView('y', anchorTop, anchorBottom, (offset) =>
-    listRef.current.scrollToOffset({ offset, animated: false }),
+  const scrollProps = useScrollIntoView(
+    'y',
+    anchorTop,
+    anchorBottom,
+    (offset) => listRef.current.scrollToOffset({ offset, animated: false }),
+    caret,
   );
   const isEmpty = pages[0].placements.length === 1;
 
@@ -58,7 +62,7 @@ export function ChartPreview({ pages, caret, onSelectOffset, style }) {
           length: pages[index].height * scale + PAGE_GAP,
         })}
         renderItem={({ item, index }) => (
-          <View style={styles.pageFrame}>
+          <View style={index < pages.length - 1 && styles.pageFrame}>
             <PreviewPage
               page={item}
               pageNumber={index + 1}

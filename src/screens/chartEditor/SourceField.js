@@ -1,14 +1,22 @@
 import { memo, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, Text, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { MAX_FONT_SCALE } from '../../components/ThemedText';
 import { FONTS, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { locateOffset } from '../../lib/charts/editSource';
 import { highlightLine } from '../../lib/charts/highlightLine';
 import { expandTabs } from '../../lib/charts/parseLyrics';
 import { measureText } from '../../lib/glyphs/measureText';
-import { useScrollIntoView } from './useScrollIntoView';
 
 const PLACEHOLDER = '| C | Am | F | G7 |';
 const PADDING = SPACE.sm;
@@ -21,7 +29,7 @@ function SourceLine({ text, textStyle }) {
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
+
       style={[textStyle, styles.plain, { height: textStyle.lineHeight }]}
     >
       {highlightLine(text).map((span, index) =>
@@ -66,8 +74,12 @@ export function SourceField({ source, caret, fontSize: baseFontSize, inputProps 
   const caretY = position && position.lineIndex * lineHeight;
   const verticalRef = useRef(null);
   const horizontalRef = useRef(null);
-  const verticalScroll = useScrollIntoView('y', caretY, caretY + lineHeight + 2 * PADDING, (y) =>
-    verticalRef.current.scrollTo({ y, animated: false }),
+  const verticalScroll = useScrollIntoView(
+    'y',
+    caretY,
+    caretY + lineHeight + 2 * PADDING,
+    (y) => verticalRef.current.scrollTo({ y, animated: false }),
+    caret,
   );
   const horizontalScroll = useScrollIntoView(
     'x',
@@ -116,7 +128,11 @@ export function SourceField({ source, caret, fontSize: baseFontSize, inputProps 
             keyboardAppearance={colors.isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.tertiaryTextColor}
             cursorColor={colors.accentColor}
-            selectionColor={colors.accentColor}
+            selectionHandleColor={colors.accentColor}
+            // Android paints the selection in exactly this colour, over the visible text.
+            selectionColor={
+              Platform.OS === 'android' ? `${colors.accentColor}55` : colors.accentColor
+            }
             style={[textStyle, styles.input]}
             {...inputProps}
           />
@@ -138,9 +154,8 @@ const createStyles = (colors) =>
     content: { flexGrow: 1, flexDirection: 'row', paddingVertical: PADDING },
     currentLine: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.accentTint },
     lineNumbers: {
-      minWidth: 38,
-      paddingLeft: SPACE.sm,
-      paddingRight: SPACE.sm + SPACE.xs,
+      minWidth: 32,
+      paddingHorizontal: SPACE.sm,
       color: colors.tertiaryTextColor,
       textAlign: 'right',
     },

@@ -29,7 +29,7 @@ const TOPICS = [
   },
   {
     title: 'Sections and signs',
-    source: '[A] segno | C | G tocoda | 3/4 F | C D.S. |',
+    source: '[A] segno C | G tocoda | 3/4 F | C D.S.',
     text: 'Also coda, fine, fermata, D.C., and “al Coda” or “al Fine” after D.C. and D.S.',
   },
   {

@@ -10,7 +10,7 @@ const DOT_OFFSET_X = 19;
 const DOT_OFFSET_Y = 12;
 const WING_SIZE = 38;
 
-const TIME_SIG_SIZE = 76;
+const TIME_SIG_SIZE = 72;
 const MAX_TIME_SIG_WIDTH = 44;
 
 /** How far each barline style reaches into its bar. */

@@ -8,7 +8,7 @@ import { drawRowMarks } from './rowMarks';
 const LEFT_PADDING = 14;
 const RIGHT_PADDING = 10;
 const BOTTOM_PADDING = 11;
-const TIME_SIG_GAP = 6;
+const TIME_SIG_GAP = 8;
 
 // "| %% | |" is one sign across two bars, which replaces the barline between them.
 function spansNextBar(bar, nextBar) {

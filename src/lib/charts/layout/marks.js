@@ -46,6 +46,7 @@ export function createTextMarks(label, font, scale) {
     .reverse()
     .map((text) => ({
       width: measureText(text, font, size),
+      isStaffText: font === 'italic',
       shapes: [{ type: 'text', text, x: 0, y: -TEXT_RISE * scale, size, font }],
     }));
 }

@@ -30,7 +30,7 @@ function measureMarks(marks) {
 
 // Returns the bar's marks in groups that are each set side by side from their `x`.
 function listMarkGroups({ bar, left, right, slotPositions }, context) {
-  const marksByTarget = new Map([['start', []]]);
+  const marksByTarget = new Map();
   const addMarks = (target, marks) =>
     marksByTarget.set(target, [...(marksByTarget.get(target) ?? []), ...marks]);
 
@@ -127,11 +127,16 @@ function drawEndingBrackets(shapes, lanes, cells, scale) {
 export function drawRowMarks(shapes, cells, context) {
   const { scale } = context;
   const lanes = [];
-  for (const cell of cells) {
-    if (cell.bar.marks.length === 0 && !cell.bar.playCount) continue;
-    for (const group of listMarkGroups(cell, context)) {
-      if (group.marks.length > 0) drawMarkGroup(shapes, lanes, group, scale);
-    }
+  const groups = cells
+    .filter(({ bar }) => bar.marks.length > 0 || bar.playCount)
+    .flatMap((cell) => listMarkGroups(cell, context));
+  // Staff text is placed last, so that chords and signs get the lane nearest to their bar.
+  const hasStaffText = ({ marks }) => marks.some(({ isStaffText }) => isStaffText);
+  for (const group of [
+    ...groups.filter((other) => !hasStaffText(other)),
+    ...groups.filter(hasStaffText),
+  ]) {
+    drawMarkGroup(shapes, lanes, group, scale);
   }
 
   const lanesTop = getLaneY(lanes.length, scale);
