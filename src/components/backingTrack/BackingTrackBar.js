@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { usePlayback, useStoreValue } from '../../contexts/PlaybackContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { ActionButton } from '../ActionButton';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ThemedText } from '../ThemedText';
@@ -41,8 +40,8 @@ export function BackingTrackBar({ scoreId }) {
         <ThemedText role="alert" variant="detail" numberOfLines={2} style={styles.failureText}>
           Could not play {track.fileName}
         </ThemedText>
-        <ActionButton
-          variant="text"
+        <IconButton
+          icon="refresh"
           label="Try again"
           focusable={false}
           onPress={() => trackPlayer.open(track)}

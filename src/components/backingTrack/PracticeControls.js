@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { usePlayback } from '../../contexts/PlaybackContext';
 import { useDatabase } from '../../contexts/StorageContext';
+import { useStyles } from '../../contexts/ThemeContext';
 import { formatDuration } from '../../lib/text/formatValues';
 import { saveBackingTrackVolume } from '../../services/backingTracks';
-import { ActionButton } from '../ActionButton';
+import { Icon } from '../Icon';
+import { PressableArea } from '../PressableArea';
 import { Stepper } from '../Stepper';
+import { ThemedText } from '../ThemedText';
 import { VolumeSlider } from '../VolumeSlider';
 import { useTrackValue } from './useTrackValue';
 
@@ -15,38 +18,42 @@ const MIN_SPEED_PERCENT = 50;
 const MAX_SPEED_PERCENT = 150;
 const SPEED_STEP_PERCENT = 5;
 
-function LoopButton({ style }) {
+// Not an `ActionButton`: Paper's button stays focusable, and would take the pedal's keys on Android.
+function LoopButton() {
+  const styles = useStyles(createStyles);
   const { trackPlayer } = usePlayback();
   const startSeconds = useTrackValue('loopStartSeconds');
   const endSeconds = useTrackValue('loopEndSeconds');
 
-  if (endSeconds === null) {
-    return (
-      <ActionButton
-        icon="repeat"
-        label={startSeconds === null ? 'Set loop A' : 'Set loop B'}
-        focusable={false}
-        onPress={trackPlayer.markLoopPoint}
-        style={style}
-      />
-    );
-  }
-  const rangeText = [startSeconds, endSeconds].map(Math.floor).map(formatDuration).join('–');
+  const isLooping = endSeconds !== null;
+  const markText = startSeconds === null ? 'Set loop A' : 'Set loop B';
+  const text = isLooping
+    ? [startSeconds, endSeconds].map(Math.floor).map(formatDuration).join('–')
+    : markText;
+
   return (
-    <ActionButton
-      variant="primary"
-      icon="close"
-      label={rangeText}
-      accessibilityLabel={`Clear loop, ${rangeText}`}
+    <PressableArea
+      aria-label={isLooping ? `Clear loop, ${text}` : text}
       focusable={false}
-      onPress={trackPlayer.clearLoop}
-      style={style}
-    />
+      onPress={isLooping ? trackPlayer.clearLoop : trackPlayer.markLoopPoint}
+      style={styles.loopButton}
+    >
+      <Icon
+        name="repeat"
+        size={20}
+        color={startSeconds === null ? 'accentColor' : 'warningColor'}
+      />
+      <ThemedText variant="label" isTabular numberOfLines={1} style={styles.loopText}>
+        {text}
+      </ThemedText>
+      {isLooping && <Icon name="close" size={18} color="secondaryTextColor" />}
+    </PressableArea>
   );
 }
 
 /** The volume, which is saved with the track, and the speed and A–B loop, which are not. */
 export function PracticeControls({ trackId }) {
+  const styles = useStyles(createStyles);
   const database = useDatabase();
   const { runAction } = useFeedback();
   const { trackPlayer } = usePlayback();
@@ -79,15 +86,30 @@ export function PracticeControls({ trackId }) {
           focusable={false}
           onChange={(percent) => trackPlayer.setRate(percent / 100)}
         />
-        <LoopButton style={styles.loopButton} />
+        <LoopButton />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
-  volume: { flexGrow: 1, flexBasis: 240, paddingHorizontal: SPACE.sm },
-  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  loopButton: { flexGrow: 1, flexShrink: 1 },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    controls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
+    volume: { flexGrow: 1, flexBasis: 240, paddingHorizontal: SPACE.sm },
+    buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    loopButton: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      minHeight: SIZE.touchTarget,
+      paddingHorizontal: SPACE.sm,
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+    },
+    loopText: { flexShrink: 1 },
+  });

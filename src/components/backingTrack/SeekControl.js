@@ -11,6 +11,8 @@ import { useTrackValue } from './useTrackValue';
 
 // About half a thumb, which is how far the slider's track is inset at each end.
 const TRACK_INSET = 12;
+// Without a step, Android divides a slider into 128 positions.
+const SEEK_STEP_COUNT = 1000;
 
 function LoopRange({ durationSeconds }) {
   const styles = useStyles(createStyles);
@@ -60,10 +62,12 @@ export function SeekControl({ durationSeconds, disabled }) {
           label="Track position"
           value={shownSeconds}
           max={durationSeconds}
+          step={durationSeconds / SEEK_STEP_COUNT}
           disabled={disabled}
           focusable={false}
           onSlidingStart={setDraggedSeconds}
-          onValueChange={(seconds) => setDraggedSeconds((held) => (held === null ? null : seconds))}
+          // A screen reader changes the value without a drag.
+          onValueChange={draggedSeconds === null ? trackPlayer.seekTo : setDraggedSeconds}
           onSlidingComplete={finishDrag}
         />
       </View>

@@ -11,12 +11,16 @@ import { ThemedText } from '../ThemedText';
 import { ToolCard } from '../ToolCard';
 import { CentsMeter, formatCents } from './CentsMeter';
 import { NoteDisplay } from './NoteDisplay';
+import { ToneCard } from './ToneCard';
+import { useReferenceTone } from './useReferenceTone';
 import {
   INTONATION_COLORS,
   useIntonation,
   useMicrophoneStatus,
   useTunerReading,
 } from './useTunerReading';
+
+const FIGURE_FONT_SIZE = 28;
 
 const STATUS_PILLS = {
   inTune: { label: 'In tune', icon: 'checkmark' },
@@ -37,15 +41,17 @@ function TunerStatus({ microphoneStatus }) {
   );
 }
 
-function Figure({ unit, format }) {
+function Figure({ unit, format, scale }) {
   const styles = useStyles(createStyles);
   const text = useTunerReading(format);
+  const fontSize = FIGURE_FONT_SIZE * scale;
   return (
     <View accessible role="img" aria-label={`${text ?? 'No'} ${unit}`} style={styles.figure}>
       <ThemedText
         variant="pageTitle"
         color={text ? 'primaryTextColor' : 'tertiaryTextColor'}
         isTabular
+        style={{ fontSize, lineHeight: 1.2 * fontSize }}
       >
         {text ?? '–'}
       </ThemedText>
@@ -74,11 +80,16 @@ function MicrophoneDeniedMessage() {
   );
 }
 
-/** The meter and the note, or the reason why there is none. `scale` enlarges them for a tablet. */
-export function TunerCard({ scale = 1 }) {
+/**
+ * The meter and the note, or what takes their place. `scale` sizes them, and `isShort` sets them
+ * side by side.
+ */
+export function TunerCard({ scale = 1, isShort = false }) {
   const styles = useStyles(createStyles);
   const microphoneStatus = useMicrophoneStatus();
+  const tone = useReferenceTone();
 
+  if (tone.isPlaying) return <ToneCard scale={scale} />;
   if (microphoneStatus === 'denied') {
     return (
       <ToolCard>
@@ -98,19 +109,33 @@ export function TunerCard({ scale = 1 }) {
       </ToolCard>
     );
   }
+
+  const meter = <CentsMeter scale={scale} />;
+  const note = (
+    <View>
+      <NoteDisplay scale={scale} />
+      <View style={styles.centeredRow}>
+        <TunerStatus microphoneStatus={microphoneStatus} />
+      </View>
+    </View>
+  );
   return (
     <ToolCard>
-      <CentsMeter scale={scale} />
-      <View>
-        <NoteDisplay scale={scale} />
-        <View style={styles.centeredRow}>
-          <TunerStatus microphoneStatus={microphoneStatus} />
+      {isShort ? (
+        <View style={styles.columns}>
+          <View style={styles.column}>{meter}</View>
+          <View style={styles.column}>{note}</View>
         </View>
-      </View>
+      ) : (
+        <>
+          {meter}
+          {note}
+        </>
+      )}
       <View style={styles.centeredRow}>
-        <Figure unit="cents" format={({ cents }) => formatCents(cents)} />
+        <Figure scale={scale} unit="cents" format={({ cents }) => formatCents(cents)} />
         <View style={styles.divider} />
-        <Figure unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
+        <Figure scale={scale} unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
       </View>
     </ToolCard>
   );
@@ -119,6 +144,8 @@ export function TunerCard({ scale = 1 }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     centeredRow: { flexDirection: 'row', justifyContent: 'center' },
+    columns: { flexDirection: 'row', alignItems: 'center' },
+    column: { flex: 1 },
     figure: { flex: 1, alignItems: 'center' },
     divider: {
       width: SIZE.hairline,

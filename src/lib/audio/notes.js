@@ -33,13 +33,14 @@ export function findNearestNote(frequencyHz, a4Hz) {
 /**
  * Names a concert-pitch note as the player of `instrument` reads it.
  *
- * @example spellNote(68, { instrument: 'Bb' }) // { letter: 'B', accidental: '♭', octave: 4 }
+ * @example spellNote(70) // { letter: 'B', accidental: '♭', octave: 4, pitchClass: 10 }
  */
 export function spellNote(note, { instrument = 'C', accidentalPref = 'auto' } = {}) {
   const writtenNote = note + getInstrumentOffset(instrument);
-  const [letter, sign] = NOTE_NAMES[accidentalPref][writtenNote % 12];
+  const pitchClass = writtenNote % 12;
+  const [letter, sign] = NOTE_NAMES[accidentalPref][pitchClass];
   const accidental = { '#': '♯', b: '♭' }[sign] ?? '';
-  return { letter, accidental, octave: Math.floor(writtenNote / 12) - 1 };
+  return { letter, accidental, octave: Math.floor(writtenNote / 12) - 1, pitchClass };
 }
 
 /** @example formatNote(70) // 'B♭4' */

@@ -23,11 +23,11 @@ const TOOL_OPTIONS = [
   { value: 'metronome', label: 'Metronome', icon: 'metronome' },
 ];
 
-/** The tuner and the metronome: both at once on a tablet, one at a time on a phone. */
+/** The tuner and the metronome: side by side on a tablet in landscape, else one at a time. */
 export function ToolsScreen() {
   const isFocused = useIsFocused();
   const { metronome, tuner } = usePlayback();
-  const { showsBothTools, stacksTools, isPaneSplit, scale } = getToolsLayout(useWindowDimensions());
+  const { showsBothTools, isShort, scale } = getToolsLayout(useWindowDimensions());
   const [selectedTool, setSelectedTool] = useState('tuner');
   const showsTuner = showsBothTools || selectedTool === 'tuner';
   const showsMetronome = showsBothTools || selectedTool === 'metronome';
@@ -58,17 +58,17 @@ export function ToolsScreen() {
   return (
     <ScreenLayout edges={['top']}>
       <ScreenHeader title="Tools">
-        {isPaneSplit && toolSelector}
+        {isShort && toolSelector}
         <SettingsButton />
       </ScreenHeader>
       <View style={styles.content}>
-        {!isPaneSplit && toolSelector}
-        <View style={[styles.panes, !stacksTools && styles.adjacentPanes]}>
+        {!isShort && toolSelector}
+        <View style={styles.panes}>
           {showsTuner && (
             <ToolPane
               title={showsBothTools && 'Tuner'}
-              isSplit={isPaneSplit}
-              card={<TunerCard scale={scale} />}
+              isSplit={isShort}
+              card={<TunerCard scale={scale} isShort={isShort} />}
               options={<TunerOptions />}
               buttons={<ListenButton />}
             />
@@ -76,7 +76,7 @@ export function ToolsScreen() {
           {showsMetronome && (
             <ToolPane
               title={showsBothTools && 'Metronome'}
-              isSplit={isPaneSplit}
+              isSplit={isShort}
               card={<TempoCard scale={scale} />}
               options={<MetronomeOptions />}
               buttons={<MetronomeButtons />}
@@ -95,6 +95,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingBottom: SPACE.sm + SPACE.xs,
   },
-  panes: { flex: 1, gap: SPACE.lg },
-  adjacentPanes: { flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row', gap: SPACE.lg },
 });

@@ -1,14 +1,15 @@
 import { createPitchTracker } from '../../lib/audio/createPitchTracker';
+import { A4_NOTE, getNoteFrequency } from '../../lib/audio/notes';
 import { renderReferenceTone } from '../../lib/audio/renderReferenceTone';
 import { createLoopPlayer } from './createLoopPlayer';
 import { createStore } from './createStore';
 
 /**
  * The tuner and its reference tone. `store` holds `frequencyHz`, which is null while no note
- * sounds, and `isTonePlaying`. The session's store has the state of the microphone.
+ * sounds, `isTonePlaying` and `toneNote`. The session's store has the state of the microphone.
  */
 export function createTuner({ session, cacheFiles, onError }) {
-  const store = createStore({ frequencyHz: null, isTonePlaying: false });
+  const store = createStore({ frequencyHz: null, isTonePlaying: false, toneNote: A4_NOTE });
 
   const tonePlayer = createLoopPlayer({
     session,
@@ -32,11 +33,16 @@ export function createTuner({ session, cacheFiles, onError }) {
     });
   }
 
+  function playTone({ note, a4Hz }) {
+    store.update({ toneNote: note });
+    return tonePlayer.play(() => renderReferenceTone(getNoteFrequency(note, a4Hz)));
+  }
+
   return {
     store,
     startListening,
     stopListening: session.stopListening,
-    playTone: (frequencyHz) => tonePlayer.play(() => renderReferenceTone(frequencyHz)),
+    playTone,
     stopTone: tonePlayer.stop,
   };
 }

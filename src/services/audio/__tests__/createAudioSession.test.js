@@ -43,7 +43,11 @@ test('leaves the click running when the permission is denied', async () => {
 test('stops every player before it records', async () => {
   const { tuner, metronome, trackPlayer, audio } = createTestPlayback();
   await trackPlayer.open({ relativePath: 'track.mp3', volume: 1 });
-  await Promise.all([metronome.start(), tuner.playTone(440), trackPlayer.play()]);
+  await Promise.all([
+    metronome.start(),
+    tuner.playTone({ note: 69, a4Hz: 440 }),
+    trackPlayer.play(),
+  ]);
   expect(audio.getPlayingPlayers()).toHaveLength(3);
 
   await tuner.startListening(WITH_PROMPT);
