@@ -37,11 +37,13 @@ const NOTICE_PATTERN = createPattern(
 const EDIT_MARK_PATTERN = / (?:<this message was edited>|\(edited\))$/i;
 // WhatsApp for iOS starts the text of a notice, in any language, with a left-to-right mark.
 const MARKED_NOTICE_PATTERN = /\] [^:]{1,60}: \u200e/;
-const DIRECTION_MARK_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+// Control characters, direction marks and zero-width spaces.
+const INVISIBLE_PATTERN =
+  /[\u0000-\u0008\u000e-\u001f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const SPACE_PATTERN = /[^\S\t]+/g;
 
 function readLine(rawLine) {
-  const cleanLine = rawLine.replace(DIRECTION_MARK_PATTERN, '').replace(SPACE_PATTERN, ' ');
+  const cleanLine = rawLine.replace(INVISIBLE_PATTERN, '').replace(SPACE_PATTERN, ' ');
   const text = cleanLine.replace(/^ | $/g, '').replace(EDIT_MARK_PATTERN, '');
   const line = { text, isIndented: cleanLine.startsWith(' '), requiresMatch: false };
 

@@ -22,11 +22,12 @@ function isSameComposer(text, composer) {
   return fewerNames.length > 0 && fewerNames.every((name) => moreNames.includes(name));
 }
 
-function narrowScores(scores, predicates) {
-  return predicates.reduce((remainingScores, predicate) => {
-    const matchingScores = remainingScores.filter(predicate);
-    return matchingScores.length > 0 ? matchingScores : remainingScores;
-  }, scores);
+/** Applies each predicate in turn, skipping one that would leave no choice. */
+function narrowChoices(choices, predicates) {
+  return predicates.reduce((remainingChoices, predicate) => {
+    const matchingChoices = remainingChoices.filter(predicate);
+    return matchingChoices.length > 0 ? matchingChoices : remainingChoices;
+  }, choices);
 }
 
 /** In "Blue Moon, A" the letter is a key, and in "Foggy Day, A" it is the title's article. */
@@ -42,7 +43,7 @@ function createMatch(candidate, entry, { isExact, hints }) {
   const details = parseSongDetails(getDetailText(candidate, entryScores));
   const names = [hints.composer, details.artist, ...details.remarks].filter(Boolean);
   const key = hints.performanceKey ?? details.performanceKey;
-  const scores = narrowScores(entryScores, [
+  const scores = narrowChoices(entryScores, [
     (score) => names.some((name) => isSameComposer(name, score.composer)),
     (score) => Boolean(key) && score.key === key,
     (score) => foldText(score.title) === foldText(candidate.title),
@@ -66,12 +67,18 @@ function createMatch(candidate, entry, { isExact, hints }) {
   };
 }
 
+/**
+ * The first exact reading wins, with two exceptions. A last letter stays apart, so "Angel - A" is
+ * not "Angela". A reading that leaves no remark comes first, so "Bud Powell - Celia" is his "Celia".
+ */
 function findExactMatch(index, candidates, hints) {
-  for (const candidate of candidates) {
-    const entry = findExactEntry(index, candidate.text);
-    if (entry) return createMatch(candidate, entry, { isExact: true, hints });
-  }
-  return null;
+  const hits = candidates
+    .map((candidate) => ({ candidate, entry: findExactEntry(index, candidate.text) }))
+    .filter(({ entry }) => entry);
+  const matches = narrowChoices(hits, [
+    ({ candidate, entry }) => candidate.text === entry.text || !/ \w$/.test(candidate.text),
+  ]).map(({ candidate, entry }) => createMatch(candidate, entry, { isExact: true, hints }));
+  return matches.find(({ details }) => details.remarks.length === 0) ?? matches[0] ?? null;
 }
 
 function findSimilarMatch(index, candidates, hints) {

@@ -4,7 +4,7 @@ import { parseSetlistLines } from './parseSetlistText';
 import { removeListMarker } from './titleCandidates';
 import { createTitleIndex, findExactEntry } from './titleIndex';
 
-const SONG_SEPARATOR_PATTERN = /[,;、] *| (?:\/|\+|-?>|→) /;
+const SONG_SEPARATOR_PATTERN = /(?:[,;、] *| (?:\/|\+|-?>|→) )(?![^()]*\))/;
 
 function createResult(item, overrides) {
   return {
@@ -39,7 +39,7 @@ function isLibraryTitle(index, text) {
 /** Splits "Avalon, Whispering, Dinah" or a medley when the library has at least half of its parts. */
 function splitSongs(index, text) {
   const parts = removeListMarker(text).split(SONG_SEPARATOR_PATTERN);
-  if (parts.length < 2 || isLibraryTitle(index, removeListMarker(text))) return null;
+  if (parts.length < 2) return null;
   const foundCount = parts.filter((part) => findScoreMatch(index, part)).length;
   if (foundCount < Math.max(2, parts.length / 2)) return null;
   return parseSetlistLines(parts.map((part) => ({ text: part }))).items;
@@ -48,8 +48,11 @@ function splitSongs(index, text) {
 function matchSong(index, item) {
   const { line } = item;
   const match = findScoreMatch(index, line?.text ?? item.title, line?.fields ?? item);
-  const mayListSongs = line && (!match || match.details.remarks.length > 0);
-  const songs = mayListSongs && splitSongs(index, line.text);
+  const coversLine =
+    match &&
+    (match.details.remarks.length === 0 ||
+      (match.confidence === 'high' && SONG_SEPARATOR_PATTERN.test(match.score.title)));
+  const songs = line && !coversLine && splitSongs(index, line.text);
   if (songs) return songs.flatMap((song) => matchItem(index, song));
 
   if (line?.requiresMatch && match?.confidence !== 'high' && !match?.tiedScores.length) return [];

@@ -23,6 +23,7 @@ function isHeadingLabel(text) {
 /**
  * Reads a line as a set heading, or returns null.
  *
+ * `hasSetLabel` is false for free text that only its decoration marks as a heading.
  * `isExplicit` is false for a bare word such as "Encore", which can be a song too. `inlineText` is
  * what follows a label and a colon or a dash, and may name songs.
  *
@@ -39,6 +40,7 @@ export function parseHeading(line) {
     return {
       title,
       label: label.trim(),
+      hasSetLabel: true,
       inlineText: /^\s*[:：–—-]\s*(.+)/.exec(title.slice(label.length))?.[1] ?? '',
       isEncore: ENCORE_PATTERN.test(foldText(label)),
       isExplicit: Boolean(decorationMatch) || endsWithColon,
@@ -48,5 +50,12 @@ export function parseHeading(line) {
   const isCapitalised = endsWithColon && /^\p{Lu}[^\p{Ll}]{3,}$/u.test(title);
   const isShortSection = (isSectionName || isCapitalised) && title.split(' ').length <= 3;
   if (title === '' || !(decorationMatch || isShortSection)) return null;
-  return { title, label: title, inlineText: '', isEncore: false, isExplicit: endsWithColon };
+  return {
+    title,
+    label: title,
+    hasSetLabel: false,
+    inlineText: '',
+    isEncore: false,
+    isExplicit: endsWithColon,
+  };
 }

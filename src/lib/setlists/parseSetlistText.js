@@ -10,12 +10,14 @@ import { joinCells, parseHeaderRow, readTableRow } from './tableRows';
 import { removeListMarker, splitSongLine } from './titleCandidates';
 
 const MAX_LINE_LENGTH = 1000;
+const MAX_TOTAL_LENGTH = 100 * MAX_SETLIST_ITEM_COUNT;
 const MAX_PREAMBLE_LINE_COUNT = 5;
 const CELL_DELIMITERS = ['\t', ';', ',', '|'];
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
-const BARE_NUMBER_PATTERN = /^#?(\d{1,3}) (?=[^-–—])/;
+const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?: (?=[^-–—])|-(?=\p{L}))/u;
+const TOTAL_ROW_PATTERN = /^(?:sub|grand )?total(?: time)?$/i;
 const LIST_NAME_PATTERN = /^set ?list\b|\bset ?list:?$/i;
 
 /** Throws an `ImportError` for more items than a setlist holds. */
@@ -26,9 +28,18 @@ export function assertItemCountLimit(itemCount) {
   }
 }
 
+function assertSizeLimits(texts) {
+  assertItemCountLimit(texts.filter(Boolean).length);
+  const totalLength = texts.reduce((sum, text) => sum + text.length, 0);
+  if (totalLength > MAX_TOTAL_LENGTH) {
+    const message = `totalLength must be at most ${MAX_TOTAL_LENGTH}, received ${totalLength}`;
+    throw new ImportError('tooLarge', message);
+  }
+}
+
 function splitLines(text) {
   const lines = text.split(LINE_BREAK_PATTERN);
-  assertItemCountLimit(lines.filter(Boolean).length);
+  assertSizeLimits(lines);
   return lines
     .filter((line, index) => line !== '' || lines[index - 1] !== '')
     .map((line) => line.slice(0, MAX_LINE_LENGTH));
@@ -63,7 +74,7 @@ export function convertRowsToLines(rows) {
     const headerKinds = parseHeaderRow(cells);
     // Below the header, a row is a header again only when it repeats the columns.
     if (headerKinds && (!columnKinds || String(headerKinds) === String(columnKinds))) {
-      if (!columnKinds) lines.forEach((line) => Object.assign(line, { isHeadingOnly: true }));
+      if (!columnKinds) lines.forEach((line) => Object.assign(line, { isAboveHeader: true }));
       columnKinds = headerKinds;
     } else if (!columnKinds) {
       lines.push({ text: joinCells(cells) });
@@ -73,7 +84,12 @@ export function convertRowsToLines(rows) {
         lines.push({ text: setName, isHeading: true });
         currentSetName = setName;
       }
-      lines.push({ text, fields, isHeadingOnly: !hasTitle });
+      lines.push({
+        text,
+        fields,
+        isHeadingOnly: !hasTitle,
+        requiresMatch: TOTAL_ROW_PATTERN.test(text),
+      });
     }
   }
   return lines;
@@ -97,7 +113,11 @@ function countPreambleLines(lines) {
   const firstIndex = hasMarker.indexOf(true);
   const markedCount = hasMarker.filter(Boolean).length;
   const isMarkedList = markedCount >= 2 && markedCount * 2 > lines.length - firstIndex;
-  return isMarkedList && firstIndex <= MAX_PREAMBLE_LINE_COUNT ? firstIndex : 0;
+  if (!isMarkedList || firstIndex > MAX_PREAMBLE_LINE_COUNT) return 0;
+  // Below a set heading the songs have begun.
+  return lines.findIndex(
+    ({ text }, index) => index === firstIndex || parseHeading(text)?.hasSetLabel,
+  );
 }
 
 function createSongItem({ text, fields, isStruckOut, requiresMatch }) {
@@ -118,6 +138,7 @@ function createItems(line) {
   const { text } = line;
   if (line.isHeading) return [{ kind: 'heading', title: text.replace(/:$/, '') }];
   const heading = parseHeading(text) ?? parseHeading(removeListMarker(text));
+  if (line.isAboveHeader && !heading?.hasSetLabel) return [];
   if (heading?.isEncore && /^\p{L}/u.test(heading.inlineText)) {
     const song = createSongItem({ ...line, text: heading.inlineText });
     return [{ kind: 'heading', title: heading.label }, song];
@@ -136,7 +157,7 @@ function createItems(line) {
  * @example parseSetlistLines([{ text: '1. Avalon (F)' }]).items[0].performanceKey // 'F'
  */
 export function parseSetlistLines(rawLines) {
-  assertItemCountLimit(rawLines.length);
+  assertSizeLimits(rawLines.map(({ text }) => text));
   const lines = punctuateBareNumbers(
     rawLines
       .map((line) => ({ ...line, ...removeMarkup(line.text.slice(0, MAX_LINE_LENGTH)) }))
@@ -146,7 +167,7 @@ export function parseSetlistLines(rawLines) {
   const preambleCount = Math.max(countPreambleLines(lines), hasListName ? 1 : 0);
   const nameLine = lines.find(
     (line, index) =>
-      (index < preambleCount || (index === 0 && line.isHeadingOnly)) &&
+      (index < preambleCount || (index === 0 && line.isAboveHeader)) &&
       !line.requiresMatch &&
       createItems(line)[0]?.kind !== 'heading' &&
       (LIST_NAME_PATTERN.test(line.text) || !line.text.endsWith(':')),

@@ -5,8 +5,9 @@ const LABEL_EMOJI_PATTERN = /(?<=\p{L}[)*_]*) ?[🎤🎙🎸🎹🎷🎺🔑]\uf
 const EMOJI_PATTERN =
   /(?![♭♯])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}♩♪♫♬★☆]\ufe0f?\u200d?|(?<!\w):[a-z][\w+-]*:/gu;
 const LINK_PATTERN = /\[([^\]]+)\]\(https?:[^)]*\)| ?<?https?:\/\/\S+/g;
-const EMPHASIS_PATTERN = /(?<![\p{L}\p{N}])([*_`]{1,3})(?=\S)(.+?)(?<=\S)\1(?![\p{L}\p{N}])/gu;
-const STRIKETHROUGH_PATTERN = /^(\P{L}*?)(~{1,2})([^~]+)\2/u;
+const EMPHASIS_PATTERN =
+  /(?<![\p{L}\p{N}])([*_`]{1,3})(?=\S)((?:(?!\1).)+)(?<=\S)\1(?![\p{L}\p{N}])/gu;
+const STRIKETHROUGH_PATTERN = /^((?:\d+[.):]|[-•*])? ?)(~{1,2})([^~]+)\2/u;
 
 /**
  * Removes emoji, links and the emphasis of chat apps and Markdown. A number emoji becomes a list

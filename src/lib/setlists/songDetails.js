@@ -11,13 +11,14 @@ const KEY_LABEL = String.raw`(?:in\s+(?:the\s+key\s+of\s+)?|(?:key|tonart|tono|t
 const LETTER_KEY = String.raw`[A-G](?:[#b♯♭]|[ -]?(?:flat|sharp))?(?:\s?(?:minor|major|min|maj|m))?`;
 const KEY_LABEL_PATTERN = new RegExp(`^${KEY_LABEL}`, 'i');
 const LETTER_KEY_PATTERN = new RegExp(`^${KEY_LABEL}?${LETTER_KEY}$`, 'i');
-// Among other words, a bare letter is an initial or an article, so a key needs a label or a sign.
+// Beside other words, a bare letter is an initial or an article, so a key needs a label or a sign.
+const SIGNED_KEY = '[A-G](?:[#b♯♭]m?|m)';
 const EMBEDDED_KEY_PATTERN = new RegExp(
-  String.raw`(?:^|\s)(?:(?:[Ii]n|[Kk]ey:?(?: of)?) (${LETTER_KEY})|(?=[A-G](?:[#b♯♭]|m\b))(${LETTER_KEY}))(?=\s|$)`,
+  String.raw`^(${SIGNED_KEY})\s|\s(${SIGNED_KEY})$|\s(?:in|key:?(?: of)?) (${LETTER_KEY})$|^in (${SIGNED_KEY})\s`,
 );
-// Tempo and duration belong to the score, and a row number to the list.
+// Tempo and duration belong to the score, a row number to the list, and ", The" to the title.
 const IGNORED_FIELD_PATTERN =
-  /^(?:\d{1,2}:\d\d(?::\d\d)?|\d+|(?:♩\s*=\s*)?\d{2,3}\s*bpm|\P{L}*)$/iu;
+  /^(?:\d{1,2}:\d\d(?::\d\d)?|\d+|(?:♩\s*=\s*)?\d{2,3}\s*bpm|the|\P{L}*)$/iu;
 const ARTIST_PATTERN = /^by\s+(.+)/i;
 
 /**
@@ -26,7 +27,8 @@ const ARTIST_PATTERN = /^by\s+(.+)/i;
  * @example parseCapoFret('III') // 3
  */
 export function parseCapoFret(text) {
-  const fret = Number.parseInt(text, 10) || ROMAN_FRETS.indexOf(text.toLowerCase()) + 1;
+  const fret =
+    Number(/\d+/.exec(text.normalize('NFKC'))?.[0]) || ROMAN_FRETS.indexOf(text.toLowerCase()) + 1;
   return fret >= 1 && fret <= MAX_CAPO_FRET ? fret : null;
 }
 
@@ -41,7 +43,7 @@ function extractKey(field) {
   const wholeKey = parseKey(field.replace(KEY_LABEL_PATTERN, '').replace(/[.!?]+$/, ''));
   if (wholeKey) return { key: wholeKey, remainder: '' };
   const match = EMBEDDED_KEY_PATTERN.exec(field);
-  const key = match && parseKey(match[1] ?? match[2]);
+  const key = match && parseKey(match.slice(1).find(Boolean));
   return key ? { key, remainder: field.replace(match[0], '').trim() } : { key, remainder: field };
 }
 

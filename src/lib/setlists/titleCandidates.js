@@ -1,10 +1,11 @@
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { parseSongDetails, startsWithSongDetail } from './songDetails';
 
 const BULLET = String.raw`(?:[-*+>]+\s+|-(?=\p{L})|[•◦▪▫‣⁃∙·●○■□►▸▶➤→–—☐☑☒✓✔・]\s*)`;
 const CHECKBOX = String.raw`\[[ xX]?\]\s*`;
-// "9.20 Special" and "26-2" have a digit straight after the punctuation, and a list number does not.
+// "9.20 Special", "26-2" and "12-Bar Blues" go straight on after the punctuation.
 const LIST_NUMBER = [
-  String.raw`(?:#|No\.? ?)?\p{Nd}{1,3}[a-z]?\s*(?:\.?[-–—:/.,;|．、]+(?!\p{Nd})|\.?[)）\]]|\t)`,
+  String.raw`(?:#|No\.? ?)?\p{Nd}{1,3}(?!-\p{L})[a-z]?\s*(?:\.?[-–—:/.,;|．、]+(?!\p{Nd})|\.?[)）\]]|\t)`,
   String.raw`[(\[（]\p{Nd}{1,3}[)\]）]`,
   String.raw`(?:[a-z]|[ivx]{2,5})[.)]\s|[A-Z]\)\s|[IVX]{1,5}[.)]\s(?![A-Z]\.)`,
 ].join('|');
@@ -18,7 +19,8 @@ const FIRST_NAME_SENDER_PATTERN =
   /^(?!(?:Re|Suite|Medley|Hymn|Psalm|Theme|Intro|Prelude|Overture|Finale|Mission):)\p{Lu}\p{Ll}+: (?=\S)/u;
 const BARE_NUMBER_PATTERN = /^\d{1,3} +/;
 // A start time or a rank. Titles have these too: "9:20 Special", "#9 Dream".
-const SLOT_PATTERN = /^(?:\d{1,2}[:.]\d\d ?(?:[ap]m)?|#\d{1,3})\s+(?:[-–—]\s+)?/i;
+const SLOT_PATTERN =
+  /^(?:\d{1,2}[:.]\d\d ?(?:[ap]m)?|#\d{1,3})\s+(?:[-–—]\s+)?|^\d{1,3}-(?=\p{L})/iu;
 
 const FIELD_BREAK = String.raw`\s[-/•·=]+\s|\s*[–—|\t]\s*|\s-(?=\S)|-\s`;
 const FIELD_START_PATTERN = new RegExp(String.raw`${FIELD_BREAK}|^[(\[][^)\]]*[)\]]\s*`, 'g');
@@ -33,6 +35,7 @@ const PARENTHESISED_WORDS_PATTERN = /\(([^()\s]+ [^()]+)\)/;
 // These bound the work for a line of prose.
 const MAX_FIELD_COUNT = 4;
 const MAX_TITLE_END_COUNT = 6;
+const MAX_DETAIL_LENGTH = 60;
 
 /**
  * Removes one bullet, checkbox and list number.
@@ -47,7 +50,8 @@ export function removeListMarker(line) {
 function listTitleEnds(text) {
   const ends = [];
   for (const { index } of text.matchAll(BOUNDARY_PATTERN)) {
-    const remainder = text.slice(index);
+    if (index > MAX_TITLE_LENGTH) break;
+    const remainder = text.slice(index, index + MAX_DETAIL_LENGTH);
     if (index === 0 || !/[\p{L}\p{N}]/u.test(text.slice(ends[0]?.index ?? 0, index))) continue;
     if (TITLE_END_PATTERN.test(remainder) || startsWithSongDetail(remainder)) {
       ends.unshift({ index, isCertain: true });
@@ -115,7 +119,7 @@ function isUnambiguousDetail(remainder) {
   if (remainder.startsWith('\t')) return true;
   // "Minuet in G" and "Here I Am" end like a key. "Bb" and "capo 2" end no title.
   if (/^ [\p{L}\p{N}]/u.test(remainder)) return /^ (?:[A-G][#b♯♭]|capo|key)/i.test(remainder);
-  if (/^(?:, A$|[-/]\S)/.test(remainder)) return false;
+  if (/^(?:, A$|[-/]\S| ["“])/.test(remainder)) return false;
   const bracketedText = /^\s*[([][^)\]]*/.exec(remainder)?.[0];
   if (!bracketedText) return startsWithSongDetail(remainder);
   const { performanceKey, capoFret } = parseSongDetails(bracketedText);

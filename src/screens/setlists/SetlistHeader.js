@@ -72,6 +72,9 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
     </ThemedText>
   );
   const hasTitleRow = Boolean(onBack) && !isShort;
+  // The last actions become icons in the top row where their labels would not fit.
+  const narrowLabelCount = onBack ? actions.length - 1 : actions.length;
+  const labelCount = isShort ? 0 : narrowLabelCount;
 
   return (
     <View style={[styles.header, isWide && styles.wideHeader]}>
@@ -86,7 +89,9 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
           />
         )}
         <View style={styles.topRowFill}>{!hasTitleRow && title}</View>
-        {isShort && actions.map((action) => <IconButton key={action.label} {...action} />)}
+        {actions.slice(labelCount).map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
         <IconButton
           icon="ellipsis-horizontal"
           label="More for this setlist"
@@ -107,7 +112,7 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
           <Facts setlist={setlist} onEditDate={() => onOpenSheet('date')} />
           {setlist.items.length > 0 && (
             <View style={styles.actions}>
-              {actions.map((action) => (
+              {actions.slice(0, labelCount).map((action) => (
                 <ActionButton key={action.label} {...action} style={styles.action} />
               ))}
             </View>
@@ -129,6 +134,6 @@ const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dateButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyPickerSheet } from '../../components/KeyPickerSheet';
@@ -10,14 +10,9 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
-import { useFeedback } from '../../contexts/FeedbackContext';
-import { useDatabase } from '../../contexts/StorageContext';
-import { useAutosave } from '../../hooks/useAutosave';
 import { formatKey, isMinorKey } from '../../lib/chords/keys';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { getItemKey } from '../../lib/setlists/setlistItems';
-import { describeSaveError } from '../../services/storageErrors';
-import { updateSetlistItem } from '../../services/setlists';
 
 function KeyAndCapoFields({ item, onChange }) {
   const [isPickingKey, setIsPickingKey] = useState(false);
@@ -60,40 +55,30 @@ function KeyAndCapoFields({ item, onChange }) {
   );
 }
 
-/** The fields of one item. A key or capo is stored at once, and text as it is typed. */
-export function SetlistItemFields({ item, onChange }) {
-  const database = useDatabase();
-  const { showMessage } = useFeedback();
+/** The fields of one item. `onChange` gets a new key or capo, and `onChangeText` each keystroke. */
+export function SetlistItemFields({ item, onChange, onChangeText }) {
   const [title, setTitle] = useState(item.title);
   const [note, setNote] = useState(item.performanceNote ?? '');
-  const hasOwnTitle = !item.score;
-  const textChanges = useMemo(
-    () => ({
-      // An emptied title keeps the stored one.
-      title: (hasOwnTitle && title.trim()) || undefined,
-      performanceNote: note.trim() || null,
-    }),
-    [hasOwnTitle, title, note],
-  );
-  useAutosave(textChanges, async (changes) => {
-    try {
-      await updateSetlistItem(database, item.id, changes);
-    } catch (error) {
-      // The last save runs after the sheet has closed, so a field cannot show its failure.
-      showMessage({ text: describeSaveError(error) });
-      throw error;
-    }
-  });
+
+  function changeTitle(text) {
+    setTitle(text);
+    if (text.trim() !== '') onChangeText({ title: text.trim() });
+  }
+
+  function changeNote(text) {
+    setNote(text);
+    onChangeText({ performanceNote: text.trim() || null });
+  }
 
   return (
     <>
-      {hasOwnTitle && (
+      {!item.score && (
         <LabeledField
           label={item.kind === 'heading' ? 'Heading' : 'Title'}
           value={title}
           maxLength={MAX_TITLE_LENGTH}
           error={title.trim() ? null : 'Type a title.'}
-          onChangeText={setTitle}
+          onChangeText={changeTitle}
         />
       )}
       {item.kind === 'song' && (
@@ -104,7 +89,7 @@ export function SetlistItemFields({ item, onChange }) {
             placeholder="Who sings, how it starts"
             value={note}
             maxLength={MAX_PERFORMANCE_NOTE_LENGTH}
-            onChangeText={setNote}
+            onChangeText={changeNote}
           />
         </>
       )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -7,27 +8,43 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { ROUTES } from '../../constants/routes';
 import { SPACE } from '../../constants/theme';
+import { useAutosave } from '../../hooks/useAutosave';
+import { listSetlistRows } from '../../lib/setlists/setlistItems';
 import { SetlistItemFields } from './SetlistItemFields';
 
 /** Edits, moves or removes one song or heading. `editor` comes from `useSetlistItems`. */
 export function SetlistItemSheet({ item, editor, onOpenSheet, onClose }) {
   const navigation = useNavigation();
   const index = editor.items.indexOf(item);
+  const { songNumber } = listSetlistRows(editor.items)[index];
   const isSong = item.kind === 'song';
+  const [textChanges, setTextChanges] = useState({});
+
+  useAutosave(textChanges, async (changes) => {
+    // `updateItem` shows its failure, also after the sheet has closed. Throwing keeps the text unsaved.
+    if (!(await editor.updateItem(item, changes))) throw new Error(`item ${item.id} was not saved`);
+  });
 
   function createChart() {
     onClose();
-    navigation.navigate(ROUTES.chartEditor, { title: item.title, setlistItemId: item.id });
+    navigation.navigate(ROUTES.chartEditor, {
+      title: textChanges.title ?? item.title,
+      setlistItemId: item.id,
+    });
   }
 
   function removeItem() {
     onClose();
-    editor.removeItem(item);
+    editor.removeItem({ ...item, ...textChanges });
   }
 
   return (
-    <BottomSheet title={item.title} onClose={onClose}>
-      <SetlistItemFields item={item} onChange={(changes) => editor.updateItem(item, changes)} />
+    <BottomSheet title={isSong ? `${songNumber}. ${item.title}` : item.title} onClose={onClose}>
+      <SetlistItemFields
+        item={item}
+        onChange={(changes) => editor.updateItem(item, changes)}
+        onChangeText={(changes) => setTextChanges((oldChanges) => ({ ...oldChanges, ...changes }))}
+      />
       <View style={styles.moveButtons}>
         <ActionButton
           icon="arrow-up"

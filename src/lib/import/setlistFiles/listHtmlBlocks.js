@@ -1,5 +1,7 @@
 import { DomUtils } from 'htmlparser2';
 
+import { assertItemCountLimit } from '../../setlists/parseSetlistText';
+
 const SKIPPED_TAGS = new Set(
   'title script style noscript template nav footer aside select button svg xml del'.split(' '),
 );
@@ -15,6 +17,7 @@ const WORD_ITEM_PATTERN = /MsoListParagraph|mso-list: ?l\d/;
 const WORD_MARKER_PATTERN = /mso-list:\s*Ignore/;
 // A cell with more lines holds a whole list, and its table is only page layout.
 const MAX_DATA_CELL_LINE_COUNT = 3;
+const MAX_COLUMN_COUNT = 32;
 
 function isSkipped({ name, attribs }) {
   if (name === 'html' || name === 'body') return false;
@@ -61,7 +64,10 @@ function isLink(element) {
 function readTable(table) {
   if (findElements(table, /^(?:table|li)$/).length > 0) return null;
   const rowElements = findElements(table, /^tr$/);
-  const cellRows = rowElements.map((row) => findElements(row, /^t[dh]$/));
+  assertItemCountLimit(rowElements.length);
+  const cellRows = rowElements.map((row) =>
+    findElements(row, /^t[dh]$/).slice(0, MAX_COLUMN_COUNT),
+  );
   const lineRows = cellRows.map((cells) => cells.map((cell) => splitLines(getText(cell))));
   if (lineRows.flat().some((lines) => lines.length > MAX_DATA_CELL_LINE_COUNT)) return null;
 
@@ -88,7 +94,7 @@ function alignRows(cellRows, lineRows) {
     });
     columnIndexes.forEach((cellIndex, columnIndex) => {
       const rowCount = Number(cells[cellIndex]?.attribs.rowspan);
-      if (rowCount > 1) {
+      if (rowCount > 1 && columnIndex < MAX_COLUMN_COUNT) {
         spanningCells[columnIndex] = { text: row[columnIndex], endRowIndex: rowIndex + rowCount };
       }
     });

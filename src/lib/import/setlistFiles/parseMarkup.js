@@ -2,20 +2,27 @@ import { DomHandler, Parser } from 'htmlparser2';
 
 import { ImportError } from '../ImportError';
 
+const MAX_ELEMENT_COUNT = 50_000;
+
 /**
- * Parses HTML or XML into a DOM. Nesting beyond `maxDepth` throws an `ImportError` during the parse,
- * so that the readers can recurse.
+ * Parses HTML or XML into a DOM. Too many elements, or nesting beyond `maxDepth`, throws an
+ * `ImportError` during the parse, so the readers can recurse.
  *
  * @example parseMarkup('<a/>', { isXml: true, maxDepth: 64 }).children[0].name // 'a'
  */
 export function parseMarkup(text, { isXml, maxDepth }) {
-  class DepthLimitedHandler extends DomHandler {
+  class LimitedHandler extends DomHandler {
     depth = 0;
+    elementCount = 0;
 
     onopentag(name, attributes) {
       this.depth += 1;
       if (this.depth > maxDepth) {
         throw new ImportError('tooLarge', `element depth must be at most ${maxDepth}`);
+      }
+      this.elementCount += 1;
+      if (this.elementCount > MAX_ELEMENT_COUNT) {
+        throw new ImportError('tooLarge', `elementCount must be at most ${MAX_ELEMENT_COUNT}`);
       }
       super.onopentag(name, attributes);
     }
@@ -25,7 +32,7 @@ export function parseMarkup(text, { isXml, maxDepth }) {
       super.onclosetag();
     }
   }
-  const handler = new DepthLimitedHandler(undefined, { xmlMode: isXml });
+  const handler = new LimitedHandler(undefined, { xmlMode: isXml });
   new Parser(handler, { xmlMode: isXml }).end(text);
   return handler.root;
 }

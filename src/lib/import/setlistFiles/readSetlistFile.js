@@ -12,7 +12,7 @@ const HEAD_BYTE_COUNT = 4096;
 const DECLARED_ENCODING_PATTERN = /<(?:\?xml[^>]+encoding|meta[^>]+charset) ?= ?["']?([\w-]+)/i;
 const HTML_PATTERN = /<(?:!doctype html|html|head|meta|body|[ou]l|li|table|div|p|br|h[1-6])[\s/>]/i;
 const XML_PATTERN = /^<(?:\?xml|forScore|setlists?)\b/i;
-const JSON_PATTERN = /^(?:\{\s*["}]|\[\s*["{[]|\[\s*\]$)/;
+const JSON_PATTERN = /^(?:\{\s*["}]|\[\s*["{[]|\[\s*\]$)|"format": ?"setlist"/;
 
 function isGzip(bytes) {
   return bytes[0] === 0x1f && bytes[1] === 0x8b;

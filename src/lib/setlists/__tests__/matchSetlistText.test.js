@@ -111,7 +111,21 @@ describe('titles', () => {
 
   test('does not split a title at its commas', () => {
     const scores = createScores(['Signed, Sealed, Returned', 'Signed', 'Sealed']);
-    expect(listTitles('Signed, Sealed, Returned', scores)).toEqual(['Signed, Sealed, Returned']);
+    expect(listTitles('Signed, Sealed, Returned - Tom', scores)).toEqual([
+      'Signed, Sealed, Returned',
+    ]);
+  });
+
+  test('does not join a key to the title before it', () => {
+    expect(matchLine('Angel - A', createScores(['Angela', 'Angel'])).title).toBe('Angel');
+  });
+
+  test('reads a composer before the title, even when a song has that name', () => {
+    const scores = [
+      ...createScores(['Nora Vale']),
+      { id: '2', title: 'Home', composer: 'Nora Vale' },
+    ];
+    expect(matchLine('Nora Vale - Home', scores).title).toBe('Home');
   });
 
   test('reports a song that is struck out', () => {
@@ -125,6 +139,8 @@ describe('placeholders', () => {
     ['Teo: New Tune', 'New Tune'],
     ['500 Long Miles', '500 Long Miles'],
     ['9.20 Express', '9.20 Express'],
+    ['12-Bar Shuffle', '12-Bar Shuffle'],
+    ['Tune (In A Mist)', 'Tune (In A Mist)'],
     ['Waltz in A', 'Waltz in A'],
     ['Here I Am', 'Here I Am'],
     ['New Tune (For Sam)', 'New Tune (For Sam)'],
@@ -224,6 +240,10 @@ describe('headings', () => {
     expect(matchLine('Intermission', createScores(['Intermission'])).kind).toBe('song');
   });
 
+  test('keeps an unnumbered song between a heading and a numbered list', () => {
+    expect(listTitles('Set 1\nIntro Jam\n1. Avalon\n2. Dinah')).toContain('Intro Jam');
+  });
+
   test('does not take the line above a numbered list for a song', () => {
     expect(listTitles('Friday at the pub\n1. Avalon\n2. Dinah')).toEqual(['Avalon', 'Dinah']);
   });
@@ -245,6 +265,12 @@ describe('spreadsheets', () => {
 
   test('finds the title in a later column without a header', () => {
     expect(matchLine('1\tWaller\t1919\tF')).toMatchObject({ title: '1919', performanceKey: 'F' });
+  });
+
+  test('drops the remarks above the header and a total below the songs', () => {
+    expect(listTitles('# Exported today\nTitle,Length\nAvalon,3:10\nTotal,3:10')).toEqual([
+      'Avalon',
+    ]);
   });
 
   test('turns a set column into headings', () => {

@@ -194,6 +194,7 @@ describe('refusals', () => {
     ['undeclared Latin-1', 'textEncoding', Buffer.from('Odéon', 'latin1')],
     ['too much text', 'tooLarge', 'a'.repeat(MAX_TEXT_BYTES + 1)],
     ['too many lines', 'tooLarge', 'a\n'.repeat(MAX_SETLIST_ITEM_COUNT + 1)],
+    ['too many elements', 'tooLarge', '<br>'.repeat(60_000)],
     ['deep XML', 'tooLarge', createForScoreXml('<a>'.repeat(100))],
     ['deep HTML', 'tooLarge', '<div>'.repeat(10_000)],
     ['deep JSON', 'tooLarge', '['.repeat(100) + ']'.repeat(100)],
