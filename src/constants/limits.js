@@ -4,10 +4,11 @@ export const MAX_PDF_BYTES = 200 * MEGABYTE;
 export const MAX_AUDIO_BYTES = 200 * MEGABYTE;
 export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_XML_BYTES = 50 * MEGABYTE;
-export const MAX_MIDI_BYTES = 5 * MEGABYTE;
+export const MAX_MIDI_BYTES = 2 * MEGABYTE;
 export const MAX_TEXT_BYTES = 5 * MEGABYTE;
 // The PDF of a photo score is assembled in memory, at about one megabyte a page.
 export const MAX_CAPTURE_PAGE_COUNT = 100;
+export const MAX_ARCHIVE_JSON_BYTES = 100 * MEGABYTE;
 export const MAX_XML_DEPTH = 64;
 export const MAX_ARCHIVE_ENTRY_COUNT = 100_000;
 

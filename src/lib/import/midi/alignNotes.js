@@ -24,6 +24,13 @@ function measureLagTicks(notes) {
   return isSteady && Math.abs(lagTicks) >= MIN_LAG_TICKS ? lagTicks : 0;
 }
 
+/** A slower strum differs from a fast run in that its first note goes on sounding. */
+function isInChord(note, firstNote, spreadTicks) {
+  const delayTicks = note.start - firstNote.start;
+  const isStrummed = delayTicks <= 1.5 * spreadTicks && firstNote.end - note.start > 2 * delayTicks;
+  return delayTicks <= spreadTicks || isStrummed;
+}
+
 /**
  * Removes the timing that belongs to a performance and not to its rhythm: the notes of a spread
  * chord get one onset, and a track that is steadily early or late is moved onto the beat.
@@ -33,10 +40,10 @@ export function alignNotes(notes, microsecondsPerBeat) {
     (CHORD_SPREAD_MICROSECONDS / microsecondsPerBeat) * TICKS_PER_QUARTER,
     MAX_CHORD_SPREAD_TICKS,
   );
-  let chordStart = -Infinity;
-  const chordNotes = notes.map(({ noteNumber, start, end }) => {
-    if (start - chordStart > spreadTicks) chordStart = start;
-    return { noteNumber, start: chordStart, end };
+  let firstNote = notes[0];
+  const chordNotes = notes.map((note) => {
+    if (!isInChord(note, firstNote, spreadTicks)) firstNote = note;
+    return { noteNumber: note.noteNumber, start: firstNote.start, end: note.end };
   });
   const lagTicks = measureLagTicks(chordNotes);
   if (lagTicks === 0) return chordNotes;

@@ -9,6 +9,8 @@ const SPLIT_NOTE_NUMBERS = [60, 59, 61, 58, 62, 57, 63, 64];
 // Semitones from the middle line to about the fourth ledger line, and to about the second.
 const CLEF_CHANGE_DISTANCE = 20;
 const CLEF_RETURN_DISTANCE = 14;
+// Drummers and guitarists read one clef.
+const FIXED_CLEFS = ['percussion', 'treble8vb'];
 
 function isLow({ noteNumber }) {
   return noteNumber < MIDDLE_C - 4;
@@ -84,7 +86,7 @@ function getFarthestDistance(noteNumbers, clef) {
 export function listMeasureClefs(mainClef, measureNoteNumbers) {
   let clef = mainClef;
   return measureNoteNumbers.map((noteNumbers) => {
-    if (mainClef === 'percussion' || noteNumbers.length === 0) return clef;
+    if (FIXED_CLEFS.includes(mainClef) || noteNumbers.length === 0) return clef;
     const getDistance = (candidate) => getFarthestDistance(noteNumbers, candidate);
     if (getDistance(mainClef) <= CLEF_RETURN_DISTANCE) {
       clef = mainClef;

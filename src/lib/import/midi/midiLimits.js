@@ -3,6 +3,7 @@ import { ImportError } from '../ImportError';
 // A symphony movement has about 30,000 notes, 700 bars and 30 tracks.
 const MAX_COUNTS = {
   noteCount: 100_000,
+  metaEventCount: 100_000,
   partCount: 128,
   measureCount: 10_000,
   // Parts multiplied by measures.

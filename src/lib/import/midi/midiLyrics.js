@@ -1,4 +1,5 @@
 import { getValueTicks } from '../../notation/notationModel';
+import { getProgramName } from './generalMidi';
 
 const MAX_SYLLABLE_LENGTH = 40;
 // In karaoke text, \ starts a paragraph and / starts a line.
@@ -29,10 +30,11 @@ function findSinger(sources, syllables) {
   if (ownSources.length === 1) return ownSources[0];
   const toSlot = (tick) => Math.round(tick / LYRIC_TOLERANCE_TICKS);
   const syllableSlots = new Set(syllables.map(({ tick }) => toSlot(tick)));
-  const scores = sources.map(({ notes, isDrums }) => {
-    const slots = notes.map(({ start }) => toSlot(start));
-    const matchCount = new Set(slots.filter((slot) => syllableSlots.has(slot))).size;
-    return isDrums ? 0 : matchCount / (slots.length + syllableSlots.size);
+  const scores = sources.map(({ notes, isDrums, programNumber }) => {
+    if (isDrums || getProgramName(programNumber) === 'Bass') return 0;
+    const slots = [...new Set(notes.map(({ start }) => toSlot(start)))];
+    const matchCount = slots.filter((slot) => syllableSlots.has(slot)).length;
+    return matchCount / (slots.length + syllableSlots.size);
   });
   return sources[scores.indexOf(Math.max(...scores))];
 }

@@ -46,9 +46,11 @@ export function readMidiText({ meta, sources }) {
   const trackNames = new Map();
   for (const { trackIndex, text } of names) {
     const name = toTitle(text ?? '');
-    if (name && !trackNames.has(trackIndex) && !DEFAULT_NAME_PATTERN.test(name)) {
-      trackNames.set(trackIndex, name);
-    }
+    if (!name || DEFAULT_NAME_PATTERN.test(name)) continue;
+    // A second name is that of the movement.
+    const earlierName = trackNames.get(trackIndex);
+    const isNew = earlierName && !earlierName.includes(name);
+    trackNames.set(trackIndex, isNew ? toTitle(`${earlierName}: ${name}`) : (earlierName ?? name));
   }
   const hasNotes = (trackIndex) => sources.some((source) => source.trackIndex === trackIndex);
   const hasLostName = names.some(({ text, trackIndex }) => text === null && hasNotes(trackIndex));

@@ -51,23 +51,29 @@ function assignTicks({ format, ticksPerQuarter, tracks }) {
   });
 }
 
+/** Returns a Map from each channel to the first program that a track gives it. */
+function findFirstPrograms(events) {
+  const changes = events.filter(({ type }) => type === 'programChange').reverse();
+  return new Map(changes.map(({ channel, programNumber }) => [channel, programNumber]));
+}
+
 function listSources(tracks) {
-  const programChanges = tracks.flatMap((events) =>
-    events.filter(({ type }) => type === 'programChange'),
-  );
+  const trackPrograms = tracks.map(findFirstPrograms);
   const sources = [];
   tracks.forEach((events, trackIndex) => {
     const notes = pairNotes(events);
     const channels = [...new Set(notes.map(({ channel }) => channel))].sort((a, b) => a - b);
     assertMidiLimits({ partCount: sources.length + channels.length });
     for (const channel of channels) {
-      const changes = programChanges.filter((change) => change.channel === channel);
-      const change = changes.find((candidate) => candidate.trackIndex === trackIndex) ?? changes[0];
+      // A track may play on a channel that another track set up.
+      const programs = [trackPrograms[trackIndex], ...trackPrograms].find((map) =>
+        map.has(channel),
+      );
       sources.push({
         trackIndex,
         channel,
         isDrums: channel === DRUM_CHANNEL,
-        programNumber: change?.programNumber ?? 0,
+        programNumber: programs?.get(channel) ?? 0,
         notes: notes.filter((note) => note.channel === channel),
       });
     }
@@ -105,9 +111,10 @@ export function readSequence(midiFile) {
   const events = midiFile.tracks.flat();
   const noteCount = events.reduce((count, { type }) => count + (type === 'noteOn' ? 1 : 0), 0);
   if (noteCount === 0) throw new ImportError('damaged', 'MIDI file has no notes');
-  assertMidiLimits({ noteCount });
+  const metaEvents = events.filter(({ meta }) => meta);
+  assertMidiLimits({ noteCount, metaEventCount: metaEvents.length });
   assignTicks(midiFile);
-  const metaEvents = events.filter(({ meta }) => meta).sort((a, b) => a.tick - b.tick);
+  metaEvents.sort((a, b) => a.tick - b.tick);
   const meta = Object.fromEntries(
     META_TYPES.map((type) => [type, metaEvents.filter((event) => event.type === type)]),
   );
