@@ -11,24 +11,33 @@ const LABEL_AREA_WIDTH = 270;
 const LABEL_HEIGHT = 24;
 
 /** Returns the frame around a note's column, or around a whole bar. */
-function getFrame({ measures, staffSpace, middleLineY }, { measureIndex, noteIndex }) {
+function getFrame({ measures, staffSpace, middleLineY }, { measureIndex, noteIndex }, hasStem) {
   const measure = measures.find((candidate) => candidate.measureIndex === measureIndex);
   const box = measure.noteBoxes[noteIndex];
   const staffReach = 2.7 * staffSpace;
   if (!box) {
-    const left = measure.notesX - staffSpace / 2;
-    const width = measure.x + measure.width - staffSpace / 2 - left;
+    const left = measure.notesX + staffSpace / 4;
+    const width = measure.x + measure.width - staffSpace / 3 - left;
     return { left, width, top: middleLineY - staffReach, height: 2 * staffReach };
   }
-  const padding = 0.7 * staffSpace;
-  const top = Math.min(middleLineY - staffReach, box.y - padding);
-  const bottom = Math.max(middleLineY + staffReach, box.y + box.height + padding);
-  return { left: box.x - padding, width: box.width + 2 * padding, top, height: bottom - top };
+  const padding = 0.8 * staffSpace;
+  // A stem points toward the middle line, and a rest has none.
+  const stemHeight = hasStem ? 3.5 * staffSpace : padding;
+  const top = Math.min(
+    middleLineY - staffReach,
+    box.y - (box.y > middleLineY ? stemHeight : padding),
+  );
+  const boxBottom = box.y + box.height;
+  const bottom = Math.max(
+    middleLineY + staffReach,
+    boxBottom + (box.y < middleLineY ? stemHeight : padding),
+  );
+  return { left: box.x - padding, width: box.width + 2.2 * padding, top, height: bottom - top };
 }
 
 /** Frames the selection and names it. With `onDeselect`, the name is a button that calls it. */
-export function SelectionMarker({ system, selection, text, onDeselect }) {
-  const frame = getFrame(system, selection);
+export function SelectionMarker({ system, selection, note, text, onDeselect }) {
+  const frame = getFrame(system, selection, Boolean(note?.pitch) && note.duration !== 'whole');
   const centeredLeft = frame.left + (frame.width - LABEL_AREA_WIDTH) / 2;
   const left = Math.max(0, Math.min(centeredLeft, system.width - LABEL_AREA_WIDTH));
   const label = (

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
 import { getKeyFifths, getKeyFromFifths, isMinorKey } from '../../lib/chords/keys';
 import { EditorHeader } from '../EditorHeader';
 import { IconButton } from '../IconButton';
@@ -18,7 +19,8 @@ import { TimeSheet } from './TimeSheet';
 import { useStaffEditor } from './useStaffEditor';
 
 // From this width, the clef, key and time buttons fit in the header.
-const HEADER_SETTINGS_MIN_WIDTH = 800;
+const HEADER_SETTINGS_MIN_WIDTH = 720;
+const SETTING_LABELS_MIN_WIDTH = 1000;
 
 const CLEF_OPTIONS = [
   { value: 'treble', label: 'Treble' },
@@ -74,11 +76,14 @@ export function StaffEditor({ initialValue, onChange, onBack, headerStart, heade
   const editor = useStaffEditor(initialValue, onChange);
   const [sheetName, setSheetName] = useState(null);
   const [paperSize, setPaperSize] = useState(null);
-  const isWide = useWindowDimensions().width >= HEADER_SETTINGS_MIN_WIDTH;
+  const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const isWide = width >= HEADER_SETTINGS_MIN_WIDTH;
   const Sheet = SHEETS[sheetName];
   const settings = (
     <StaffSettings
       manuscript={editor.manuscript}
+      showsLabels={width >= SETTING_LABELS_MIN_WIDTH}
       onOpenSheet={setSheetName}
       style={isWide ? styles.headerSettings : styles.settingsRow}
     />
@@ -126,15 +131,20 @@ export function StaffEditor({ initialValue, onChange, onBack, headerStart, heade
   );
 }
 
-const styles = StyleSheet.create({
-  headerStart: { flex: 1 },
-  headerSettings: { width: 400, marginHorizontal: SPACE.sm, marginVertical: SPACE.xs },
-  settingsRow: { padding: SPACE.sm },
-  paper: { flex: 1, backgroundColor: PAGE_COLORS.day.background, overflow: 'hidden' },
-  widePaper: {
-    marginHorizontal: SPACE.md,
-    marginTop: SPACE.sm,
-    borderTopLeftRadius: RADIUS.control,
-    borderTopRightRadius: RADIUS.control,
-  },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    headerStart: { flex: 1 },
+    headerSettings: { marginHorizontal: SPACE.sm },
+    settingsRow: {
+      backgroundColor: colors.cardBackground,
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: 6,
+    },
+    paper: { flex: 1, backgroundColor: PAGE_COLORS.day.background, overflow: 'hidden' },
+    widePaper: {
+      marginHorizontal: SPACE.md,
+      marginTop: SPACE.sm,
+      borderTopLeftRadius: RADIUS.control,
+      borderTopRightRadius: RADIUS.control,
+    },
+  });

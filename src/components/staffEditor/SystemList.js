@@ -61,11 +61,6 @@ export function SystemList({ editor, heading, width, height }) {
   );
   const engraveSystemAt = useMemo(() => createSystemEngraver(geometry), [geometry]);
 
-  const handleTap = useStableCallback(editor.tapSystem);
-  const handleAccessibilityAction = useStableCallback((system, actionName) =>
-    runAccessibilityAction(editor, system, actionName),
-  );
-
   const headingHeight = heading ? HEADING_HEIGHT : PADDING;
   const getTop = (systemIndex) => headingHeight + systemIndex * geometry.height;
   const findSystem = (index) => getSystemIndex(manuscript, index, geometry.measuresPerSystem);
@@ -83,8 +78,16 @@ export function SystemList({ editor, heading, width, height }) {
     manuscript,
   );
 
+  const getSystem = (index) =>
+    engraveSystemAt(manuscript, index, index === activeIndex ? selection : null);
+  const handleTap = useStableCallback((index, point) => editor.tapSystem(getSystem(index), point));
+  const handleAccessibilityAction = useStableCallback((index, actionName) =>
+    runAccessibilityAction(editor, getSystem(index), actionName),
+  );
+
   const marker = {
     selection,
+    note: editor.note,
     text: describeSelection(manuscript, selection),
     onDeselect: editor.isEditing ? () => editor.selectMeasure(selection.measureIndex) : null,
   };
@@ -105,7 +108,7 @@ export function SystemList({ editor, heading, width, height }) {
       getItemLayout={(_, index) => ({ index, offset: getTop(index), length: geometry.height })}
       renderItem={({ index }) => (
         <SystemRow
-          system={engraveSystemAt(manuscript, index)}
+          system={getSystem(index)}
           systemIndex={index}
           marker={index === activeIndex ? marker : null}
           onTap={handleTap}

@@ -19,7 +19,7 @@ function SystemRowView({ system, systemIndex, marker, onTap, onAccessibilityActi
     .runOnJS(true)
     .maxDistance(SPACE.md)
     .withTestId(`staff-${systemIndex + 1}`)
-    .onEnd((event, isSuccess) => isSuccess && onTap(system, event));
+    .onEnd((event, isSuccess) => isSuccess && onTap(systemIndex, event));
 
   return (
     <View style={{ width, height }}>
@@ -32,7 +32,7 @@ function SystemRowView({ system, systemIndex, marker, onTap, onAccessibilityActi
           aria-label={description}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            onAccessibilityAction(system, nativeEvent.actionName)
+            onAccessibilityAction(systemIndex, nativeEvent.actionName)
           }
           testID={`staff-${systemIndex + 1}`}
         >

@@ -37,7 +37,7 @@ export function TimeSheet({ editor, onClose }) {
   }
 
   return (
-    <BottomSheet title="Time signature" onClose={onClose}>
+    <BottomSheet title="Time and pickup" onClose={onClose}>
       <View style={styles.rows}>
         {TIME_SIGNATURE_ROWS.map((row) => (
           <View key={row[0]} style={styles.row}>

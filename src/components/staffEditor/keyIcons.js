@@ -5,7 +5,9 @@ export const KEY_ICON_SIZE = 40;
 
 const CENTER = KEY_ICON_SIZE / 2;
 const NOTE_SIZE = 27;
-const BARLINE_SIZE = 24;
+const BARLINE_HEIGHT = 24;
+const BARLINE_GAP = 3;
+const BARLINE_PART_WIDTHS = { thin: 1.6, thick: 4, dots: 3.6 };
 
 /** Returns a SMuFL glyph whose ink is centred on `x` and `y`. */
 function createGlyph(character, size, x = CENTER, y = CENTER) {
@@ -18,6 +20,20 @@ function createGlyph(character, size, x = CENTER, y = CENTER) {
     x: x - ((xMin + xMax) / 2) * size,
     y: y + ((yMin + yMax) / 2) * size,
   };
+}
+
+/** The font's barlines are too fine for a key, so these are built from `parts`, left to right. */
+function createBarlineIcon(parts) {
+  const advances = parts.map((part) => BARLINE_PART_WIDTHS[part] + BARLINE_GAP);
+  const sumAdvances = (count) =>
+    advances.slice(0, count).reduce((sum, advance) => sum + advance, 0);
+  const left = CENTER - (sumAdvances(parts.length) - BARLINE_GAP) / 2;
+  return parts.flatMap((part, index) => {
+    const rect = { type: 'rect', x: left + sumAdvances(index), width: BARLINE_PART_WIDTHS[part] };
+    if (part !== 'dots') return { ...rect, y: CENTER - BARLINE_HEIGHT / 2, height: BARLINE_HEIGHT };
+    const dot = { ...rect, height: rect.width, radius: rect.width / 2 };
+    return [-1.5, 0.5].map((offset) => ({ ...dot, y: CENTER + offset * rect.width }));
+  });
 }
 
 function createChordIcon() {
@@ -43,10 +59,10 @@ export const KEY_ICONS = {
   flat: [createGlyph('\uE260', 34)],
   natural: [createGlyph('\uE261', 34)],
   sharp: [createGlyph('\uE262', 34)],
-  single: [createGlyph('\uE030', BARLINE_SIZE)],
-  double: [createGlyph('\uE031', BARLINE_SIZE)],
-  repeatStart: [createGlyph('\uE040', BARLINE_SIZE)],
-  repeatEnd: [createGlyph('\uE041', BARLINE_SIZE)],
-  final: [createGlyph('\uE032', BARLINE_SIZE)],
+  single: createBarlineIcon(['thin']),
+  double: createBarlineIcon(['thin', 'thin']),
+  repeatStart: createBarlineIcon(['thick', 'thin', 'dots']),
+  repeatEnd: createBarlineIcon(['dots', 'thin', 'thick']),
+  final: createBarlineIcon(['thin', 'thick']),
   chord: createChordIcon(),
 };

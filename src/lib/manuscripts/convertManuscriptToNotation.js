@@ -10,6 +10,7 @@ import {
 import { getNoteTicks, sumNoteTicks, toPrintedValue } from './rhythm';
 
 const PARTS = [{ id: 'P1', name: '', staffCount: 1 }];
+const LEAD_SHEET_MEASURES_PER_SYSTEM = 4;
 const MEASURE_REST = { tick: 0, value: 1, isMeasureRest: true };
 
 function convertNotes(notes, startTick) {
@@ -75,5 +76,6 @@ export function convertMeasureRange(manuscript, { startIndex, endIndex, fillerFi
 export function convertManuscriptToNotation(storedManuscript, score = {}) {
   const manuscript = createManuscript({ timeSig: score.timeSig, ...storedManuscript });
   const endIndex = manuscript.measures.length;
-  return convertMeasureRange(manuscript, { startIndex: 0, endIndex });
+  const notation = convertMeasureRange(manuscript, { startIndex: 0, endIndex });
+  return { ...notation, measuresPerSystem: LEAD_SHEET_MEASURES_PER_SYSTEM };
 }

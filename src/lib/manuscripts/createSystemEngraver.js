@@ -11,30 +11,28 @@ function getStaffWidth({ startIndex, endIndex }, { width, margin, measuresPerSys
   return (width - 2 * margin) * widthFraction;
 }
 
-function engraveAtSize(manuscript, range, geometry, staffSpace) {
-  return engraveMeasures(manuscript, range, {
-    x: geometry.margin,
-    y: geometry.middleLineY - 2 * staffSpace,
-    width: getStaffWidth(range, geometry),
-    staffSpace,
-    fillerFields: { color: 'faint' },
-  });
-}
-
 /** A system whose notes or chords reach beyond its height is engraved again, smaller. */
-function engraveToFit(manuscript, range, geometry) {
-  const { height, middleLineY, staffSpace } = geometry;
-  const engraved = engraveAtSize(manuscript, range, geometry, staffSpace);
+function engraveToFit(manuscript, range, geometry, selection) {
+  const { height, middleLineY, margin } = geometry;
+  const engraveAtSize = (staffSpace) =>
+    engraveMeasures(manuscript, range, {
+      x: margin,
+      y: middleLineY - 2 * staffSpace,
+      width: getStaffWidth(range, geometry),
+      staffSpace,
+      fillerFields: { color: 'faint' },
+      selection,
+    });
+  const engraved = engraveAtSize(geometry.staffSpace);
   const overflowRatio = Math.max(
     (middleLineY - engraved.top) / middleLineY,
     (engraved.bottom - middleLineY) / (height - middleLineY),
   );
-  if (overflowRatio <= 1) return engraved;
-  return engraveAtSize(manuscript, range, geometry, staffSpace / overflowRatio);
+  return overflowRatio > 1 ? engraveAtSize(geometry.staffSpace / overflowRatio) : engraved;
 }
 
-function engraveEditorSystem(manuscript, range, geometry) {
-  const { shapes, staves, measures } = engraveToFit(manuscript, range, geometry);
+function engraveEditorSystem(manuscript, range, geometry, selection) {
+  const { shapes, staves, measures } = engraveToFit(manuscript, range, geometry, selection);
   const [{ topY, bottomY }] = staves;
   return {
     shapes,
@@ -47,7 +45,8 @@ function engraveEditorSystem(manuscript, range, geometry) {
       const measureIndex = range.startIndex + offset;
       const writtenCount = manuscript.measures[measureIndex].notes.length;
       const noteBoxes = notes.filter(({ noteIndex }) => noteIndex < writtenCount);
-      return { measureIndex, x, width, notesX, noteBoxes };
+      const fillerBox = notes.find(({ noteIndex }) => noteIndex === writtenCount);
+      return { measureIndex, x, width, notesX, noteBoxes, fillerBox };
     }),
   };
 }
@@ -65,20 +64,26 @@ function hasSameItems(first, second) {
 }
 
 /**
- * Returns `engrave(manuscript, systemIndex)` for the editor, at a geometry from getSystemGeometry.
+ * Returns `engrave(manuscript, systemIndex, selection)` for the editor, at a geometry from
+ * getSystemGeometry. `selection` is given only for the system that holds it.
  * It returns the same object as before for a system that no edit has changed:
  *
  * `{ shapes, width, height, staffSpace, middleLineY, description, measures }`, in points, where a
- * measure is `{ measureIndex, x, width, notesX, noteBoxes }`.
+ * measure is `{ measureIndex, x, width, notesX, noteBoxes, fillerBox }`. `fillerBox` is the first
+ * grey rest, if the bar has one.
  */
 export function createSystemEngraver(geometry) {
   const cache = new Map();
-  return (manuscript, systemIndex) => {
+  return (manuscript, systemIndex, selection = null) => {
     const range = getSystemRange(manuscript, systemIndex, geometry.measuresPerSystem);
-    const dependencies = listDependencies(manuscript, range);
+    const dependencies = [
+      ...listDependencies(manuscript, range),
+      selection?.measureIndex,
+      selection?.noteIndex,
+    ];
     const cached = cache.get(systemIndex);
     if (cached && hasSameItems(cached.dependencies, dependencies)) return cached.system;
-    const system = engraveEditorSystem(manuscript, range, geometry);
+    const system = engraveEditorSystem(manuscript, range, geometry, selection);
     cache.set(systemIndex, { dependencies, system });
     return system;
   };

@@ -14,21 +14,23 @@ const NOTE_REACH = 1.5;
 export function findTapTarget(manuscript, system, { x, y }, noteTicks) {
   const { staffSpace, middleLineY } = system;
   const measure = system.measures.findLast((candidate) => candidate.x <= x) ?? system.measures[0];
-  const { measureIndex, noteBoxes } = measure;
+  const { measureIndex, noteBoxes, fillerBox } = measure;
   const staffPosition = Math.round((2 * (middleLineY - y)) / staffSpace);
   const isOnSignature = measure === system.measures[0] && x < measure.notesX - staffSpace;
   if (isOnSignature || Math.abs(staffPosition) > MAX_STAFF_POSITION) {
     return { kind: 'measure', position: { measureIndex, noteIndex: null } };
   }
 
-  const offsets = noteBoxes.map((box) => x - (box.x + box.width / 2));
+  const getOffset = (box) => x - (box.x + box.width / 2);
+  const offsets = noteBoxes.map(getOffset);
   const distances = offsets.map(Math.abs);
   const nearestDistance = Math.min(...distances);
   const gapIndex = offsets.filter((offset) => offset > 0).length;
   const freeTicks = getFreeTicks(manuscript, measureIndex);
   // Between two notes, a new one has to fit, so that a stray tap never overwrites music.
   const hasRoom = gapIndex === noteBoxes.length ? freeTicks > 0 : freeTicks >= noteTicks;
-  const isGap = hasRoom && nearestDistance > NOTE_REACH * staffSpace;
+  const fillerDistance = fillerBox ? Math.abs(getOffset(fillerBox)) : Infinity;
+  const isGap = hasRoom && nearestDistance > Math.min(NOTE_REACH * staffSpace, fillerDistance);
   const noteIndex = isGap ? gapIndex : distances.indexOf(nearestDistance);
   return { kind: isGap ? 'gap' : 'note', position: { measureIndex, noteIndex }, staffPosition };
 }

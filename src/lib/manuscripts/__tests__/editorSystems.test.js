@@ -87,6 +87,11 @@ describe('findTapTarget', () => {
     expect(tap('C5/2 E4/4', getMidpoint, 2 * TICKS_PER_QUARTER).kind).toBe('note');
   });
 
+  test('the last sixteenth of a crowded bar is placed by tapping its grey rest', () => {
+    const target = tap('C5/16 '.repeat(15), (_, { measures }) => getCenter(measures[0].fillerBox));
+    expect(target).toMatchObject({ kind: 'gap', position: createPosition(0, 15) });
+  });
+
   test('a tap on the clef selects the bar', () => {
     expect(tap('', (_, { middleLineY }) => ({ x: 20, y: middleLineY })).kind).toBe('measure');
   });

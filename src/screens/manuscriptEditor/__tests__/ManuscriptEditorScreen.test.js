@@ -5,10 +5,12 @@ import { renderApp } from '../../../../testing/renderApp';
 import { getSystemGeometry } from '../../../lib/manuscripts/editorSystems';
 import { getScore } from '../../../storage/scores';
 import { scoreTable } from '../../../storage/tables';
+// The screen loads this lazily. Transforming it here keeps that time out of the first test.
+import '../ManuscriptEditor';
 
 const PAPER_LAYOUT = { x: 0, y: 0, width: 390, height: 520 };
 const { middleLineY, staffSpace } = getSystemGeometry(PAPER_LAYOUT.width, '4/4');
-const FIRST_NOTE_X = 105;
+const FIRST_NOTE_X = 125;
 const MEASURE_END_X = 355;
 
 async function openNewManuscript() {
