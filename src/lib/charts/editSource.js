@@ -1,5 +1,7 @@
 import { readWord } from './tokenizeLine';
 
+const TYPED_TEXT_BY_SMART_CHARACTER = { '“': '"', '”': '"', '‘': "'", '’': "'", '—': '--' };
+
 // A root starts a new word after a barline or a finished symbol, but not after "D/", "[" or "4".
 function needsSpaceBeforeRoot(previousWord) {
   if (/[|\]]$|\|[:.]$/.test(previousWord)) return true;
@@ -39,4 +41,19 @@ export function insertKeyText(source, selection, key) {
 export function locateOffset(source, offset) {
   const lines = source.slice(0, offset).split('\n');
   return { lineIndex: lines.length - 1, textBefore: lines.at(-1) };
+}
+
+/**
+ * Returns `nextSource` with a keystroke's smart punctuation changed back to what was typed. iOS
+ * has a system setting for it that React Native cannot turn off. Pasted text is left as it is.
+ *
+ * @example revertSmartPunctuation('e|-', 'e|—') // 'e|--'
+ */
+export function revertSmartPunctuation(source, nextSource) {
+  let index = 0;
+  while (index < source.length && source[index] === nextSource[index]) index += 1;
+  const typedText = TYPED_TEXT_BY_SMART_CHARACTER[nextSource[index]];
+  if (!typedText) return nextSource;
+  const revertedSource = nextSource.slice(0, index) + typedText + nextSource.slice(index + 1);
+  return revertedSource.length === source.length + 1 ? revertedSource : nextSource;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
-import { insertKeyText } from '../../lib/charts/editSource';
+import { insertKeyText, revertSmartPunctuation } from '../../lib/charts/editSource';
 
 /**
  * Tracks the caret of the source field, and edits at it. The field owns its selection, except just
@@ -43,7 +43,7 @@ export function useSourceCaret(source, onChangeSource) {
     selection: requestedSelection,
     onChangeText(text) {
       setRequestedSelection(undefined);
-      onChangeSource(text);
+      onChangeSource(revertSmartPunctuation(source, text));
     },
     onSelectionChange({ nativeEvent }) {
       setSelection(nativeEvent.selection);

@@ -1,4 +1,4 @@
-import { insertKeyText } from '../editSource';
+import { insertKeyText, revertSmartPunctuation } from '../editSource';
 
 // "^" marks the caret.
 function pressKey(sourceWithCaret, key) {
@@ -35,5 +35,16 @@ describe('insertKeyText', () => {
     expect(
       insertKeyText('Cmja7', { start: 1, end: 5 }, { text: 'maj7', spacing: 'none' }).source,
     ).toBe('Cmaj7');
+  });
+});
+
+describe('revertSmartPunctuation', () => {
+  test.each([
+    ['straightens a typed quote', '| C |', '| “C |', '| "C |'],
+    ['splits a dash that replaced two hyphens', 'e|-3|', 'e|—3|', 'e|--3|'],
+    ['leaves pasted text as it is', '', '“Quiet” — please', '“Quiet” — please'],
+    ['leaves the text after a deletion as it is', 'I’m', '’m', '’m'],
+  ])('%s', (_, source, nextSource, expected) => {
+    expect(revertSmartPunctuation(source, nextSource)).toBe(expected);
   });
 });
