@@ -1,6 +1,6 @@
 /** The pressure of a finger, and of a stylus that reports none. It draws the nominal width. */
 export const DEFAULT_PRESSURE = 0.5;
-export const HIGHLIGHTER_OPACITY = 0.42;
+export const HIGHLIGHTER_OPACITY = 0.34;
 
 // Widths come in steps, so that all the strokes of a page merge into a few paths.
 const PRESSURE_STEPS = [0, 0.25, 0.5, 0.75, 1];

@@ -8,6 +8,7 @@ import { PAGE_WIDTH } from '../../../constants/pageColors';
 import { clamp } from '../../../lib/annotations/geometry';
 import { findCueAt } from '../../../lib/annotations/hitTesting';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
+import { PageHint } from './PageHint';
 import { PointerSurface, TAP_MAX_DISTANCE } from './PointerSurface';
 import { ScreenScaleLayer } from './ScreenScaleLayer';
 
@@ -51,6 +52,7 @@ export function CueLayer({ markup, composedPage, view, pageColors, simultaneousG
   const [draggedPlacement, setDraggedPlacement] = useState(null);
   const drag = useSharedValue({ start: { x: 0, y: 0 }, end: { x: 0, y: 0 } });
 
+  const hasCue = composedPage.placedAnnotations.some(({ annotation }) => annotation.tool === 'cue');
   const findCue = (pointer) => findCueAt(composedPage, pointer, TOUCH_RADIUS / view.pointsPerUnit);
 
   function openSheet(pointer) {
@@ -105,16 +107,17 @@ export function CueLayer({ markup, composedPage, view, pageColors, simultaneousG
         onDragEnd={handleDragEnd}
         onTap={handleTap}
       />
-      {draggedPlacement && (
-        <ScreenScaleLayer view={view}>
+      <ScreenScaleLayer view={view}>
+        {!hasCue && <PageHint text="Tap where the cue goes" />}
+        {draggedPlacement && (
           <DraggedCue
             placement={draggedPlacement}
             drag={drag}
             view={view}
             pageColors={pageColors}
           />
-        </ScreenScaleLayer>
-      )}
+        )}
+      </ScreenScaleLayer>
     </>
   );
 }

@@ -9,16 +9,23 @@ import { ShapeCanvas } from '../../../components/ShapeCanvas';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useColors, useStyles } from '../../../contexts/ThemeContext';
-import { createCueSymbolShapes, CUE_SYMBOLS } from '../../../lib/annotations/cueSymbols';
+import {
+  createCueSymbolShapes,
+  CUE_SYMBOLS,
+  measureCueSymbol,
+} from '../../../lib/annotations/cueSymbols';
 
 const MAX_TEXT_LENGTH = 60;
 const SYMBOL_BOX = { x: -24, y: -24, width: 48, height: 48 };
-const SYMBOL_EM = 36;
+const SYMBOL_EM = 38;
+const MAX_SYMBOL_SIDE = 31;
 
 function SymbolButton({ symbol, isSelected, onPress }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
   const color = isSelected ? 'onAccentColor' : 'primaryTextColor';
+  const { width, height } = measureCueSymbol(symbol);
+  const size = Math.min(SYMBOL_EM, MAX_SYMBOL_SIDE / Math.max(width, height));
   return (
     <PressableArea
       role="radio"
@@ -28,7 +35,7 @@ function SymbolButton({ symbol, isSelected, onPress }) {
       style={[styles.symbol, isSelected && styles.selectedSymbol]}
     >
       <ShapeCanvas
-        shapes={createCueSymbolShapes(symbol, { x: 0, y: 0, size: SYMBOL_EM, color })}
+        shapes={createCueSymbolShapes(symbol, { x: 0, y: 0, size, color })}
         viewBox={SYMBOL_BOX}
         width={SYMBOL_BOX.width}
         height={SYMBOL_BOX.height}

@@ -69,6 +69,8 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       minWidth: SIZE.touchTarget,
       height: SIZE.touchTarget,
+      // A radius gives the Android view a background, without which gestures pass through to the pen.
+      borderRadius: RADIUS.control,
     },
     face: {
       alignItems: 'center',

@@ -119,7 +119,7 @@ const createStyles = (colors) =>
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.sheet,
       borderWidth: SIZE.hairline,
-      boxShadow: `0 4px 18px ${colors.backdropColor}`,
+      boxShadow: `0 6px 16px -4px ${colors.backdropColor}`,
       padding: SPACE.sm,
     },
     notice: {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { SIZE, SPACE } from '../../../constants/theme';
@@ -12,6 +12,8 @@ import {
   ToolButtons,
   WidthButtons,
 } from './ToolButtons';
+
+const THREE_ROW_MIN_HEIGHT = 600;
 
 function HistoryButtons({ markup }) {
   return (
@@ -74,16 +76,19 @@ function PageButtons({ markup, isCompact, onPreviousPage, onNextPage }) {
 /** The toolbar of a tablet, or of a phone on its side. */
 export function WideToolbar({ markup, onDone, ...pageProps }) {
   const styles = useStyles(createStyles);
+  const hasRoomForThreeRows = useWindowDimensions().height >= THREE_ROW_MIN_HEIGHT;
   return (
     <>
       {markup.selectedInsertion && <InsertionControls markup={markup} />}
-      <View style={styles.row}>
-        <ToolButtons markup={markup} />
-        <View style={styles.divider} />
-        <WidthButtons markup={markup} />
-        <View style={styles.divider} />
-        <ColorButtons markup={markup} />
-      </View>
+      {(!markup.selectedInsertion || hasRoomForThreeRows) && (
+        <View style={styles.row}>
+          <ToolButtons markup={markup} />
+          <View style={styles.divider} />
+          <WidthButtons markup={markup} />
+          <View style={styles.divider} />
+          <ColorButtons markup={markup} />
+        </View>
+      )}
       <View style={styles.row}>
         <HistoryButtons markup={markup} />
         <StylusOnlyButton />

@@ -62,9 +62,10 @@ export function PointerSurface({
       startPointer.set(readPointer(event, view));
     })
     .onStart((event) => {
-      if (!isAccepted(event)) return;
+      // A pan can start before onTouchesDown reports its touch, so isMultiTouch may still be stale.
+      if (isStylusOnly && event.pointerType !== PointerType.STYLUS) return;
       onDragStart(startPointer.get());
-      onDragMove(readPointer(event, view));
+      if (isAccepted(event)) onDragMove(readPointer(event, view));
     })
     .onUpdate((event) => {
       if (isAccepted(event)) onDragMove(readPointer(event, view));

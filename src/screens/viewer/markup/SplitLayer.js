@@ -1,17 +1,17 @@
 import { useEffect, useRef } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../../../components/Icon';
 import { PressableArea } from '../../../components/PressableArea';
-import { ThemedText } from '../../../components/ThemedText';
-import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
-import { useColors, useStyles } from '../../../contexts/ThemeContext';
+import { RADIUS, SIZE } from '../../../constants/theme';
+import { useStyles } from '../../../contexts/ThemeContext';
 import { mapComposedToSource } from '../../../lib/pages/pagePositions';
 import { snapToGap } from '../../../lib/pages/splitLines';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 import { DRAG_SNAP_DISTANCE, DraggedSplitLine } from './DraggedSplitLine';
+import { PageHint } from './PageHint';
 import { PointerSurface, TAP_MAX_DISTANCE } from './PointerSurface';
 import { ScreenScaleLayer } from './ScreenScaleLayer';
 import { useSplitLines } from './useSplitLines';
@@ -30,16 +30,6 @@ function GapMarker({ top, label, color, onPress }) {
           <Icon name="add" size={18} color="onAccentColor" />
         </View>
       </PressableArea>
-    </View>
-  );
-}
-
-function GapSearchNotice() {
-  const styles = useStyles(createStyles);
-  return (
-    <View role="status" style={styles.notice}>
-      <ActivityIndicator size="small" color={useColors().accentColor} aria-hidden />
-      <ThemedText variant="detail">Finding the gaps…</ThemedText>
     </View>
   );
 }
@@ -115,7 +105,7 @@ export function SplitLayer({
           />
         ))}
         <DraggedSplitLine lineY={lineY} view={view} color={pageColors.accent} />
-        {isLoading && <GapSearchNotice />}
+        {isLoading && <PageHint isBusy text="Finding the gaps…" />}
       </ScreenScaleLayer>
     </>
   );
@@ -152,17 +142,5 @@ const createStyles = (colors) =>
       height: BADGE_SIZE,
       backgroundColor: colors.accentBackground,
       borderRadius: RADIUS.round,
-    },
-    notice: {
-      alignSelf: 'center',
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.sm,
-      marginTop: SPACE.md,
-      backgroundColor: colors.cardBackground,
-      borderRadius: RADIUS.round,
-      paddingHorizontal: SPACE.md,
-      paddingVertical: SPACE.sm,
-      pointerEvents: 'none',
     },
   });

@@ -30,7 +30,16 @@ const COLOR_LABELS = {
 
 /** An icon button of the toolbar. It takes no focus, which would stop a pedal on Android. */
 export function ToolbarButton(props) {
-  return <IconButton focusable={false} color="secondaryTextColor" iconSize={22} {...props} />;
+  const styles = useStyles(createStyles);
+  return (
+    <IconButton
+      focusable={false}
+      color="secondaryTextColor"
+      iconSize={22}
+      style={styles.button}
+      {...props}
+    />
+  );
 }
 
 export function ToolButtons({ markup }) {
@@ -123,7 +132,10 @@ export function ColorButtons({ markup }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    // Seven buttons need to give a little on a phone that is 320 points wide.
+    button: { flexShrink: 1 },
     option: {
+      flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
       width: SIZE.touchTarget,
