@@ -56,7 +56,7 @@ export function LargeStepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  value: { letterSpacing: -3 },
+  value: { letterSpacing: -1 },
   button: { borderRadius: RADIUS.round },
   caption: { textAlign: 'center' },
 });

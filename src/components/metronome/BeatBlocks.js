@@ -10,13 +10,18 @@ import { useMetronomeOption, useMetronomeValue } from './useMetronomeOptions';
 
 const MAX_WIDE_GAP_BEAT_COUNT = 7;
 
-function BeatBlock({ beatIndex, activeBeatIndex }) {
+function BeatBlock({ beatIndex, activeBeatIndex, fontSize }) {
   const styles = useStyles(createStyles);
   const activeStyle = useAnimatedStyle(() => ({
     opacity: activeBeatIndex.get() === beatIndex ? 1 : 0,
   }));
   const renderNumber = (color) => (
-    <ThemedText variant="rowTitle" color={color} maxFontSizeMultiplier={1}>
+    <ThemedText
+      variant="rowTitle"
+      color={color}
+      maxFontSizeMultiplier={1}
+      style={{ fontSize, lineHeight: 1.2 * fontSize }}
+    >
       {beatIndex + 1}
     </ThemedText>
   );
@@ -50,7 +55,11 @@ export function BeatBlocks({ height }) {
           key={beatIndex}
           style={[styles.slot, beatIndex === 0 && accent.value && styles.accentedSlot]}
         >
-          <BeatBlock beatIndex={beatIndex} activeBeatIndex={activeBeatIndex} />
+          <BeatBlock
+            beatIndex={beatIndex}
+            activeBeatIndex={activeBeatIndex}
+            fontSize={height / 4}
+          />
         </View>
       ))}
     </PressableArea>

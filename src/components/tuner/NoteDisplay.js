@@ -5,6 +5,7 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { formatNote, spellNote } from '../../lib/audio/notes';
 import { Icon } from '../Icon';
 import { ThemedText } from '../ThemedText';
+import { AccidentalSign } from './AccidentalSign';
 import { INTONATION_COLORS, useIntonation, useTunerReading } from './useTunerReading';
 
 const LETTER_FONT_SIZE = 112;
@@ -54,10 +55,12 @@ export function NoteDisplay({ scale }) {
       <SizedText fontSize={fontSize} color={color}>
         {letter}
       </SizedText>
-      <View style={[styles.side, sideStyle, { paddingVertical: 0.1 * fontSize }]}>
-        <SizedText fontSize={0.42 * fontSize} color={color}>
-          {accidental}
-        </SizedText>
+      <View style={[styles.side, sideStyle, { paddingVertical: 0.12 * fontSize }]}>
+        <View>
+          {accidental !== '' && (
+            <AccidentalSign accidental={accidental} height={0.42 * fontSize} color={color} />
+          )}
+        </View>
         <SizedText fontSize={0.3 * fontSize} color="secondaryTextColor">
           {octave}
         </SizedText>

@@ -84,7 +84,7 @@ function MicrophoneDeniedMessage() {
  * The meter and the note, or what takes their place. `scale` sizes them, and `isShort` sets them
  * side by side.
  */
-export function TunerCard({ scale = 1, isShort = false }) {
+export function TunerCard({ scale, isShort }) {
   const styles = useStyles(createStyles);
   const microphoneStatus = useMicrophoneStatus();
   const tone = useReferenceTone();

@@ -82,6 +82,9 @@ export function createTrackPlayer({ session, files, onError }) {
   }
 
   function handleStatus({ isPlaying, positionSeconds, didFinish, errorMessage }) {
+    // iOS resumes an interrupted player at the normal rate.
+    if (isPlaying && !store.getState().isPlaying) player?.setRate(store.getState().rate);
+
     if (errorMessage) {
       handleFailure();
     } else if (didFinish) {

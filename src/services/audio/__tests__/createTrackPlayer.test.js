@@ -51,6 +51,17 @@ test('shows an interruption as paused', async () => {
   expect(trackPlayer.store.getState().isPlaying).toBe(false);
 });
 
+test('restores the speed when the system resumes it', async () => {
+  const { trackPlayer, player } = await playTrack();
+  trackPlayer.setRate(0.75);
+  player.reportStatus({ isPlaying: false });
+  player.rate = 1;
+
+  player.reportStatus({ isPlaying: true });
+
+  expect(player.rate).toBe(0.75);
+});
+
 test('returns to the start, paused, at the end', async () => {
   const { player } = await playTrack();
 
