@@ -52,7 +52,7 @@ const createStyles = (colors) =>
       color: colors.secondaryTextColor,
       fontSize: 14,
       letterSpacing: 0,
-      marginLeft: 10,
+      marginLeft: 14,
       marginRight: 14,
       marginVertical: SPACE.sm,
     },

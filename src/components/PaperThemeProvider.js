@@ -7,7 +7,18 @@ import { Icon } from './Icon';
 
 // Each font file has one weight. Asking for another makes Android fall back to the system font.
 const PAPER_FONTS = configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } });
-const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> };
+// The calendar asks for icons by their Material names.
+const IONICON_NAMES = {
+  'chevron-left': 'chevron-back',
+  'chevron-right': 'chevron-forward',
+  'menu-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+};
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => (
+    <Icon name={IONICON_NAMES[name] ?? name} size={size} color={color} />
+  ),
+};
 
 function createPaperTheme(colors) {
   const baseTheme = colors.isDark ? MD3DarkTheme : MD3LightTheme;

@@ -6,13 +6,24 @@ import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
 /** A number with buttons named "Decrease <label>" and "Increase <label>". */
-export function Stepper({ label, value, min, max, step = 1, valueText = value, onChange, style }) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  valueText = value,
+  onChange,
+  focusable,
+  style,
+}) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.frame, style]}>
       <IconButton
         icon="remove"
         iconSize={20}
+        focusable={focusable}
         label={`Decrease ${label}`}
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
@@ -23,6 +34,7 @@ export function Stepper({ label, value, min, max, step = 1, valueText = value, o
       <IconButton
         icon="add"
         iconSize={20}
+        focusable={focusable}
         label={`Increase ${label}`}
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}

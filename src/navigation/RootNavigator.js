@@ -31,6 +31,9 @@ const VIEWER_OPTIONS = {
   gestureEnabled: false,
 };
 
+// Dragging a crop handle must not be the swipe back.
+const CAPTURE_OPTIONS = { gestureEnabled: false };
+
 function createNavigationTheme(colors) {
   const baseTheme = colors.isDark ? DarkTheme : DefaultTheme;
   return {
@@ -66,7 +69,7 @@ export function RootNavigator() {
           <Stack.Screen name={ROUTES.chartEditor} component={ChartEditorScreen} />
           <Stack.Screen name={ROUTES.manuscriptEditor} component={ManuscriptEditorScreen} />
           <Stack.Screen name={ROUTES.import} component={ImportScreen} />
-          <Stack.Screen name={ROUTES.capture} component={CaptureScreen} />
+          <Stack.Screen name={ROUTES.capture} component={CaptureScreen} options={CAPTURE_OPTIONS} />
           <Stack.Screen name={ROUTES.splitBook} component={SplitBookScreen} />
           <Stack.Screen name={ROUTES.archiveImport} component={ArchiveImportScreen} />
           <Stack.Screen name={ROUTES.setlistMatch} component={SetlistMatchScreen} />

@@ -40,7 +40,7 @@ export const ScoreRow = memo(function ScoreRow({
         onLongPress={isSelecting ? undefined : () => onShowActions(score.id)}
         style={styles.summary}
       >
-        <ScoreSummary score={score} details={showsCategoryPills ? [] : categoryNames}>
+        <ScoreSummary score={score} details={showsCategoryPills ? [] : categoryNames.slice(0, 1)}>
           {showsCategoryPills && (
             <View style={styles.pills}>
               {categoryNames.slice(0, MAX_PILL_COUNT).map((name, pillIndex) => (

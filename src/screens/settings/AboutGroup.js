@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+import packageJson from '../../../package.json';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { LicencesSheet } from './LicencesSheet';
+
+export function AboutGroup() {
+  const [isShowingLicences, setIsShowingLicences] = useState(false);
+  return (
+    <>
+      <RowGroup title="About">
+        <ListRow label="Gigstave" value={`Version ${packageJson.version}`} />
+        <ListRow label="Licences" hasChevron onPress={() => setIsShowingLicences(true)} />
+      </RowGroup>
+      {isShowingLicences && <LicencesSheet onClose={() => setIsShowingLicences(false)} />}
+    </>
+  );
+}

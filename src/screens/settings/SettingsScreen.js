@@ -1,0 +1,27 @@
+import { FormScroll } from '../../components/FormScroll';
+import { PrivacyNote } from '../../components/PrivacyNote';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { AboutGroup } from './AboutGroup';
+import { AppearanceGroup } from './AppearanceGroup';
+import { BackupGroup } from './BackupGroup';
+import { MusicGroup } from './MusicGroup';
+import { PerformanceGroup } from './PerformanceGroup';
+import { StorageGroup } from './StorageGroup';
+
+export function SettingsScreen({ navigation }) {
+  return (
+    <ScreenLayout>
+      <ScreenHeader title="Settings" isCentered onBack={navigation.goBack} />
+      <FormScroll>
+        <AppearanceGroup />
+        <MusicGroup />
+        <PerformanceGroup />
+        <StorageGroup />
+        <BackupGroup />
+        <AboutGroup />
+        <PrivacyNote text="No account, no ads, no tracking" />
+      </FormScroll>
+    </ScreenLayout>
+  );
+}
