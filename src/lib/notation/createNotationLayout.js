@@ -1,6 +1,6 @@
 import { createScoreView } from './createScoreView';
 import { buildMeasure } from './engraver/buildMeasure';
-import { drawSystem, placeSystem } from './engraver/drawSystem';
+import { drawSystem, getMinSystemSpaces, placeSystem } from './engraver/drawSystem';
 import { breakSystem } from './engraver/fitSystem';
 import { STAFF_HEIGHT, STAFF_SPACE } from './engraver/metrics';
 import { placeBox } from './engraver/placeShapes';
@@ -90,6 +90,7 @@ function composeNotationPage(view, heading, systems, gap) {
 export function createNotationLayout(notation, options = {}) {
   const view = createScoreView(notation, options);
   const staffSpace = getStaffSpace(view.rows.length) * (options.textScale ?? 1);
+  const smallestSystem = { top: 0, bottom: getMinSystemSpaces(view.rows.length) * staffSpace };
   const pages = [];
   const waitingBars = new Map();
   let waitingSystems = [];
@@ -114,6 +115,12 @@ export function createNotationLayout(notation, options = {}) {
   function getFillingGap(systems) {
     const freeHeight = PAGE_HEIGHT - BOTTOM_MARGIN - getHeading().bottom - sumHeights(systems);
     return freeHeight / Math.max(1, systems.length - 1) / staffSpace;
+  }
+
+  function hasRoomFor(system) {
+    return (
+      waitingSystems.length === 0 || getFillingGap([...waitingSystems, system]) >= MIN_SYSTEM_GAP
+    );
   }
 
   function finishPage(maxGap) {
@@ -144,13 +151,13 @@ export function createNotationLayout(notation, options = {}) {
     if (isComplete) return false;
     if (nextMeasureIndex < view.measureCount) {
       const system = drawNextSystem();
-      const isPageFull =
-        waitingSystems.length > 0 && getFillingGap([...waitingSystems, system]) < MIN_SYSTEM_GAP;
-      if (isPageFull) finishPage(MAX_SYSTEM_GAP);
+      if (!hasRoomFor(system)) finishPage(MAX_SYSTEM_GAP);
       waitingSystems.push(system);
     }
     isComplete = nextMeasureIndex >= view.measureCount;
     if (isComplete) finishPage(LAST_PAGE_SYSTEM_GAP);
+    // A full page is ready without engraving the system that will not fit it.
+    else if (!hasRoomFor(smallestSystem)) finishPage(MAX_SYSTEM_GAP);
     return !isComplete;
   }
 

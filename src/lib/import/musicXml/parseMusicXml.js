@@ -26,7 +26,7 @@ const parser = new XMLParser({
 function toElement(name, nodes, attributes = NO_ATTRIBUTES) {
   const element = { name, attributes, children: [], text: '' };
   for (const node of nodes) {
-    const [childName] = Object.keys(node);
+    const childName = Object.keys(node)[0];
     if (childName === '#text') element.text += node[childName];
     else element.children.push(toElement(childName, node[childName], node[':@']));
   }

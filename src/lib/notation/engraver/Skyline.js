@@ -41,11 +41,13 @@ export class Skyline {
 
   /** Returns the y of the outermost ink on `side`, between `left` and `right`. */
   getEdge(side, left = 0, right = Infinity) {
-    const firstIndex = this.getBinIndex(Math.min(left, right));
-    const endIndex = this.getBinIndex(Math.max(left, right)) + 1;
-    return side === UP
-      ? Math.min(...this.tops.subarray(firstIndex, endIndex))
-      : Math.max(...this.bottoms.subarray(firstIndex, endIndex));
+    const edges = side === UP ? this.tops : this.bottoms;
+    const lastIndex = this.getBinIndex(right);
+    let edge = edges[lastIndex];
+    for (let index = this.getBinIndex(left); index < lastIndex; index += 1) {
+      if (edges[index] * side < edge * side) edge = edges[index];
+    }
+    return edge;
   }
 
   /** Returns the distance between top lines at which this staff's ink touches the lower one's. */

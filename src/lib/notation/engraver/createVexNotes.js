@@ -140,8 +140,8 @@ function separateVoices(entries) {
 
 /** Lets VexFlow stack the accidentals and dots of notes that sound together. Returns the left room. */
 function formatModifiers(entries) {
+  if (entries.every(({ vexNote }) => vexNote.getModifiers().length === 0)) return 0;
   const modifiers = entries.flatMap(({ vexNote }) => vexNote.getModifiers());
-  if (modifiers.length === 0) return 0;
   const modifierContext = new ModifierContext();
   entries.forEach(({ vexNote }) => vexNote.setModifierContext(modifierContext));
   modifiers.forEach((modifier) => modifierContext.addMember(modifier));

@@ -17,6 +17,11 @@ import { listSystemSpans } from './systemSpans';
 const MIN_ROW_DISTANCE = STAFF_HEIGHT + 6 * STAFF_SPACE;
 const ROW_CLEARANCE = 1.2 * STAFF_SPACE;
 
+/** Returns a height, in staff spaces, that no system of `rowCount` staves is under. */
+export function getMinSystemSpaces(rowCount) {
+  return ((rowCount - 1) * MIN_ROW_DISTANCE + STAFF_HEIGHT) / STAFF_SPACE;
+}
+
 function drawBars(view, bars, drawings) {
   for (const bar of bars) {
     drawSignatures(bar.signatures, bar.x, drawings);

@@ -1,52 +1,29 @@
-import { CLEFS, getValueTicks } from '../notationModel';
-import { getDiatonicIndex } from '../pitches';
+import { getValueTicks } from '../notationModel';
 import { groupBeamsByMeter, groupExplicitBeams, groupGraceBeams } from './beamGroups';
+import { createEntry } from './createEntry';
 import { DOWN, UP } from './metrics';
-
-/**
- * An *entry* is a model note while it is engraved. Later steps add their results to it.
- *
- *   note, measureIndex, voiceIndex, noteIndex, tick, duration
- *   homeRowIndex, rowIndex   The row of its voice, and the row that it is printed on.
- *   order                    0, or for a grace note its negative distance from the main note.
- *   positions                For each head: lines and spaces above the middle line.
- *   voiceSide                UP or DOWN where voices share a staff, otherwise undefined.
- *   stemDirection, beamGroup
- */
 
 const WHOLE_BAR_REST = { tick: 0, value: 1, isMeasureRest: true };
 
-function getClefAt({ clef, clefChanges }, tick) {
-  return clefChanges?.findLast((change) => change.tick <= tick)?.clef ?? clef;
-}
-
-function createEntry(note, location, measure) {
-  const rowIndex = location.homeRowIndex + (note.staffOffset ?? 0);
-  const middleIndex = getDiatonicIndex(CLEFS[getClefAt(measure.staves[rowIndex], location.tick)]);
-  return {
-    ...location,
-    note,
-    rowIndex,
-    positions: note.heads?.map(({ pitch }) => getDiatonicIndex(pitch) - middleIndex) ?? [],
-    restPosition: note.restPitch && getDiatonicIndex(note.restPitch) - middleIndex,
-  };
-}
-
-function listVoiceEntries(voice, location, measure) {
-  return voice.flatMap((note, noteIndex) => {
+function listVoiceEntries(voice, voiceLocation, measure) {
+  const entries = [];
+  voice.forEach((note, noteIndex) => {
     const { tick, graceNotes = [] } = note;
     const nextTick = voice[noteIndex + 1]?.tick ?? measure.duration;
     const duration = Math.min(nextTick - tick, getValueTicks(note.value, note.dots));
-    const noteLocation = { ...location, noteIndex, tick, duration, order: 0 };
-    const graceEntries = graceNotes.map((graceNote, graceIndex) =>
-      createEntry(
-        graceNote,
-        { ...noteLocation, graceIndex, order: graceIndex - graceNotes.length },
-        measure,
-      ),
-    );
-    return [...graceEntries, createEntry(note, noteLocation, measure)];
+    const addEntry = (entryNote, order, graceIndex) =>
+      entries.push(
+        createEntry(
+          entryNote,
+          voiceLocation,
+          { noteIndex, tick, duration, order, graceIndex },
+          measure,
+        ),
+      );
+    graceNotes.forEach((graceNote, index) => addEntry(graceNote, index - graceNotes.length, index));
+    addEntry(note, 0);
   });
+  return entries;
 }
 
 function listBeamGroups(voiceEntries, part, measure) {

@@ -32,13 +32,33 @@ function placeShape(shape, origin) {
     if (shape.strokeWidth) path.strokeWidth = roundCoordinate(shape.strokeWidth * scale);
     return path;
   }
-  if (shape.type === 'rect') return { ...shape, ...placeBox(shape, origin) };
-  return {
-    ...shape,
-    x: roundCoordinate(x + shape.x * scale),
-    y: roundCoordinate(y + shape.y * scale),
-    size: roundCoordinate(shape.size * scale),
-  };
+  const { type, font, color } = shape;
+  const placedX = roundCoordinate(x + shape.x * scale);
+  const placedY = roundCoordinate(y + shape.y * scale);
+  if (type === 'rect') {
+    const width = roundCoordinate(shape.width * scale);
+    return {
+      type,
+      x: placedX,
+      y: placedY,
+      width,
+      height: roundCoordinate(shape.height * scale),
+      color,
+    };
+  }
+  const size = roundCoordinate(shape.size * scale);
+  return type === 'text'
+    ? { type, text: shape.text, x: placedX, y: placedY, size, font, color }
+    : {
+        type,
+        font,
+        character: shape.character,
+        x: placedX,
+        y: placedY,
+        size,
+        scaleX: shape.scaleX,
+        color,
+      };
 }
 
 /** Converts a Drawing's shapes to page shapes. `origin` is `{ x, y, scale }`. */
