@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, RADIUS, SPACE } from '../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useStyles } from '../contexts/ThemeContext';
@@ -40,7 +40,9 @@ const createStyles = (colors) =>
       alignItems: 'center',
       gap: SPACE.sm + SPACE.xs,
       padding: SPACE.md,
-      backgroundColor: getTint(colors.warningColor),
+      backgroundColor: colors.cardBackground,
+      borderColor: colors.warningColor,
+      borderWidth: SIZE.hairline,
       borderRadius: RADIUS.card,
     },
     texts: { flexGrow: 100, flexBasis: 200, gap: 2 },

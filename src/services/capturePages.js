@@ -8,7 +8,6 @@ import { commitStagedFile } from '../storage/storedFiles';
 import { capturePageTable } from '../storage/tables';
 import { readAllBytes } from './fileBytes';
 import { inspectPickedFile } from './importFile';
-import { createProgressReporter } from './importProgress';
 import { runReleasingTransaction, withStagedFiles } from './storedFiles';
 
 // A draft keeps detail for a tight crop. A finished page is about 200 dots per inch on A4.
@@ -98,8 +97,7 @@ async function renderPage({ storage, camera }, { relativePath, rotationDegrees, 
  * Combines the draft's pages into one `image` score and deletes the draft. Resolves to the score.
  * After a failure or an abort the draft is unchanged.
  */
-export async function saveCapturedScore({ storage, camera }, title, progressOptions) {
-  const reportProgress = createProgressReporter(progressOptions);
+export async function saveCapturedScore({ storage, camera }, title, reportProgress) {
   const pages = await listCapturePages(storage.database);
   const images = [];
   for (const page of pages) {

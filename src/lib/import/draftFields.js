@@ -5,6 +5,11 @@ export function toTitle(text) {
   return text.replace(/\s+/g, ' ').trim().normalize('NFC').slice(0, MAX_TITLE_LENGTH);
 }
 
+/** @example restoreLeadingArticle('Man I Love, The') // 'The Man I Love' */
+export function restoreLeadingArticle(title) {
+  return title.replace(/^(.+), (The|An?)$/, '$2 $1');
+}
+
 /**
  * Returns the last number in `text` when it is a tempo that a score can hold, otherwise null.
  *

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
 
 import { ROUTES } from '../../constants/routes';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useStorage } from '../../contexts/StorageContext';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { describeImportError } from '../../lib/import/ImportError';
 import { saveCapturedScore } from '../../services/capturePages';
 
@@ -14,20 +14,14 @@ export function useCaptureSave() {
   const { showMessage } = useFeedback();
   const navigation = useNavigation();
   const storage = useStorage();
-  const [fraction, setFraction] = useState(null);
-  const abortControllerRef = useRef(null);
-
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const { fraction, runTask, cancelTask } = useCancellableTask();
 
   async function saveScore(title) {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    setFraction(0);
     try {
-      const score = await saveCapturedScore({ storage, camera }, title, {
-        signal,
-        onProgress: setFraction,
-      });
+      const score = await runTask((reportProgress) =>
+        saveCapturedScore({ storage, camera }, title, reportProgress),
+      );
+      if (!score) return;
       if (navigation.isFocused()) navigation.goBack();
       showMessage({
         text: `Added “${score.title}” to your library`,
@@ -35,10 +29,9 @@ export function useCaptureSave() {
         onAction: () => navigation.navigate(ROUTES.viewer, { scoreId: score.id }),
       });
     } catch (error) {
-      if (!signal.aborted) showMessage({ text: describeImportError(error, 'a page') });
-      setFraction(null);
+      showMessage({ text: describeImportError(error, 'a page') });
     }
   }
 
-  return { fraction, saveScore, cancel: () => abortControllerRef.current.abort() };
+  return { fraction, saveScore, cancel: cancelTask };
 }

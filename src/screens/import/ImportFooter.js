@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { ProgressFooter } from '../../components/ProgressFooter';
+import { ThemedText } from '../../components/ThemedText';
 import { formatCount } from '../../lib/text/formatValues';
+import { summarizeEntries } from './describeEntry';
 
 /** Progress while files are read. Afterwards, the button that finishes the import. */
 export function ImportFooter({ importQueue, onAddChart }) {
@@ -21,17 +24,32 @@ export function ImportFooter({ importQueue, onAddChart }) {
       />
     );
   }
-  if (unsavedCharts.length > 0) {
-    return (
+
+  const summary = entries.length > 1 ? summarizeEntries(entries) : '';
+  const hasUnsavedCharts = unsavedCharts.length > 0;
+  const addCharts = () => unsavedCharts.forEach((entry) => onAddChart(entry));
+  return (
+    <>
+      {summary !== '' && (
+        <ThemedText
+          aria-live="polite"
+          variant="detail"
+          color="secondaryTextColor"
+          style={styles.summary}
+        >
+          {summary}
+        </ThemedText>
+      )}
       <ActionButton
         variant="primary"
         isLarge
-        label={`Add ${formatCount(unsavedCharts.length, 'chart')}`}
-        onPress={() => unsavedCharts.forEach((entry) => onAddChart(entry))}
+        label={hasUnsavedCharts ? `Add ${formatCount(unsavedCharts.length, 'chart')}` : 'Done'}
+        onPress={hasUnsavedCharts ? addCharts : () => navigation.goBack()}
       />
-    );
-  }
-  return (
-    <ActionButton variant="primary" isLarge label="Done" onPress={() => navigation.goBack()} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { textAlign: 'center' },
+});

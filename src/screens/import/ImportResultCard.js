@@ -11,6 +11,9 @@ import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { describeEntry, getSwitchableKind } from './describeEntry';
 
+// Controls fill a phone's card, and keep to the right of a tablet's.
+const MAX_CONTROL_WIDTH = 340;
+
 const TEXT_KIND_OPTIONS = [
   { value: 'chart', label: 'Chart' },
   { value: 'setlist', label: 'Setlist' },
@@ -128,7 +131,7 @@ const createStyles = (colors) =>
     titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     title: { flex: 1 },
     warning: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-    kindSwitch: { flexGrow: 1, flexBasis: 170 },
-    action: { flexGrow: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
+    kindSwitch: { flexGrow: 1, flexBasis: 170, maxWidth: MAX_CONTROL_WIDTH },
+    action: { flexGrow: 1, maxWidth: MAX_CONTROL_WIDTH },
   });

@@ -1,16 +1,18 @@
 import { useEffect, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CameraDeniedNotice } from '../../components/CameraDeniedNotice';
+import { EmptyListMessage } from '../../components/EmptyListMessage';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
-import { SIZE, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useCapturePages } from '../../hooks/useCapturePages';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { formatCount } from '../../lib/text/formatValues';
 import { ImportFooter } from './ImportFooter';
@@ -21,12 +23,25 @@ import { SupportedFormats } from './SupportedFormats';
 import { useEntryActions } from './useEntryActions';
 import { useImportQueue } from './useImportQueue';
 
+const SOURCE_PANE_WIDTH = 380;
+
+function NoResultsMessage() {
+  return (
+    <EmptyListMessage
+      icon="download-outline"
+      title="Bring your music"
+      message="Each file you choose shows up here. Everything is copied into Gigstave and stays on this device."
+    />
+  );
+}
+
 export function ImportScreen({ navigation, route }) {
   const { documentPicker } = useAdapters();
   const { runAction } = useFeedback();
   const [sheet, setSheet] = useState(null);
   const importQueue = useImportQueue();
   const actions = useEntryActions(importQueue.queue, setSheet);
+  const isWide = useIsWideLayout();
   const photoCapture = usePhotoCapture();
   const draftPageCount = useCapturePages().data?.length ?? 0;
   const { entries } = importQueue;
@@ -50,8 +65,8 @@ export function ImportScreen({ navigation, route }) {
     if (pageId) navigation.navigate(ROUTES.capture, { pageId });
   }
 
-  const header = (
-    <View style={styles.header}>
+  const sources = (
+    <View style={styles.sources}>
       <ImportSources
         isAddingPhotos={photoCapture.isAdding}
         onChooseFiles={chooseFiles}
@@ -82,15 +97,24 @@ export function ImportScreen({ navigation, route }) {
         )
       }
     >
-      <ScreenHeader title="Import" isCentered onBack={() => navigation.goBack()} />
-      <FlatList
-        data={entries}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => <ImportResultCard entry={item} actions={actions} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={SupportedFormats}
-        contentContainerStyle={styles.content}
-      />
+      <ScreenHeader title="Import" onBack={() => navigation.goBack()} />
+      <View style={styles.panes}>
+        {isWide && (
+          <ScrollView style={styles.sourcePane} contentContainerStyle={styles.content}>
+            {sources}
+            <SupportedFormats />
+          </ScrollView>
+        )}
+        <FlatList
+          data={entries}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => <ImportResultCard entry={item} actions={actions} />}
+          ListHeaderComponent={isWide ? null : sources}
+          ListEmptyComponent={isWide ? NoResultsMessage : SupportedFormats}
+          style={styles.resultPane}
+          contentContainerStyle={styles.content}
+        />
+      </View>
       <ImportSheets
         sheet={sheet}
         queue={importQueue.queue}
@@ -102,13 +126,9 @@ export function ImportScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZE.formWidth,
-    gap: SPACE.sm,
-    padding: SPACE.md,
-    paddingTop: SPACE.sm,
-  },
-  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  sourcePane: { flexGrow: 0, width: SOURCE_PANE_WIDTH },
+  resultPane: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm },
+  sources: { gap: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -1,5 +1,6 @@
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { describeImportError } from '../../lib/import/ImportError';
+import { getTitleFromFileName } from '../../lib/text/fileNames';
 import { formatCount } from '../../lib/text/formatValues';
 
 // Shorter PDFs are nearly always one piece. Any PDF can be split from the library.
@@ -11,21 +12,35 @@ const STATUSES = {
   added: { label: 'Added', icon: 'checkmark', color: 'successColor' },
   duplicate: { label: 'Duplicate', icon: 'copy-outline', color: 'warningColor' },
   needsAction: { color: 'accentColor' },
+  photo: { color: 'secondaryTextColor' },
   failed: { label: 'Not added', icon: 'close', color: 'errorColor' },
   cancelled: { label: 'Cancelled', icon: 'remove', color: 'secondaryTextColor' },
 };
 
-function describeScore({ type, title, pageCount }) {
+const SUMMARY_TEXTS = {
+  added: 'added',
+  duplicate: 'already here',
+  needsAction: 'waiting for you',
+  failed: 'not added',
+  cancelled: 'cancelled',
+};
+
+function describeScore({ type, title, pageCount }, fileName) {
   const hasPageCount = type === 'pdf' || type === 'image';
-  return [title, SCORE_TYPES[type].label, hasPageCount && formatCount(pageCount, 'page')]
+  const isTitleNew = title !== getTitleFromFileName(fileName);
+  return [
+    isTitleNew && title,
+    SCORE_TYPES[type].label,
+    hasPageCount && formatCount(pageCount, 'page'),
+  ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function describeCounts({ addedScores, duplicates, setlists }) {
+function describeCounts({ addedScores, duplicates, setlists }, fileName) {
   if (addedScores.length + duplicates.length === 1) {
     return addedScores[0]
-      ? describeScore(addedScores[0])
+      ? describeScore(addedScores[0], fileName)
       : `Already in your library as “${duplicates[0].title}”`;
   }
   return [
@@ -37,7 +52,7 @@ function describeCounts({ addedScores, duplicates, setlists }) {
     .join(' · ');
 }
 
-function describeScores(result) {
+function describeScores(result, fileName) {
   const { addedScores, duplicates, setlists } = result;
   const scores = [...addedScores, ...duplicates];
   const onlyScore = scores.length === 1 ? scores[0] : null;
@@ -46,7 +61,7 @@ function describeScores(result) {
   return {
     icon: SCORE_TYPES[scores[0].type].icon,
     status: hasAdded ? STATUSES.added : STATUSES.duplicate,
-    detail: describeCounts(result),
+    detail: describeCounts(result, fileName),
     scoreId: onlyScore?.id,
     actions: [
       setlists.length > 0 && { name: 'openSetlist', label: 'Open setlist' },
@@ -76,7 +91,7 @@ function createNextStep(icon, detail, ...actions) {
   return { icon, detail, status: STATUSES.needsAction, actions };
 }
 
-function describeResult(result) {
+function describeResult(result, fileName) {
   if (result.unsavedTitle) {
     const action = { name: 'addChart', label: 'Add chart' };
     return createNextStep('chart', `${result.unsavedTitle} · Not saved yet`, action);
@@ -89,8 +104,8 @@ function describeResult(result) {
     case 'image':
       return {
         icon: 'image-outline',
-        status: STATUSES.added,
-        detail: 'One page of a photo score',
+        status: STATUSES.photo,
+        detail: 'Photo, sent to Pages',
         actions: [],
       };
     case 'audio':
@@ -116,7 +131,7 @@ function describeResult(result) {
             name: 'matchSetlists',
             label: 'Match songs',
           })
-        : describeScores(result);
+        : describeScores(result, fileName);
   }
 }
 
@@ -125,7 +140,7 @@ function describeResult(result) {
  * An action's `name` is a key of `useEntryActions`.
  */
 export function describeEntry({ status, pickedFile, result, error }) {
-  if (status === 'done') return describeResult(result);
+  if (status === 'done') return describeResult(result, pickedFile.name);
   const canRetry = status === 'cancelled' || (status === 'failed' && error.code === 'storageFull');
   return {
     icon: status === 'failed' ? 'alert-circle-outline' : 'document-outline',
@@ -133,6 +148,16 @@ export function describeEntry({ status, pickedFile, result, error }) {
     detail: status === 'failed' ? describeImportError(error, pickedFile.name) : '',
     actions: canRetry ? [{ name: 'retry', label: 'Try again' }] : [],
   };
+}
+
+/** Returns a line that counts the files by outcome, such as "12 added · 1 not added". */
+export function summarizeEntries(entries) {
+  const statuses = entries.map((entry) => describeEntry(entry).status);
+  return Object.entries(SUMMARY_TEXTS)
+    .map(([name, text]) => [statuses.filter((status) => status === STATUSES[name]).length, text])
+    .filter(([count]) => count > 0)
+    .map(([count, text]) => `${count} ${text}`)
+    .join(' · ');
 }
 
 /** Returns whether an entry is a text chart that waits for the user to confirm it. */

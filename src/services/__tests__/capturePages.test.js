@@ -61,7 +61,7 @@ test('refuses a photo that does not decode', async () => {
 
 test('replaces the draft with one image score', async () => {
   const storage = await createDraft(3);
-  const { id } = await saveCapturedScore({ storage, camera }, 'Avalon');
+  const { id } = await saveCapturedScore({ storage, camera }, 'Avalon', jest.fn());
   const score = await getScore(storage.database, id);
   expect(score).toMatchObject({ type: 'image', title: 'Avalon', pageCount: 3 });
   expect(storage.files.listPaths()).toEqual([score.relativePath]);
@@ -72,7 +72,7 @@ test('applies the rotation and the crop of each page when saving', async () => {
   const storage = await createDraft(1);
   const edit = { rotationDegrees: 90, cropBox: { left: 0.1, top: 0, right: 1, bottom: 0.5 } };
   await updateCapturePage(storage.database, (await listPageIds(storage))[0], edit);
-  await saveCapturedScore({ storage, camera }, 'Avalon');
+  await saveCapturedScore({ storage, camera }, 'Avalon', jest.fn());
   expect(camera.editImage).toHaveBeenLastCalledWith(
     expect.any(String),
     expect.objectContaining(edit),
@@ -91,7 +91,7 @@ test('leaves the draft as it was when any write of a new page fails', async () =
 test('keeps either the draft or the score when any write of a save fails', async () => {
   const outcomes = await injectWriteFailures(
     () => createDraft(2),
-    (storage) => saveCapturedScore({ storage, camera }, 'Avalon'),
+    (storage) => saveCapturedScore({ storage, camera }, 'Avalon', jest.fn()),
   );
   expect(outcomes.length).toBeGreaterThan(3);
   for (const { error, stateAfter } of outcomes) {

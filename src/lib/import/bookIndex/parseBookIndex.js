@@ -2,9 +2,11 @@ import Papa from 'papaparse';
 
 import { parseKey } from '../../chords/keys';
 import { foldText } from '../../text/foldText';
-import { toTitle } from '../draftFields';
+import { restoreLeadingArticle, toTitle } from '../draftFields';
 
 const DELIMITERS = [',', ';', '\t'];
+// About 10,000 songs. Longer text is not the index of one book.
+const MAX_TEXT_LENGTH = 1_000_000;
 const MAX_HEADER_ROW_INDEX = 20;
 const MIN_ENTRY_FRACTION = 0.5;
 
@@ -49,7 +51,7 @@ function readEntry(row, columns) {
   const [, title = fullTitle, titleKey] = KEY_SUFFIX_PATTERN.exec(fullTitle) ?? [];
   const lastPage = rangeEnd ?? PAGE_PATTERN.exec(getValue('lastPage'))?.[1];
   return {
-    title,
+    title: restoreLeadingArticle(title),
     composer: toTitle(row[columns.composer] ?? ''),
     key: parseKey(getValue('key') || titleKey),
     firstPage: Number(firstPage),
@@ -115,6 +117,7 @@ function fillLastPages(entries) {
  * @example parseBookIndex('Avalon,12\nIndiana,14').entries[0].lastPage // 13
  */
 export function parseBookIndex(text) {
+  if (text.length > MAX_TEXT_LENGTH) return null;
   const normalizedText = text.replace(/\r\n?/g, '\n');
   const [bestReading] = DELIMITERS.filter((delimiter) => normalizedText.includes(delimiter))
     .flatMap((delimiter) => listReadings(normalizedText, delimiter))

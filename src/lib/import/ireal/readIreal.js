@@ -2,19 +2,18 @@ import { MAX_SETLIST_NAME_LENGTH } from '../../../constants/limits';
 import { parseKey } from '../../chords/keys';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { formatCount } from '../../text/formatValues';
-import { parseTempoBpm, toTitle } from '../draftFields';
+import { parseTempoBpm, restoreLeadingArticle, toTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 import { convertIrealMusic } from './convertIrealMusic';
 import { readIrealLinks } from './readIrealLinks';
 
+const MAX_SONG_COUNT = 10_000;
+// A real song is one page. Longer music counts as damaged.
+const MAX_MUSIC_LENGTH = 20_000;
 const SONGS_PER_PROGRESS_REPORT = 50;
 const MAX_NAMED_TITLE_COUNT = 5;
 
-// iReal stores names in sorting order: "Girl From Ipanema, The" and "Silver Horace".
-function restoreTitleOrder(title) {
-  return title.trim().replace(/^(.+), (The|An?)$/, '$2 $1');
-}
-
+// iReal stores a name in sorting order: "Silver Horace".
 function restoreNameOrder(composer) {
   return composer.trim().replace(/^([^\s,&/]+) ([^\s,&/\d(]+)$/, '$2 $1');
 }
@@ -22,12 +21,12 @@ function restoreNameOrder(composer) {
 function createChartDraft({ title, composer = '', style = '', key = '', tempo = '', music }) {
   return {
     type: 'chart',
-    title: toTitle(restoreTitleOrder(title)) || 'Untitled',
+    title: restoreLeadingArticle(toTitle(title)) || 'Untitled',
     composer: restoreNameOrder(composer),
     styleLabel: style.trim(),
     key: parseKey(key.replace('-', 'm')),
     tempoBpm: parseTempoBpm(tempo),
-    ...convertIrealMusic(music),
+    ...convertIrealMusic(music.length <= MAX_MUSIC_LENGTH ? music : ''),
   };
 }
 
@@ -46,6 +45,12 @@ function describeSkippedSongs(titles) {
 export async function readIreal({ fileName, text, onProgress }) {
   const playlists = readIrealLinks(text);
   const songCount = playlists.reduce((count, { songs }) => count + songs.length, 0);
+  if (songCount > MAX_SONG_COUNT) {
+    throw new ImportError(
+      'tooLarge',
+      `songCount must be at most ${MAX_SONG_COUNT}, received ${songCount}`,
+    );
+  }
   const scores = [];
   const setlists = [];
   const skippedTitles = [];

@@ -1,7 +1,6 @@
 import { isFieldName } from './chartFields';
 import { convertBodyLine, formatLyric, formatSection } from './convertBodyLine';
 import { convertGridLine } from './convertGridLine';
-import { hasInlineChords } from './textLines';
 
 const DIRECTIVE_PATTERN = /^\s*\{ *([A-Za-z][\w+]*)(?:-[\w!]+)?(?:[: ] *(.*))?\}$/;
 const ENVIRONMENT_PATTERN = /^(start|end)_of_(\w+)$/;
@@ -79,7 +78,7 @@ function applyDirective(song, { name, value }) {
     song.lines.push(formatSection(getEnvironmentLabel('chorus', value)));
   } else if (COMMENT_NAMES.has(name)) {
     song.lines.push(...convertComment(value));
-  } else if (name === 'transpose' && song.lines.some(hasInlineChords)) {
+  } else if (name === 'transpose' && song.lines.some(Boolean)) {
     song.warnings.add('A key change in the middle of the song was left out.');
   } else if (name === 'meta') {
     const [metaName, ...words] = value.split(' ');

@@ -8,6 +8,8 @@ import { readChordPro, readDirective } from './readChordPro';
 import { isUnderline, readHeader } from './readHeader';
 import { countChords, hasInlineChords, listWords, readSectionLabel, splitLines } from './textLines';
 
+// A songbook of several hundred songs fits.
+const MAX_TEXT_LENGTH = 1_000_000;
 const MAX_LINE_LENGTH = 2_000;
 const MAX_LINE_COUNT = 20_000;
 // A chart shows what it is within its first lines.
@@ -70,6 +72,10 @@ export function isTextChart(text) {
  * @example readTextChart({ fileName: 'a.txt', text: 'Title: Avalon\n| C7 | F |' })[0].title // 'Avalon'
  */
 export function readTextChart({ fileName, text }) {
+  if (text.length > MAX_TEXT_LENGTH) {
+    const message = `text.length must be at most ${MAX_TEXT_LENGTH}, received ${text.length}`;
+    throw new ImportError('tooLarge', message);
+  }
   const lines = splitLines(text);
   if (lines.length > MAX_LINE_COUNT || lines.some((line) => line.length > MAX_LINE_LENGTH)) {
     const message = `chart must have at most ${MAX_LINE_COUNT} lines of ${MAX_LINE_LENGTH} characters`;

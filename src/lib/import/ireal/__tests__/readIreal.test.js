@@ -136,6 +136,11 @@ test('reports progress through a long playlist', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
+test('refuses a playlist of more than 10,000 songs', async () => {
+  const link = `irealbook://${'Tune=Vale=Waltz=G=n=|G Z='.repeat(10_001)}`;
+  await expect(readText(link)).rejects.toMatchObject({ code: 'tooLarge' });
+});
+
 test('rejects a link with no song', async () => {
   await expect(readText('irealb://nothing')).rejects.toMatchObject({ name: 'ImportError' });
 });

@@ -1,0 +1,137 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+
+import { App } from '../../../../App';
+import { createPickedFile } from '../../../../testing/createMemoryFiles';
+import { createPickedPdf } from '../../../../testing/createPickedPdf';
+import { createTestStorage } from '../../../../testing/createTestStorage';
+import {
+  createFakeCamera,
+  createFakeIncomingFiles,
+  createPhoto,
+} from '../../../../testing/fakeImportAdapters';
+import { pressEnabledButton } from '../../../../testing/pressEnabledButton';
+import { createFakeAdapters, renderApp } from '../../../../testing/renderApp';
+import { scoreTable } from '../../../storage/tables';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+async function openImport(options) {
+  const app = await renderApp(options);
+  await pressEnabledButton('Import');
+  return app;
+}
+
+async function importFiles(pickedFiles, prepareApp) {
+  const app = await openImport();
+  prepareApp?.(app);
+  app.adapters.documentPicker.pickFiles.mockResolvedValue(pickedFiles);
+  await pressEnabledButton('Choose files');
+  return app;
+}
+
+async function listTitles({ storage }) {
+  return (await scoreTable.selectRows(storage.database)).map(({ title }) => title);
+}
+
+test('shows the message for a damaged file and imports the next one', async () => {
+  const app = await importFiles([
+    createPickedFile('Torn.pdf', '%PDF-1.7'),
+    await createPickedPdf('Avalon.pdf', 2),
+  ]);
+  await screen.findByRole('button', { name: 'Done' });
+  expect(screen.getByText('Could not read Torn.pdf: unsupported or damaged')).toBeOnTheScreen();
+  expect(await listTitles(app)).toEqual(['Avalon']);
+});
+
+test('adds a duplicate only on request', async () => {
+  const app = await importFiles([
+    await createPickedPdf('Avalon.pdf', 2),
+    await createPickedPdf('Scan.pdf', 2),
+  ]);
+  await screen.findByText('Already in your library as “Avalon”');
+  expect(await listTitles(app)).toEqual(['Avalon']);
+  await pressEnabledButton('Add a copy');
+  await screen.findByText('2 added');
+});
+
+test('offers another try when the disk is full', async () => {
+  await importFiles([await createPickedPdf('Avalon.pdf', 2)], ({ storage }) =>
+    jest.spyOn(storage.files, 'getFreeBytes').mockResolvedValueOnce(0),
+  );
+  await screen.findByText('Not enough space to import');
+  await pressEnabledButton('Try again');
+  expect(await screen.findByText('Added')).toBeOnTheScreen();
+});
+
+test('saves lyrics as a chart after the switch from setlist', async () => {
+  const app = await importFiles([
+    createPickedFile('Grace.txt', 'Amazing grace\nhow sweet\nthe sound'),
+  ]);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Chart' }));
+  await pressEnabledButton('Add chart');
+  await screen.findByText('Added');
+  expect(await listTitles(app)).toEqual(['Grace']);
+});
+
+test('asks before leaving a chart that is not saved', async () => {
+  await importFiles([createPickedFile('Avalon.txt', '| C7 | F |')]);
+  await screen.findByRole('button', { name: 'Add chart' });
+  await pressEnabledButton('Back');
+  expect(await screen.findByText('Leave 1 file out?')).toBeOnTheScreen();
+});
+
+test('opens Setlist Match for a setlist file', async () => {
+  const gigset = { format: 'setlist', version: 1, name: 'Friday', items: [{ title: 'Avalon' }] };
+  await importFiles([createPickedFile('Friday.gigset', JSON.stringify(gigset))]);
+  expect(await screen.findByRole('button', { name: 'Save setlist' })).toBeOnTheScreen();
+});
+
+test('asks which score an audio file belongs to', async () => {
+  await importFiles([createPickedFile('Take 1', 'ID3\x03')]);
+  expect(await screen.findByText('Which score is this track for?')).toBeOnTheScreen();
+});
+
+test('opens the page editor for photos that are picked as files', async () => {
+  await importFiles([createPhoto(), createPhoto()]);
+  expect(await screen.findByRole('button', { name: 'Save 2 pages' })).toBeOnTheScreen();
+});
+
+test('imports an iReal Pro link from the clipboard', async () => {
+  getStringAsync.mockResolvedValue('irealbook://Tune=Vale Nora=Waltz=G=n=|G |D7 Z');
+  await openImport();
+  await pressEnabledButton('iReal link');
+  await pressEnabledButton('Paste and import');
+  expect(await screen.findByText('Tune · Chord chart')).toBeOnTheScreen();
+});
+
+test('says so when the clipboard has no link', async () => {
+  getStringAsync.mockResolvedValue('');
+  await openImport();
+  await pressEnabledButton('iReal link');
+  await pressEnabledButton('Paste and import');
+  expect(await screen.findByText(/has no iReal Pro link/)).toBeOnTheScreen();
+});
+
+test('opens the system settings when the camera is denied', async () => {
+  const camera = { ...createFakeCamera(), requestPermission: async () => false };
+  await openImport({ adapters: { camera } });
+  await pressEnabledButton('Camera');
+  await pressEnabledButton('Open settings');
+  expect(camera.openSettings).toHaveBeenCalled();
+});
+
+describe('a file from another app', () => {
+  test('is imported on a warm start', async () => {
+    const { adapters } = await renderApp();
+    const pickedFile = await createPickedPdf('Avalon.pdf', 1);
+    await act(async () => adapters.incomingFiles.openFile(pickedFile));
+    expect(await screen.findByText('PDF · 1 page')).toBeOnTheScreen();
+  });
+
+  test('is imported on a cold start', async () => {
+    const incomingFiles = createFakeIncomingFiles(await createPickedPdf('Avalon.pdf', 1));
+    render(<App adapters={{ ...createFakeAdapters(await createTestStorage()), incomingFiles }} />);
+    expect(await screen.findByText('PDF · 1 page')).toBeOnTheScreen();
+  });
+});
