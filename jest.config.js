@@ -22,7 +22,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  testMatch: ['<rootDir>/{src,plugins}/**/__tests__/**/*.test.js'],
+  testMatch: ['<rootDir>/src/**/__tests__/**/*.test.js'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/benchmarks/', '<rootDir>/dev/package.json'],
 };
@@ -32,7 +32,13 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testPathIgnorePatterns: ['<rootDir>/src/lib/'],
+    testPathIgnorePatterns: ['<rootDir>/src/(lib|constants)/'],
+    moduleNameMapper: {
+      // Exported for `import` only, and Jest resolves `require`.
+      '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+      // Jest would take the Node variant of what Metro resolves for the phone.
+      '^@exodus/bytes/(utf16|utf8|single-byte)\\.js$': '<rootDir>/node_modules/@exodus/bytes/$1.js',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   };
@@ -44,7 +50,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'lib',
-      testMatch: ['<rootDir>/src/lib/**/__tests__/**/*.test.js'],
+      testMatch: ['<rootDir>/{src/lib,src/constants,plugins}/**/__tests__/**/*.test.js'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

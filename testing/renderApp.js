@@ -20,7 +20,11 @@ export function createFakeAdapters({ connection, files, cacheFiles }) {
     microphone: createFakeMicrophone(),
     openDatabase: async () => connection,
     pdf: createFakePdf(),
-    sharing: { shareFile: jest.fn(async () => {}), printPdf: jest.fn(async () => {}) },
+    sharing: {
+      shareFile: jest.fn(async () => {}),
+      saveFile: jest.fn(async () => true),
+      printPdf: jest.fn(async () => {}),
+    },
   };
 }
 

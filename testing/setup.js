@@ -12,6 +12,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// The phone has no Buffer. With one, this library would trust Expo's UTF-8-only TextDecoder.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 // Jest has no layout, so a list is told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
@@ -26,4 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // A cold run transforms modules while the first screen renders.
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  // Screens update from real timers and a real database, which act() cannot enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return AsyncStorage.clear();
+});

@@ -5,8 +5,12 @@ function downloadFile({ uri, fileName }) {
   link.click();
 }
 
-/** Downloads what the phone would share or print. */
+/** Downloads what the phone would share, save or print. */
 export const sharing = {
   shareFile: async (file) => downloadFile(file),
+  async saveFile(file) {
+    downloadFile(file);
+    return true;
+  },
   printPdf: async ({ uri }) => downloadFile({ uri, fileName: 'Print.pdf' }),
 };

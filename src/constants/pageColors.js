@@ -33,7 +33,7 @@ export const PAGE_COLORS = {
     green: '#6EE7B7',
     orange: '#FFB562',
     purple: '#C6A2FF',
-    highlight: '#B89500',
+    highlight: '#FFD21F',
     cue: '#F2C46D',
     cueText: '#16181D',
   },

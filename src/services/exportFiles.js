@@ -2,12 +2,16 @@ import { writeAllBytes } from './fileBytes';
 
 const EXPORT_DIRECTORY = 'exports';
 
+export function deleteExports(cacheFiles) {
+  return cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
+}
+
 /**
  * Returns the cache path for a new export, after deleting the previous one. An export cannot be
  * deleted when the share sheet closes, because the receiving app may still be reading it.
  */
 export async function prepareExportPath(cacheFiles, fileName) {
-  await cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
+  await deleteExports(cacheFiles);
   return `${EXPORT_DIRECTORY}/${fileName}`;
 }
 

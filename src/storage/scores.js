@@ -61,3 +61,11 @@ export function findScoresByFileHash(reader, contentHash) {
     [contentHash],
   );
 }
+
+/** Returns what tells the library's scores apart: id, type, names, file hash and page range. */
+export function listScoreIdentities(reader) {
+  return reader.getAll(
+    `SELECT Score.id, type, title, composer, contentHash, firstPageIndex, pageCount
+     FROM Score LEFT JOIN StoredFile ON StoredFile.id = fileId ORDER BY Score.rowid`,
+  );
+}

@@ -40,3 +40,11 @@ export async function getStorageUsage(reader) {
   );
   return usage;
 }
+
+/** Returns the files of scores and backing tracks, without the pages of an unfinished capture. */
+export function listLibraryFiles(reader) {
+  return storedFileTable.selectRows(
+    reader,
+    'id IN (SELECT fileId FROM Score UNION SELECT fileId FROM BackingTrack)',
+  );
+}

@@ -3,15 +3,17 @@ import { getIndexLetter } from './sortKeys';
 const INITIAL_FIELDS = { title: 'titleInitial', composer: 'composerInitial' };
 
 /**
- * Returns the rows of the library list: a header before each letter's scores when `sort` is
- * alphabetical. `isFirst` and `isLast` mark the ends of a card.
+ * Returns the rows of the library list with their positions: a header before each letter's scores
+ * when `sort` is alphabetical. `isFirst` and `isLast` mark the ends of a card.
  *
- * @example listLibraryRows([avalon], 'title').rows // [{ letter: 'A' }, { score: avalon, … }]
+ * @example listLibraryRows([avalon], 'title', { letter: 30, score: 60 }).rows
+ * // [{ letter: 'A', offset: 0, height: 30 }, { score: avalon, offset: 30, height: 60, … }]
  */
-export function listLibraryRows(scores, sort) {
+export function listLibraryRows(scores, sort, rowHeights) {
   const initialField = INITIAL_FIELDS[sort];
   const rows = [];
-  const rowIndexByLetter = {};
+  const offsetByLetter = {};
+  let offset = 0;
 
   scores.forEach((score, scoreIndex) => {
     const initial = score[initialField];
@@ -20,11 +22,13 @@ export function listLibraryRows(scores, sort) {
       scoreIndex === scores.length - 1 || scores[scoreIndex + 1][initialField] !== initial;
     if (isFirst && initialField) {
       const letter = getIndexLetter(initial);
-      rowIndexByLetter[letter] = rows.length;
-      rows.push({ letter });
+      offsetByLetter[letter] = offset;
+      rows.push({ letter, offset, height: rowHeights.letter });
+      offset += rowHeights.letter;
     }
-    rows.push({ score, isFirst, isLast });
+    rows.push({ score, isFirst, isLast, offset, height: rowHeights.score });
+    offset += rowHeights.score;
   });
 
-  return { rows, rowIndexByLetter };
+  return { rows, offsetByLetter };
 }

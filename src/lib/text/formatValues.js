@@ -15,3 +15,9 @@ export function formatByteCount(byteCount) {
   const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
   return `${value < 10 ? value.toFixed(1) : Math.round(value)} ${unit}`;
 }
+
+/** @example formatDate(Date.UTC(2027, 0, 3, 12)) // '3 Jan 2027' */
+export function formatDate(epochMs) {
+  const options = { day: 'numeric', month: 'short', year: 'numeric' };
+  return new Date(epochMs).toLocaleDateString('en-GB', options);
+}

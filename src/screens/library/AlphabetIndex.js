@@ -13,12 +13,12 @@ const LAST_LETTER_INDEX = INDEX_LETTERS.length - 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The A–Z strip. A tap or a drag jumps to a letter, or to the nearest one that has scores. */
-export const AlphabetIndex = memo(function AlphabetIndex({ rowIndexByLetter, onJump }) {
+export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJump }) {
   const styles = useStyles(createStyles);
   const [height, setHeight] = useState(0);
   const [activeIndex, setActiveIndex] = useState(0);
   const [isTouched, setIsTouched] = useState(false);
-  const hasScores = (letter) => letter in rowIndexByLetter;
+  const hasScores = (letter) => letter in offsetByLetter;
 
   function jumpToLetter(requestedIndex) {
     const letterIndex = Math.min(Math.max(requestedIndex, 0), LAST_LETTER_INDEX);
@@ -26,7 +26,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({ rowIndexByLetter, onJ
     const letter =
       INDEX_LETTERS.slice(letterIndex).find(hasScores) ?? INDEX_LETTERS.findLast(hasScores);
     setActiveIndex(letterIndex);
-    onJump(rowIndexByLetter[letter]);
+    onJump(offsetByLetter[letter]);
     selectionAsync();
   }
 

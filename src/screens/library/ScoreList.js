@@ -1,84 +1,95 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
-import { SIZE, SPACE } from '../../constants/theme';
+import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
+import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { listLibraryRows } from '../../lib/scores/listLibraryRows';
 import { AlphabetIndex, INDEX_WIDTH } from './AlphabetIndex';
 import { ScoreRow } from './ScoreRow';
 
 const CATEGORY_PILLS_MIN_WIDTH = 1000;
-const NO_POSITION_TRACKING = { disabled: true };
 
-function getRowType(row) {
-  return row.score ? 'score' : 'letter';
+// Known heights let the A–Z index jump to an exact offset without rendering the rows between.
+function getRowHeights(fontScale) {
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return { score: 22 + Math.ceil(40 * textScale), letter: 18 + Math.ceil(15 * textScale) };
 }
 
-function RowList({ listRef, rows, categories, selectedIds, onPress, onShowActions }) {
-  const { width } = useWindowDimensions();
+// Keys by position reuse the mounted rows for the results of the next keystroke.
+function getRowKey(_, rowIndex) {
+  return String(rowIndex);
+}
 
-  const renderRow = useCallback(
-    ({ item: row }) =>
-      row.score ? (
-        <ScoreRow
-          {...row}
-          categories={categories}
-          isSelected={selectedIds?.has(row.score.id)}
-          showsCategoryPills={width >= CATEGORY_PILLS_MIN_WIDTH}
-          onPress={onPress}
-          onShowActions={onShowActions}
-        />
-      ) : (
-        <ThemedText variant="sectionLabel" color="tertiaryTextColor" style={styles.letter}>
-          {row.letter}
-        </ThemedText>
-      ),
-    [categories, selectedIds, width, onPress, onShowActions],
-  );
+function getRowLayout(rows, rowIndex) {
+  return { index: rowIndex, offset: rows[rowIndex].offset, length: rows[rowIndex].height };
+}
+
+const RowList = memo(function RowList({ listRef, rows, selectedIds, ...rowProps }) {
+  const { width, height } = useWindowDimensions();
+  const screenRowCount = Math.ceil(height / rows.at(-1).height);
+
+  function renderRow({ item: { offset, letter, ...row } }) {
+    if (letter) {
+      return (
+        <View style={[styles.letterRow, { height: row.height }]}>
+          <ThemedText variant="sectionLabel" color="tertiaryTextColor">
+            {letter}
+          </ThemedText>
+        </View>
+      );
+    }
+    return (
+      <ScoreRow
+        {...row}
+        {...rowProps}
+        isSelected={selectedIds?.has(row.score.id)}
+        showsCategoryPills={width >= CATEGORY_PILLS_MIN_WIDTH}
+      />
+    );
+  }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      getItemType={getRowType}
+      keyExtractor={getRowKey}
+      getItemLayout={getRowLayout}
+      initialNumToRender={screenRowCount}
+      maxToRenderPerBatch={screenRowCount}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />
   );
-}
-
-const MemoizedRowList = memo(RowList);
+});
 
 /** The scores in cards, with the A–Z index. It returns to the top when `searchKey` changes. */
 export function ScoreList({ scores, searchKey, ...rowListProps }) {
   const { librarySort } = useSettings().settings;
-  const isWide = useWindowDimensions().width >= SIZE.twoPaneMinWidth;
+  const { fontScale } = useWindowDimensions();
+  const isWide = useIsWideLayout();
   const listRef = useRef(null);
-  const { rows, rowIndexByLetter } = useMemo(
-    () => listLibraryRows(scores, librarySort),
-    [scores, librarySort],
+  const { rows, offsetByLetter } = useMemo(
+    () => listLibraryRows(scores, librarySort, getRowHeights(fontScale)),
+    [scores, librarySort, fontScale],
   );
   const hasIndex = rows.length > scores.length;
 
-  useEffect(() => {
-    listRef.current.scrollToTop();
-  }, [searchKey]);
-
-  const scrollToRow = useCallback((rowIndex) => {
-    const offset = listRef.current.getLayout(rowIndex).y;
+  const scrollToOffset = useCallback((offset) => {
     listRef.current.scrollToOffset({ offset, animated: false });
   }, []);
 
+  useEffect(() => scrollToOffset(0), [searchKey, scrollToOffset]);
+
   return (
     <View style={[styles.area, isWide && styles.wideArea, !hasIndex && styles.areaWithoutIndex]}>
-      <MemoizedRowList listRef={listRef} rows={rows} {...rowListProps} />
-      {hasIndex && <AlphabetIndex rowIndexByLetter={rowIndexByLetter} onJump={scrollToRow} />}
+      <RowList listRef={listRef} rows={rows} {...rowListProps} />
+      {hasIndex && <AlphabetIndex offsetByLetter={offsetByLetter} onJump={scrollToOffset} />}
     </View>
   );
 }
@@ -87,6 +98,7 @@ const styles = StyleSheet.create({
   area: { flex: 1, paddingLeft: SPACE.md, paddingRight: INDEX_WIDTH },
   wideArea: { paddingLeft: SPACE.lg },
   areaWithoutIndex: { paddingRight: SPACE.md, paddingTop: SPACE.sm },
+  // Clears the floating metronome control.
   content: { paddingBottom: SPACE.xxl + SPACE.lg },
-  letter: { paddingBottom: 6, paddingLeft: SPACE.xs, paddingTop: SPACE.sm + SPACE.xs },
+  letterRow: { justifyContent: 'flex-end', paddingBottom: 6, paddingLeft: SPACE.xs },
 });

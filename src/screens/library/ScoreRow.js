@@ -15,6 +15,7 @@ const MAX_PILL_COUNT = 3;
 export const ScoreRow = memo(function ScoreRow({
   score,
   categories,
+  height,
   isFirst,
   isLast,
   isSelected,
@@ -30,7 +31,12 @@ export const ScoreRow = memo(function ScoreRow({
 
   return (
     <View
-      style={[styles.row, isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}
+      style={[
+        styles.row,
+        { height },
+        isFirst ? styles.firstRow : styles.laterRow,
+        isLast && styles.lastRow,
+      ]}
     >
       <PressableArea
         testID="score-row"
@@ -78,14 +84,13 @@ const createStyles = (colors) =>
       borderWidth: SIZE.hairline,
     },
     firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-    // Padding replaces the border, so that every row has the same height.
-    laterRow: { borderTopWidth: 0, paddingTop: SIZE.hairline },
+    laterRow: { borderTopWidth: 0 },
     lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
     summary: {
       flex: 1,
       flexDirection: 'row',
       paddingLeft: SPACE.sm + SPACE.xs,
-      paddingVertical: 10,
+      alignSelf: 'stretch',
     },
     pills: { flexDirection: 'row', gap: SPACE.xs, width: 260 },
     checkMark: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },

@@ -1,0 +1,34 @@
+import { foldText } from '../text/foldText';
+
+/** Added to the title of an archive's score that is kept beside a different one of the library. */
+export const KEPT_COPY_SUFFIX = ' (imported)';
+
+function getContentKey(score) {
+  if (score.type === 'chart') return score.source;
+  if (score.type === 'manuscript') return JSON.stringify(score.manuscript);
+  return `${score.contentHash} ${score.firstPageIndex} ${score.pageCount}`;
+}
+
+/**
+ * Returns the keys under which two scores may be the same song: the title with the composer, and
+ * the file with the page range.
+ *
+ * @example listLookupKeys({ type: 'chart', title: 'Avalon', composer: '' }) // ['chart avalon\n']
+ */
+export function listLookupKeys(score) {
+  const title = score.title.replace(KEPT_COPY_SUFFIX, '');
+  const nameKey = `${score.type} ${foldText(title)}\n${foldText(score.composer)}`;
+  return score.contentHash ? [getContentKey(score), nameKey] : [nameKey];
+}
+
+/**
+ * Tells whether two scores show the same music. A song that left a fake book as its own pages has
+ * another file, so for files the id decides too.
+ *
+ * @example hasSameContent({ type: 'chart', source: '| C |' }, { type: 'chart', source: '| C |' }) // true
+ */
+export function hasSameContent(first, second) {
+  const isSameFileScore =
+    Boolean(first.contentHash) && first.id === second.id && first.pageCount === second.pageCount;
+  return isSameFileScore || getContentKey(first) === getContentKey(second);
+}

@@ -1,0 +1,106 @@
+import {
+  createManifest,
+  getFileEntryName,
+  getScoreEntryName,
+  MANIFEST_ENTRY_NAME,
+  parseScoreRecord,
+} from '../../lib/gigpack/gigpackFormat';
+import { getBackingTrack } from '../../storage/backingTracks';
+import { listCategoryLinks } from '../../storage/categories';
+import { getScore } from '../../storage/scores';
+import { loadScoreMarks } from '../marks';
+import { scaleProgress } from '../importProgress';
+import { assertFreeSpace } from '../storedFiles';
+import { createZipWriter } from './zipStreams';
+
+// Scores share entries of about this length, which bounds memory without an entry for each chart.
+const BATCH_LENGTH = 500_000;
+const SCORE_PROGRESS_SHARE = 0.2;
+
+/** Resolves to a score with everything that belongs to it, as a .gigpack stores it. */
+export async function loadScoreRecord(database, scoreId) {
+  const score = await getScore(database, scoreId);
+  const links = await listCategoryLinks(database, [scoreId]);
+  return parseScoreRecord({
+    ...score,
+    categoryIds: links.map((link) => link.categoryId),
+    marks: await loadScoreMarks(database, score),
+    backingTrack: await getBackingTrack(database, scoreId),
+  });
+}
+
+/** Resolves to the archive's description of a StoredFile row. A missing file is noted, not fatal. */
+export async function describeStoredFile(files, storedFile) {
+  return {
+    ...storedFile,
+    extension: storedFile.relativePath.split('.').at(-1),
+    isMissing: (await files.getSize(storedFile.relativePath)) === null,
+    openReader: () => files.openReader(storedFile.relativePath),
+  };
+}
+
+function encodeText(text) {
+  return new TextEncoder().encode(text);
+}
+
+async function addScores(zip, { scoreIds, loadRecord }, reportProgress) {
+  let batch = [];
+  let batchLength = 0;
+  let batchIndex = 0;
+  for (const [scoreIndex, scoreId] of scoreIds.entries()) {
+    batch.push(JSON.stringify(await loadRecord(scoreId)));
+    batchLength += batch.at(-1).length;
+    if (batchLength >= BATCH_LENGTH || scoreIndex === scoreIds.length - 1) {
+      await zip.addBytes(getScoreEntryName(batchIndex), encodeText(`[${batch.join(',')}]`));
+      batch = [];
+      batchLength = 0;
+      batchIndex += 1;
+    }
+    await reportProgress((scoreIndex + 1) / scoreIds.length);
+  }
+}
+
+async function addFiles(zip, files) {
+  for (const [fileIndex, file] of files.entries()) {
+    if (file.isMissing) continue;
+    const fileReader = await file.openReader();
+    try {
+      await zip.addFile(getFileEntryName(file, fileIndex), fileReader);
+    } finally {
+      await fileReader.close();
+    }
+  }
+}
+
+/**
+ * Streams a .gigpack to `relativePath` of `cacheFiles`. `contents` has the manifest's fields, with
+ * an `openReader` on each file, and `loadRecord(scoreId)`. A failure leaves no partial file.
+ */
+export async function writeGigpack(cacheFiles, relativePath, contents, reportProgress) {
+  const fileByteCount = contents.files.reduce((sum, file) => sum + file.byteCount, 0);
+  await assertFreeSpace(cacheFiles, fileByteCount);
+
+  const reportFileProgress = scaleProgress(reportProgress, SCORE_PROGRESS_SHARE, 1);
+  let copiedByteCount = null;
+  async function countCopiedBytes(byteCount) {
+    if (copiedByteCount === null) return;
+    copiedByteCount += byteCount;
+    await reportFileProgress(copiedByteCount / Math.max(copiedByteCount, fileByteCount));
+  }
+
+  const fileWriter = await cacheFiles.openWriter(relativePath);
+  try {
+    const zip = createZipWriter(fileWriter, countCopiedBytes);
+    // The manifest comes first, because importing recognises a .gigpack by its first entry.
+    await zip.addBytes(MANIFEST_ENTRY_NAME, encodeText(JSON.stringify(createManifest(contents))));
+    await addScores(zip, contents, scaleProgress(reportProgress, 0, SCORE_PROGRESS_SHARE));
+    copiedByteCount = 0;
+    await addFiles(zip, contents.files);
+    await zip.finish();
+  } catch (error) {
+    await fileWriter.close();
+    await cacheFiles.delete(relativePath);
+    throw error;
+  }
+  await fileWriter.close();
+}
