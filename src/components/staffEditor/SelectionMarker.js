@@ -21,17 +21,13 @@ function getFrame({ measures, staffSpace, middleLineY }, { measureIndex, noteInd
     return { left, width, top: middleLineY - staffReach, height: 2 * staffReach };
   }
   const padding = 0.8 * staffSpace;
-  // A stem points toward the middle line, and a rest has none.
   const stemHeight = hasStem ? 3.5 * staffSpace : padding;
-  const top = Math.min(
-    middleLineY - staffReach,
-    box.y - (box.y > middleLineY ? stemHeight : padding),
-  );
-  const boxBottom = box.y + box.height;
-  const bottom = Math.max(
-    middleLineY + staffReach,
-    boxBottom + (box.y < middleLineY ? stemHeight : padding),
-  );
+  // A stem points up from below the middle line, and otherwise down.
+  const isStemUp = box.y + box.height / 2 > middleLineY + staffSpace / 4;
+  const noteTop = box.y - (isStemUp ? stemHeight : padding);
+  const noteBottom = box.y + box.height + (isStemUp ? padding : stemHeight);
+  const top = Math.min(middleLineY - staffReach, noteTop);
+  const bottom = Math.max(middleLineY + staffReach, noteBottom);
   return { left: box.x - padding, width: box.width + 2.2 * padding, top, height: bottom - top };
 }
 

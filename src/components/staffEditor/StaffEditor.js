@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PAGE_COLORS } from '../../constants/pageColors';
-import { RADIUS, SPACE } from '../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { getKeyFifths, getKeyFromFifths, isMinorKey } from '../../lib/chords/keys';
 import { EditorHeader } from '../EditorHeader';
@@ -137,6 +137,8 @@ const createStyles = (colors) =>
     headerSettings: { marginHorizontal: SPACE.sm },
     settingsRow: {
       backgroundColor: colors.cardBackground,
+      borderBottomColor: colors.dividerColor,
+      borderBottomWidth: SIZE.hairline,
       paddingHorizontal: SPACE.sm,
       paddingVertical: 6,
     },

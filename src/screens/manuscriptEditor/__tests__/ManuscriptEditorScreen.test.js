@@ -35,7 +35,7 @@ function readFirstStaff() {
 }
 
 async function closeEditor({ database }) {
-  pressKey('Done');
+  await act(async () => pressKey('Done'));
   await waitFor(() => expect(screen.queryByTestId('staff-paper')).toBeNull());
   const rows = await scoreTable.selectRows(database, '1');
   return Promise.all(rows.map(({ id }) => getScore(database, id)));
