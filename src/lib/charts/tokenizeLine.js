@@ -2,7 +2,7 @@ import { parseChord } from '../chords/parseChord';
 
 // Alternatives in order: staff text, a bracket, a barline (longest first), a jump, any other word.
 const TOKEN_PATTERN =
-  /["“][^"”]*["”]|\[[^[\]|]+\]|:\|\|?:|:\|\|?(?:\s?[x×]\d+)?|\|\|?:|\|[|.]?|D\.[CS]\.(?:\s+al\s+(?:fine|coda)\b|(?![^\s|:]))|(?:[^\s|:]|:(?!\|))+/gi;
+  /["“][^"“”]*["”]|\[[^[\]|]+\]|:\|\|?:|:\|\|?(?:\s?[x×]\d+)?|\|\|?:|\|[|.]?|D\.[CS]\.(?:\s+al\s+(?:fine|coda)\b|(?![^\s|:]))|(?:[^\s|:]|:(?!\|))+/gi;
 
 const DURATION_PATTERN = /^(16|[1248])(\.?)(.*)$/;
 const TIME_SIGNATURE_PATTERN = /^[1-9]\d?\/(?:16|[248])$/;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KeyPickerSheet } from '../../components/KeyPickerSheet';
@@ -29,13 +29,12 @@ function useTempoText(tempoBpm, onType) {
   return { value: text, error, onChangeText: changeText, onBlur: () => error || setEdit(null) };
 }
 
-/** The chart's header fields. The key shown and picked is the sounding one. */
-export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onType }) {
+function ChartDetailsFieldsView({ soundingKey, isWide, onChange, onType, ...details }) {
   const [openPicker, setOpenPicker] = useState(null);
-  const tempoProps = useTempoText(draft.tempoBpm, onType);
+  const tempoProps = useTempoText(details.tempoBpm, onType);
   const closePicker = () => setOpenPicker(null);
   const bindText = (field) => ({
-    value: draft[field],
+    value: details[field],
     onChangeText: (text) => onType(field, text),
     autoCapitalize: 'words',
     maxLength: MAX_TITLE_LENGTH,
@@ -82,7 +81,7 @@ export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onTyp
         />
         <PickerField
           label="Time"
-          value={draft.timeSig}
+          value={details.timeSig}
           onPress={() => setOpenPicker('timeSig')}
           style={styles.cell}
         />
@@ -93,7 +92,7 @@ export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onTyp
           message="This names the key and leaves the chords as they are. To move them, use Transpose."
           clearLabel="Work it out from the chords"
           value={soundingKey}
-          onChange={(key) => onChange('key', key && transposeKey(key, -draft.transposeSemitones))}
+          onChange={(key) => onChange('key', key && transposeKey(key, -details.transposeSemitones))}
           onClose={closePicker}
         />
       )}
@@ -101,7 +100,7 @@ export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onTyp
         <OptionSheet
           title="Time signature"
           options={TIME_OPTIONS}
-          value={draft.timeSig}
+          value={details.timeSig}
           onChange={(timeSig) => onChange('timeSig', timeSig)}
           onClose={closePicker}
         />
@@ -109,6 +108,12 @@ export function ChartDetailsFields({ draft, soundingKey, isWide, onChange, onTyp
     </View>
   );
 }
+
+/**
+ * The chart's header fields. The key shown and picked is the sounding one. Each field is its own
+ * prop, so typing in the source does not render them again.
+ */
+export const ChartDetailsFields = memo(ChartDetailsFieldsView);
 
 const styles = StyleSheet.create({
   rows: { gap: SPACE.sm },

@@ -1,9 +1,7 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AccidentalControl } from '../../components/AccidentalControl';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { TransposeControl } from '../../components/TransposeControl';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStyles } from '../../contexts/ThemeContext';
@@ -17,12 +15,14 @@ import { ChordKeyBar } from './ChordKeyBar';
 import { SourceField } from './SourceField';
 import { SourceStatus } from './SourceStatus';
 import { SyntaxHelpSheet } from './SyntaxHelpSheet';
+import { TransposeTools } from './TransposeTools';
 import { useChartDraft } from './useChartDraft';
 import { useSourceCaret } from './useSourceCaret';
 
 const TABLET_MIN_SIDE = 600;
 // Below this height, which an open keyboard leaves, only the source and the page are shown.
 const MIN_UNCROWDED_HEIGHT = 380;
+const MIN_HEIGHT_FOR_STATUS = 180;
 const SOURCE_FONT_SIZES = { phone: 13, tablet: 15 };
 
 /** The editor of one chart: its details and source, beside or under the live page. */
@@ -42,15 +42,13 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
   const [isSourceFocused, setIsSourceFocused] = useState(false);
   const [bodyHeight, setBodyHeight] = useState(height);
 
-  // The page may trail the text by a frame, so a long chart never delays a keystroke.
-  const shownDraft = useDeferredValue(draft);
   const {
     chart,
     key: sourceKey,
     pages,
   } = useMemo(
-    () => layoutChartBlocks(shownDraft, { instrument, showsNashvilleNumbers, textScale }),
-    [shownDraft, instrument, showsNashvilleNumbers, textScale],
+    () => layoutChartBlocks(draft, { instrument, showsNashvilleNumbers, textScale }),
+    [draft, instrument, showsNashvilleNumbers, textScale],
   );
   const soundingKey = getSoundingKey({ ...draft, inferredKey: sourceKey });
 
@@ -61,19 +59,13 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
   const showsDetails = isTablet ? !isCrowded : isDetailsExpanded;
 
   const tools = (
-    <View style={[styles.tools, hasToolsInHeader && styles.headerTools]}>
-      <TransposeControl
-        sourceKey={sourceKey}
-        semitones={draft.transposeSemitones}
-        accidentalPref={draft.accidentalPref}
-        onChange={(semitones) => changeField('transposeSemitones', semitones)}
-        style={styles.transposeControl}
-      />
-      <AccidentalControl
-        value={draft.accidentalPref}
-        onChange={(value) => changeField('accidentalPref', value)}
-      />
-    </View>
+    <TransposeTools
+      sourceKey={sourceKey}
+      semitones={draft.transposeSemitones}
+      accidentalPref={draft.accidentalPref}
+      isInHeader={hasToolsInHeader}
+      onChange={changeField}
+    />
   );
 
   const title = isTablet ? (
@@ -105,14 +97,23 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
             pages={pages}
             caret={caret}
             onSelectOffset={moveCaret}
-            style={[styles.preview, isLandscape && styles.landscapePreview]}
+            style={[
+              styles.preview,
+              isCrowded && styles.crowdedPreview,
+              isLandscape && styles.landscapePreview,
+            ]}
           />
         )}
         <View style={styles.editingPane}>
           {showsDetails && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.details}>
               <ChartDetailsFields
-                draft={draft}
+                title={draft.title}
+                composer={draft.composer}
+                styleLabel={draft.styleLabel}
+                tempoBpm={draft.tempoBpm}
+                timeSig={draft.timeSig}
+                transposeSemitones={draft.transposeSemitones}
                 soundingKey={soundingKey}
                 isWide={isTablet}
                 onChange={changeField}
@@ -135,12 +136,14 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
                 onBlur: () => setIsSourceFocused(false),
               }}
             />
-            <SourceStatus
-              chart={chart}
-              autosave={isTablet ? null : autosave}
-              onJump={moveCaret}
-              onShowHelp={() => setOpenSheet('help')}
-            />
+            {bodyHeight >= MIN_HEIGHT_FOR_STATUS && (
+              <SourceStatus
+                chart={chart}
+                autosave={isTablet ? null : autosave}
+                onJump={moveCaret}
+                onShowHelp={() => setOpenSheet('help')}
+              />
+            )}
           </View>
         </View>
       </View>
@@ -165,6 +168,7 @@ const createStyles = (colors) =>
     body: { flex: 1 },
     landscapeBody: { flexDirection: 'row-reverse' },
     preview: { flex: 0.9 },
+    crowdedPreview: { flex: 0.7 },
     landscapePreview: {
       flex: 1.05,
       margin: PANE_PADDING,
@@ -173,9 +177,6 @@ const createStyles = (colors) =>
     },
     editingPane: { flex: 1, gap: SPACE.sm, padding: PANE_PADDING },
     details: { flexGrow: 0 },
-    tools: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    headerTools: { marginHorizontal: SPACE.sm },
-    transposeControl: { flexGrow: 1, flexShrink: 1, minWidth: 180 },
     sourceCard: {
       flex: 1,
       backgroundColor: colors.cardBackground,

@@ -89,5 +89,5 @@ const createStyles = (colors) =>
       borderWidth: SIZE.hairline,
     },
     label: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },
-    longLabel: { fontSize: 16 },
+    longLabel: { fontSize: 15, letterSpacing: -0.2 },
   });
