@@ -1,10 +1,9 @@
-import { MAX_A4_HZ, MIN_A4_HZ } from '../../constants/limits';
 import { useSettings } from '../../contexts/SettingsContext';
 import { INSTRUMENTS } from '../../lib/chords/instruments';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { Stepper } from '../Stepper';
+import { TunerReferenceRow } from '../TunerReferenceRow';
 import { useReferenceTone } from './useReferenceTone';
 
 /** The A4 reference, the switch of the reference tone, and a transposing instrument's key. */
@@ -20,16 +19,7 @@ export function TunerOptions() {
 
   return (
     <RowGroup>
-      <ListRow label="A4 reference" detail={`${MIN_A4_HZ}–${MAX_A4_HZ} Hz`}>
-        <Stepper
-          label="A4 reference"
-          value={settings.a4Hz}
-          valueText={`${settings.a4Hz} Hz`}
-          min={MIN_A4_HZ}
-          max={MAX_A4_HZ}
-          onChange={changeReference}
-        />
-      </ListRow>
+      <TunerReferenceRow label="A4 reference" a4Hz={settings.a4Hz} onChange={changeReference} />
       <ListRow label="Reference tone" detail={`${tone.noteName} · ${tone.frequencyText}`}>
         <IconButton
           variant={tone.isPlaying ? 'primary' : 'raised'}

@@ -203,7 +203,10 @@ function selectPeriod(signal, variance, coarseLags, minLag) {
   if (period > maxDividedPeriod) return period;
   const maxDivisor = Math.min(MAX_PERIOD_DIVISOR, Math.floor(period / minLag));
   for (let divisor = maxDivisor; divisor > 1; divisor -= 1) {
-    const candidate = measureCandidate(period / divisor);
+    const lag = Math.round(period / divisor);
+    const difference = measureDifference(signal, lag, signal.length - lag, COARSE_PAIR_COUNT);
+    if (difference / (2 * variance) > MAX_COARSE_APERIODICITY) continue;
+    const candidate = measureCandidate(lag);
     if (candidate.aperiodicity <= threshold) return candidate.period;
   }
   return period;
