@@ -75,7 +75,7 @@ export const SetlistItemRow = memo(function SetlistItemRow({
   const { score, performanceNote } = item;
   return (
     <View
-      testID="setlist-item"
+      testID={isDragged ? 'dragged-item' : 'setlist-item'}
       style={[
         styles.row,
         !score && styles.placeholderRow,
