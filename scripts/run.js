@@ -20,9 +20,10 @@ try {
     outfile: outputPath,
     bundle: true,
     platform: 'node',
-    sourcemap: 'inline',
     // These packages locate their own files at run time.
     external: ['@playwright/test', 'node-sqlite3-wasm'],
+    // Node has the one function that the app uses of this native module.
+    alias: { 'expo-crypto': 'node:crypto' },
     logLevel: 'error',
   });
   const { status } = spawnSync(process.execPath, [...nodeFlags, outputPath, ...scriptArguments], {

@@ -11,7 +11,11 @@ async function openUri(uri) {
   const bytes = getExistingBytes(uri);
   return {
     byteCount: bytes.length,
-    read: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+    async read(offset, byteCount) {
+      if (byteCount < 0)
+        throw new RangeError(`byteCount must not be negative, received ${byteCount}`);
+      return bytes.slice(offset, offset + byteCount);
+    },
     close: async () => {},
   };
 }

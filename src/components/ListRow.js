@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  wrappingRow: { flexWrap: 'wrap', rowGap: SPACE.sm },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.sm },
   texts: { flex: 1 },
   textsBeforeControl: { minWidth: 84 },
   value: { maxWidth: '45%' },

@@ -20,7 +20,9 @@ class RangeReader extends Reader {
     this.size = fileReader.byteCount;
   }
 
-  readUint8Array(offset, byteCount) {
+  async readUint8Array(offset, byteCount) {
+    // zip.js finds the end of a file by reading past it.
+    if (offset >= this.size) return new Uint8Array();
     return this.fileReader.read(offset, Math.min(byteCount, this.size - offset));
   }
 }
