@@ -60,5 +60,5 @@ export function InsertionControls({ markup }) {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
   stepper: { flexGrow: 1, flexBasis: 156 },
-  button: { flexGrow: 1, flexBasis: 140 },
+  button: { flexGrow: 1 },
 });

@@ -13,7 +13,9 @@ import {
   WidthButtons,
 } from './ToolButtons';
 
+// Window sizes, in points.
 const THREE_ROW_MIN_HEIGHT = 600;
+const BUTTON_ICON_MIN_WIDTH = 370;
 
 function HistoryButtons({ markup }) {
   return (
@@ -52,6 +54,8 @@ function StylusOnlyButton() {
 /** The page arrows, with the two insert buttons between them. */
 function PageButtons({ markup, isCompact, onPreviousPage, onNextPage }) {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcons = width / fontScale >= BUTTON_ICON_MIN_WIDTH;
   return (
     <View style={styles.pageButtons}>
       <ToolbarButton icon="chevron-back" label="Previous page" onPress={onPreviousPage} />
@@ -61,7 +65,7 @@ function PageButtons({ markup, isCompact, onPreviousPage, onNextPage }) {
       ].map(({ kind, shortLabel }) => (
         <ActionButton
           key={kind}
-          icon={`insert-${kind}`}
+          icon={hasRoomForIcons ? `insert-${kind}` : undefined}
           label={isCompact ? shortLabel : `Insert ${kind}`}
           accessibilityLabel={`Insert ${kind}`}
           onPress={() => markup.startInsertion(kind)}
