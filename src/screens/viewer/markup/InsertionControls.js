@@ -31,6 +31,7 @@ export function InsertionControls({ markup }) {
           min={1}
           max={MAX_INSERTION_STAVE_COUNT}
           onChange={(staveCount) => updateInsertion(setStaveCount, staveCount)}
+          focusable={false}
           style={styles.stepper}
         />
       )}
@@ -42,6 +43,7 @@ export function InsertionControls({ markup }) {
         max={MAX_INSERTION_HEIGHT}
         step={INSERTION_HEIGHT_STEP}
         onChange={(height) => updateInsertion(resizeInsertion, height)}
+        focusable={false}
         style={styles.stepper}
       />
       {isStave && (
