@@ -3,8 +3,8 @@ import { documentPicker } from './documentPicker';
 
 function drawEditedImage(bitmap, edit) {
   const { rotationDegrees = 0 } = edit;
-  const { crop, outputSize } = planImageEdit(bitmap, edit);
   const rotatedSize = getRotatedSize(bitmap, rotationDegrees);
+  const { crop, outputSize } = planImageEdit(rotatedSize, edit);
   const canvas = new OffscreenCanvas(outputSize.width, outputSize.height);
   const context = canvas.getContext('2d');
   context.scale(outputSize.width / crop.width, outputSize.height / crop.height);

@@ -37,7 +37,7 @@ export const camera = {
   getInterruptedPhotos: async () => listPickedFiles(await getPendingResultAsync()),
 
   /**
-   * Applies EXIF orientation, then `edit` (see `planImageEdit`), and writes a temporary file in
+   * Applies EXIF orientation, `edit.rotationDegrees` and `planImageEdit`, and writes a temporary file in
    * `edit.format`. Resolves to `{ uri, width, height, byteCount }`.
    */
   async editImage(uri, edit) {
@@ -49,9 +49,10 @@ export const camera = {
     };
     try {
       const context = track(ImageManipulator.manipulate(uri));
-      const uprightImage = track(await context.renderAsync());
-      const { crop, outputSize } = planImageEdit(uprightImage, edit);
       if (edit.rotationDegrees) context.rotate(edit.rotationDegrees);
+      // The crop is planned from the rendered size, since one pixel too many makes it throw.
+      const rotatedImage = track(await context.renderAsync());
+      const { crop, outputSize } = planImageEdit(rotatedImage, edit);
       if (edit.cropBox) context.crop(crop);
       if (outputSize.width !== crop.width) context.resize(outputSize);
       const editedImage = track(await context.renderAsync());

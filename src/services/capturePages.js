@@ -29,7 +29,7 @@ async function insertPage(transaction, { stagedFile, image, replacedPageId }) {
   const pages = await listCapturePages(transaction);
   const replacedPage = pages.find(({ id }) => id === replacedPageId);
   if (!replacedPage && pages.length >= MAX_CAPTURE_PAGE_COUNT) {
-    throw new ImportError('tooLarge', `pageCount must be at most ${MAX_CAPTURE_PAGE_COUNT}`);
+    throw new ImportError('tooManyPages', `pageCount must be at most ${MAX_CAPTURE_PAGE_COUNT}`);
   }
   const page = {
     id: createId(),

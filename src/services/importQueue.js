@@ -12,6 +12,10 @@ async function runImport({ storage, camera }, { pickedFile, options, result }, p
   };
 }
 
+function isFullyStored({ kind, addedScores = [], duplicates = [] }) {
+  return kind === 'image' || (addedScores.length > 0 && duplicates.length === 0);
+}
+
 /** Returns whether an entry is still to be imported. */
 export function isActiveEntry({ status }) {
   return status === 'waiting' || status === 'running';
@@ -43,6 +47,12 @@ export function createImportQueue({ storage, camera }) {
     setEntries(entries.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry)));
   }
 
+  // The system clears the cache directory, so a copy that cannot be deleted does no harm.
+  function deleteTemporaryCopies(finishedEntries) {
+    const uris = finishedEntries.map(({ pickedFile }) => pickedFile.uri).filter(Boolean);
+    return Promise.allSettled(uris.map((uri) => storage.files.deleteUri(uri)));
+  }
+
   async function runEntry(entryId) {
     if (getEntry(entryId).status !== 'waiting') return;
     abortController = new AbortController();
@@ -52,6 +62,8 @@ export function createImportQueue({ storage, camera }) {
         signal: abortController.signal,
         onProgress: (fraction) => updateEntry(entryId, { fraction }),
       });
+      // A large batch would otherwise take twice its size until the screen closes.
+      if (isFullyStored(result)) await deleteTemporaryCopies([getEntry(entryId)]);
       updateEntry(entryId, { status: 'done', result });
     } catch (error) {
       updateEntry(entryId, { status: error.name === 'AbortError' ? 'cancelled' : 'failed', error });
@@ -120,9 +132,7 @@ export function createImportQueue({ storage, camera }) {
     async dispose() {
       cancel();
       await queueTail;
-      const uris = entries.map(({ pickedFile }) => pickedFile.uri).filter(Boolean);
-      // The system clears the cache directory, so a copy that cannot be deleted does no harm.
-      await Promise.allSettled(uris.map((uri) => storage.files.deleteUri(uri)));
+      await deleteTemporaryCopies(entries);
     },
   };
 }

@@ -1,16 +1,17 @@
-import { MAX_TEXT_BYTES } from '../constants/limits';
 import { decodeText } from '../lib/text/decodeText';
 import { getScore, insertScores } from '../storage/scores';
 import { scoreTable } from '../storage/tables';
 import { readAllBytes } from './fileBytes';
+import { inspectPickedFile } from './importFile';
 import { copyMarks } from './marks';
 import { runReleasingTransaction } from './storedFiles';
 
 /** Resolves to the index in a picked file (see `parseBookIndex`), or null. Deletes the file. */
 export async function readBookIndex(files, pickedFile) {
   try {
+    if ((await inspectPickedFile(files, pickedFile)).kind !== 'text') return null;
     const { parseBookIndex } = await import('../lib/import/bookIndex/parseBookIndex');
-    const bytes = await readAllBytes(await files.openUri(pickedFile.uri), MAX_TEXT_BYTES);
+    const bytes = await readAllBytes(await files.openUri(pickedFile.uri));
     return parseBookIndex(decodeText(bytes));
   } finally {
     await files.deleteUri(pickedFile.uri);

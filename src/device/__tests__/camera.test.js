@@ -25,8 +25,8 @@ function mockManipulator() {
   const operations = [];
   const recordOperation = (name) => (argument) => operations.push([name, argument]);
   const image = {
-    width: 4000,
-    height: 3000,
+    width: 3000,
+    height: 4000,
     release: jest.fn(),
     saveAsync: jest.fn(async () => ({ uri: 'file:///edited.jpg', width: 10, height: 20 })),
   };

@@ -15,7 +15,6 @@ const IREAL_LINK_PATTERN = /irealb(?:ook)?:\/\//i;
 
 // Matched against the head with one character for each byte. The first match decides.
 const BINARY_SIGNATURES = [
-  ['pdf', /^[^]{0,1024}?%PDF-\d/],
   ['image', /^(?:\xFF\xD8\xFF|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP)/],
   ['image', /^[^]{4}ftyp(?:hei[cxms]|hevc|mif1|msf1|avif)/],
   ['midi', /^(?:MThd|RIFF[^]{4}RMID)/],
@@ -23,17 +22,19 @@ const BINARY_SIGNATURES = [
   ['archive', /^PK\x03\x04[^]{26}gigpack\.json/],
   ['zip', /^PK\x03\x04/],
   ['setlist', /^\x1F\x8B/],
+  // Last, because a PDF may follow other bytes, as it does inside an uncompressed ZIP.
+  ['pdf', /^[^]{0,1024}?%PDF-\d/],
 ];
 
 // Matched against the head without its byte order mark and the zero bytes of UTF-16.
 const TEXT_SIGNATURES = [
-  ['ireal', IREAL_LINK_PATTERN],
   ['musicXml', /^<[^]*score-(?:partwise|timewise)/],
+  ['setlist', /^(?:\{\s*"|\[\s*["{])/],
+  ['ireal', IREAL_LINK_PATTERN],
   [
     'setlist',
     /^<(?:\?xml|!doctype|!--|forScore|setlists|html|head|meta|body|[ou]l|table|div|p|h\d)/i,
   ],
-  ['setlist', /^(?:\{\s*"|\[\s*["{])/],
 ];
 
 const UTF16_MARK_PATTERN = /^(?:\xFF\xFE|\xFE\xFF)/;

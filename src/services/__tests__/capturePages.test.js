@@ -2,6 +2,7 @@ import { createPickedFile } from '../../../testing/createMemoryFiles';
 import { createTestStorage } from '../../../testing/createTestStorage';
 import { createFakeCamera, createPhoto } from '../../../testing/fakeImportAdapters';
 import { expectFilesToMatchRows, injectWriteFailures } from '../../../testing/injectWriteFailures';
+import { MAX_CAPTURE_PAGE_COUNT } from '../../constants/limits';
 import { listCapturePages } from '../../storage/capturePages';
 import { getScore } from '../../storage/scores';
 import {
@@ -56,6 +57,13 @@ test('refuses a photo that does not decode', async () => {
   const photo = createPickedFile('Torn.jpg', [0xff, 0xd8, 0xff]);
   await expect(addCapturePage({ storage, camera }, photo)).rejects.toMatchObject({
     code: 'damaged',
+  });
+});
+
+test('refuses a page beyond the limit', async () => {
+  const storage = await createDraft(MAX_CAPTURE_PAGE_COUNT);
+  await expect(addCapturePage({ storage, camera }, createPhoto())).rejects.toMatchObject({
+    code: 'tooManyPages',
   });
 });
 

@@ -41,8 +41,14 @@ test('adds a photo to the camera draft', async () => {
   expect(await listCapturePages(storage.database)).toHaveLength(1);
 });
 
-test('deletes the temporary copies when it is disposed', async () => {
+test('deletes the temporary copy of a file as soon as it is stored', async () => {
   const pickedFile = createChart('Avalon');
+  await queue.addFiles([pickedFile]);
+  await expect(storage.files.openUri(pickedFile.uri)).rejects.toThrow('does not exist');
+});
+
+test('deletes the copy of a file that still waits for the user when it is disposed', async () => {
+  const pickedFile = createPickedFile('Avalon.txt', '| C7 | F |');
   await queue.addFiles([pickedFile]);
   await queue.dispose();
   await expect(storage.files.openUri(pickedFile.uri)).rejects.toThrow('does not exist');

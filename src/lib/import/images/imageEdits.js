@@ -53,13 +53,12 @@ export function moveCorner(box, { xEdge, yEdge }, offset) {
 }
 
 /**
- * Returns the pixel operations for an upright image of `size` after it is rotated: the `crop`
+ * Returns the pixel operations for an image that is already rotated: the `crop`
  * rectangle, and the `outputSize`, whose longer side is at most `maxSidePixels`.
  *
  * @example planImageEdit({ width: 80, height: 40 }, { maxSidePixels: 20 }).outputSize // { width: 20, height: 10 }
  */
-export function planImageEdit(size, { rotationDegrees = 0, cropBox, maxSidePixels }) {
-  const { width, height } = getRotatedSize(size, rotationDegrees);
+export function planImageEdit({ width, height }, { cropBox, maxSidePixels }) {
   const box = cropBox ?? FULL_BOX;
   const originX = Math.floor(box.left * width);
   const originY = Math.floor(box.top * height);
