@@ -31,7 +31,8 @@ function PdfTile({ view, tile, scheduler, registerWrapper }) {
     { translateY: pageFrame.y },
     { scale: pageFrame.width / width },
   ];
-  const opacity = isVisible && isPainted(view) ? 1 : HIDDEN_OPACITY;
+  const isShown = isVisible && isPainted(view);
+  const opacity = isShown ? 1 : HIDDEN_OPACITY;
   const clipStyle = { left: clip.x, top: clip.y, width: clip.width, height: clip.height, opacity };
 
   return (
@@ -41,6 +42,8 @@ function PdfTile({ view, tile, scheduler, registerWrapper }) {
           <PageView page={page} onLoad={reportLoad} onError={reportError} />
         </View>
       </View>
+      {/* Without this cover the notes of a hidden page would show faintly through the shown one. */}
+      <View collapsable={false} style={[styles.cover, { opacity: isShown ? 0 : 1 }]} />
     </View>
   );
 }
@@ -86,4 +89,5 @@ const styles = StyleSheet.create({
   clip: { position: 'absolute', overflow: 'hidden' },
   frame: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   page: { flex: 1 },
+  cover: { position: 'absolute', inset: 0, backgroundColor: PDF_PAPER_COLOR },
 });

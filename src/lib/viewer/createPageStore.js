@@ -1,5 +1,5 @@
 import { composePage } from '../pages/composePage';
-import { createPageSource, yieldToEventLoop } from '../pages/createPageSource';
+import { yieldToEventLoop } from '../pages/createPageSource';
 
 // Laid-out songs stay in memory for a return to them, up to this count.
 const MAX_SOURCE_COUNT = 8;
@@ -16,6 +16,7 @@ function getPageCount({ pages, failedPageIndex }) {
 
 /**
  * Returns a store that lays out and composes the pages that the viewer keeps rendered.
+ * `createSource(score, viewOptions)` returns a page source, as `createPageSource` does.
  *
  * A song is `{ key, layoutKey, score, marks, viewOptions }`; `layoutKey` changes when its pages do.
  * `setRequests` takes `{ song, pageIndex, isVisible }` objects, the most urgent first. Visible
@@ -25,7 +26,7 @@ function getPageCount({ pages, failedPageIndex }) {
  * holds `composedPage` or `error`. It stays until its replacement is ready, so a transposition or
  * a new stroke never blanks the page.
  */
-export function createPageStore() {
+export function createPageStore(createSource) {
   const listeners = new Set();
   const sources = new Map();
   let snapshot = { entries: new Map(), pageCounts: new Map() };
@@ -37,7 +38,7 @@ export function createPageStore() {
     const source =
       cached?.layoutKey === layoutKey
         ? cached
-        : { layoutKey, pages: createPageSource(score, viewOptions), countedPageCount: 0 };
+        : { layoutKey, pages: createSource(score, viewOptions), countedPageCount: 0 };
     // A Map iterates in insertion order, so the first key is the least recently used.
     sources.delete(key);
     sources.set(key, source);

@@ -100,6 +100,8 @@ export function createPdfViewScheduler() {
     }, RAPID_TURN_MS);
   }
 
+  const findView = (key) => views.find((view) => view.key === key);
+
   function waitUntil(predicate) {
     return new Promise((resolve) => {
       const check = () => {
@@ -112,8 +114,6 @@ export function createPdfViewScheduler() {
       check();
     });
   }
-
-  const findView = (key) => views.find((view) => view.key === key);
 
   return {
     getViews: () => views,
@@ -162,8 +162,10 @@ export function createPdfViewScheduler() {
 
     /** Resolves to the settled view whose request `matches`, or to null if it fails or is dropped. */
     async waitForSettledView(matches) {
-      const findMatch = () =>
-        views.find((view) => !view.isRetired && isSettled(view) && matches(view.request));
+      const findMatch = () => {
+        const view = findView(requests.find(matches)?.key);
+        return view && !view.isRetired && isSettled(view) ? view : null;
+      };
       await waitUntil(() => findMatch() || !requests.some(matches));
       return findMatch()?.status === 'settled' ? findMatch() : null;
     },

@@ -70,6 +70,7 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
   return (
     <View
       collapsable={false}
+      testID="viewer"
       onLayout={frame.onLayout}
       style={[styles.screen, isLeaving && styles.leaving]}
     >

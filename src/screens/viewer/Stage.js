@@ -119,11 +119,13 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
           </Animated.View>
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.layer, transformStyle]}>
-        {failedSlices.map((slice) => (
-          <PageFailure key={slice.key} slice={slice} onRetry={retryPages} />
-        ))}
-      </Animated.View>
+      {failedSlices.length > 0 && (
+        <Animated.View pointerEvents="box-none" style={[styles.layer, transformStyle]}>
+          {failedSlices.map((slice) => (
+            <PageFailure key={slice.key} slice={slice} onRetry={retryPages} />
+          ))}
+        </Animated.View>
+      )}
     </>
   );
 }
@@ -131,7 +133,7 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
 const styles = StyleSheet.create({
   stage: { flex: 1 },
   fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
   failure: { position: 'absolute', pointerEvents: 'box-none' },
   divider: {
     position: 'absolute',

@@ -56,11 +56,6 @@ const createStyles = (colors) =>
     text: { maxWidth: SIZE.formWidth, textAlign: 'center' },
     cardTitle: { fontSize: 40, lineHeight: 46, letterSpacing: -1 },
     message: { maxWidth: SIZE.sheetWidth },
-    actions: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'center',
-      gap: SPACE.sm,
-      pointerEvents: 'box-none',
-    },
+    // One column keeps the buttons out of the turn zones at the sides.
+    actions: { gap: SPACE.sm },
   });

@@ -1,9 +1,11 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { useDatabase } from '../../contexts/StorageContext';
 import { BLANK_PAGE, resolveViewMode } from '../../lib/viewer/arrangeScreen';
 import { createPageStore, getPageKey } from '../../lib/viewer/createPageStore';
 import { planPages } from '../../lib/viewer/planPages';
 import { clampPosition } from '../../lib/viewer/positions';
+import { createCachedPageSource } from '../../services/cachedPageSource';
 
 function getPageCount(song, pageCounts) {
   if (song.status === 'ready') return pageCounts.get(song.key) ?? null;
@@ -17,7 +19,10 @@ function getPageCount(song, pageCounts) {
  * loaded its `composedPage` or `error`.
  */
 export function usePagePlan({ songs, songCount, cursor, viewport, settings }) {
-  const [store] = useState(createPageStore);
+  const database = useDatabase();
+  const [store] = useState(() =>
+    createPageStore((score, viewOptions) => createCachedPageSource(database, score, viewOptions)),
+  );
   const { entries, pageCounts } = useSyncExternalStore(store.subscribe, store.getSnapshot);
   const mode = resolveViewMode(settings.viewMode, viewport);
   const fit = settings.pageFit;

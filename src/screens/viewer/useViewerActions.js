@@ -30,6 +30,11 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
   const startAnnotating = () => setOverlays({ ...INITIAL_OVERLAYS, isAnnotating: true });
   const toggleControls = () => updateOverlays({ areControlsShown: !overlays.areControlsShown });
 
+  const hideControlsBefore = (move) => (target) => {
+    if (overlays.areControlsShown) updateOverlays({ areControlsShown: false });
+    move(target);
+  };
+
   // A pushed screen detaches the PDF views.
   function openEditor(routeName, params) {
     setOverlays(INITIAL_OVERLAYS);
@@ -42,10 +47,10 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
   return {
     goBack: () => navigation.goBack(),
     toggleControls,
-    turnPage(direction) {
-      if (overlays.areControlsShown) updateOverlays({ areControlsShown: false });
-      moves.turnPage(direction);
-    },
+    turnPage: hideControlsBefore(moves.turnPage),
+    goToSong: hideControlsBefore(moves.goToSong),
+    goToNextSong: hideControlsBefore(moves.goToNextSong),
+    goToPreviousSong: hideControlsBefore(moves.goToPreviousSong),
 
     startAnnotating,
     stopAnnotating: () => setOverlays(INITIAL_OVERLAYS),

@@ -117,6 +117,17 @@ test('replaces a retired view with a new mount once it has settled', () => {
   expect(scheduler.getViews()).toMatchObject([{ id: id + 1, key: 'current', status: 'loading' }]);
 });
 
+test('waits for the requested view of a page and not for the view that it replaces', async () => {
+  requestKeys('page-1 small');
+  scheduler.reportLoad('page-1 small');
+  jest.advanceTimersByTime(PAINT_DELAY_MS);
+  requestKeys('page-1 large');
+  scheduler.reportLoad('page-1 large');
+  const settledView = scheduler.waitForSettledView(({ key }) => key.startsWith('page-1'));
+  await jest.advanceTimersByTimeAsync(SETTLE_DELAY_MS);
+  expect(await settledView).toMatchObject({ key: 'page-1 large' });
+});
+
 test('drops the least urgent requests at the limit', () => {
   const keys = Array.from({ length: MAX_VIEW_COUNT + 3 }, (_, index) => `page-${index}`);
   requestKeys(...keys);

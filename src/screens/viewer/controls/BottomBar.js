@@ -58,7 +58,7 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
             performance={performance}
             pageText={pageText}
             isWide={isWide}
-            onOpenSongList={actions.openSongList}
+            actions={actions}
           />
         )}
       </View>

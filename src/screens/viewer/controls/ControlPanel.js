@@ -62,6 +62,20 @@ export function ControlPanel({ performance, isWide, isAutoScrolling, actions }) 
   const { song, scene, position, pageRange, moves, changeSong } = performance;
   const isReady = song.status === 'ready';
 
+  const scrubber = pageRange.pageCount > 1 && (
+    <View style={styles.scrubber}>
+      <PageScrubber
+        pageIndex={position.pageIndex}
+        pageRange={pageRange}
+        onChange={moves.goToPage}
+      />
+    </View>
+  );
+  const autoScroll = isReady && scene.mode === 'scroll' && (
+    <View style={[styles.row, isWide && styles.autoScroll]}>
+      <AutoScrollTiles isAutoScrolling={isAutoScrolling} onToggle={actions.toggleAutoScroll} />
+    </View>
+  );
   const songTiles = isReady && (
     <>
       {isTransposable(song) ? (
@@ -95,19 +109,13 @@ export function ControlPanel({ performance, isWide, isAutoScrolling, actions }) 
       style={styles.panel}
       contentContainerStyle={styles.content}
     >
-      {pageRange.pageCount > 1 && (
-        <PageScrubber
-          pageIndex={position.pageIndex}
-          pageRange={pageRange}
-          onChange={moves.goToPage}
-        />
-      )}
-      {song.score && <BackingTrackBar scoreId={song.score.id} />}
-      {isReady && scene.mode === 'scroll' && (
-        <View style={styles.row}>
-          <AutoScrollTiles isAutoScrolling={isAutoScrolling} onToggle={actions.toggleAutoScroll} />
+      {(scrubber || autoScroll) && (
+        <View style={isWide ? styles.wideGroup : styles.group}>
+          {scrubber}
+          {autoScroll}
         </View>
       )}
+      {song.score && <BackingTrackBar scoreId={song.score.id} />}
       {!isWide && songTiles && <View style={styles.row}>{songTiles}</View>}
       <View style={styles.row}>
         {isWide && songTiles}
@@ -128,5 +136,14 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACE.sm + SPACE.xs,
       paddingVertical: SPACE.sm,
     },
+    group: { gap: SPACE.sm },
+    wideGroup: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.md,
+    },
+    scrubber: { flexGrow: 1 },
+    autoScroll: { width: 340 },
     row: { flexDirection: 'row', gap: SPACE.sm },
   });

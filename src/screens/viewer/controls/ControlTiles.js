@@ -80,7 +80,8 @@ const createStyles = (colors) =>
     },
     activeTile: { backgroundColor: colors.accentTint, borderColor: colors.accentColor },
     face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    stepper: { flex: 2, minWidth: 160, flexDirection: 'row', flexBasis: SPACE.sm },
+    // The basis makes it as wide as two tiles and the gap between them.
+    stepper: { flexGrow: 2, flexBasis: SPACE.sm + 4 * SIZE.hairline, flexDirection: 'row' },
     step: { height: '100%' },
     value: { fontFamily: FONTS.chord, fontSize: 21, lineHeight: 23 },
   });

@@ -50,9 +50,9 @@ function NextSongButton({ song, isReturn, onPress }) {
 }
 
 /** Previous song, the song list and the next song by name. `pageText` shows on wide screens. */
-export function SetFooter({ performance, pageText, isWide, onOpenSongList }) {
+export function SetFooter({ performance, pageText, isWide, actions }) {
   const styles = useStyles(createStyles);
-  const { previousSong, nextSong, isRequest, positionInSet, songCount, song, moves } = performance;
+  const { previousSong, nextSong, isRequest, positionInSet, songCount, song } = performance;
   const hasSongList = isRequest ? nextSong.item !== null : song.item !== null;
   const progress = (positionInSet.songIndex + 1) / songCount;
 
@@ -63,7 +63,7 @@ export function SetFooter({ performance, pageText, isWide, onOpenSongList }) {
         label="Previous song"
         hint={previousSong?.title}
         disabled={!previousSong}
-        onPress={moves.goToPreviousSong}
+        onPress={actions.goToPreviousSong}
         style={isWide && styles.previous}
       >
         <Icon name="play-skip-back" size={20} color="secondaryTextColor" />
@@ -79,7 +79,7 @@ export function SetFooter({ performance, pageText, isWide, onOpenSongList }) {
         )}
       </FooterButton>
       {hasSongList && (
-        <FooterButton label="Song list" onPress={onOpenSongList} style={styles.list}>
+        <FooterButton label="Song list" onPress={actions.openSongList} style={styles.list}>
           <Icon name="list" color="secondaryTextColor" />
           {isWide && Boolean(pageText) && (
             <ThemedText variant="detail" color="secondaryTextColor" isTabular>
@@ -88,7 +88,7 @@ export function SetFooter({ performance, pageText, isWide, onOpenSongList }) {
           )}
         </FooterButton>
       )}
-      <NextSongButton song={nextSong} isReturn={isRequest} onPress={moves.goToNextSong} />
+      <NextSongButton song={nextSong} isReturn={isRequest} onPress={actions.goToNextSong} />
     </View>
   );
 }

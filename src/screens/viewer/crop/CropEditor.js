@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../../components/ActionButton';
@@ -7,12 +7,13 @@ import { IconButton } from '../../../components/IconButton';
 import { PdfPagePreview } from '../../../components/PdfPagePreview';
 import { HIDDEN_OPACITY } from '../../../components/PdfTileLayer';
 import { ThemedText } from '../../../components/ThemedText';
-import { SIZE, SPACE } from '../../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useDatabase } from '../../../contexts/StorageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { formatCount } from '../../../lib/text/formatValues';
 import { compactCropBoxes } from '../../../lib/viewer/cropBoxes';
 import { getFitScale } from '../../../lib/viewer/splitPage';
 import { updateScore } from '../../../services/scores';
@@ -20,23 +21,23 @@ import { CropFrame, HANDLE_MARGIN } from './CropFrame';
 import { CropTools } from './CropTools';
 import { useCropDraft } from './useCropDraft';
 
+// The size of the page follows from the window, so that its PDF view mounts once, at that size.
+const BARS_HEIGHT = 2 * SIZE.stageControl + 2 * SPACE.sm;
+
 function CropPage({ draft, previewRef }) {
   const styles = useStyles(createStyles);
   const { isNightMode } = useSettings().settings;
-  const [area, setArea] = useState({ width: 320, height: 320 });
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const { page } = draft;
   const scale = getFitScale(page.height, {
-    width: area.width - 2 * HANDLE_MARGIN,
-    height: area.height - 2 * HANDLE_MARGIN,
+    width: windowSize.width - insets.left - insets.right - 2 * HANDLE_MARGIN,
+    height: windowSize.height - insets.top - insets.bottom - BARS_HEIGHT - 2 * HANDLE_MARGIN,
   });
   const size = { width: page.width * scale, height: page.height * scale };
 
   return (
-    <View
-      collapsable={false}
-      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-      style={styles.pageArea}
-    >
+    <View collapsable={false} style={styles.pageArea}>
       <View collapsable={false} style={styles.page}>
         <PdfPagePreview ref={previewRef} page={page} width={size.width} isInverted={isNightMode} />
         <CropFrame
@@ -46,6 +47,11 @@ function CropPage({ draft, previewRef }) {
           onChange={draft.setBox}
         />
       </View>
+      {draft.failedCount > 0 && (
+        <ThemedText role="alert" variant="detail" color="warningColor" style={styles.warning}>
+          {`No margins were found on ${formatCount(draft.failedCount, 'page')}. Drag the edges there.`}
+        </ThemedText>
+      )}
     </View>
   );
 }
@@ -145,6 +151,14 @@ const createStyles = (colors) =>
     stepper: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     pageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
     page: { padding: HANDLE_MARGIN },
+    warning: {
+      position: 'absolute',
+      bottom: SPACE.xxl,
+      backgroundColor: colors.cardBackground,
+      borderRadius: RADIUS.badge,
+      padding: SPACE.sm,
+      pointerEvents: 'none',
+    },
     tools: {
       alignSelf: 'center',
       width: '100%',

@@ -5,7 +5,6 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { ThemedText } from '../../../components/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
-import { formatCount } from '../../../lib/text/formatValues';
 import { WHOLE_PAGE_BOX } from '../../../lib/viewer/cropBoxes';
 import { ControlTile } from '../controls/ControlTiles';
 
@@ -32,33 +31,24 @@ export function CropTools({ draft, hasSeveralPages }) {
   }
 
   return (
-    <>
-      {draft.failedCount > 0 && (
-        <ThemedText role="alert" variant="detail" color="warningColor" style={styles.warning}>
-          {`No margins were found on ${formatCount(draft.failedCount, 'page')}. Drag the edges there.`}
-        </ThemedText>
+    <View style={styles.row}>
+      <ControlTile icon="scan-outline" label="Auto" onPress={draft.findPageMargins} />
+      {hasSeveralPages && (
+        <>
+          <ControlTile icon="documents-outline" label="Auto all" onPress={draft.findAllMargins} />
+          <ControlTile icon="copy-outline" label="Copy to all" onPress={copyToAllPages} />
+        </>
       )}
-      <View style={styles.row}>
-        <ControlTile icon="scan-outline" label="Auto" onPress={draft.findPageMargins} />
-        {hasSeveralPages && (
-          <>
-            <ControlTile icon="documents-outline" label="Auto all" onPress={draft.findAllMargins} />
-            <ControlTile icon="copy-outline" label="Copy to all" onPress={copyToAllPages} />
-          </>
-        )}
-        <ControlTile
-          icon="expand-outline"
-          label="Reset"
-          onPress={() => draft.setBox(WHOLE_PAGE_BOX)}
-        />
-      </View>
-    </>
+      <ControlTile
+        icon="expand-outline"
+        label="Reset"
+        onPress={() => draft.setBox(WHOLE_PAGE_BOX)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { height: SIZE.stageControl, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   progress: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.xs },
-  // It floats over the page, since a taller bar would resize the preview.
-  warning: { position: 'absolute', bottom: '100%', alignSelf: 'center', paddingBottom: SPACE.md },
 });

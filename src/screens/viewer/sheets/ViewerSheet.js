@@ -59,7 +59,7 @@ function KeySheet({ song, changeSong, onClose }) {
 
 /** Renders the open sheet, which `name` selects, or nothing when that is null. */
 export function ViewerSheet({ name, setlistName, performance, actions }) {
-  const { song, songs, songCount, position, positionInSet, moves, changeSong } = performance;
+  const { song, songs, songCount, position, positionInSet, changeSong } = performance;
   const { score, scoreId } = song;
   const onClose = actions.closeSheet;
 
@@ -76,7 +76,7 @@ export function ViewerSheet({ name, setlistName, performance, actions }) {
           title={setlistName}
           songs={songs.slice(0, songCount)}
           currentIndex={positionInSet.songIndex}
-          onSelect={moves.goToSong}
+          onSelect={actions.goToSong}
           onClose={onClose}
         />
       );
