@@ -20,14 +20,19 @@ const MAX_SYSTEM_GAP = 11;
 
 // In page units, for 1, 2, 3... staves. 8.3 is the 7 mm staff of printed A4 music.
 const STAFF_SPACES = [10, 8.8, 8.2, 7.6, 7, 6.7, 6.5, 6.4];
+const LEAD_SHEET_STAFF_SPACE = 12;
+// With more staves than that a page holds one system, which may then be larger.
+const FULL_PAGE_STAFF_SPACE = 7.6;
 const MIN_STAFF_SPACE = 4.4;
 const SPACES_PER_ROW = 11;
 
-function getStaffSpace(rowCount) {
+function getStaffSpace({ rows, measuresPerSystem }) {
+  if (measuresPerSystem < Infinity) return LEAD_SHEET_STAFF_SPACE;
+  const rowCount = rows.length;
   const fittingSpace = (PAGE_HEIGHT - 200) / (rowCount * SPACES_PER_ROW);
   return (
     STAFF_SPACES[rowCount - 1] ??
-    Math.max(MIN_STAFF_SPACE, Math.min(STAFF_SPACES.at(-1), fittingSpace))
+    Math.max(MIN_STAFF_SPACE, Math.min(FULL_PAGE_STAFF_SPACE, fittingSpace))
   );
 }
 
@@ -89,7 +94,7 @@ function composeNotationPage(view, heading, systems, gap) {
  */
 export function createNotationLayout(notation, options = {}) {
   const view = createScoreView(notation, options);
-  const staffSpace = getStaffSpace(view.rows.length) * (options.textScale ?? 1);
+  const staffSpace = getStaffSpace(view) * (options.textScale ?? 1);
   const smallestSystem = { top: 0, bottom: getMinSystemSpaces(view.rows.length) * staffSpace };
   const pages = [];
   const waitingBars = new Map();
@@ -138,7 +143,8 @@ export function createNotationLayout(notation, options = {}) {
     );
     bars.forEach(({ measureIndex }) => waitingBars.delete(measureIndex));
     nextMeasureIndex = bars.at(-1).measureIndex + bars.at(-1).mergedCount;
-    const justification = nextMeasureIndex < view.measureCount ? 'always' : 'unlessSparse';
+    const isFull = nextMeasureIndex < view.measureCount || bars.length >= view.measuresPerSystem;
+    const justification = isFull ? 'always' : 'unlessSparse';
     return drawSystem(view, bars, {
       width: SYSTEM_WIDTH,
       staffSpace,

@@ -53,6 +53,7 @@ export function createScoreView(notation, options = {}) {
     parts,
     hasHiddenParts: parts.length < notation.parts.length,
     measureCount: notation.measures.length,
+    measuresPerSystem: notation.measuresPerSystem ?? Infinity,
     spans: notation.spans,
     getMeasure,
   };

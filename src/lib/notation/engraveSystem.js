@@ -1,7 +1,6 @@
 import { createScoreView } from './createScoreView';
 import { buildMeasure } from './engraver/buildMeasure';
 import { drawSystem, placeSystem } from './engraver/drawSystem';
-import { breakSystem } from './engraver/fitSystem';
 import { STAFF_HEIGHT, STAFF_SPACE } from './engraver/metrics';
 import { placeBox } from './engraver/placeShapes';
 import { TICKS_PER_WHOLE } from './notationModel';
@@ -100,19 +99,4 @@ export function engraveSystem(
     })),
     measures: bars.map((bar) => describeMeasure(bar, { view, rowYs, origin })),
   };
-}
-
-/**
- * Returns how many measures from `firstMeasureIndex` fit one system: always at least one.
- *
- * @example countFittingMeasures(notation, { firstMeasureIndex: 0, width: 360, staffSpace: 14 }) // 2
- */
-export function countFittingMeasures(
-  notation,
-  { firstMeasureIndex, width, staffSpace, viewOptions = {} },
-) {
-  const view = createScoreView(notation, viewOptions);
-  const getBar = (measureIndex) => buildMeasure(view, measureIndex);
-  const bars = breakSystem(view, getBar, firstMeasureIndex, (width * STAFF_SPACE) / staffSpace);
-  return bars.reduce((count, bar) => count + bar.mergedCount, 0);
 }

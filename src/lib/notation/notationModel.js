@@ -4,6 +4,8 @@
  * A field marked `?` is omitted when it does not apply.
  *
  * Notation  { version, parts, measures, spans }
+ *   measuresPerSystem?  At most this many bars a system, on larger staves, as in a lead sheet.
+ *
  * Part      { id, name, abbreviation?, staffCount, hasExplicitBeams? }
  *   bracketIndex?   Neighbouring parts with the same value share a bracket.
  *   writtenOffset?  Semitones from sounding to written pitch: 2 for a B-flat trumpet.
@@ -33,6 +35,7 @@
  *   graceNotes?   Note[] without ticks, before this note. The first may have `hasSlash`.
  *   lyrics?       [{ verseIndex, text, hasHyphen?, hasExtender? }]
  *   symbols?      Articulations and ornaments, named in engraver/glyphs.js: 'staccato', 'trill'.
+ *   auxiliaries?  [{ alter, isBelow? }]: accidentals of the notes above and below in an ornament.
  *   fingerings?   ['1', '3']
  *   stem?         'up', 'down' or 'none'. The default follows the rules of engraving.
  *   beam?         'begin', 'continue' or 'end', in a part with hasExplicitBeams. Other parts are
@@ -62,7 +65,7 @@
  *                 `octaves`: 1 for 8va, -1 for 8vb, 2 for 15ma).
  *   start, end    { measureIndex, staffIndex, tick, voiceIndex?, graceIndex? }
  */
-export const NOTATION_VERSION = 1;
+const NOTATION_VERSION = 1;
 
 // Divisible by 3, 5, 7 and 64, so that the usual tuplets fall on whole ticks.
 export const TICKS_PER_QUARTER = 6720;

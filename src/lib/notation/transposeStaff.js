@@ -1,7 +1,7 @@
 import { getKeyFifths, getKeyFromFifths, transposeKey } from '../chords/keys';
 import { getNoteFifths, getNoteFromFifths } from '../chords/notes';
 import { formatChord, parseChord } from '../chords/parseChord';
-import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex } from './pitches';
+import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex, parsePitch } from './pitches';
 
 const MAX_KEY_FIFTHS = 7;
 const MAX_ALTER = 2;
@@ -27,11 +27,20 @@ function transposePitch(pitch, interval) {
   return getPitchAtDiatonicIndex(diatonicIndex, getAlter(diatonicIndex));
 }
 
+function transposeAuxiliary({ alter, isBelow }, { heads }, interval) {
+  const diatonicIndex = getDiatonicIndex(heads.at(-1).pitch) + (isBelow ? -1 : 1);
+  const pitch = transposePitch(getPitchAtDiatonicIndex(diatonicIndex, alter), interval);
+  return { alter: parsePitch(pitch).alter, isBelow };
+}
+
 function transposeNote(note, interval) {
   return {
     ...note,
     heads: note.heads?.map((head) =>
       head.shape === 'slash' ? head : { ...head, pitch: transposePitch(head.pitch, interval) },
+    ),
+    auxiliaries: note.auxiliaries?.map((auxiliary) =>
+      transposeAuxiliary(auxiliary, note, interval),
     ),
     graceNotes: note.graceNotes?.map((graceNote) => transposeNote(graceNote, interval)),
   };

@@ -43,6 +43,7 @@ export function readBarline(element, state) {
   const repeat = findChild(element, 'repeat');
   const ending = findChild(element, 'ending');
   if (location === 'middle') state.warnings.addOmission('barlines inside a bar');
+  if (findChild(element, 'fermata')) state.warnings.addOmission('fermatas on barlines');
   if (location === 'right' && barline) measure.barline ??= barline;
   if (location === 'left' && barline === 'double' && !repeat) measure.opensWithDoubleBarline = true;
   if (repeat) readRepeat(repeat, state);

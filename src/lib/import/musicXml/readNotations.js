@@ -36,11 +36,7 @@ const SYMBOLS_BY_ELEMENT = {
   stopped: ['stopped'],
   'snap-pizzicato': ['snapPizzicato'],
 };
-const ORNAMENT_ACCIDENTALS = {
-  flat: 'ornamentFlat',
-  natural: 'ornamentNatural',
-  sharp: 'ornamentSharp',
-};
+const ALTERS_BY_ACCIDENTAL = { 'flat-flat': -2, flat: -1, natural: 0, sharp: 1, 'double-sharp': 2 };
 const GROUP_NAMES = ['articulations', 'ornaments', 'technical'];
 
 function addSymbols(note, symbols) {
@@ -101,10 +97,11 @@ const NOTATION_READERS = {
     };
     if (mark.text) state.staves[item.staffIndex].marks.push(mark);
   },
-  'accidental-mark'({ name, text }, { note }, { warnings }) {
-    const symbol = lookUp(ORNAMENT_ACCIDENTALS, text);
-    if (symbol) addSymbols(note, [symbol]);
-    else warnings.addOmission(name);
+  'accidental-mark'(element, { note }, { warnings }) {
+    const alter = lookUp(ALTERS_BY_ACCIDENTAL, element.text);
+    const isBelow = readIsBelow(element) ?? note.symbols?.includes('mordent');
+    if (alter === undefined || !note.heads) warnings.addOmission(element.name);
+    else note.auxiliaries = [...(note.auxiliaries ?? []), isBelow ? { alter, isBelow } : { alter }];
   },
 };
 

@@ -76,6 +76,13 @@ describe('createNotationLayout', () => {
     expect(getHeight(1.5)).toBeCloseTo(1.5 * getHeight(1), 1);
   });
 
+  it('breaks a lead sheet after measuresPerSystem bars, not counting its pickup', () => {
+    const notation = { ...createMelody(Array(9).fill('4:C5')), measuresPerSystem: 4 };
+    notation.measures[0].duration /= 4;
+    const [{ anchors }] = listPages(notation);
+    expect(anchors.map(({ y }) => y === anchors[0].y).indexOf(false)).toBe(5);
+  });
+
   it('lengthens the page for a system that is taller than it', () => {
     const staves = Array.from({ length: 40 }, () => createStaff(['1:C5']));
     expect(listPages(createTestNotation([createMeasure(staves)]))[0].height).toBeGreaterThan(1300);

@@ -61,6 +61,12 @@ describe('transposeStaff', () => {
     expect(graceNotes[0].heads[0].pitch).toBe('C#5');
   });
 
+  it("respells an ornament's accidental", () => {
+    const voice = createVoice('1:G4', { 0: { auxiliaries: [{ alter: 1, isBelow: true }] } });
+    const [[{ auxiliaries }]] = transposeStaff(createStaff([voice]), { semitones: 3 }).voices;
+    expect(auxiliaries[0].alter).toBe(0);
+  });
+
   it('leaves drums where they are', () => {
     const staff = createStaff(['1:C5'], { clef: 'percussion' });
     expect(listPitches(transposeStaff(staff, { semitones: 2 }))).toEqual(['C5']);

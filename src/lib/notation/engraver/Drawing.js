@@ -25,6 +25,7 @@ export function measureGlyphs(characters, size = MUSIC_FONT_SIZE) {
 export class Drawing {
   constructor(width) {
     this.shapes = [];
+    this.textBoxes = [];
     this.skyline = new Skyline(width);
   }
 
@@ -37,7 +38,9 @@ export class Drawing {
       this.skyline.addBox(x, y, x + shape.width, y + shape.height);
     } else if (shape.type === 'text') {
       const right = x + measureText(shape.text, shape.font, size);
-      this.skyline.addBox(x, y - size * TEXT_ASCENT, right, y + size * TEXT_DESCENT);
+      const [top, bottom] = [y - size * TEXT_ASCENT, y + size * TEXT_DESCENT];
+      this.skyline.addBox(x, top, right, bottom);
+      this.textBoxes.push({ left: x, top, right, bottom });
     } else {
       const {
         xMin = 0,

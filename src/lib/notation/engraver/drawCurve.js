@@ -5,7 +5,7 @@ const END_THICKNESS = 0.6;
 const OUTLINE_STEP_COUNT = 10;
 
 // A cubic whose control points rise by `height` peaks at this fraction of it.
-export const CURVE_PEAK_RATIO = 0.75;
+const CURVE_PEAK_RATIO = 0.75;
 
 /**
  * Draws a tie or slur from `start` to `end` ([x, y]), bulging toward `side`. Its control points lie

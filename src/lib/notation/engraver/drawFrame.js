@@ -50,7 +50,19 @@ function groupRows(rows, rowYs, getKey) {
   return groups;
 }
 
-function drawStroke(drawing, stroke, x, { top, bottom, rowYs }) {
+/** Returns the [top, bottom] pieces of a vertical line at `x` that pass no text. */
+function splitAroundText(x, top, bottom, textBoxes) {
+  const pieces = [];
+  let y = top;
+  for (const box of textBoxes) {
+    if (box.left > x + THICK || box.right < x || box.top < top || box.bottom > bottom) continue;
+    if (box.top > y) pieces.push([y, box.top]);
+    y = Math.max(y, box.bottom);
+  }
+  return [...pieces, [y, bottom]];
+}
+
+function drawStroke(drawing, stroke, x, { top, bottom, rowYs, textBoxes = [] }) {
   if (stroke === 'dots') {
     for (const y of rowYs.flatMap((rowY) => [rowY + 1.5 * STAFF_SPACE, rowY + 2.5 * STAFF_SPACE])) {
       drawing.addGlyphs(GLYPHS.repeatDot, x, y);
@@ -59,7 +71,14 @@ function drawStroke(drawing, stroke, x, { top, bottom, rowYs }) {
     for (let y = top + 2; y < bottom; y += STAFF_SPACE) drawing.addRect(x, y, THIN, 6);
   } else {
     const overshoot = STAFF_LINE_THICKNESS / 2;
-    drawing.addRect(x, top - overshoot, STROKE_WIDTHS[stroke], bottom - top + 2 * overshoot);
+    for (const [startY, endY] of splitAroundText(
+      x,
+      top - overshoot,
+      bottom + overshoot,
+      textBoxes,
+    )) {
+      drawing.addRect(x, startY, STROKE_WIDTHS[stroke], endY - startY);
+    }
   }
 }
 
@@ -135,15 +154,22 @@ function drawPartName(drawing, { lines, size }, { top, bottom }) {
   });
 }
 
-/** Draws the frame of a system whose rows lie at `rowYs`. Barlines run through each part. */
-export function drawFrame({ view, bars, rowYs, staffWidth }, drawing) {
+/**
+ * Draws the frame of a system whose rows lie at `rowYs`. Barlines run through each part,
+ * and break for `textBoxes`, which are sorted from the top.
+ */
+export function drawFrame({ view, bars, rowYs, staffWidth, textBoxes }, drawing) {
   for (const rowY of rowYs) {
     for (let y = rowY; y <= rowY + STAFF_HEIGHT + 1; y += STAFF_SPACE) {
       drawing.addRect(0, y - STAFF_LINE_THICKNESS / 2, staffWidth, STAFF_LINE_THICKNESS);
     }
   }
   const partGroups = groupRows(view.rows, rowYs, (part) => part.id);
-  drawBarlines(drawing, bars, partGroups);
+  drawBarlines(
+    drawing,
+    bars,
+    partGroups.map((group) => ({ ...group, textBoxes })),
+  );
   if (rowYs.length > 1)
     drawStroke(drawing, 'thin', 0, { top: 0, bottom: rowYs.at(-1) + STAFF_HEIGHT });
 

@@ -1,11 +1,18 @@
 import { measureText } from '../../glyphs/measureText';
 import { measureGlyphs, TEXT_ASCENT } from './Drawing';
-import { ARTICULATION_GLYPHS, OUTER_SYMBOL_GLYPHS, PAUSE_GLYPHS, TREMOLO_GLYPHS } from './glyphs';
+import {
+  ARTICULATION_GLYPHS,
+  AUXILIARY_GLYPHS,
+  FERMATA_GLYPHS,
+  OUTER_SYMBOL_GLYPHS,
+  PAUSE_GLYPHS,
+  TREMOLO_GLYPHS,
+} from './glyphs';
 import { DOWN, getOutermostY, MUSIC_FONT_SIZE, STAFF_HEIGHT, STAFF_SPACE, UP } from './metrics';
 
 const SYMBOL_GAP = 4;
 const FINGERING_SIZE = 12;
-const ORNAMENT_ACCIDENTAL_SIZE = 20;
+const ORNAMENT_ACCIDENTAL_SIZE = 22;
 const ARPEGGIO_HALF_WAVE = 5;
 
 function listSymbolNames(glyphsByName, symbols) {
@@ -89,14 +96,21 @@ function drawFingerings(entry, side, drawing) {
 
 /** Draws fingerings, ornaments, bowings, fermatas and breaths outside the staff and its slurs. */
 export function drawOuterSymbols(entry, drawing, isLowerStaff) {
-  const { symbols = [], fingerings } = entry.note;
+  const { symbols = [], auxiliaries = [], fingerings } = entry.note;
   const side = entry.voiceSide ?? UP;
   if (fingerings) drawFingerings(entry, entry.voiceSide ?? (isLowerStaff ? DOWN : UP), drawing);
-  for (const name of listSymbolNames(OUTER_SYMBOL_GLYPHS, symbols)) {
-    const size = name.startsWith('ornament') ? ORNAMENT_ACCIDENTAL_SIZE : MUSIC_FONT_SIZE;
-    const character = OUTER_SYMBOL_GLYPHS[name][side === UP ? 0 : 1];
+  const stack = (character, size) =>
     stackGlyphs(drawing, character, entry.x + entry.width / 2, side, size);
-  }
+  const stackAuxiliaries = (isLower) =>
+    auxiliaries
+      .filter(({ isBelow = false }) => isBelow === isLower)
+      .forEach(({ alter }) => stack(AUXILIARY_GLYPHS[alter], ORNAMENT_ACCIDENTAL_SIZE));
+  const sideIndex = side === UP ? 0 : 1;
+  stackAuxiliaries(side === UP);
+  for (const name of listSymbolNames(OUTER_SYMBOL_GLYPHS, symbols))
+    stack(OUTER_SYMBOL_GLYPHS[name][sideIndex]);
+  stackAuxiliaries(side === DOWN);
+  if (symbols.includes('fermata')) stack(FERMATA_GLYPHS[sideIndex]);
   for (const name of listSymbolNames(PAUSE_GLYPHS, symbols)) {
     stackGlyphs(drawing, PAUSE_GLYPHS[name], entry.x + entry.width + STAFF_SPACE, UP);
   }

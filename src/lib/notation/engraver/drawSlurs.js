@@ -118,7 +118,7 @@ export function drawSlur(slur, entries, { drawing, rowYs, usesStoredDirections }
   };
   const start = startEntry
     ? getSlurEnd(startEntry, side, true, rowYs)
-    : [slur.left - 4, getOpenEndY(entries[0])];
+    : [slur.left + 1, getOpenEndY(entries[0])];
   const end = endEntry
     ? getSlurEnd(endEntry, side, false, rowYs)
     : [slur.right - 2, getOpenEndY(entries.at(-1))];

@@ -53,7 +53,9 @@ function drawMarkings(view, bars, spans, drawings, staffWidth) {
   for (const span of spans.filter(({ type }) => type === 'glissando'))
     drawGlissando(span, drawings[span.rowIndex]);
   bars.forEach((bar) => drawTuplets(bar, drawings, sungRowIndexes));
-  for (const entry of entries.filter(({ note }) => note.symbols || note.fingerings)) {
+  for (const entry of entries.filter(
+    ({ note }) => note.symbols || note.auxiliaries || note.fingerings,
+  )) {
     drawOuterSymbols(entry, drawings[entry.rowIndex], view.rows[entry.rowIndex].indexInPart > 0);
   }
   drawings.forEach((drawing, rowIndex) => {
@@ -75,6 +77,19 @@ function reserveCrossStaffRoom(bars, drawings) {
       drawings[rowIndex].skyline.addBox(left, y, right, y);
     }
   }
+}
+
+function listTextBoxes(drawings, rowYs) {
+  return drawings
+    .flatMap(({ textBoxes }, index) =>
+      textBoxes.map(({ left, top, right, bottom }) => ({
+        left,
+        right,
+        top: rowYs[index] + top,
+        bottom: rowYs[index] + bottom,
+      })),
+    )
+    .sort((first, second) => first.top - second.top);
 }
 
 function stackRows(drawings) {
@@ -117,7 +132,7 @@ export function drawSystem(view, bars, { width, staffSpace, justification, shows
 
   const rowYs = stackRows(drawings);
   const frame = new Drawing(staffWidth);
-  drawFrame({ view, bars, rowYs, staffWidth }, frame);
+  drawFrame({ view, bars, rowYs, staffWidth, textBoxes: listTextBoxes(drawings, rowYs) }, frame);
   bars.forEach((bar) => drawCrossStaffBeams(bar, rowYs, frame));
   for (const { slur, entries, usesStoredDirections } of slurs.filter((item) =>
     isCrossStaff(item.entries),

@@ -1,4 +1,5 @@
 // Decides which measures share a system, and where each of their columns lies.
+import { getMeterTicks } from '../notationModel';
 import { getBarlineWidth, getIndent } from './drawFrame';
 import { getChangedSignatures, getOpeningSignatures } from './signatures';
 import { solveStretch, sumGapWidths } from './spacing';
@@ -38,11 +39,17 @@ function getFixedWidth(view, bar, isFirst) {
   return indent + getOpening(view, bar, isFirst).width + getBarlineWidth(bar.barline);
 }
 
+function startsWithPickup(view, firstMeasureIndex) {
+  const { timeSig = '4/4', duration } = view.getMeasure(firstMeasureIndex);
+  return firstMeasureIndex === 0 && duration < getMeterTicks(timeSig);
+}
+
 /** Returns the built measures that fill a system from `firstMeasureIndex`: always at least one. */
 export function breakSystem(view, getBar, firstMeasureIndex, width) {
   const bars = [];
   let usedWidth = 0;
-  for (let index = firstMeasureIndex; index < view.measureCount;) {
+  const maxBarCount = view.measuresPerSystem + (startsWithPickup(view, firstMeasureIndex) ? 1 : 0);
+  for (let index = firstMeasureIndex; index < view.measureCount && bars.length < maxBarCount;) {
     const bar = getBar(index);
     usedWidth += getFixedWidth(view, bar, bars.length === 0) + sumGapWidths(bar.gaps, MIN_STRETCH);
     if (bars.length > 0 && usedWidth + getCourtesyWidth(view, bar) > width) {

@@ -45,10 +45,15 @@ export const OUTER_SYMBOL_GLYPHS = {
   invertedTurn: ['\uE568', '\uE568'],
   mordent: ['\uE56D', '\uE56D'],
   shortTrill: ['\uE56C', '\uE56C'],
-  ornamentFlat: ['\uED60', '\uED60'],
-  ornamentNatural: ['\uED61', '\uED61'],
-  ornamentSharp: ['\uED62', '\uED62'],
-  fermata: ['\uE4C0', '\uE4C1'],
+};
+
+export const FERMATA_GLYPHS = ['\uE4C0', '\uE4C1'];
+export const AUXILIARY_GLYPHS = {
+  '-2': '\uE264',
+  '-1': '\uE260',
+  0: '\uE261',
+  1: '\uE262',
+  2: '\uE263',
 };
 
 /** Signs that follow their note, above the staff. */

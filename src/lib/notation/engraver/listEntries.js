@@ -3,6 +3,8 @@ import { groupBeamsByMeter, groupExplicitBeams, groupGraceBeams } from './beamGr
 import { createEntry } from './createEntry';
 import { DOWN, UP } from './metrics';
 
+// In staff positions. Voices that cross by more than this exchange their stem directions.
+const MAX_VOICE_CROSSING = 2;
 const WHOLE_BAR_REST = { tick: 0, value: 1, isMeasureRest: true };
 
 function listVoiceEntries(voice, voiceLocation, measure) {
@@ -40,9 +42,18 @@ function listBeamGroups(voiceEntries, part, measure) {
   return [...mainGroups, ...graceGroups];
 }
 
-/** Sends the first voice of a shared staff up and the second down, wherever they sound together. */
+function getMeanPosition(entries) {
+  const positions = entries.flatMap((entry) => entry.positions);
+  return positions.reduce((sum, position) => sum + position, 0) / positions.length;
+}
+
+/** Sends the upper voice of a shared staff up and the lower down, wherever they sound together. */
 function assignVoiceSides(voices) {
   const isPrinted = ({ note }) => !note.isHidden;
+  const isOnOneStaff = voices.flat().every(({ note }) => !note.staffOffset);
+  const isSwapped =
+    isOnOneStaff && getMeanPosition(voices[1]) - getMeanPosition(voices[0]) > MAX_VOICE_CROSSING;
+  const firstSide = isSwapped ? DOWN : UP;
   voices.forEach((voiceEntries, voiceIndex) => {
     const otherEntries = voices
       .filter((other) => other !== voiceEntries)
@@ -56,7 +67,7 @@ function assignVoiceSides(voices) {
           other.tick < endTick &&
           (other.note.isMeasureRest || entry.tick < other.tick + other.duration),
       );
-      if (isShared) entry.voiceSide = voiceIndex % 2 === 0 ? UP : DOWN;
+      if (isShared) entry.voiceSide = voiceIndex % 2 === 0 ? firstSide : -firstSide;
     }
   });
 }
