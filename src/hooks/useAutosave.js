@@ -3,6 +3,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react
 import { AppState } from 'react-native';
 
 import { useFeedback } from '../contexts/FeedbackContext';
+import { createTaskQueue } from '../lib/createTaskQueue';
 import { describeSaveError } from '../services/storageErrors';
 
 const AUTOSAVE_DELAY_MS = 1000;
@@ -25,14 +26,14 @@ export function useAutosave(value, save) {
   const [result, setResult] = useState({ savedValue: value, error: null, hasSaved: false });
   const latestRef = useRef({ value, save });
   const savedValueRef = useRef(value);
-  const queueRef = useRef(Promise.resolve());
+  const [enqueue] = useState(createTaskQueue);
 
   useLayoutEffect(() => {
     latestRef.current = { value, save };
   });
 
   const saveNow = useCallback(() => {
-    queueRef.current = queueRef.current.then(async () => {
+    return enqueue(async () => {
       const latest = latestRef.current;
       if (latest.value === savedValueRef.current) return null;
       try {
@@ -45,8 +46,7 @@ export function useAutosave(value, save) {
         return error;
       }
     });
-    return queueRef.current;
-  }, []);
+  }, [enqueue]);
 
   const isUnsaved = value !== result.savedValue;
 
@@ -76,7 +76,8 @@ export function useAutosave(value, save) {
         isDestructive: true,
       }));
     if (!canLeave) return;
-    savedValueRef.current = latestRef.current.value;
+    // Unmounting saves an edit that was made during the save, unless the user has discarded it.
+    if (error) savedValueRef.current = latestRef.current.value;
     navigation.dispatch(data.action);
   });
 

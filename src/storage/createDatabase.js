@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../lib/createTaskQueue';
 import { MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {
@@ -45,15 +46,15 @@ export async function createDatabase(connection) {
   const subscribers = new Set();
   const getAll = (sql, parameters = []) => connection.getAllAsync(sql, parameters);
   const run = (sql, parameters = []) => connection.runAsync(sql, parameters);
-  let queueTail = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   function notifySubscribers() {
     subscribers.forEach((subscriber) => subscriber());
   }
 
   function runTransaction(task) {
-    const result = queueTail.then(() => runInTransaction(connection, () => task({ getAll, run })));
-    queueTail = result.then(notifySubscribers, notifySubscribers);
+    const result = enqueue(() => runInTransaction(connection, () => task({ getAll, run })));
+    result.then(notifySubscribers, notifySubscribers);
     return result;
   }
 

@@ -1,5 +1,5 @@
+import { createTaskQueue } from '../../lib/createTaskQueue';
 import { createStore } from './createStore';
-import { createTaskQueue } from './createTaskQueue';
 
 const LOAD_TIMEOUT_MS = 10_000;
 
