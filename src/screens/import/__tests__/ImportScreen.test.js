@@ -10,6 +10,7 @@ import {
   createFakeIncomingFiles,
   createPhoto,
 } from '../../../../testing/fakeImportAdapters';
+import { backUpStorage } from '../../../../testing/gigpacks';
 import { pressEnabledButton } from '../../../../testing/pressEnabledButton';
 import { createFakeAdapters, renderApp } from '../../../../testing/renderApp';
 import { scoreTable } from '../../../storage/tables';
@@ -85,6 +86,12 @@ test('opens Setlist Match for a setlist file', async () => {
   const gigset = { format: 'setlist', version: 1, name: 'Friday', items: [{ title: 'Avalon' }] };
   await importFiles([createPickedFile('Friday.gigset', JSON.stringify(gigset))]);
   expect(await screen.findByRole('button', { name: 'Save setlist' })).toBeOnTheScreen();
+});
+
+test('opens a backup that has lost its extension for review', async () => {
+  const uri = await backUpStorage(await createTestStorage({ scores: [{ title: 'Avalon' }] }));
+  await importFiles([{ uri, name: 'attachment' }]);
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
 
 test('asks which score an audio file belongs to', async () => {
