@@ -3,6 +3,18 @@ import { foldText } from '../text/foldText';
 /** Added to the title of an archive's score that is kept beside a different one of the library. */
 export const KEPT_COPY_SUFFIX = ' (imported)';
 
+const DETAIL_FIELDS = [
+  'composer',
+  'notes',
+  'styleLabel',
+  'key',
+  'tempoBpm',
+  'timeSig',
+  'durationSeconds',
+  'pageOrder',
+  'cropBoxes',
+];
+
 function getContentKey(score) {
   if (score.type === 'chart') return score.source;
   if (score.type === 'manuscript') return JSON.stringify(score.manuscript);
@@ -11,14 +23,15 @@ function getContentKey(score) {
 
 /**
  * Returns the keys under which two scores may be the same song: the title with the composer, and
- * the file with the page range.
+ * the file with the page range. With `isPartOfBook` only the first applies, because one page of a
+ * book can hold two songs.
  *
  * @example listLookupKeys({ type: 'chart', title: 'Avalon', composer: '' }) // ['chart avalon\n']
  */
 export function listLookupKeys(score) {
   const title = score.title.replace(KEPT_COPY_SUFFIX, '');
   const nameKey = `${score.type} ${foldText(title)}\n${foldText(score.composer)}`;
-  return score.contentHash ? [getContentKey(score), nameKey] : [nameKey];
+  return score.contentHash && !score.isPartOfBook ? [nameKey, getContentKey(score)] : [nameKey];
 }
 
 /**
@@ -31,4 +44,14 @@ export function hasSameContent(first, second) {
   const isSameFileScore =
     Boolean(first.contentHash) && first.id === second.id && first.pageCount === second.pageCount;
   return isSameFileScore || getContentKey(first) === getContentKey(second);
+}
+
+/**
+ * Returns the details that `record` has and that `score` leaves empty.
+ *
+ * @example getMissingDetails({ notes: '', key: 'F' }, { notes: 'Slow', key: 'G' }) // { notes: 'Slow' }
+ */
+export function getMissingDetails(score, record) {
+  const missingFields = DETAIL_FIELDS.filter((field) => record[field] && !score[field]);
+  return Object.fromEntries(missingFields.map((field) => [field, record[field]]));
 }

@@ -127,3 +127,8 @@ export function moveRecordPages(record, firstPageIndex) {
     },
   };
 }
+
+/** Tells whether `record` uses only some pages of `file`, which is undefined for a chart. */
+export function isPartOfBook(record, file) {
+  return record.pageCount < (file?.pageSizes?.length ?? 0);
+}

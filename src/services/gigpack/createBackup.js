@@ -11,18 +11,28 @@ function createBackupName(now) {
   return `Gigstave backup ${date} ${time.slice(0, 8).replaceAll(':', '')}.gigpack`;
 }
 
+async function describeLibraryFiles({ database, files }, reportProgress) {
+  const archiveFiles = [];
+  for (const storedFile of await listLibraryFiles(database)) {
+    archiveFiles.push(await describeStoredFile(files, storedFile));
+    await reportProgress(0);
+  }
+  return archiveFiles;
+}
+
 /**
  * Writes the whole library and `settings` to a .gigpack in the cache. Resolves to
  * `{ uri, fileName, missingFileCount }`.
  */
-export async function createBackup({ database, files, cacheFiles }, settings, reportProgress) {
-  const storedFiles = await listLibraryFiles(database);
+export async function createBackup(storage, settings, reportProgress) {
+  const { database, cacheFiles } = storage;
   const setlistRows = await setlistTable.selectRows(database);
   const contents = {
     kind: 'backup',
     settings,
     scoreIds: (await listScoreIdentities(database)).map((score) => score.id),
-    files: await Promise.all(storedFiles.map((file) => describeStoredFile(files, file))),
+    // Listed after the scores, so that each listed score has its file even during an import.
+    files: await describeLibraryFiles(storage, reportProgress),
     categories: await categoryTable.selectRows(database),
     setlists: await Promise.all(setlistRows.map(({ id }) => getSetlist(database, id))),
     loadRecord: (scoreId) => loadScoreRecord(database, scoreId),

@@ -1,4 +1,4 @@
-import { moveRecordPages } from '../../lib/gigpack/scoreRecord';
+import { isPartOfBook, moveRecordPages } from '../../lib/gigpack/scoreRecord';
 import { loadPdfDocument } from '../../lib/import/readPdf';
 import { extractPdfPages } from '../../lib/pdf/extractPdfPages';
 import { createGigset } from '../../lib/setlists/gigset';
@@ -10,10 +10,6 @@ import { scaleProgress } from '../importProgress';
 import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
 
 const EXTRACTION_PROGRESS_SHARE = 0.3;
-
-function isPartOfBook(record, file) {
-  return file.pageSizes !== null && !file.isMissing && record.pageCount < file.pageSizes.length;
-}
 
 /** Writes the pages of one song of a book next to the export, and describes that file. */
 async function extractSongFile(cacheFiles, relativePath, { record, book, bookDocument }) {
@@ -44,7 +40,7 @@ async function collectFiles(storage, recordsById, exportPath, reportProgress) {
     const storedFile = await storedFileTable.selectRow(storage.database, 'id = ?', [fileId]);
     const file = await describeStoredFile(storage.files, storedFile);
     const users = records.filter((record) => record.fileId === fileId);
-    const songs = users.filter((record) => isPartOfBook(record, file));
+    const songs = users.filter((record) => !file.isMissing && isPartOfBook(record, file));
     if (songs.length === 0 || songs.length < users.length) archiveFiles.push(file);
     if (songs.length === 0) continue;
 

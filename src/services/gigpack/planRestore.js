@@ -1,4 +1,5 @@
 import { hasSameContent, listLookupKeys } from '../../lib/gigpack/compareScores';
+import { isPartOfBook } from '../../lib/gigpack/scoreRecord';
 import { parseGigset } from '../../lib/setlists/gigset';
 import { getScore, listScoreIdentities } from '../../storage/scores';
 import { withGigpack } from './withGigpack';
@@ -47,8 +48,12 @@ export function planRestore({ database, files }, uri, reportProgress) {
     await forEachScoreBatch(async (records) => {
       for (const record of records) {
         const { id, type, title, composer, fileId, backingTrack } = record;
-        const contentHash = filesById.get(fileId)?.contentHash;
-        const match = await findMatch({ ...record, contentHash });
+        const file = filesById.get(fileId);
+        const match = await findMatch({
+          ...record,
+          contentHash: file?.contentHash,
+          isPartOfBook: isPartOfBook(record, file),
+        });
         const trackFileId = backingTrack?.fileId;
         scores.push({ id, type, title, composer, fileId, trackFileId, ...match });
         await reportProgress(scores.length / manifest.scoreIds.length);

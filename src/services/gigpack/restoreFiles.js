@@ -27,23 +27,23 @@ function createMissingFileRow(file) {
   return { ...file, id, relativePath: `files/${id}.${file.extension}` };
 }
 
-/** Pairs each archive file that matters with the library's file of the same content, if any. */
-async function listFileTasks({ database, files }, filesById, neededFileIds) {
-  const libraryFiles = await listLibraryFiles(database);
-  const libraryFilesByHash = new Map(libraryFiles.map((file) => [file.contentHash, file]));
-  const tasks = [];
-  for (const file of filesById.values()) {
-    const libraryFile = libraryFilesByHash.get(file.contentHash);
-    if (!libraryFile && !neededFileIds.has(file.id)) continue;
-    const isOnDisk = libraryFile && (await files.getSize(libraryFile.relativePath)) !== null;
-    tasks.push({ file, libraryFile, mustCopy: !isOnDisk && !file.isMissing });
+/** Pairs each file that the library has lost with the archive's file of the same content. */
+async function listRepairs(files, libraryFiles, archiveFiles) {
+  const presentFiles = archiveFiles.filter((file) => !file.isMissing);
+  const filesByHash = new Map(presentFiles.map((file) => [file.contentHash, file]));
+  const repairs = [];
+  for (const libraryFile of libraryFiles) {
+    const file = filesByHash.get(libraryFile.contentHash);
+    if (file && (await files.getSize(libraryFile.relativePath)) === null) {
+      repairs.push({ file, libraryFile });
+    }
   }
-  return tasks;
+  return repairs;
 }
 
 /**
  * Stages the archive's files that the library needs or has lost. Resolves to
- * `commitFiles(transaction)`, which resolves to the library's id for each archive file id.
+ * `commitFiles(transaction)`, which resolves to the library's id for each of `neededFileIds`.
  */
 export async function stageArchiveFiles(
   storage,
@@ -51,8 +51,16 @@ export async function stageArchiveFiles(
   { filesById, neededFileIds },
   reportProgress,
 ) {
-  const tasks = await listFileTasks(storage, filesById, neededFileIds);
-  const copyTasks = tasks.filter((task) => task.mustCopy);
+  const archiveFiles = [...filesById.values()];
+  const libraryFiles = await listLibraryFiles(storage.database);
+  const libraryIdsByHash = new Map(libraryFiles.map((file) => [file.contentHash, file.id]));
+  const neededFiles = archiveFiles.filter((file) => neededFileIds.has(file.id));
+  const additions = neededFiles
+    .filter((file) => !libraryIdsByHash.has(file.contentHash))
+    .map((file) => ({ file }));
+  const repairs = await listRepairs(storage.files, libraryFiles, archiveFiles);
+
+  const copyTasks = [...additions, ...repairs].filter(({ file }) => !file.isMissing);
   const totalByteCount = copyTasks.reduce((sum, { file }) => sum + file.entry.uncompressedSize, 0);
   await assertFreeSpace(storage.files, totalByteCount);
 
@@ -65,17 +73,18 @@ export async function stageArchiveFiles(
   }
 
   return async function commitFiles(transaction) {
-    const fileIdMap = new Map();
-    for (const { file, libraryFile, stagedFile } of tasks) {
-      const row = libraryFile ?? { ...file, ...(stagedFile ?? createMissingFileRow(file)) };
+    for (const { libraryFile, stagedFile } of repairs) {
+      const { relativePath } = stagedFile;
+      await storedFileTable.updateRow(transaction, libraryFile.id, { relativePath });
+      await pendingFileTable.deleteRows(transaction, [relativePath]);
+    }
+    const fileIdMap = new Map(
+      neededFiles.map((file) => [file.id, libraryIdsByHash.get(file.contentHash)]),
+    );
+    for (const { file, stagedFile } of additions) {
+      const row = stagedFile ? { ...file, ...stagedFile } : createMissingFileRow(file);
+      await commitStagedFile(transaction, row);
       fileIdMap.set(file.id, row.id);
-      if (!libraryFile) {
-        await commitStagedFile(transaction, row);
-      } else if (stagedFile) {
-        const { relativePath } = stagedFile;
-        await storedFileTable.updateRow(transaction, libraryFile.id, { relativePath });
-        await pendingFileTable.deleteRows(transaction, [relativePath]);
-      }
     }
     return fileIdMap;
   };

@@ -1,7 +1,7 @@
-import { KEPT_COPY_SUFFIX } from '../../lib/gigpack/compareScores';
+import { getMissingDetails, KEPT_COPY_SUFFIX } from '../../lib/gigpack/compareScores';
 import { moveRecordPages } from '../../lib/gigpack/scoreRecord';
 import { createId } from '../../storage/createId';
-import { insertScores } from '../../storage/scores';
+import { insertScores, updateScoreRow } from '../../storage/scores';
 import { backingTrackTable, scoreCategoryTable, scoreTable } from '../../storage/tables';
 import { scaleProgress } from '../importProgress';
 import { withStagedFiles } from '../storedFiles';
@@ -13,7 +13,7 @@ import { withGigpack } from './withGigpack';
 const FILE_PROGRESS_SHARE = 0.8;
 
 /** Decides for each score of the plan: its id in the library, and what is added of it. */
-async function decideSteps(database, plannedScores, declinedIds) {
+async function decideSteps(database, { scores: plannedScores, manifest }, declinedIds) {
   const tracks = await backingTrackTable.selectRows(database);
   const scoreIdsWithTrack = new Set(tracks.map((track) => track.scoreId));
 
@@ -24,8 +24,19 @@ async function decideSteps(database, plannedScores, declinedIds) {
     const addsTrack =
       !isDeclined && Boolean(planned.trackFileId) && !scoreIdsWithTrack.has(scoreId);
     const addsScore = isCopy || planned.status === 'new';
-    return { ...planned, scoreId, isDeclined, isCopy, addsScore, addsTrack };
+    // Under another id the score was imported again, so it never had the backup's details.
+    const addsDetails = manifest.kind === 'backup' && scoreId !== planned.id;
+    return { ...planned, scoreId, isDeclined, isCopy, addsScore, addsTrack, addsDetails };
   });
+}
+
+/** Adds the marks and details of `record` to the library's score with the same content. */
+async function mergeRecord(transaction, record, { scoreId, addsDetails }) {
+  const score = await scoreTable.selectRow(transaction, 'id = ?', [scoreId]);
+  const movedRecord = moveRecordPages(record, score.firstPageIndex);
+  await restoreMarks(transaction, scoreId, movedRecord.marks);
+  const details = addsDetails ? getMissingDetails(score, movedRecord) : {};
+  if (Object.keys(details).length > 0) await updateScoreRow(transaction, scoreId, details);
 }
 
 async function restoreBatch(transaction, records, { stepsById, fileIdMap, categoryIdMap }) {
@@ -61,11 +72,8 @@ async function restoreBatch(transaction, records, { stepsById, fileIdMap, catego
   await backingTrackTable.insertRows(transaction, tracks);
 
   for (const { record, step } of accepted) {
-    const { firstPageIndex } =
-      step.addsScore || !record.fileId
-        ? record
-        : await scoreTable.selectRow(transaction, 'id = ?', [step.scoreId]);
-    await restoreMarks(transaction, step.scoreId, moveRecordPages(record, firstPageIndex).marks);
+    if (step.addsScore) await restoreMarks(transaction, step.scoreId, record.marks);
+    else await mergeRecord(transaction, record, step);
   }
 }
 
@@ -83,7 +91,7 @@ function linkSetlistDraft({ setlistDraft, manifest }, scoreIdMap) {
  * Resolves to `{ addedScoreCount, addedSetlistCount, scoreIds, setlistDraft }`.
  */
 export async function restoreGigpack(storage, { uri, plan, declinedIds = [] }, reportProgress) {
-  const steps = await decideSteps(storage.database, plan.scores, declinedIds);
+  const steps = await decideSteps(storage.database, plan, declinedIds);
   const stepsById = new Map(steps.map((step) => [step.id, step]));
   const scoreIdMap = new Map(steps.map((step) => [step.id, step.scoreId]));
   const neededFileIds = new Set(

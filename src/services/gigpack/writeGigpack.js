@@ -29,13 +29,20 @@ export async function loadScoreRecord(database, scoreId) {
   });
 }
 
-/** Resolves to the archive's description of a StoredFile row. A missing file is noted, not fatal. */
+/**
+ * Resolves to the archive's description of a StoredFile row. A missing file is noted, not fatal.
+ * The hash is of the bytes on disk, or one damaged file would make the whole archive fail its check.
+ */
 export async function describeStoredFile(files, storedFile) {
+  const { relativePath } = storedFile;
+  const byteCount = await files.getSize(relativePath);
+  const isMissing = byteCount === null;
   return {
     ...storedFile,
-    extension: storedFile.relativePath.split('.').at(-1),
-    isMissing: (await files.getSize(storedFile.relativePath)) === null,
-    openReader: () => files.openReader(storedFile.relativePath),
+    ...(!isMissing && { byteCount, contentHash: await files.getHash(relativePath) }),
+    extension: relativePath.split('.').at(-1),
+    isMissing,
+    openReader: () => files.openReader(relativePath),
   };
 }
 

@@ -1,4 +1,7 @@
+import { createToneWav } from '../../../../testing/audioSignals';
 import { addMarks, createFullStorage, createStroke } from '../../../../testing/createFullStorage';
+import { createPickedFile } from '../../../../testing/createMemoryFiles';
+import { createTestPlayback } from '../../../../testing/createTestPlayback';
 import { createTestStorage } from '../../../../testing/createTestStorage';
 import {
   backUpStorage,
@@ -13,10 +16,12 @@ import {
 } from '../../../../testing/injectWriteFailures';
 import { createGeneratedLibrary } from '../../../../dev/demo/createGeneratedLibrary';
 import { selectMarks } from '../../../storage/marks';
-import { getScore } from '../../../storage/scores';
+import { getScore, insertScores } from '../../../storage/scores';
 import { listSetlists } from '../../../storage/setlists';
-import { categoryTable } from '../../../storage/tables';
+import { categoryTable, scoreTable } from '../../../storage/tables';
+import { attachBackingTrack } from '../../backingTracks';
 import { duplicateScore } from '../../duplicateScore';
+import { writeAllBytes } from '../../fileBytes';
 import { deleteScores, updateScore } from '../../scores';
 import { createBackup } from '../createBackup';
 import { planRestore } from '../planRestore';
@@ -101,6 +106,64 @@ test('puts back a stored file that has gone missing', async () => {
   await storage.files.delete((await getScore(storage.database, 'book')).relativePath);
   await restoreUri(storage, uri);
   expectFilesToMatchRows(await readStorageState(storage));
+});
+
+test('puts back each of two missing files with the same content', async () => {
+  const storage = await createFullStorage();
+  const { session } = createTestPlayback();
+  const pickedFile = createPickedFile('Band.wav', createToneWav());
+  for (const scoreId of ['book', 'song']) {
+    await attachBackingTrack(storage, { session, scoreId, pickedFile });
+  }
+  const uri = await backUpStorage(storage);
+  await storage.files.deleteDirectory('files');
+  await restoreUri(storage, uri);
+  expectFilesToMatchRows(await readStorageState(storage));
+});
+
+test('restores a backup of a library in which a stored file was damaged', async () => {
+  const original = await createFullStorage();
+  const { relativePath } = await getScore(original.database, 'image');
+  await writeAllBytes(original.files, relativePath, Uint8Array.of(0));
+  const result = await restoreUri(await createTestStorage(), await backUpStorage(original));
+  expect(result.addedScoreCount).toBe(7);
+});
+
+test('keeps a detail empty that was cleared after the backup', async () => {
+  const storage = await createFullStorage();
+  const uri = await backUpStorage(storage);
+  await updateScore(storage.database, 'song', { pageOrder: null });
+  await restoreUri(storage, uri);
+  expect((await getScore(storage.database, 'song')).pageOrder).toBeNull();
+});
+
+describe('when the pages of a song were imported again after the backup', () => {
+  async function restoreOverImport(importedFields) {
+    const storage = await createFullStorage();
+    const uri = await backUpStorage(storage);
+    const song = await getScore(storage.database, 'song');
+    const draft = { ...song, id: 'imported', pageOrder: null, ...importedFields };
+    await storage.database.runTransaction((transaction) => insertScores(transaction, [draft]));
+    await deleteScores(storage, ['song']);
+    await restoreUri(storage, uri);
+    return storage;
+  }
+
+  test('fills in the details that the new score lacks', async () => {
+    const { database } = await restoreOverImport();
+    expect((await getScore(database, 'imported')).pageOrder).toEqual([0, 1, 0]);
+  });
+
+  test('keeps the details that the new score has', async () => {
+    const { database } = await restoreOverImport({ pageOrder: [1, 0] });
+    expect((await getScore(database, 'imported')).pageOrder).toEqual([1, 0]);
+  });
+
+  test('restores the song beside another song of the same pages', async () => {
+    const { database } = await restoreOverImport({ title: 'Other Song' });
+    const songs = await scoreTable.selectRows(database, 'firstPageIndex = 2 ORDER BY title');
+    expect(songs.map(({ title }) => title)).toEqual(['Other Song', 'Song']);
+  });
 });
 
 test('backs up the marks of a score whose file is missing', async () => {
