@@ -19,7 +19,7 @@ export const METRONOME_SETTING_KEYS = {
   isSilent: 'isMetronomeSilent',
 };
 
-function getMetronomeOptions(settings) {
+export function getMetronomeOptions(settings) {
   return Object.fromEntries(
     Object.entries(METRONOME_SETTING_KEYS).map(([option, key]) => [option, settings[key]]),
   );

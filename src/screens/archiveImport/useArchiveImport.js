@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ROUTES } from '../../constants/routes';
+import { getMetronomeOptions, usePlayback } from '../../contexts/PlaybackContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { parseSettings } from '../../lib/settings';
 
 /**
  * Checks the .gigpack `pickedFile`, and adds it to the library on `addToLibrary`. A shared set
@@ -14,20 +16,27 @@ export function useArchiveImport(pickedFile) {
   const navigation = useNavigation();
   const storage = useStorage();
   const { updateSettings } = useSettings();
+  const { metronome } = usePlayback();
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const [plan, setPlan] = useState(null);
   const [result, setResult] = useState(null);
   const [error, setError] = useState(null);
   const { uri } = pickedFile;
 
+  function restoreSettings({ settings, createdAt }) {
+    const restoredSettings = parseSettings({ ...settings, lastBackupAt: createdAt });
+    updateSettings(restoredSettings);
+    metronome.configure(getMetronomeOptions(restoredSettings));
+  }
+
   async function restorePlan(checkedPlan, { declinedIds, restoresSettings } = {}) {
-    const { restoreGigpack } = await import('../../services/gigpack/restoreGigpack');
-    const restored = await runTask((reportProgress) =>
-      restoreGigpack(storage, { uri, plan: checkedPlan, declinedIds }, reportProgress),
-    );
+    // The module loads inside the task, which hides the button before a second press can reach it.
+    const restored = await runTask(async (reportProgress) => {
+      const { restoreGigpack } = await import('../../services/gigpack/restoreGigpack');
+      return restoreGigpack(storage, { uri, plan: checkedPlan, declinedIds }, reportProgress);
+    });
     if (!restored) return;
-    const { settings, createdAt } = checkedPlan.manifest;
-    if (restoresSettings) updateSettings({ ...settings, lastBackupAt: createdAt });
+    if (restoresSettings) restoreSettings(checkedPlan.manifest);
     if (restored.setlistDraft) {
       navigation.replace(ROUTES.setlistMatch, { setlistDrafts: [restored.setlistDraft] });
     } else {

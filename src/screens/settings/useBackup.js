@@ -23,11 +23,13 @@ export function useBackup() {
   async function saveBackup(reportProgress) {
     const { createBackup } = await import('../../services/gigpack/createBackup');
     const backup = await createBackup(storage, settings, reportProgress);
-    if (await sharing.saveFile(backup)) {
+    try {
+      if (!(await sharing.saveFile(backup))) return;
       updateSettings({ lastBackupAt: Date.now() });
       showMessage({ text: describeSavedBackup(backup) });
+    } finally {
+      await deleteExports(storage.cacheFiles);
     }
-    await deleteExports(storage.cacheFiles);
   }
 
   async function startBackup() {

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
+import { createTestStorage } from '../../../../testing/createTestStorage';
+import { backUpStorage } from '../../../../testing/gigpacks';
 import { renderApp } from '../../../../testing/renderApp';
 import { loadSettings } from '../../../services/settings';
 
@@ -46,4 +48,34 @@ test('names a restore file that is not a backup', async () => {
   expect(
     await screen.findByText('Could not read notes.txt: unsupported or damaged'),
   ).toBeOnTheScreen();
+});
+
+test('deletes the temporary backup when it cannot be saved', async () => {
+  const { adapters, storage } = await openSettings();
+  adapters.sharing.saveFile.mockRejectedValue(new Error('directory is read-only'));
+  fireEvent.press(screen.getByText('Back up to a file'));
+  await screen.findByText(/The backup could not be saved/);
+  expect(storage.cacheFiles.listPaths()).toEqual([]);
+});
+
+async function openBackup(storage, settings) {
+  const uri = await backUpStorage(storage, settings);
+  const { adapters } = await openSettings();
+  adapters.documentPicker.pickFiles.mockResolvedValue([{ uri, name: 'Backup.gigpack' }]);
+  fireEvent.press(screen.getByText('Restore from a file'));
+  return screen.findByRole('button', { name: 'Restore' });
+}
+
+test('removes the Restore button as soon as it is pressed', async () => {
+  fireEvent.press(await openBackup(await createTestStorage({ scores: [{ title: 'Avalon' }] })));
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+  await screen.findByText('Added 1 score');
+});
+
+test('gives the metronome the restored tempo', async () => {
+  fireEvent.press(await openBackup(await createTestStorage(), { metronomeTempoBpm: 66 }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to the library' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Tools' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Metronome' }));
+  expect(await screen.findByText('66')).toBeOnTheScreen();
 });
