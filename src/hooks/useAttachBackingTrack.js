@@ -6,8 +6,9 @@ import { attachBackingTrack } from '../services/backingTracks';
 import { getBackingTrack } from '../storage/backingTracks';
 
 /**
- * Returns `attach({ id }, pickedFile)`, which resolves to whether the file became the score's track.
- * It asks before it replaces a track, and shows a failure. The caller deletes `pickedFile.uri`.
+ * Returns `attach({ id }, pickedFile, reportProgress?)`, which resolves to whether the file became
+ * the score's track. It asks before it replaces a track, and shows a failure. The caller deletes
+ * `pickedFile.uri`.
  */
 export function useAttachBackingTrack() {
   const storage = useStorage();
@@ -23,13 +24,14 @@ export function useAttachBackingTrack() {
     });
   }
 
-  return async function attach({ id: scoreId }, pickedFile) {
+  return async function attach({ id: scoreId }, pickedFile, reportProgress) {
     try {
       const currentTrack = await getBackingTrack(storage.database, scoreId);
       if (currentTrack && !(await confirmReplacement(currentTrack, pickedFile))) return false;
-      await attachBackingTrack(storage, { session, scoreId, pickedFile });
+      await attachBackingTrack(storage, { session, scoreId, pickedFile }, reportProgress);
       return true;
     } catch (error) {
+      if (error.name === 'AbortError') return false;
       showMessage({ text: describeImportError(error, pickedFile.name) });
       return false;
     }

@@ -1,22 +1,13 @@
 import { detectAudioExtension } from '../lib/audio/detectAudioExtension';
-import { HEAD_BYTE_COUNT } from '../lib/import/detectFileKind';
 import { ImportError } from '../lib/import/ImportError';
 import { deleteBackingTrack, replaceBackingTrack } from '../storage/backingTracks';
 import { createId } from '../storage/createId';
 import { commitStagedFile } from '../storage/storedFiles';
 import { backingTrackTable } from '../storage/tables';
+import { copyWithProgress } from './fileBytes';
+import { inspectPickedFile } from './importFile';
+import { createProgressReporter } from './importProgress';
 import { runReleasingTransaction, withStagedFiles } from './storedFiles';
-
-async function inspectPickedFile(files, { uri, name }) {
-  const reader = await files.openUri(uri);
-  try {
-    const { byteCount } = reader;
-    const headBytes = await reader.read(0, Math.min(HEAD_BYTE_COUNT, byteCount));
-    return { byteCount, extension: detectAudioExtension({ fileName: name, headBytes, byteCount }) };
-  } finally {
-    await reader.close();
-  }
-}
 
 /** Only the device's player can tell whether it decodes a file. */
 async function measureDuration(session, uri) {
@@ -31,15 +22,25 @@ async function measureDuration(session, uri) {
 
 /**
  * Copies `pickedFile` into the library as the score's track. A file that cannot be played rejects
- * with an `ImportError`, leaves no record and keeps the score's previous track.
+ * with an `ImportError`, leaves no record and keeps the score's previous track. So does a
+ * cancellation through `reportProgress`, with an 'AbortError'.
  */
-export async function attachBackingTrack(storage, { session, scoreId, pickedFile }) {
-  const { byteCount, extension } = await inspectPickedFile(storage.files, pickedFile);
+export async function attachBackingTrack(
+  storage,
+  { session, scoreId, pickedFile },
+  reportProgress = createProgressReporter(),
+) {
+  const extension = detectAudioExtension(await inspectPickedFile(storage.files, pickedFile));
 
-  await withStagedFiles(storage, async ({ stageCopy }) => {
-    const stagedFile = await stageCopy({ uri: pickedFile.uri, byteCount }, extension);
+  await withStagedFiles(storage, async ({ stageFile }) => {
+    const stagedFile = await stageFile(
+      { extension, byteCount: pickedFile.byteCount },
+      (relativePath) =>
+        copyWithProgress(storage.files, { uri: pickedFile.uri, relativePath }, reportProgress),
+    );
     const uri = await storage.files.getUri(stagedFile.relativePath);
     const durationSeconds = await measureDuration(session, uri);
+    await reportProgress(1);
 
     await runReleasingTransaction(storage, async (transaction) => {
       await commitStagedFile(transaction, stagedFile);

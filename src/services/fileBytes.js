@@ -30,6 +30,23 @@ export async function readAllBytes(reader, maxBytes = Infinity) {
   }
 }
 
+/** Copies the file at `uri` to `relativePath`, awaiting `reportProgress` after each chunk. */
+export async function copyWithProgress(files, { uri, relativePath }, reportProgress) {
+  const reader = await files.openUri(uri);
+  let writer;
+  try {
+    writer = await files.openWriter(relativePath);
+    for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTES) {
+      const chunk = await reader.read(offset, Math.min(CHUNK_BYTES, reader.byteCount - offset));
+      await writer.write(chunk);
+      await reportProgress((offset + chunk.length) / reader.byteCount);
+    }
+  } finally {
+    await reader.close();
+    await writer?.close();
+  }
+}
+
 /** Creates or replaces the file at `relativePath` of the `files` adapter. */
 export async function writeAllBytes(files, relativePath, bytes) {
   const writer = await files.openWriter(relativePath);

@@ -1,15 +1,15 @@
-import { useState } from 'react';
-
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useAttachBackingTrack } from '../../hooks/useAttachBackingTrack';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { formatByteCount, formatDuration } from '../../lib/text/formatValues';
 import { removeBackingTrack } from '../../services/backingTracks';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../BottomSheet';
 import { EmptyListMessage } from '../EmptyListMessage';
 import { ListRow } from '../ListRow';
+import { ProgressFooter } from '../ProgressFooter';
 import { QueryContent } from '../QueryContent';
 import { RowGroup } from '../RowGroup';
 import { useBackingTrack } from './useBackingTrack';
@@ -42,14 +42,12 @@ export function BackingTrackSheet({ scoreId, onClose }) {
   const { requestConfirmation, runAction } = useFeedback();
   const attach = useAttachBackingTrack();
   const trackQuery = useBackingTrack(scoreId);
-  const [isAttaching, setIsAttaching] = useState(false);
+  const { fraction, runTask, cancelTask } = useCancellableTask();
 
   async function pickAndAttach() {
     const [pickedFile] = await documentPicker.pickFiles();
     if (!pickedFile) return;
-    setIsAttaching(true);
-    await attach({ id: scoreId }, pickedFile);
-    setIsAttaching(false);
+    await runTask((reportProgress) => attach({ id: scoreId }, pickedFile, reportProgress));
     await storage.files.deleteUri(pickedFile.uri);
   }
 
@@ -63,17 +61,17 @@ export function BackingTrackSheet({ scoreId, onClose }) {
     if (isConfirmed) await runAction(() => removeBackingTrack(storage, scoreId));
   }
 
-  function renderContent(track) {
-    const pickLabel = track ? 'Replace track' : 'Choose audio file';
+  function renderActions(track) {
+    if (fraction !== null) {
+      return <ProgressFooter label="Adding the track" fraction={fraction} onCancel={cancelTask} />;
+    }
     return (
       <>
-        <TrackSummary track={track} />
         <ActionButton
           isLarge
           variant={track ? 'secondary' : 'primary'}
           icon="folder-open-outline"
-          label={isAttaching ? 'Adding the track…' : pickLabel}
-          disabled={isAttaching}
+          label={track ? 'Replace track' : 'Choose audio file'}
           onPress={() => runAction(pickAndAttach, 'The file could not be opened.')}
         />
         {track && (
@@ -82,7 +80,6 @@ export function BackingTrackSheet({ scoreId, onClose }) {
             variant="danger"
             icon="trash-outline"
             label="Remove track"
-            disabled={isAttaching}
             onPress={() => confirmAndRemove(track)}
           />
         )}
@@ -92,7 +89,14 @@ export function BackingTrackSheet({ scoreId, onClose }) {
 
   return (
     <BottomSheet title="Backing track" onClose={onClose}>
-      <QueryContent query={trackQuery}>{renderContent}</QueryContent>
+      <QueryContent query={trackQuery}>
+        {(track) => (
+          <>
+            <TrackSummary track={track} />
+            {renderActions(track)}
+          </>
+        )}
+      </QueryContent>
     </BottomSheet>
   );
 }

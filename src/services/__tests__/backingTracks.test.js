@@ -10,6 +10,7 @@ import {
 import { getBackingTrack } from '../../storage/backingTracks';
 import { scoreTable } from '../../storage/tables';
 import { attachBackingTrack, removeBackingTrack, saveBackingTrackVolume } from '../backingTracks';
+import { createProgressReporter } from '../importProgress';
 
 async function getScoreId({ database }) {
   return (await scoreTable.selectRow(database, 'TRUE')).id;
@@ -19,11 +20,16 @@ async function getTrack(storage) {
   return getBackingTrack(storage.database, await getScoreId(storage));
 }
 
-async function attachFile(storage, name, { content = createToneWav(), loadStatus } = {}) {
+async function attachFile(storage, name, options = {}) {
+  const { content = createToneWav(), loadStatus, reportProgress } = options;
   const { session, audio } = createTestPlayback();
   audio.loadStatus = loadStatus ?? audio.loadStatus;
   const pickedFile = createPickedFile(name, content);
-  await attachBackingTrack(storage, { session, scoreId: await getScoreId(storage), pickedFile });
+  await attachBackingTrack(
+    storage,
+    { session, scoreId: await getScoreId(storage), pickedFile },
+    reportProgress,
+  );
 }
 
 async function createStorageWithTrack() {
@@ -77,6 +83,28 @@ test.each([
 
   await expect(attachFile(storage, 'Broken.mp3', options)).rejects.toMatchObject({
     code: 'damaged',
+  });
+
+  expect(await readStorageState(storage)).toEqual(stateBefore);
+});
+
+test('stores every byte of a track that spans several chunks', async () => {
+  const storage = await createStorageWithTrack();
+  const content = createToneWav({ durationSeconds: 20 });
+
+  await attachFile(storage, 'Long.wav', { content });
+
+  const storedBytes = storage.files.getBytes((await getTrack(storage)).relativePath);
+  expect(Buffer.compare(storedBytes, content)).toBe(0);
+});
+
+test('changes nothing when a replacement is cancelled', async () => {
+  const storage = await createStorageWithTrack();
+  const stateBefore = await readStorageState(storage);
+  const reportProgress = createProgressReporter({ signal: { aborted: true } });
+
+  await expect(attachFile(storage, 'Second.wav', { reportProgress })).rejects.toMatchObject({
+    name: 'AbortError',
   });
 
   expect(await readStorageState(storage)).toEqual(stateBefore);

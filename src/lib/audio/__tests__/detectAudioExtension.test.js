@@ -1,8 +1,10 @@
+import { detectFileKind } from '../../import/detectFileKind';
 import { detectAudioExtension } from '../detectAudioExtension';
 
 function detectFromHead(head, byteCount = 1000) {
   const headBytes = Buffer.from(head, 'latin1');
-  return detectAudioExtension({ fileName: 'track.ogg', headBytes, byteCount });
+  const kind = detectFileKind({ fileName: 'track.ogg', headBytes, byteCount });
+  return detectAudioExtension({ kind, headBytes });
 }
 
 test.each([
