@@ -11,6 +11,7 @@ import { microphone } from './adapters/microphone';
 import { openDatabase } from './adapters/openDatabase';
 import { pdf } from './adapters/pdf';
 import { sharing } from './adapters/sharing';
+import { typesetting } from './adapters/typesetting';
 
 const previewAdapters = {
   audio,
@@ -24,6 +25,7 @@ const previewAdapters = {
   openDatabase,
   pdf,
   sharing,
+  typesetting,
 };
 
 registerRootComponent(() => <App adapters={previewAdapters} />);

@@ -6,6 +6,7 @@ import { createFakeAudio, createFakeMicrophone } from './fakeAudio';
 import { createFakeCamera, createFakeIncomingFiles } from './fakeImportAdapters';
 import { createFakeKeyEvents } from './fakeKeyEvents';
 import { createFakePdf } from './fakePdf';
+import { createFakeTypesetting } from './fakeTypesetting';
 
 /** Returns fake adapters over `storage`, which comes from `createTestStorage`. */
 export function createFakeAdapters({ connection, files, cacheFiles }) {
@@ -25,6 +26,7 @@ export function createFakeAdapters({ connection, files, cacheFiles }) {
       saveFile: jest.fn(async () => true),
       printPdf: jest.fn(async () => {}),
     },
+    typesetting: createFakeTypesetting(),
   };
 }
 

@@ -10,6 +10,7 @@ import { microphone } from './microphone';
 import { openDatabase } from './openDatabase';
 import { pdf } from './pdf';
 import { sharing } from './sharing';
+import { typesetting } from './typesetting';
 
 export const deviceAdapters = {
   audio,
@@ -23,4 +24,5 @@ export const deviceAdapters = {
   openDatabase,
   pdf,
   sharing,
+  typesetting,
 };

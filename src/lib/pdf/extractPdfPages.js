@@ -18,7 +18,7 @@ function readPageContent({ node }) {
 }
 
 /** Removes from a page what refers to other pages, so that copying it brings none of them along. */
-function isolatePage(page) {
+export function isolatePage(page) {
   const { node } = page;
 
   // Scanners often give every page one dictionary that lists the images of the whole book.

@@ -1,25 +1,34 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { useAdapters } from '../../contexts/AdaptersContext';
+import { BackingTrackSwitch } from '../../components/sharing/BackingTrackSwitch';
+import { PdfRow } from '../../components/sharing/PdfRow';
+import { useBackingTracks } from '../../components/sharing/useBackingTracks';
+import { useExport } from '../../components/sharing/useExport';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { useStorage } from '../../contexts/StorageContext';
+import { useSettings } from '../../contexts/SettingsContext';
+import { describePdfView } from '../../lib/export/describePdfView';
 import { formatSetlistText } from '../../lib/setlists/formatSetlistText';
 import { exportGigset, exportSetlistText } from '../../services/setlistExports';
 
+/** Every way to send a setlist: to another Gigstave, as a PDF, on paper or as text. */
 export function SetlistExportSheet({ setlist, onClose }) {
-  const storage = useStorage();
-  const { sharing } = useAdapters();
   const { runAction, showMessage } = useFeedback();
+  const { settings } = useSettings();
+  const tracks = useBackingTracks(setlist.items.flatMap((item) => item.scoreId ?? []));
+  const [includesAudio, setIncludesAudio] = useState(false);
+  const exporter = useExport(onClose);
+  const disabled = exporter.isBusy;
 
-  function shareExport(writeExport) {
-    onClose();
-    runAction(
-      async () => sharing.shareFile(await writeExport(storage, setlist)),
-      'The setlist could not be exported. Check the free space and try again.',
-    );
+  function getPdfRowProps(kind) {
+    return {
+      disabled,
+      onShare: () => exporter.sharePdf({ kind, setlist }),
+      onPrint: () => exporter.printPdf({ kind, setlist }),
+    };
   }
 
   function copyText() {
@@ -31,32 +40,70 @@ export function SetlistExportSheet({ setlist, onClose }) {
   }
 
   return (
-    <BottomSheet title="Export setlist" onClose={onClose}>
-      <RowGroup isRaised title="For Gigstave">
-        <ListRow
-          icon="list-outline"
-          label="Setlist only"
-          detail="Order, keys and notes, as a .gigset file"
-          hasChevron
-          onPress={() => shareExport(exportGigset)}
-        />
-      </RowGroup>
-      <RowGroup isRaised title="For anyone">
-        <ListRow
-          icon="chatbubble-outline"
-          label="Copy as text"
-          detail="To paste into a chat"
-          hasChevron
-          onPress={copyText}
-        />
-        <ListRow
-          icon="document-text-outline"
-          label="Text file"
-          detail="The same list as a .txt file"
-          hasChevron
-          onPress={() => shareExport(exportSetlistText)}
-        />
-      </RowGroup>
-    </BottomSheet>
+    <>
+      <BottomSheet title="Export setlist" footer={exporter.footer} onClose={onClose}>
+        <RowGroup isRaised title="For Gigstave">
+          <ListRow
+            icon="albums-outline"
+            label="Setlist with scores"
+            detail="Music and markings, as a .gigpack file"
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.shareGigpack({ setlist, includesAudio })}
+          />
+          {tracks.length > 0 && (
+            <BackingTrackSwitch
+              tracks={tracks}
+              value={includesAudio}
+              disabled={disabled}
+              onChange={setIncludesAudio}
+            />
+          )}
+          <ListRow
+            icon="list-outline"
+            label="Setlist only"
+            detail="Order, keys and notes, as a .gigset file"
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.shareFile((storage) => exportGigset(storage, setlist))}
+          />
+        </RowGroup>
+        <RowGroup isRaised title="PDF and print">
+          <PdfRow
+            icon="musical-notes-outline"
+            label="All the music"
+            detail={describePdfView(settings)}
+            printLabel="Print all the music"
+            {...getPdfRowProps('setlist')}
+          />
+          <PdfRow
+            icon="reader-outline"
+            label="List for the floor"
+            detail="Titles and keys in large type"
+            printLabel="Print the list for the floor"
+            {...getPdfRowProps('floorList')}
+          />
+        </RowGroup>
+        <RowGroup isRaised title="Text">
+          <ListRow
+            icon="chatbubble-outline"
+            label="Copy as text"
+            detail="To paste into a chat"
+            hasChevron
+            disabled={disabled}
+            onPress={copyText}
+          />
+          <ListRow
+            icon="document-text-outline"
+            label="Text file"
+            detail="The same list as a .txt file"
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.shareFile((storage) => exportSetlistText(storage, setlist))}
+          />
+        </RowGroup>
+      </BottomSheet>
+      {exporter.captureElement}
+    </>
   );
 }

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { useSettings } from '../contexts/SettingsContext';
+import { useScore } from '../hooks/useScore';
+import { describePdfView } from '../lib/export/describePdfView';
+import { hasPdfPages } from '../lib/pages/pdfPages';
+import { BottomSheet } from './BottomSheet';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
+import { BackingTrackSwitch } from './sharing/BackingTrackSwitch';
+import { useBackingTracks } from './sharing/useBackingTracks';
+import { useExport } from './sharing/useExport';
+
+/** Shares or prints a score. The viewer passes the `viewOptions` and `setlistItem` that it shows. */
+export function ShareScoreSheet({ scoreId, viewOptions, setlistItem, onClose }) {
+  const { data: score } = useScore(scoreId);
+  const { settings } = useSettings();
+  const tracks = useBackingTracks([scoreId]);
+  const [includesAudio, setIncludesAudio] = useState(false);
+  const exporter = useExport(onClose);
+
+  const disabled = exporter.isBusy || !score;
+  const pdfOptions = { kind: 'score', scoreId, viewOptions, setlistItem };
+  const pdfView = score && !hasPdfPages(score) ? (viewOptions ?? settings) : {};
+
+  return (
+    <>
+      <BottomSheet
+        title={score ? `Share ${score.title}` : 'Share'}
+        footer={exporter.footer}
+        onClose={onClose}
+      >
+        <RowGroup isRaised title="For anyone">
+          <ListRow
+            icon="document-outline"
+            label="Share as PDF"
+            detail={describePdfView(pdfView)}
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.sharePdf(pdfOptions)}
+          />
+          <ListRow
+            icon="print-outline"
+            label="Print"
+            detail="The same pages, on paper"
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.printPdf(pdfOptions)}
+          />
+        </RowGroup>
+        <RowGroup isRaised title="For Gigstave">
+          <ListRow
+            icon="albums-outline"
+            label="Editable copy"
+            detail="The score and your markings, as a .gigpack file"
+            hasChevron
+            disabled={disabled}
+            onPress={() => exporter.shareGigpack({ score, includesAudio })}
+          />
+          {tracks.length > 0 && (
+            <BackingTrackSwitch
+              tracks={tracks}
+              value={includesAudio}
+              disabled={disabled}
+              onChange={setIncludesAudio}
+            />
+          )}
+        </RowGroup>
+      </BottomSheet>
+      {exporter.captureElement}
+    </>
+  );
+}
