@@ -34,6 +34,9 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testPathIgnorePatterns: ['<rootDir>/src/(lib|constants)/'],
     moduleNameMapper: {
+      // Metro bundles the source. The prebuilt copy has worklets that Reanimated 4 rejects.
+      '^react-native-draggable-flatlist$':
+        '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
       // Exported for `import` only, and Jest resolves `require`.
       '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
       // Jest would take the Node variant of what Metro resolves for the phone.

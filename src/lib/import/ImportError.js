@@ -1,8 +1,10 @@
+import { MAX_CAPTURE_PAGE_COUNT } from '../../constants/limits';
+
 /**
  * A refusal of an input. `message` is technical; `describeImportError` gives the user's text.
  *
  * `code` is one of: 'damaged', 'passwordLocked', 'tooLarge' (with `maxBytes` when the limit is a
- * size), 'textEncoding', 'noSongs', 'newerVersion', 'storageFull'.
+ * size), 'tooManyPages', 'textEncoding', 'noSongs', 'newerVersion', 'storageFull'.
  */
 export class ImportError extends Error {
   constructor(code, message, { cause, maxBytes } = {}) {
@@ -34,6 +36,8 @@ export function describeImportError(error, fileName) {
       return error.maxBytes
         ? `${fileName} is too large. The limit for this kind of file is ${error.maxBytes / 1e6} MB.`
         : `${fileName} holds more than Gigstave can open at once.`;
+    case 'tooManyPages':
+      return `A photo score can have up to ${MAX_CAPTURE_PAGE_COUNT} pages. Save these first, then start another.`;
     case 'textEncoding':
       return `Could not read the letters in ${fileName}. Save it again as UTF-8 and import that.`;
     case 'noSongs':
