@@ -1,3 +1,4 @@
+import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex } from '../../notation/pitches';
 import {
   cleanText,
   findChild,
@@ -70,6 +71,14 @@ function readFingering({ text }, { note }) {
   if (cleanText(text)) note.fingerings = [...(note.fingerings ?? []), cleanText(text)];
 }
 
+/** Where a file does not say, a turn's accidental is the lower note's if it makes a leading note. */
+function isLowerAuxiliary({ heads, symbols = [] }, alter) {
+  const { pitch } = heads.at(-1);
+  const lowerPitch = getPitchAtDiatonicIndex(getDiatonicIndex(pitch) - 1, alter);
+  const isLeadingNote = getMidiNumber(pitch) - getMidiNumber(lowerPitch) === 1;
+  return symbols.includes('mordent') || (symbols.includes('turn') && isLeadingNote);
+}
+
 const NOTATION_READERS = {
   // readNote reads a tie with its head.
   tied() {},
@@ -99,9 +108,12 @@ const NOTATION_READERS = {
   },
   'accidental-mark'(element, { note }, { warnings }) {
     const alter = lookUp(ALTERS_BY_ACCIDENTAL, element.text);
-    const isBelow = readIsBelow(element) ?? note.symbols?.includes('mordent');
-    if (alter === undefined || !note.heads) warnings.addOmission(element.name);
-    else note.auxiliaries = [...(note.auxiliaries ?? []), isBelow ? { alter, isBelow } : { alter }];
+    if (alter === undefined || !note.heads) {
+      warnings.addOmission(element.name);
+      return;
+    }
+    const isBelow = readIsBelow(element) ?? isLowerAuxiliary(note, alter);
+    note.auxiliaries = [...(note.auxiliaries ?? []), isBelow ? { alter, isBelow } : { alter }];
   },
 };
 

@@ -122,6 +122,15 @@ function isColliding(placed, entry) {
   return Math.max(gapBelow, gapAbove) < 2;
 }
 
+/** Returns how far right `placed` blocks `entry`. Its flag counts when the voices cross. */
+function getBlockingEdge({ vexNote, positions, stemDirection }, entry) {
+  const isUnderFlag =
+    stemDirection === UP &&
+    vexNote.hasFlag() &&
+    Math.max(...entry.positions) > Math.max(...positions);
+  return vexNote.getXShift() + vexNote.getVoiceShiftWidth() + (isUnderFlag ? FLAG_WIDTH + 3 : 0);
+}
+
 /** Moves a voice right where its heads would touch another's. Up stems keep the left column. */
 function separateVoices(entries) {
   const placedEntries = [];
@@ -130,7 +139,7 @@ function separateVoices(entries) {
     const { vexNote } = entry;
     const rightEdges = placedEntries
       .filter((placed) => isColliding(placed, entry))
-      .map((placed) => placed.vexNote.getXShift() + placed.vexNote.getVoiceShiftWidth());
+      .map((placed) => getBlockingEdge(placed, entry));
     if (rightEdges.length > 0) {
       vexNote.setXShift(Math.max(...rightEdges) + vexNote.getLeftDisplacedHeadPx() + 0.5);
     }

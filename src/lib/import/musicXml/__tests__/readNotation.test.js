@@ -105,6 +105,14 @@ describe('notes', () => {
     expect(voice.map(({ staffOffset }) => staffOffset)).toEqual([undefined, undefined, 1]);
   });
 
+  it("gives a turn's unplaced sharp to the leading note", () => {
+    const turnXml =
+      '<notations><ornaments><turn/><accidental-mark>sharp</accidental-mark></ornaments></notations>';
+    expect(readVoice(createNoteXml('G4', 12, turnXml))[0].auxiliaries).toEqual([
+      { alter: 1, isBelow: true },
+    ]);
+  });
+
   it('keeps named verses apart', () => {
     const lyrics =
       '<lyric number="1"><syllabic>begin</syllabic><text>Glo</text></lyric><lyric number="chorus"><text>Sing</text></lyric>';
