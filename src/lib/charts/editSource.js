@@ -34,16 +34,6 @@ export function insertKeyText(source, selection, key) {
 }
 
 /**
- * Returns the zero-based line of a position in `source`, and that line's text before the position.
- *
- * @example locateOffset('| C |\n| G |', 8) // { lineIndex: 1, textBefore: '| ' }
- */
-export function locateOffset(source, offset) {
-  const lines = source.slice(0, offset).split('\n');
-  return { lineIndex: lines.length - 1, textBefore: lines.at(-1) };
-}
-
-/**
  * Returns `nextSource` with a keystroke's smart punctuation changed back to what was typed. iOS
  * has a system setting for it that React Native cannot turn off. Pasted text is left as it is.
  *

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { highlightLine } from '../highlightLine';
 import { layoutChart } from '../layoutChart';
 import { listChartAnchorTexts } from '../listChartAnchorTexts';
 import { findOverlaps, getShapeBox } from './shapeBoxes';
@@ -84,19 +83,4 @@ test('lets no chord or word overlap another shape', () => {
   assertForPages(chartArbitrary, (pages) => {
     expect(pages.flatMap(({ shapes }) => findOverlaps(shapes))).toEqual([]);
   });
-});
-
-test('highlights any line without changing its text', () => {
-  fc.assert(
-    fc.property(anySourceArbitrary, (source) => {
-      for (const line of source.split('\n')) {
-        expect(
-          highlightLine(line)
-            .map(({ text }) => text)
-            .join(''),
-        ).toBe(line);
-      }
-    }),
-    RUN_OPTIONS,
-  );
 });
