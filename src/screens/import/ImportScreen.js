@@ -45,11 +45,15 @@ export function ImportScreen({ navigation, route }) {
   const photoCapture = usePhotoCapture();
   const draftPageCount = useCapturePages().data?.length ?? 0;
   const { entries } = importQueue;
-  const pickedFiles = route.params?.pickedFiles;
+  const { pickedFiles, finishedStep } = route.params ?? {};
 
   useEffect(() => {
     if (pickedFiles) actions.importFiles(pickedFiles);
   }, [actions, pickedFiles]);
+
+  useEffect(() => {
+    if (finishedStep) actions.finishStep(finishedStep);
+  }, [actions, finishedStep]);
 
   function chooseFiles() {
     const importChosenFiles = async () =>
@@ -115,12 +119,7 @@ export function ImportScreen({ navigation, route }) {
           contentContainerStyle={styles.content}
         />
       </View>
-      <ImportSheets
-        sheet={sheet}
-        queue={importQueue.queue}
-        onImportFiles={actions.importFiles}
-        onClose={() => setSheet(null)}
-      />
+      <ImportSheets sheet={sheet} actions={actions} onClose={() => setSheet(null)} />
     </ScreenLayout>
   );
 }

@@ -1,34 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { ScorePickerSheet } from '../../components/ScorePickerSheet';
-import { ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useAttachBackingTrack } from '../../hooks/useAttachBackingTrack';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { PasteLinkSheet } from './PasteLinkSheet';
 
 /** Shows the Import screen's open `sheet`, which is `{ name, entry? }` or null. */
-export function ImportSheets({ sheet, queue, onImportFiles, onClose }) {
+export function ImportSheets({ sheet, actions, onClose }) {
   const { showMessage } = useFeedback();
-  const navigation = useNavigation();
   const attachBackingTrack = useAttachBackingTrack();
 
   async function attachAudio([score]) {
-    const { id, pickedFile, result } = sheet.entry;
+    const { id, pickedFile } = sheet.entry;
     if (await attachBackingTrack(score, pickedFile)) {
-      queue.updateEntry(id, { result: { ...result, attachedTitle: score.title } });
+      actions.finishStep({ entryId: id, summary: `Backing track for “${score.title}”` });
     }
   }
 
   function openBook([score]) {
-    const { bookIndex } = sheet.entry.result;
-    if (hasPdfPages(score)) navigation.navigate(ROUTES.splitBook, { scoreId: score.id, bookIndex });
+    if (hasPdfPages(score)) actions.applyIndex(sheet.entry, score.id);
     else showMessage({ text: `“${score.title}” is not a PDF. Import the book, then choose it.` });
   }
 
   switch (sheet?.name) {
     case 'link':
-      return <PasteLinkSheet onSubmit={(file) => onImportFiles([file])} onClose={onClose} />;
+      return <PasteLinkSheet onSubmit={(file) => actions.importFiles([file])} onClose={onClose} />;
     case 'audioScore':
       return (
         <ScorePickerSheet

@@ -96,10 +96,6 @@ function describeResult(result, fileName) {
     const action = { name: 'addChart', label: 'Add chart' };
     return createNextStep('chart', `${result.unsavedTitle} · Not saved yet`, action);
   }
-  if (result.attachedTitle) {
-    const detail = `Backing track for “${result.attachedTitle}”`;
-    return { icon: 'headset-outline', status: STATUSES.added, detail, actions: [] };
-  }
   switch (result.kind) {
     case 'image':
       return {
@@ -139,7 +135,15 @@ function describeResult(result, fileName) {
  * Returns what the row of an import queue entry shows: `{ icon, status, detail, actions, scoreId? }`.
  * An action's `name` is a key of `useEntryActions`.
  */
-export function describeEntry({ status, pickedFile, result, error }) {
+export function describeEntry({ status, pickedFile, result, error, stepSummary }) {
+  if (stepSummary) {
+    return {
+      icon: 'checkmark-done-outline',
+      status: STATUSES.added,
+      detail: stepSummary,
+      actions: [],
+    };
+  }
   if (status === 'done') return describeResult(result, pickedFile.name);
   const canRetry = status === 'cancelled' || (status === 'failed' && error.code === 'storageFull');
   return {
@@ -166,7 +170,8 @@ export function isUnsavedChart({ status, result }) {
 }
 
 /** Returns 'chart' or 'setlist' while the user can still switch an entry's kind, otherwise null. */
-export function getSwitchableKind({ status, options, result }) {
+export function getSwitchableKind({ status, options, result, stepSummary }) {
+  if (stepSummary) return null;
   if (status === 'failed') return options.textKind ?? null;
   return status === 'done' && result.isSwitchable ? result.kind : null;
 }

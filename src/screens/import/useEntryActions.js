@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { ROUTES } from '../../constants/routes';
@@ -10,8 +10,16 @@ import { getTitleFromFileName } from '../../lib/text/fileNames';
  */
 export function useEntryActions(queue, openSheet) {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
 
   return useMemo(() => {
+    // The screen reports back to the entry's card through `useImportStep`.
+    function openStep(routeName, entry, params) {
+      const hasOtherFiles = queue.getEntries().length > 1;
+      const importStep = { routeKey, entryId: entry.id, hasOtherFiles };
+      navigation.navigate(routeName, { ...params, importStep });
+    }
+
     const actions = {
       openScore: (scoreId) => navigation.navigate(ROUTES.viewer, { scoreId }),
       retry: ({ id }) => queue.rerunEntry(id),
@@ -22,11 +30,15 @@ export function useEntryActions(queue, openSheet) {
         queue.rerunEntry(id, { copiedIndexes: result.duplicates.map(({ index }) => index) }),
       chooseAudioScore: (entry) => openSheet({ name: 'audioScore', entry }),
       chooseBook: (entry) => openSheet({ name: 'book', entry }),
-      openArchive: ({ pickedFile }) => navigation.navigate(ROUTES.archiveImport, { pickedFile }),
-      splitBook: ({ result }) =>
-        navigation.navigate(ROUTES.splitBook, { scoreId: result.addedScores[0].id }),
-      matchSetlists: ({ result }) =>
-        navigation.navigate(ROUTES.setlistMatch, { setlistDrafts: result.setlistDrafts }),
+      applyIndex: (entry, scoreId) =>
+        openStep(ROUTES.splitBook, entry, { scoreId, bookIndex: entry.result.bookIndex }),
+      openArchive: (entry) =>
+        openStep(ROUTES.archiveImport, entry, { pickedFile: entry.pickedFile }),
+      splitBook: (entry) =>
+        openStep(ROUTES.splitBook, entry, { scoreId: entry.result.addedScores[0].id }),
+      matchSetlists: (entry) =>
+        openStep(ROUTES.setlistMatch, entry, { setlistDrafts: entry.result.setlistDrafts }),
+      finishStep: ({ entryId, summary }) => queue.updateEntry(entryId, { stepSummary: summary }),
       openSetlist: ({ result }) =>
         navigation.popTo(ROUTES.tabs, {
           screen: ROUTES.setlists,
@@ -53,5 +65,5 @@ export function useEntryActions(queue, openSheet) {
     }
 
     return { ...actions, importFiles };
-  }, [navigation, openSheet, queue]);
+  }, [navigation, openSheet, queue, routeKey]);
 }

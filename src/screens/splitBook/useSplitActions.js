@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useStorage } from '../../contexts/StorageContext';
+import { useImportStep } from '../../hooks/useImportStep';
 import { describeImportError } from '../../lib/import/ImportError';
 import { formatCount } from '../../lib/text/formatValues';
 import { readBookIndex, splitBook } from '../../services/splitBook';
@@ -16,6 +17,7 @@ export function useSplitActions(book, split) {
   const { requestConfirmation, runAction, showMessage } = useFeedback();
   const navigation = useNavigation();
   const storage = useStorage();
+  const { finishImportStep } = useImportStep();
   const [isSaved, setIsSaved] = useState(false);
   const { validSongs } = split;
 
@@ -49,7 +51,9 @@ export function useSplitActions(book, split) {
   function saveSongs(keepsBook) {
     return runAction(async () => {
       await splitBook(storage, book.id, { songs: validSongs, keepsBook });
-      showMessage({ text: `Added ${formatCount(validSongs.length, 'song')} from “${book.title}”` });
+      const summary = `Added ${formatCount(validSongs.length, 'song')} from “${book.title}”`;
+      showMessage({ text: summary });
+      finishImportStep(summary);
       setIsSaved(true);
     });
   }

@@ -1,0 +1,22 @@
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+
+/**
+ * Links a screen to the Import card that opened it, through the route's `importStep`:
+ * `{ routeKey, entryId, hasOtherFiles }`. `finishImportStep(summary)` replaces the card's buttons
+ * with `summary`, and does nothing on a screen that was opened another way.
+ */
+export function useImportStep() {
+  const navigation = useNavigation();
+  const importStep = useRoute().params?.importStep;
+
+  function finishImportStep(summary) {
+    if (!importStep) return;
+    const finishedStep = { entryId: importStep.entryId, summary };
+    navigation.dispatch({
+      ...CommonActions.setParams({ finishedStep }),
+      source: importStep.routeKey,
+    });
+  }
+
+  return { importStep, finishImportStep };
+}
