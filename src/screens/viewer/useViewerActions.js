@@ -92,6 +92,7 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
     openPageOrder: createOpener('pageOrder'),
     openPosition: song.item ? createOpener('songList') : toggleControls,
     openRequest: createOpener('request'),
+    openShare: createOpener('share'),
     openSongList: createOpener('songList'),
     openTuner: createOpener('tuner'),
   };

@@ -115,7 +115,9 @@ export function ControlPanel({ performance, isWide, isAutoScrolling, actions }) 
           {autoScroll}
         </View>
       )}
-      {song.score && <BackingTrackBar scoreId={song.score.id} />}
+      {song.score && (
+        <BackingTrackBar scoreId={song.score.id} onReplace={actions.openBackingTrack} />
+      )}
       {!isWide && songTiles && <View style={styles.row}>{songTiles}</View>}
       <View style={styles.row}>
         {isWide && songTiles}

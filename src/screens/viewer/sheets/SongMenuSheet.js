@@ -20,6 +20,7 @@ export function SongMenuSheet({ song, actions, onClose }) {
     score && { icon: 'list-outline', label: 'Add to setlist', onPress: actions.openAddToSetlist },
     status === 'placeholder' &&
       song.item && { icon: 'link', label: 'Link to a score', onPress: actions.openLink },
+    status === 'ready' && { icon: 'share-outline', label: 'Share', onPress: actions.openShare },
     { icon: 'metronome', label: 'Metronome', onPress: actions.openMetronome },
     { icon: 'book-outline', label: 'Display', onPress: actions.openDisplay },
   ].filter(Boolean);

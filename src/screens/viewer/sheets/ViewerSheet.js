@@ -7,6 +7,7 @@ import { MetronomeSheet } from '../../../components/metronome/MetronomeSheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { ScoreDetailsSheet } from '../../../components/ScoreDetailsSheet';
 import { ScorePickerSheet } from '../../../components/ScorePickerSheet';
+import { ShareScoreSheet } from '../../../components/ShareScoreSheet';
 import { TunerSheet } from '../../../components/tuner/TunerSheet';
 import { getSongKey, isTransposable } from '../../../lib/viewer/songs';
 import { CropEditor } from '../crop/CropEditor';
@@ -110,6 +111,15 @@ export function ViewerSheet({ name, setlistName, performance, actions }) {
       return <ScoreDetailsSheet scoreId={scoreId} onClose={onClose} />;
     case 'backingTrack':
       return <BackingTrackSheet scoreId={scoreId} onClose={onClose} />;
+    case 'share':
+      return (
+        <ShareScoreSheet
+          scoreId={scoreId}
+          viewOptions={song.viewOptions}
+          setlistItem={song.item}
+          onClose={onClose}
+        />
+      );
     case 'addToSetlist':
       return <AddToSetlistSheet scoreIds={[scoreId]} onClose={onClose} />;
     default:
