@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { FloatingMetronomeControl } from '../components/metronome/FloatingMetronomeControl';
 import { ROUTES } from '../constants/routes';
 import { useColors } from '../contexts/ThemeContext';
 import { ArchiveImportScreen } from '../screens/archiveImport/ArchiveImportScreen';
@@ -49,6 +50,15 @@ function createNavigationTheme(colors) {
   };
 }
 
+function renderStackLayout({ children, state, navigation }) {
+  return (
+    <>
+      {children}
+      <FloatingMetronomeControl state={state} navigation={navigation} />
+    </>
+  );
+}
+
 /** The tabs, and the full-screen routes above them. */
 export function RootNavigator() {
   const colors = useColors();
@@ -59,7 +69,7 @@ export function RootNavigator() {
       <StatusBar style={colors.isDark ? 'light' : 'dark'} />
       {/* Sheets render here, where every provider reaches them. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator layout={renderStackLayout} screenOptions={{ headerShown: false }}>
           <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
           <Stack.Screen
             name={ROUTES.viewer}

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { FloatingMetronomeControl } from '../components/metronome/FloatingMetronomeControl';
 import { ROUTES } from '../constants/routes';
 import { useIncomingFiles } from '../hooks/useIncomingFiles';
 import { ScoreLibraryScreen } from '../screens/library/ScoreLibraryScreen';
@@ -25,7 +24,6 @@ export function TabNavigator() {
         <Tabs.Screen name={ROUTES.setlists} component={SetlistsScreen} />
         <Tabs.Screen name={ROUTES.tools} component={ToolsScreen} />
       </Tabs.Navigator>
-      <FloatingMetronomeControl />
       <ResumeSetDialog />
     </>
   );

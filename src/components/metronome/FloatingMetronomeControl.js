@@ -1,4 +1,3 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,18 +14,24 @@ import { useMetronomeValue } from './useMetronomeOptions';
 
 // These screens show the metronome themselves.
 const ROUTES_WITH_METRONOME = [ROUTES.tools, ROUTES.viewer];
+// These screens have keys or tools along the bottom edge.
+const EDITOR_ROUTES = [ROUTES.chartEditor, ROUTES.manuscriptEditor, ROUTES.capture];
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 88;
 
 function getFocusedRouteName(state) {
   const route = state.routes[state.index];
   return route.state?.index === undefined ? route.name : getFocusedRouteName(route.state);
 }
 
-/** Shows a running click above the tab bar. It opens the metronome or stops it. */
-export function FloatingMetronomeControl() {
+/**
+ * Shows a running click over the root stack, whose `state` and `navigation` it takes. It stops the
+ * click, and over the tabs it also opens the metronome.
+ */
+export function FloatingMetronomeControl({ state, navigation }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
-  const routeName = useNavigationState(getFocusedRouteName);
+  const routeName = getFocusedRouteName(state);
   const { metronome } = usePlayback();
   const isRunning = useMetronomeValue('isRunning');
   const tempoBpm = useMetronomeValue('tempoBpm');
@@ -34,22 +39,35 @@ export function FloatingMetronomeControl() {
 
   if (!isRunning || ROUTES_WITH_METRONOME.includes(routeName)) return null;
 
-  const bottom = insets.bottom + SIZE.tabBarHeight + SPACE.md;
+  const position = EDITOR_ROUTES.includes(routeName)
+    ? { top: '40%', right: insets.right + SPACE.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET, left: insets.left + SPACE.md };
+  const summary = (
+    <View style={styles.summary}>
+      <Icon name="metronome" color="onAccentColor" />
+      <View style={styles.readout}>
+        <ThemedText variant="label" color="onAccentColor" isTabular>
+          {tempoBpm} BPM
+        </ThemedText>
+        <BeatDots beatCount={beatCount} size={7} color="onAccentColor" />
+      </View>
+    </View>
+  );
+  // From any other screen, opening the Tools tab would close an import or a set in progress.
+  const isOverTabs = state.routes[state.index].name === ROUTES.tabs;
+
   return (
-    <View style={[styles.pill, { bottom, left: insets.left + SPACE.md }]}>
-      <PressableArea
-        aria-label={`Open metronome, ${tempoBpm} BPM`}
-        onPress={() => navigation.navigate(ROUTES.tabs, { screen: ROUTES.tools }, { pop: true })}
-        style={styles.summary}
-      >
-        <Icon name="metronome" color="onAccentColor" />
-        <View style={styles.readout}>
-          <ThemedText variant="label" color="onAccentColor" isTabular>
-            {tempoBpm} BPM
-          </ThemedText>
-          <BeatDots beatCount={beatCount} size={7} color="onAccentColor" />
-        </View>
-      </PressableArea>
+    <View style={[styles.pill, position]}>
+      {isOverTabs ? (
+        <PressableArea
+          aria-label={`Open metronome, ${tempoBpm} BPM`}
+          onPress={() => navigation.navigate(ROUTES.tabs, { screen: ROUTES.tools })}
+        >
+          {summary}
+        </PressableArea>
+      ) : (
+        summary
+      )}
       <IconButton
         icon="stop"
         label="Stop metronome"
@@ -71,6 +89,12 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.round,
       boxShadow: `0 6px 18px ${colors.backdropColor}`,
     },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingLeft: SPACE.md },
+    summary: {
+      minHeight: SIZE.stageControl,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.sm,
+      paddingLeft: SPACE.md,
+    },
     readout: { alignItems: 'center', gap: 3 },
   });

@@ -66,11 +66,11 @@ const createStyles = (colors) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      backgroundColor: colors.raisedBackground,
+      backgroundColor: colors.isDark ? colors.raisedBackground : colors.cardBackground,
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.badge,
       borderWidth: SIZE.hairline,
     },
-    blackKey: { backgroundColor: colors.screenBackground },
+    blackKey: { backgroundColor: colors.isDark ? colors.screenBackground : colors.trackColor },
     selectedKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
   });

@@ -165,6 +165,15 @@ describe('metronome', () => {
     expect(screen.queryByRole('button', { name: 'Stop metronome' })).toBeNull();
   });
 
+  test('is stopped from Settings by the floating control', async () => {
+    const { audio } = await startMetronome();
+    await act(async () => press('button', 'Settings'));
+
+    press('button', 'Stop metronome');
+
+    expect(audio.getPlayers()).toEqual([]);
+  });
+
   test('keeps running when the floating control opens it', async () => {
     const { audio } = await startMetronome();
     await act(async () => press('tab', 'Library'));
