@@ -16,9 +16,10 @@ const PLAY_BUTTON_SIZE = 48;
 
 /**
  * The controls of the track that `useSongPlayback` has loaded, or nothing when the score has none.
+ * `onReplace` is offered for a missing or damaged file.
  * No control is focusable, because on Android it would take the pedal's arrow keys.
  */
-export function BackingTrackBar({ scoreId }) {
+export function BackingTrackBar({ scoreId, onReplace }) {
   const styles = useStyles(createStyles);
   const { trackPlayer } = usePlayback();
   const track = useBackingTrack(scoreId).data;
@@ -45,6 +46,12 @@ export function BackingTrackBar({ scoreId }) {
           label="Try again"
           focusable={false}
           onPress={() => trackPlayer.open(track)}
+        />
+        <IconButton
+          icon="folder-open-outline"
+          label="Replace track"
+          focusable={false}
+          onPress={onReplace}
         />
       </View>
     );
