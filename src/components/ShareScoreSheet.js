@@ -52,7 +52,7 @@ export function ShareScoreSheet({ scoreId, viewOptions, setlistItem, onClose }) 
           <ListRow
             icon="albums-outline"
             label="Editable copy"
-            detail="The score and your markings, as a .gigpack file"
+            detail="Music and markings, as a .gigpack file"
             hasChevron
             disabled={disabled}
             onPress={() => exporter.shareGigpack({ score, includesAudio })}

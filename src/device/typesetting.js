@@ -42,6 +42,7 @@ function TextCapture({ text, fontFamily, color, pixelSize, onCapture, onError })
         collapsable={false}
         testID="text-capture"
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.line}
       >
         <Text
           allowFontScaling={false}
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
     left: -2 * STAGE_WIDTH,
     width: STAGE_WIDTH,
     alignItems: 'flex-start',
-    pointerEvents: 'none',
   },
+  // A view without an area cannot be captured, and some characters have no width.
+  line: { minWidth: 1 },
 });

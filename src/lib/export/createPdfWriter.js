@@ -6,14 +6,27 @@ import { formatNumbers } from './convertSvgPath';
 import { createCanvas } from './createCanvas';
 import { createPageEmbedder } from './createPageEmbedder';
 import { createTextPainter } from './createTextPainter';
+import { A4_PAGE_HEIGHT } from './textBlocks';
 
 // The sides of A4.
 const PORTRAIT_WIDTH_POINTS = 595.28;
 const LANDSCAPE_WIDTH_POINTS = 841.89;
 
-// A crop leaves no margin, and printers cannot reach the edge of the paper.
-const CROP_MARGIN = 40;
+// Generated and cropped pages fill their width, and printers cannot reach the edge of the paper.
+const PRINT_MARGIN = 36;
+const TEXT_DESCENT = 0.3;
 const NO_HEADER = { height: 0, shapes: [] };
+
+function getPaperLayout({ kind, cropBox }, contentHeight) {
+  const margin = kind === 'pdf' && !cropBox ? 0 : PRINT_MARGIN;
+  const width = PAGE_WIDTH + 2 * margin;
+  const minHeight = kind === 'pdf' ? 0 : (width * A4_PAGE_HEIGHT) / PAGE_WIDTH;
+  return { margin, width, height: Math.max(contentHeight + 2 * margin, minHeight) };
+}
+
+function isTextOutside({ type, y, size }, box) {
+  return type === 'text' && (y + size * TEXT_DESCENT < box.y || y - size > box.y + box.height);
+}
 
 function addOutline({ context, catalog }, bookmarks) {
   const outlineReference = context.nextRef();
@@ -35,7 +48,7 @@ function addOutline({ context, catalog }, bookmarks) {
 
 /**
  * Resolves to a writer of one PDF. `typesetter` is the second argument of `createTextPainter`.
- * Every page is as wide as A4, and as tall as its content.
+ * Every page is as wide as A4, and grows in height to hold its insertions.
  *
  * @example const writer = await createPdfWriter('Avalon', typesetter);
  * await writer.addShapePage({ height: 1414, shapes });
@@ -62,9 +75,11 @@ export async function createPdfWriter(title, typesetter) {
     canvas.saveToPage(pdfDocument.addPage([width * scale, height * scale]));
   }
 
-  async function createShapeForm(page) {
+  async function createShapeForm(page, sourceBox) {
     const canvas = createCanvas(pdfDocument.context);
-    await drawShapes(canvas, page.shapes);
+    // Clipped text would still be found by a search, once for each segment.
+    const shapes = page.shapes.filter((shape) => !isTextOutside(shape, sourceBox));
+    await drawShapes(canvas, shapes);
     return canvas.saveAsForm(page);
   }
 
@@ -80,14 +95,15 @@ export async function createPdfWriter(title, typesetter) {
      * PDF needs the `sourceForm` that its page embedder returned.
      */
     async addComposedPage({ page, height, segments, shapes }, { sourceForm, header = NO_HEADER }) {
-      const form = sourceForm ?? (await createShapeForm(page));
-      const margin = page.cropBox ? CROP_MARGIN : 0;
-      const size = { width: PAGE_WIDTH + 2 * margin, height: header.height + height + 2 * margin };
+      const { margin, ...size } = getPaperLayout(page, header.height + height);
       await addPage(size, async (canvas) => {
+        canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
         await drawShapes(canvas, header.shapes);
-        canvas.write(`1 0 0 1 ${formatNumbers([margin, margin + header.height])} cm`);
+        canvas.write(`1 0 0 1 0 ${formatNumbers([header.height])} cm`);
+        canvas.write(`0 0 ${formatNumbers([PAGE_WIDTH, height])} re W n`);
         for (const { kind, top, scale, sourceBox } of segments) {
           if (kind !== 'source') continue;
+          const form = sourceForm ?? (await createShapeForm(page, sourceBox));
           const offset = [-sourceBox.x * scale, top - sourceBox.y * scale];
           canvas.drawXObject(form, [scale, 0, 0, scale, ...offset], sourceBox);
         }

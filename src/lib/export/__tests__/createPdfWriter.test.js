@@ -1,0 +1,91 @@
+import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
+
+import { createFakeTypesetter } from '../../../../testing/fakeTypesetting';
+import { PDF_PAGE, PDF_SCORE } from '../../../../testing/markFixtures';
+import { readPdfContent } from '../../../../testing/pdfContent';
+import { EMPTY_MARKS } from '../../annotations/marks';
+import { loadPdfDocument } from '../../import/readPdf';
+import { composePage } from '../../pages/composePage';
+import { createPdfWriter } from '../createPdfWriter';
+
+async function writeTexts(...texts) {
+  const typesetter = createFakeTypesetter();
+  const writer = await createPdfWriter('Test', typesetter);
+  const shapes = texts.map((text) => ({ type: 'text', text, x: 0, y: 50, size: 20, font: 'bold' }));
+  await writer.addShapePage({ height: 1414, shapes });
+  const capturedTexts = typesetter.captureText.mock.calls.map(([{ text }]) => text);
+  return { capturedTexts, ...(await readPdfContent(await writer.save())) };
+}
+
+/** Resolves to the content of an export of the first page of the PDF that `fillDocument` builds. */
+async function exportFirstPage(fillDocument) {
+  const sourceDocument = await PDFDocument.create();
+  fillDocument(sourceDocument);
+  const writer = await createPdfWriter('Test', createFakeTypesetter());
+  const embedPage = writer.createPageEmbedder(await loadPdfDocument(await sourceDocument.save()));
+  const composedPage = await composePage(PDF_PAGE, { score: PDF_SCORE, marks: EMPTY_MARKS });
+  await writer.addComposedPage(composedPage, { sourceForm: await embedPage(0) });
+  return readPdfContent(await writer.save());
+}
+
+function createForm({ context }, content) {
+  return context.register(context.stream(content, { Subtype: 'Form', BBox: [0, 0, 10, 10] }));
+}
+
+function addStampedPage(sourceDocument, flags) {
+  const { context } = sourceDocument;
+  const appearances = { N: createForm(sourceDocument, '% stamp') };
+  const stamp = { Subtype: 'Stamp', Rect: [100, 200, 120, 220], F: flags, AP: appearances };
+  sourceDocument.addPage().node.addAnnot(context.register(context.obj(stamp)));
+}
+
+test.each(['Inês', 'Калинка', 'Μισιρλού', 'Play in B♭'])(
+  'writes %s without an image',
+  async (text) => {
+    expect((await writeTexts(text)).capturedTexts).toEqual([]);
+  },
+);
+
+test.each(['さくら', 'Hava הבה', 'لما بدا', 'ลอยกระทง', 'Encore 🎉', 'q\u0303'])(
+  'has the system draw the whole of %s',
+  async (text) => {
+    expect((await writeTexts(text)).capturedTexts).toEqual([text]);
+  },
+);
+
+test('captures a repeated line once', async () => {
+  expect((await writeTexts('さくら', 'さくら')).capturedTexts).toHaveLength(1);
+});
+
+test('keeps the characters of a captured line for search', async () => {
+  expect((await writeTexts('さくら')).content).toContain(String(PDFHexString.fromText('さくら')));
+});
+
+test('exports a blank page', async () => {
+  const { pdfDocument } = await exportFirstPage((sourceDocument) => sourceDocument.addPage());
+  expect(pdfDocument.getPageCount()).toBe(1);
+});
+
+test('leaves out the images of other pages that share its resources', async () => {
+  const { content } = await exportFirstPage((book) => {
+    const { context } = book;
+    const xObjects = { Own: createForm(book, '% own'), Other: createForm(book, '% other') };
+    const resources = context.register(context.obj({ XObject: xObjects }));
+    for (const name of Object.keys(xObjects)) {
+      const { node } = book.addPage();
+      node.set(PDFName.of('Resources'), resources);
+      node.set(PDFName.of('Contents'), context.register(context.stream(`/${name} Do`)));
+    }
+  });
+  expect(content.match(/% (own|other)/g)).toEqual(['% own']);
+});
+
+test('draws an annotation of the source file in its rectangle', async () => {
+  const { content } = await exportFirstPage((sourceDocument) => addStampedPage(sourceDocument, 4));
+  expect(content).toMatch(/2 0 0 2 100 200 cm\s+\/Annotation\S* Do/);
+});
+
+test('leaves out a hidden annotation of the source file', async () => {
+  const { content } = await exportFirstPage((sourceDocument) => addStampedPage(sourceDocument, 2));
+  expect(content).not.toContain('% stamp');
+});
