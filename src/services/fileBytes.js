@@ -1,6 +1,6 @@
 import { assertByteLimit } from '../lib/import/ImportError';
 
-const CHUNK_BYTES = 256 * 1024;
+export const CHUNK_BYTES = 256 * 1024;
 // File handles are synchronous on the phone, so long transfers must let the UI run.
 const MAX_BLOCKING_MS = 12;
 

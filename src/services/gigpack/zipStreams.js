@@ -1,4 +1,5 @@
 import {
+  configure,
   Reader,
   Uint8ArrayReader,
   Uint8ArrayWriter,
@@ -8,9 +9,12 @@ import {
 
 import { MAX_ARCHIVE_ENTRY_COUNT } from '../../constants/limits';
 import { ImportError } from '../../lib/import/ImportError';
+import { CHUNK_BYTES } from '../fileBytes';
 
 // Hermes has no workers and no native compression, and PDFs and audio are compressed already.
 const ZIP_OPTIONS = { useWebWorkers: false, level: 0 };
+
+configure({ chunkSize: CHUNK_BYTES });
 
 /** Adapts a reader of the file adapter to zip.js. */
 class RangeReader extends Reader {
