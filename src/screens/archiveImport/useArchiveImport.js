@@ -6,6 +6,7 @@ import { getMetronomeOptions, usePlayback } from '../../contexts/PlaybackContext
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useImportStep } from '../../hooks/useImportStep';
 import { parseSettings } from '../../lib/settings';
 
 /**
@@ -17,6 +18,7 @@ export function useArchiveImport(pickedFile) {
   const storage = useStorage();
   const { updateSettings } = useSettings();
   const { metronome } = usePlayback();
+  const { importStep, finishImportStep } = useImportStep();
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const [plan, setPlan] = useState(null);
   const [result, setResult] = useState(null);
@@ -36,9 +38,13 @@ export function useArchiveImport(pickedFile) {
       return restoreGigpack(storage, { uri, plan: checkedPlan, declinedIds }, reportProgress);
     });
     if (!restored) return;
+    finishImportStep('Added to your library');
     if (restoresSettings) restoreSettings(checkedPlan.manifest);
     if (restored.setlistDraft) {
-      navigation.replace(ROUTES.setlistMatch, { setlistDrafts: [restored.setlistDraft] });
+      navigation.replace(ROUTES.setlistMatch, {
+        setlistDrafts: [restored.setlistDraft],
+        importStep,
+      });
     } else {
       setResult(restored);
     }
