@@ -66,7 +66,7 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
       role="heading"
       variant={isShort ? 'heading' : 'pageTitle'}
       numberOfLines={2}
-      style={styles.title}
+      style={[styles.title, !isWide && !isShort && styles.narrowTitle]}
     >
       {setlist.name}
     </ThemedText>
@@ -127,9 +127,10 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   wideHeader: { paddingHorizontal: SPACE.lg },
   topRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, minHeight: 60 },
-  topRowFill: { flex: 1 },
+  topRowFill: { flex: 1, paddingVertical: SPACE.xs },
   backButton: { marginLeft: -SPACE.md },
   title: { marginRight: SPACE.xs },
+  narrowTitle: { fontSize: 24, lineHeight: 30 },
   wideDetails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
@@ -19,6 +19,7 @@ function getRowKey({ item }) {
 /** The draggable songs and headings. The row callbacks must be stable, since rows are memoised. */
 export function SetlistItemList({ items, hasColumns, onMove, onPerform, onEdit, onChooseScore }) {
   const rows = useMemo(() => listSetlistRows(items), [items]);
+  const [isDragging, setIsDragging] = useState(false);
 
   const renderRow = useCallback(
     ({ item: row, drag, isActive }) => {
@@ -37,6 +38,11 @@ export function SetlistItemList({ items, hasColumns, onMove, onPerform, onEdit, 
     [hasColumns, onChooseScore, onEdit, onPerform],
   );
 
+  function endDrag({ from, to }) {
+    setIsDragging(false);
+    onMove(from, to);
+  }
+
   return (
     <DraggableFlatList
       data={rows}
@@ -45,7 +51,10 @@ export function SetlistItemList({ items, hasColumns, onMove, onPerform, onEdit, 
       activationDistance={ACTIVATION_DISTANCE}
       initialNumToRender={14}
       windowSize={WINDOW_SIZE}
-      onDragEnd={({ from, to }) => onMove(from, to)}
+      // The scroll view's own gesture would otherwise win a fast first move and strand the row.
+      enabled={!isDragging}
+      onDragBegin={() => setIsDragging(true)}
+      onDragEnd={endDrag}
       containerStyle={styles.container}
       contentContainerStyle={[styles.content, hasColumns && styles.wideContent]}
     />

@@ -13,7 +13,7 @@ import { DragHandle } from './DragHandle';
 
 function Subtitle({ item: { score, capoFret } }) {
   const fret = capoFret ?? score?.capoFret;
-  const parts = [score ? score.composer : 'Placeholder · not in library', fret && `Capo ${fret}`];
+  const parts = [fret && `Capo ${fret}`, score ? score.composer : 'Placeholder · not in library'];
   const text = parts.filter(Boolean).join(' · ');
   if (text === '') return null;
   return (
@@ -160,7 +160,7 @@ const createStyles = (colors) =>
       minHeight: SIZE.stageControl,
       paddingVertical: SPACE.sm,
     },
-    number: { minWidth: SIZE.touchTarget, textAlign: 'center' },
+    number: { minWidth: SIZE.touchTarget, paddingHorizontal: SPACE.sm, textAlign: 'center' },
     texts: { flex: 1 },
     note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     noteText: { flexShrink: 1 },
