@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { groupSetlistsByDate } from '../lib/setlists/eventDates';
 import { getSetlist, listSetlists } from '../storage/setlists';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -15,4 +17,17 @@ export function useSetlist(setlistId) {
   return useDatabaseQuery(['setlist', setlistId], (database) =>
     setlistId ? getSetlist(database, setlistId) : null,
   );
+}
+
+/**
+ * Returns a function that reloads a setlist and the list of setlists. Their queries rest while
+ * another screen covers them, and would otherwise show the old songs for a moment on return.
+ */
+export function useReloadSetlist() {
+  const queryClient = useQueryClient();
+  return (setlistId) =>
+    Promise.all([
+      queryClient.refetchQueries({ queryKey: ['setlists'] }),
+      queryClient.refetchQueries({ queryKey: ['setlist', setlistId] }),
+    ]);
 }

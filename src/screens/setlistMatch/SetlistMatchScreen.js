@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useImportStep } from '../../hooks/useImportStep';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { findScoreIds, listScoreSummaries } from '../../storage/scoreSearch';
 import { getSetlist } from '../../storage/setlists';
@@ -31,6 +32,7 @@ async function loadMatchContext(database, setlistId) {
 export function SetlistMatchScreen({ navigation, route }) {
   const { setlistDrafts: fileDrafts, setlistId } = route.params ?? {};
   const { requestConfirmation } = useFeedback();
+  const { importStep, finishImportStep } = useImportStep();
   const saveMatch = useSaveMatch(setlistId);
   const pastedText = usePastedText({ readsClipboard: !fileDrafts });
   const [pastedDraft, setPastedDraft] = useState(null);
@@ -73,7 +75,9 @@ export function SetlistMatchScreen({ navigation, route }) {
   async function saveDraft(fields) {
     const savedId = await saveMatch({ ...fields, eventDate: draft.eventDate });
     if (!savedId) return;
+    finishImportStep(`Saved as setlist “${fields.name}”`);
     if (hasNextDraft) showNextDraft();
+    else if (importStep?.hasOtherFiles) navigation.popTo(ROUTES.import, {}, { merge: true });
     else navigation.popTo(ROUTES.tabs, { screen: ROUTES.setlists, params: { setlistId: savedId } });
   }
 

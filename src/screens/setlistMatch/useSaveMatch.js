@@ -1,5 +1,6 @@
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
+import { useReloadSetlist } from '../../hooks/useSetlists';
 import { addSetlistItems, createSetlist, replaceSetlistItems } from '../../services/setlists';
 
 /**
@@ -8,6 +9,7 @@ import { addSetlistItems, createSetlist, replaceSetlistItems } from '../../servi
  */
 export function useSaveMatch(targetId) {
   const database = useDatabase();
+  const reloadSetlist = useReloadSetlist();
   const { runAction, showMessage } = useFeedback();
 
   async function replaceItems(items) {
@@ -26,6 +28,8 @@ export function useSaveMatch(targetId) {
       else if (mode === 'replace') await replaceItems(draft.items);
       else await addSetlistItems(database, targetId, draft.items);
     });
-    return isSaved ? setlistId : null;
+    if (!isSaved) return null;
+    await reloadSetlist(setlistId);
+    return setlistId;
   };
 }

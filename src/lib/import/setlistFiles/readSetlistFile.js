@@ -1,15 +1,14 @@
 import { MAX_SETLIST_NAME_LENGTH, MAX_TEXT_BYTES, MAX_XML_BYTES } from '../../../constants/limits';
 import { assertItemCountLimit, parseSetlistText } from '../../setlists/parseSetlistText';
-import { decodeText } from '../../text/decodeText';
 import { getTitleFromFileName } from '../../text/fileNames';
+import { decodeDeclaredText } from '../decodeDeclaredText';
 import { toTitle } from '../draftFields';
 import { assertByteLimit, ImportError } from '../ImportError';
 import { readHtmlSetlist } from './readHtmlSetlist';
 import { readJsonSetlist } from './readJsonSetlist';
 import { readXmlSetlists } from './readXmlSetlists';
 
-const HEAD_BYTE_COUNT = 4096;
-const DECLARED_ENCODING_PATTERN = /<(?:\?xml[^>]+encoding|meta[^>]+charset) ?= ?["']?([\w-]+)/i;
+const HEAD_LENGTH = 4096;
 const HTML_PATTERN = /<(?:!doctype html|html|head|meta|body|[ou]l|li|table|div|p|br|h[1-6])[\s/>]/i;
 const XML_PATTERN = /^<(?:\?xml|forScore|setlists?)\b/i;
 const JSON_PATTERN = /^(?:\{\s*["}]|\[\s*["{[]|\[\s*\]$)|"format": ?"setlist"/;
@@ -24,9 +23,8 @@ async function readContent(bytes) {
     const { readNativeForScore } = await import('./readNativeForScore');
     return readNativeForScore(bytes);
   }
-  const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTE_COUNT));
-  const text = decodeText(bytes, DECLARED_ENCODING_PATTERN.exec(head)?.[1]).trimStart();
-  const isHtml = text.startsWith('<') && HTML_PATTERN.test(text.slice(0, HEAD_BYTE_COUNT));
+  const text = decodeDeclaredText(bytes).trimStart();
+  const isHtml = text.startsWith('<') && HTML_PATTERN.test(text.slice(0, HEAD_LENGTH));
   if (!isHtml && XML_PATTERN.test(text)) return readXmlSetlists(text);
 
   assertByteLimit(bytes.length, MAX_TEXT_BYTES);

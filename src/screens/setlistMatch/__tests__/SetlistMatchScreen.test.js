@@ -1,0 +1,118 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+
+import { renderApp } from '../../../../testing/renderApp';
+import { getSetlist } from '../../../storage/setlists';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+const LIBRARY = {
+  scores: [
+    { id: 'avalon', title: 'Avalon' },
+    { id: 'dinah', title: 'Dinah' },
+    { id: 'home-quill', title: 'Home', composer: 'Ada Quill' },
+    { id: 'home-vale', title: 'Home', composer: 'Nora Vale' },
+  ],
+  setlists: [{ id: 'friday', name: 'Friday', items: ['Avalon'] }],
+};
+
+let database;
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openPasteField(clipboardText) {
+  getStringAsync.mockResolvedValue(clipboardText);
+  ({ database } = (await renderApp({ library: LIBRARY })).storage);
+  fireEvent.press(screen.getByRole('tab', { name: 'Setlists' }));
+  await pressButton(/Friday/);
+  await pressButton('Paste');
+  await screen.findByDisplayValue(clipboardText);
+}
+
+async function matchList(clipboardText) {
+  await openPasteField(clipboardText);
+  await pressButton('Find the songs');
+  await screen.findByRole('button', { name: 'Save setlist' });
+}
+
+function waitForStoredItems(expectedItems) {
+  return waitFor(async () =>
+    expect((await getSetlist(database, 'friday')).items).toMatchObject(expectedItems),
+  );
+}
+
+async function expectAppendedItems(expectedItems) {
+  await pressButton('Save setlist');
+  await waitForStoredItems([{ scoreId: 'avalon' }, ...expectedItems]);
+  await screen.findByRole('button', { name: 'Perform' });
+}
+
+test('appends a song with its key, capo and singer', async () => {
+  await matchList('dinah (Ab, capo 1) - Tom');
+  await expectAppendedItems([
+    { scoreId: 'dinah', performanceKey: 'Ab', capoFret: 1, performanceNote: 'Tom' },
+  ]);
+});
+
+test('restores the replaced songs on Undo', async () => {
+  await matchList('Dinah');
+  fireEvent.press(screen.getByRole('radio', { name: 'Replace all' }));
+  await pressButton('Save setlist');
+  await waitForStoredItems([{ scoreId: 'dinah' }]);
+  await pressButton('Undo');
+  await waitForStoredItems([{ scoreId: 'avalon' }]);
+});
+
+test('confirms a doubtful match', async () => {
+  await matchList('Donah');
+  await pressButton('Confirm');
+  expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+});
+
+test('keeps a doubtful line as a placeholder with its own title', async () => {
+  await matchList('1. Donah');
+  await pressButton(/Donah/);
+  await pressButton(/Keep as placeholder/);
+  await expectAppendedItems([{ title: 'Donah', scoreId: null }]);
+});
+
+test('leaves a line out', async () => {
+  await matchList('See you at seven\nDinah');
+  await pressButton(/See you at seven/);
+  await pressButton(/Leave out/);
+  await expectAppendedItems([{ scoreId: 'dinah' }]);
+});
+
+test('asks which of two scores with one title is meant', async () => {
+  await matchList('Home');
+  await pressButton('2 scores fit. Which one?');
+  await pressButton(/Nora Vale/);
+  await expectAppendedItems([{ scoreId: 'home-vale' }]);
+});
+
+test('returns from the review to the pasted text', async () => {
+  await matchList('Dinah');
+  await pressButton('Back');
+  expect(await screen.findByDisplayValue('Dinah')).toBeOnTheScreen();
+});
+
+test('asks before discarding typed text', async () => {
+  await openPasteField('');
+  fireEvent.changeText(screen.getByLabelText('Song list'), 'Dinah');
+  await pressButton('Back');
+  expect(await screen.findByText('Discard this list?')).toBeOnTheScreen();
+});
+
+test('says so when the clipboard gives no text', async () => {
+  await openPasteField('');
+  await pressButton('Paste');
+  expect(await screen.findByText(/Nothing was pasted/)).toBeOnTheScreen();
+});
+
+test('says so when the text has no songs', async () => {
+  await openPasteField('Set 1\n---');
+  await pressButton('Find the songs');
+  expect(await screen.findByText(/No songs found/)).toBeOnTheScreen();
+});
