@@ -7,6 +7,8 @@ import { PressableArea } from './PressableArea';
 import { ThemedText } from './ThemedText';
 
 const INSET = 3;
+// Alone, these are too narrow to read at the size of a word.
+const SIGN_LABELS = ['♭', '♯'];
 
 /** One choice among a few. An option is `{ value, label, icon?, accessibilityLabel? }`. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
@@ -15,6 +17,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
+        const isSign = SIGN_LABELS.includes(option.label);
         const color = isSelected ? 'onAccentColor' : 'secondaryTextColor';
         return (
           <PressableArea
@@ -27,7 +30,12 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
             {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <ThemedText variant="label" color={color} numberOfLines={1} style={styles.label}>
+            <ThemedText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              style={[styles.label, isSign && styles.sign]}
+            >
               {option.label}
             </ThemedText>
           </PressableArea>
@@ -61,4 +69,5 @@ const createStyles = (colors) =>
     },
     selectedSegment: { backgroundColor: colors.accentBackground },
     label: { flexShrink: 1, fontSize: 14 },
+    sign: { fontSize: 20, lineHeight: 26 },
   });

@@ -7,9 +7,12 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 
+import GigstaveAccidentals from '../../assets/fonts/accidentals.generated.otf';
+
 /** The asset of each bundled font, by the family name that `FONTS` gives. */
 export const FONT_ASSETS = {
   BarlowCondensed_600SemiBold,
+  GigstaveAccidentals,
   Inter_400Regular,
   Inter_400Regular_Italic,
   Inter_500Medium,

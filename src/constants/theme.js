@@ -85,6 +85,9 @@ export const SIZE = {
   sheetWidth: 520,
   formWidth: 680,
   twoPaneMinWidth: 768,
+  tallLayoutMinHeight: 500,
+  // The bottom padding with which a list's last row scrolls clear of the floating metronome.
+  floatingControlClearance: 96,
 };
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 };
@@ -97,6 +100,7 @@ export const FONTS = {
   bold: 'Inter_700Bold',
   extraBold: 'Inter_800ExtraBold',
   chord: 'BarlowCondensed_600SemiBold',
+  accidental: 'GigstaveAccidentals',
   mono: 'JetBrainsMono_500Medium',
 };
 
