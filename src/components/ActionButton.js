@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { FONTS, OPACITY, RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useColors } from '../contexts/ThemeContext';
 import { Icon } from './Icon';
-import { MAX_FONT_SCALE } from './ThemedText';
+import { ThemedText } from './ThemedText';
 
 // Colour tokens for each variant.
 const VARIANTS = {
@@ -24,59 +24,69 @@ const VARIANTS = {
   text: { label: 'accentColor', icon: 'accentColor' },
 };
 
-/** A labelled button. `variant` is 'primary', 'secondary', 'danger' or 'text'. */
+/**
+ * A labelled button. `variant` is 'primary', 'secondary', 'danger' or 'text'. It is not Paper's
+ * `Button`, which does not pass `focusable` to its touchable: the viewer's pedal depends on that.
+ */
 export function ActionButton({
   label,
+  accessibilityLabel = label,
   icon,
   variant = 'secondary',
   isLarge = false,
   disabled = false,
   style,
-  ...buttonProps
+  ...touchableProps
 }) {
   const colors = useColors();
   const tokens = VARIANTS[variant];
-  const frameStyle = {
+  const colorStyle = {
     backgroundColor: colors[tokens.background] ?? 'transparent',
     borderColor: colors[tokens.border] ?? 'transparent',
   };
 
   return (
-    <Button
-      mode="contained"
-      accessibilityLabel={label}
+    <TouchableRipple
+      role="button"
+      aria-label={accessibilityLabel}
+      borderless
       disabled={disabled}
-      textColor={colors[tokens.label]}
-      icon={icon && (() => <Icon name={icon} size={20} color={tokens.icon} />)}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.frame, frameStyle, disabled && styles.disabled, style]}
-      contentStyle={[styles.content, isLarge && styles.largeContent]}
-      labelStyle={[
-        styles.label,
-        { color: colors[tokens.label] },
-        variant === 'text' && styles.textLabel,
-        icon && styles.labelAfterIcon,
+      style={[
+        styles.frame,
+        colorStyle,
+        isLarge && styles.large,
+        disabled && styles.disabled,
+        style,
       ]}
-      {...buttonProps}
+      {...touchableProps}
     >
-      {label}
-    </Button>
+      <View style={[styles.content, variant === 'text' && styles.textContent]}>
+        {icon && <Icon name={icon} size={20} color={tokens.icon} />}
+        <ThemedText variant="label" color={tokens.label} numberOfLines={2} style={styles.label}>
+          {label}
+        </ThemedText>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.control, borderWidth: SIZE.hairline, minWidth: SIZE.touchTarget },
-  content: { minHeight: SIZE.touchTarget - 2 * SIZE.hairline },
-  largeContent: { minHeight: 50 },
-  disabled: { opacity: OPACITY.disabled },
-  label: {
-    flexShrink: 1,
-    fontFamily: FONTS.bold,
-    fontSize: 15,
-    letterSpacing: 0,
-    marginHorizontal: SPACE.md,
+  frame: {
+    justifyContent: 'center',
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    borderRadius: RADIUS.control,
+    borderWidth: SIZE.hairline,
   },
-  textLabel: { marginHorizontal: SPACE.sm },
-  // Paper pulls the label 16 points over its icon.
-  labelAfterIcon: { marginLeft: SPACE.lg },
+  large: { minHeight: 52 },
+  disabled: { opacity: OPACITY.disabled },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+  },
+  textContent: { paddingHorizontal: SPACE.sm },
+  label: { flexShrink: 1, fontFamily: FONTS.bold, textAlign: 'center' },
 });

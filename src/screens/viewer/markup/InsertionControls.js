@@ -52,9 +52,16 @@ export function InsertionControls({ markup }) {
           label={insertion.measures ? 'Edit notes' : 'Write notes'}
           onPress={markup.startWritingNotes}
           style={styles.button}
+          focusable={false}
         />
       )}
-      <ActionButton icon="pencil" label="Draw" onPress={markup.endTask} style={styles.button} />
+      <ActionButton
+        icon="pencil"
+        label="Draw"
+        onPress={markup.endTask}
+        style={styles.button}
+        focusable={false}
+      />
     </View>
   );
 }

@@ -26,7 +26,7 @@ function Notice({ role, icon, iconColor, title, detail, actionLabel, onAction })
           {detail}
         </ThemedText>
       </View>
-      <ActionButton label={actionLabel} onPress={onAction} />
+      <ActionButton label={actionLabel} onPress={onAction} focusable={false} />
     </View>
   );
 }

@@ -70,6 +70,7 @@ function PageButtons({ markup, isCompact, onPreviousPage, onNextPage }) {
           accessibilityLabel={`Insert ${kind}`}
           onPress={() => markup.startInsertion(kind)}
           style={isCompact ? styles.stretchedButton : styles.button}
+          focusable={false}
         />
       ))}
       <ToolbarButton icon="chevron-forward" label="Next page" onPress={onNextPage} />
@@ -97,7 +98,7 @@ export function WideToolbar({ markup, onDone, ...pageProps }) {
         <HistoryButtons markup={markup} />
         <StylusOnlyButton />
         <PageButtons markup={markup} {...pageProps} />
-        <ActionButton variant="primary" label="Done" onPress={onDone} />
+        <ActionButton variant="primary" label="Done" onPress={onDone} focusable={false} />
       </View>
     </>
   );
