@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { RADIUS, SIZE, SPACE } from '../constants/theme';
@@ -18,7 +18,7 @@ export function ConfirmationDialog({
   return (
     <Portal>
       <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <Dialog.Content role="alertdialog" aria-label={title} style={styles.content}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <ThemedText role="heading" variant="heading">
             {title}
           </ThemedText>
@@ -30,7 +30,7 @@ export function ConfirmationDialog({
             style={styles.firstButton}
           />
           <ActionButton label={cancelLabel} onPress={() => onAnswer(false)} />
-        </Dialog.Content>
+        </ScrollView>
       </Dialog>
     </Portal>
   );
@@ -42,11 +42,12 @@ const createStyles = (colors) =>
       alignSelf: 'center',
       width: '86%',
       maxWidth: 380,
+      maxHeight: '100%',
       backgroundColor: colors.cardBackground,
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.sheet,
       borderWidth: SIZE.hairline,
     },
-    content: { gap: SPACE.sm },
+    content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },
     firstButton: { marginTop: SPACE.sm },
   });

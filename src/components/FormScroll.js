@@ -19,5 +19,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md + SPACE.xs,
     padding: SPACE.md,
     paddingTop: SPACE.sm,
+    paddingBottom: SIZE.floatingControlClearance,
   },
 });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -12,10 +13,10 @@ import { useStyles } from '../contexts/ThemeContext';
 
 const PULSE_DURATION_MS = 700;
 
-/** A pulsing bar. It starts transparent, so a short load shows nothing. */
+/** A pulsing bar. It starts transparent, so a short load shows nothing. Reduced motion keeps it still. */
 export function LoadingPlaceholder({ label = 'Loading' }) {
   const styles = useStyles(createStyles);
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(useReducedMotion() ? 1 : 0);
 
   useEffect(() => {
     opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));

@@ -54,9 +54,10 @@ const createStyles = (colors) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
+      width: '100%',
       maxWidth: SIZE.sheetWidth,
       backgroundColor: colors.raisedBackground,
-      borderColor: colors.trackColor,
+      borderColor: colors.accentColor,
       borderRadius: RADIUS.control,
       borderWidth: SIZE.hairline,
       boxShadow: `0 6px 20px ${colors.backdropColor}`,
@@ -64,7 +65,7 @@ const createStyles = (colors) =>
       pointerEvents: 'box-none',
     },
     text: {
-      flexShrink: 1,
+      flex: 1,
       paddingHorizontal: SPACE.sm,
       paddingVertical: 14,
       pointerEvents: 'none',

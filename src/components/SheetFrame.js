@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SIZE, SPACE } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 
 const ENTRANCE_DURATION_MS = 180;
@@ -18,7 +19,8 @@ const DISMISS_DISTANCE = 60;
 export function SheetFrame({ label, header, isTall, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const isCentered = useIsWideLayout() && !isShort;
   const entranceProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -43,31 +45,38 @@ export function SheetFrame({ label, header, isTall, onClose, children }) {
     ],
   }));
 
+  const insetStyle = {
+    paddingTop: insets.top + (isShort ? SPACE.xs : SPACE.md),
+    paddingBottom: isCentered ? insets.bottom + SPACE.md : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
   return (
     <View style={StyleSheet.absoluteFill} aria-modal role="dialog" aria-label={label}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View
-          style={[
-            styles.cardArea,
-            { paddingTop: insets.top + SPACE.md },
-            isWide && [styles.wideCardArea, { paddingBottom: insets.bottom + SPACE.md }],
-          ]}
-        >
+      {/* The keyboard covers the bottom inset, so that padding is not needed above it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.keyboardArea}
+      >
+        <View style={[styles.cardArea, insetStyle, isCentered && styles.centeredCardArea]}>
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[
               styles.card,
-              isWide ? styles.wideCard : { paddingBottom: insets.bottom },
+              isCentered ? styles.centeredCard : { paddingBottom: insets.bottom },
+              isShort && styles.shortLayoutCard,
               isTall && styles.tallCard,
               cardStyle,
             ]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
-                <View style={[styles.grabber, isWide && styles.hiddenGrabber]} />
+                {!isShort && <View style={[styles.grabber, isCentered && styles.hiddenGrabber]} />}
                 {header}
               </View>
             </GestureDetector>
@@ -89,7 +98,7 @@ const createStyles = (colors) =>
       justifyContent: 'flex-end',
       pointerEvents: 'box-none',
     },
-    wideCardArea: { justifyContent: 'center' },
+    centeredCardArea: { justifyContent: 'center' },
     card: {
       flexShrink: 1,
       width: '100%',
@@ -99,11 +108,12 @@ const createStyles = (colors) =>
       borderTopRightRadius: RADIUS.sheet,
       overflow: 'hidden',
     },
-    wideCard: {
+    centeredCard: {
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.sheet,
       borderWidth: SIZE.hairline,
     },
+    shortLayoutCard: { maxWidth: SIZE.formWidth },
     tallCard: { height: 760 },
     grabber: {
       alignSelf: 'center',

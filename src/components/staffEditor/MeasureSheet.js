@@ -8,7 +8,7 @@ import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Stepper } from '../Stepper';
 import { listBarlineKeys } from './paletteGroups';
-import { KEY_GAP, PaletteKey } from './PaletteKey';
+import { PaletteKey } from './PaletteKey';
 
 /** Chooses a bar, sets its barline, and inserts or deletes bars. */
 export function MeasureSheet({ editor, onClose }) {
@@ -60,5 +60,5 @@ export function MeasureSheet({ editor, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  barlines: { flexDirection: 'row', gap: KEY_GAP },
+  barlines: { flexDirection: 'row' },
 });

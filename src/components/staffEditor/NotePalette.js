@@ -5,14 +5,14 @@ import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { ThemedText } from '../ThemedText';
 import { createPaletteGroups } from './paletteGroups';
-import { KEY_GAP, PaletteKey } from './PaletteKey';
+import { KEY_PADDING, PaletteKey } from './PaletteKey';
 
 const VALUE_GROUPS = ['duration', 'modifier'];
 const COMPACT_EDIT_GROUPS = ['accidental', 'nudge', 'chord', 'measure', 'deletion'];
 const FULL_EDIT_GROUPS = ['barline', 'measure', 'chord', 'nudge', 'deletion'];
 
-// The first layout that the window is large enough for. Without the barline keys, the bar's sheet
-// still has them.
+// The first layout that the window is large enough for. Each keeps its keys 44 points wide or more.
+// Without the barline keys, the bar's sheet still has them.
 const LAYOUTS = [
   {
     minWidth: 1120,
@@ -27,15 +27,22 @@ const LAYOUTS = [
     rows: [[...VALUE_GROUPS, 'accidental'], FULL_EDIT_GROUPS],
   },
   { minWidth: 720, minHeight: 0, rows: [[...VALUE_GROUPS, ...COMPACT_EDIT_GROUPS]] },
-  { minWidth: 0, minHeight: 0, rows: [VALUE_GROUPS, COMPACT_EDIT_GROUPS] },
+  { minWidth: 356, minHeight: 0, rows: [VALUE_GROUPS, COMPACT_EDIT_GROUPS] },
+  {
+    minWidth: 0,
+    minHeight: 0,
+    rows: [
+      ['duration', 'deletion'],
+      ['modifier', 'accidental'],
+      ['nudge', 'chord', 'measure'],
+    ],
+  },
 ];
 
 function KeyGroup({ title, keys, hasTitle }) {
   const styles = useStyles(createStyles);
-  // Sharing only the width beyond the gaps gives every key of a row the same width.
-  const widthStyle = { flexGrow: keys.length, flexBasis: (keys.length - 1) * KEY_GAP };
   return (
-    <View style={[styles.group, widthStyle]}>
+    <View style={[styles.group, { flex: keys.length }]}>
       {hasTitle && (
         <ThemedText
           variant="sectionLabel"
@@ -63,7 +70,7 @@ export function NotePalette({ editor, onOpenSheet }) {
   const insets = useSafeAreaInsets();
   const groups = createPaletteGroups(editor, onOpenSheet);
   const { rows, hasTitles } = LAYOUTS.find(
-    (layout) => width >= layout.minWidth && height >= layout.minHeight,
+    (layout) => width - insets.left - insets.right >= layout.minWidth && height >= layout.minHeight,
   );
 
   return (
@@ -88,10 +95,10 @@ const createStyles = (colors) =>
       borderTopColor: colors.dividerColor,
       borderTopWidth: SIZE.hairline,
     },
-    rows: { gap: KEY_GAP, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
-    titledRows: { gap: SPACE.sm, padding: SPACE.md, paddingHorizontal: SPACE.md },
-    titledRow: { gap: SPACE.md },
-    group: { justifyContent: 'flex-end', gap: 6 },
-    title: { letterSpacing: 1 },
-    keys: { flexDirection: 'row', gap: KEY_GAP },
+    rows: { paddingHorizontal: KEY_PADDING, paddingVertical: SPACE.xs },
+    titledRows: { gap: SPACE.xs, paddingHorizontal: 14, paddingVertical: 14 },
+    titledRow: { gap: SPACE.md - 2 * KEY_PADDING },
+    group: { justifyContent: 'flex-end', gap: SPACE.xs },
+    title: { letterSpacing: 1, marginLeft: KEY_PADDING },
+    keys: { flexDirection: 'row' },
   });

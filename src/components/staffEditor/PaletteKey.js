@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
@@ -11,7 +11,8 @@ import { KEY_ICON_SIZE } from './keyIcons';
 
 const VIEW_BOX = { x: 0, y: 0, width: KEY_ICON_SIZE, height: KEY_ICON_SIZE };
 
-export const KEY_GAP = 4;
+// The gap between keys is padding, so it belongs to their touch targets.
+export const KEY_PADDING = 2;
 
 /**
  * A key that shows `shapes`, an `icon` or a `text`. With `isActive` set to true or false, it is a
@@ -29,34 +30,40 @@ export function PaletteKey({ label, shapes, icon, text, color, isActive, disable
       aria-label={label}
       aria-checked={isActive}
       disabled={disabled}
-      hitSlop={KEY_GAP / 2}
       onPress={onPress}
-      style={[styles.key, isActive && styles.activeKey]}
+      style={styles.key}
     >
-      {shapes && (
-        <ShapeCanvas
-          shapes={shapes}
-          viewBox={VIEW_BOX}
-          width={KEY_ICON_SIZE}
-          height={KEY_ICON_SIZE}
-          colors={shapeColors}
-        />
-      )}
-      {icon && <Icon name={icon} color={colorName} />}
-      {text && (
-        <ThemedText variant="label" color={colorName} maxFontSizeMultiplier={1.2} numberOfLines={1}>
-          {text}
-        </ThemedText>
-      )}
+      <View style={[styles.face, isActive && styles.activeFace]}>
+        {shapes && (
+          <ShapeCanvas
+            shapes={shapes}
+            viewBox={VIEW_BOX}
+            width={KEY_ICON_SIZE}
+            height={KEY_ICON_SIZE}
+            colors={shapeColors}
+          />
+        )}
+        {icon && <Icon name={icon} color={colorName} />}
+        {text && (
+          <ThemedText
+            variant="label"
+            color={colorName}
+            maxFontSizeMultiplier={1.2}
+            numberOfLines={1}
+          >
+            {text}
+          </ThemedText>
+        )}
+      </View>
     </PressableArea>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    key: {
-      flex: 1,
-      height: 50,
+    key: { flex: 1, padding: KEY_PADDING },
+    face: {
+      height: 48,
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.raisedBackground,
@@ -64,5 +71,5 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.control,
       borderWidth: SIZE.hairline,
     },
-    activeKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
+    activeFace: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
   });

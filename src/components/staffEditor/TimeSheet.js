@@ -11,9 +11,8 @@ import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { Stepper } from '../Stepper';
 import { ThemedText } from '../ThemedText';
-import { KEY_GAP, PaletteKey } from './PaletteKey';
+import { PaletteKey } from './PaletteKey';
 
-const TIME_SIGNATURE_ROWS = [TIME_SIGNATURES.slice(0, 7), TIME_SIGNATURES.slice(7)];
 const EIGHTH_TICKS = getValueTicks(8);
 
 function describePickup(eighthCount, timeSig) {
@@ -38,18 +37,15 @@ export function TimeSheet({ editor, onClose }) {
 
   return (
     <BottomSheet title="Time and pickup" onClose={onClose}>
-      <View style={styles.rows}>
-        {TIME_SIGNATURE_ROWS.map((row) => (
-          <View key={row[0]} style={styles.row}>
-            {row.map((option) => (
-              <PaletteKey
-                key={option}
-                label={option}
-                text={option}
-                isActive={option === timeSig}
-                onPress={() => commit(setTimeSignature(manuscript, option))}
-              />
-            ))}
+      <View style={styles.grid}>
+        {TIME_SIGNATURES.map((option) => (
+          <View key={option} style={styles.cell}>
+            <PaletteKey
+              label={option}
+              text={option}
+              isActive={option === timeSig}
+              onPress={() => commit(setTimeSignature(manuscript, option))}
+            />
           </View>
         ))}
       </View>
@@ -74,7 +70,7 @@ export function TimeSheet({ editor, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: KEY_GAP },
-  row: { flexDirection: 'row', gap: KEY_GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexDirection: 'row', width: '20%' },
   stepper: { minWidth: 180, marginLeft: SPACE.sm },
 });

@@ -44,7 +44,7 @@ function DetailsForm({ draft, onChange, onClose }) {
       <LabeledField label="Composer" {...getFieldProps('composer')} />
       <View style={styles.row}>
         <LabeledField
-          label="Style"
+          label="Feel"
           placeholder="Ballad"
           style={styles.field}
           {...getFieldProps('styleLabel')}
