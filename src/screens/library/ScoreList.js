@@ -2,7 +2,7 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
-import { SPACE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { listLibraryRows } from '../../lib/scores/listLibraryRows';
@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
   area: { flex: 1, paddingLeft: SPACE.md, paddingRight: INDEX_WIDTH },
   wideArea: { paddingLeft: SPACE.lg },
   areaWithoutIndex: { paddingRight: SPACE.md, paddingTop: SPACE.sm },
-  // Clears the floating metronome control.
-  content: { paddingBottom: SPACE.xxl + SPACE.lg },
+  content: { paddingBottom: SIZE.floatingControlClearance },
   letterRow: { justifyContent: 'flex-end', paddingBottom: 6, paddingLeft: SPACE.xs },
 });
