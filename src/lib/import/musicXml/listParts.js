@@ -1,8 +1,8 @@
 import { ImportError } from '../ImportError';
 import { cleanText, findChild, getChildNumber, getChildText, listChildren } from './elements';
 
-const MAX_PART_COUNT = 200;
-const MAX_PART_MEASURE_COUNT = 200_000;
+export const MAX_PART_COUNT = 200;
+export const MAX_PART_MEASURE_COUNT = 200_000;
 const MAX_STAVES_PER_PART = 8;
 // Finale writes this when the user gave no name.
 const PLACEHOLDER_NAME = 'MusicXML Part';

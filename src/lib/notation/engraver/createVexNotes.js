@@ -55,9 +55,11 @@ function getRestPosition(entry, rowEntries) {
   return voiceSide * 2 * Math.ceil(distance / 2);
 }
 
-/** A note without the box that VexFlow measures for mouse events. */
+/** A note without two measurements: its box for mouse events, and its own text, which is empty. */
 class PrintedNote extends StaveNote {
   drawPointerRect() {}
+
+  measureText() {}
 }
 
 function isSmallEntry({ order, note }) {

@@ -110,6 +110,11 @@ describe('forms of the file', () => {
     expect(readBytes(bytes)).toEqual(expected);
   });
 
+  it('reads a file with a note in a comment', () => {
+    const xml = SONG_XML.replace('</measure>', '<!-- <note></note> --></measure>');
+    expect(readBytes(strToU8(xml))).toEqual(expected);
+  });
+
   it('reads an .mxl without a container', () => {
     expect(readBytes(zipSync({ 'song.musicxml': strToU8(SONG_XML) }))).toEqual(expected);
   });
@@ -127,6 +132,10 @@ describe('refusals', () => {
   it.each([
     ['an empty file', ''],
     ['a truncated file', SONG_XML.slice(0, -200)],
+    ['a note without its end tag', SONG_XML.replace('</note>', '')],
+    ['a measure without its end tag', SONG_XML.replace('</measure>', '')],
+    ['a surplus end tag', SONG_XML.replace('</note>', '</note></note>')],
+    ['a misspelled note tag', SONG_XML.replace('<note>', '<nose>')],
     ['another kind of XML', '<html><body/></html>'],
     ['a score without measures', '<score-partwise><part-list/></score-partwise>'],
     ['an impossible pitch', SONG_XML.replace('<step>G', '<step>H')],
@@ -149,6 +158,15 @@ describe('refusals', () => {
         strToU8(`<score-partwise>${'<a>'.repeat(depth)}${'</a>'.repeat(depth)}</score-partwise>`),
       ),
     ).toBe('ImportError tooLarge');
+  });
+
+  it.each([
+    ['tags', '<a/>'.repeat(3_000_000)],
+    ['measures', `<part>${'<measure></measure>'.repeat(200_001)}</part>`],
+  ])('refuses too many %s without parsing them', (_, content) => {
+    // The parser would report the unclosed comment as damage.
+    const xml = `<score-partwise><!--${content}</score-partwise>`;
+    expect(getErrorCode(Buffer.from(xml))).toBe('ImportError tooLarge');
   });
 
   it('refuses an .mxl whose document is too large once unzipped', () => {
