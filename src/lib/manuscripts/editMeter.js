@@ -2,6 +2,7 @@ import { getMeterTicks } from '../notation/notationModel';
 import { combineBarlines, deleteMeasure, getEndBarline, startsRepeat } from './editMeasures';
 import {
   EMPTY_MEASURE,
+  fitSpan,
   getFreeTicks,
   getMeasureTicks,
   removeBrokenTies,
@@ -58,18 +59,15 @@ function appendSpan(target, measures, { start, ticks, note }) {
   const gap = { measureIndex, offset: writtenTicks, ticks: offset - writtenTicks };
   notes.push(...splitNote(target, { pitch: null }, gap));
 
-  const fittingTicks = Math.min(ticks, getMeasureTicks(target, measureIndex) - offset);
-  const span = { measureIndex, offset, ticks: fittingTicks };
-  if (fittingTicks === ticks) {
-    notes.push(...(note.duration ? [note] : splitNote(target, note, span)));
-    return;
+  const { notes: fittedNotes, remainder } = fitSpan(
+    target,
+    { note, ticks },
+    { measureIndex, offset },
+  );
+  notes.push(...fittedNotes);
+  if (remainder) {
+    appendSpan(target, measures, { ...remainder, start: start + ticks - remainder.ticks });
   }
-  notes.push(...splitNote(target, { ...note, tieNext: true }, span));
-  appendSpan(target, measures, {
-    start: start + fittingTicks,
-    ticks: ticks - fittingTicks,
-    note: { pitch: note.pitch, tieNext: note.tieNext },
-  });
 }
 
 /** Rewrites every note, at the same time from the start, into the bars of another meter. */

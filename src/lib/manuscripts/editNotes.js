@@ -1,75 +1,16 @@
 import { formatPitch, getKeyAlter, parsePitch } from '../notation/pitches';
-import { appendMeasures } from './editMeasures';
+import { insertNote } from './insertNote';
 import {
   getAdjacentPosition,
-  getFreeTicks,
-  getMeasureTicks,
   getNote,
   getPreviousPosition,
   isFollowedBySamePitch,
   removeBrokenTies,
   replaceNote,
-  splitNote,
   updateMeasure,
 } from './manuscriptModel';
-import { getNoteTicks, sumNoteTicks } from './rhythm';
+import { getNoteTicks } from './rhythm';
 import { getImpliedPitch, getStaffPosition, MAX_STAFF_POSITION } from './staffPositions';
-
-/** Returns `notes` without their first `trimTicks`, to be written from `offset` in a measure. */
-function trimNotes(manuscript, notes, { measureIndex, offset, trimTicks }) {
-  if (trimTicks <= 0 || notes.length === 0) return notes;
-  const [firstNote, ...laterNotes] = notes;
-  const ticks = getNoteTicks(firstNote) - trimTicks;
-  if (ticks <= 0) {
-    return trimNotes(manuscript, laterNotes, { measureIndex, offset, trimTicks: -ticks });
-  }
-  return [...splitNote(manuscript, firstNote, { measureIndex, offset, ticks }), ...laterNotes];
-}
-
-/**
- * Writes `ticks` of `note` before `position`. The later notes of the bar move into its unwritten
- * remainder, and give up what time is still missing. No edit shifts the following bars.
- */
-function writeNote(manuscript, { measureIndex, noteIndex }, note, ticks, isContinuation) {
-  const { notes } = manuscript.measures[measureIndex];
-  const earlierNotes = notes.slice(0, noteIndex);
-  const offset = sumNoteTicks(earlierNotes);
-  const fittingTicks = Math.min(ticks, getMeasureTicks(manuscript, measureIndex) - offset);
-  const overflows = fittingTicks < ticks;
-  const span = { measureIndex, offset, ticks: fittingTicks };
-  const writtenNotes =
-    overflows || isContinuation
-      ? splitNote(manuscript, { ...note, tieNext: overflows || note.tieNext }, span)
-      : [note];
-  const laterNotes = trimNotes(manuscript, notes.slice(noteIndex), {
-    measureIndex,
-    offset: offset + fittingTicks,
-    trimTicks: fittingTicks - getFreeTicks(manuscript, measureIndex),
-  });
-  const written = updateMeasure(manuscript, measureIndex, {
-    notes: [...earlierNotes, ...writtenNotes, ...laterNotes],
-  });
-  if (!overflows) {
-    const position = { measureIndex, noteIndex: noteIndex + writtenNotes.length - 1 };
-    return { manuscript: written, position };
-  }
-  return writeNote(
-    measureIndex === written.measures.length - 1 ? appendMeasures(written, 1) : written,
-    { measureIndex: measureIndex + 1, noteIndex: 0 },
-    { pitch: note.pitch, tieNext: note.tieNext },
-    ticks - fittingTicks,
-    true,
-  );
-}
-
-function insertNote(manuscript, position, note) {
-  const result = writeNote(manuscript, position, note, getNoteTicks(note), false);
-  const lastIndex = result.position.measureIndex;
-  return {
-    manuscript: removeBrokenTies(result.manuscript, position.measureIndex, lastIndex),
-    position: result.position,
-  };
-}
 
 function removeNote(manuscript, { measureIndex, noteIndex }) {
   const notes = manuscript.measures[measureIndex].notes.filter((_, index) => index !== noteIndex);
@@ -111,10 +52,7 @@ export function placeNote(manuscript, position, { staffPosition, duration, dotte
   return insertNote(manuscript, position, note);
 }
 
-/**
- * Changes the `duration` or `dotted` of a note. A longer note first uses the unwritten remainder
- * of its bar, and then takes its time from the notes that follow it.
- */
+/** Changes the `duration` or `dotted` of a note. A longer one gets its time as in `insertNote`. */
 export function setNoteValue(manuscript, position, changes) {
   const note = getNote(manuscript, position);
   const changedNote = { ...note, ...changes };

@@ -114,6 +114,26 @@ export function splitNote(manuscript, note, { measureIndex, offset, ticks }) {
   }));
 }
 
+/**
+ * Fits a span `{ note, ticks }` into a measure from `offset`. A `note` without a `duration` gets
+ * the values that suit its beat.
+ *
+ * @returns {{ notes, remainder }} `remainder` is the span that overflows the measure, or null.
+ */
+export function fitSpan(manuscript, span, { measureIndex, offset }) {
+  const { note } = span;
+  const ticks = Math.min(span.ticks, getMeasureTicks(manuscript, measureIndex) - offset);
+  const range = { measureIndex, offset, ticks };
+  if (ticks === 0) return { notes: [], remainder: span };
+  if (ticks === span.ticks) {
+    return { notes: note.duration ? [note] : splitNote(manuscript, note, range), remainder: null };
+  }
+  return {
+    notes: splitNote(manuscript, { ...note, tieNext: true }, range),
+    remainder: { note: { pitch: note.pitch, tieNext: note.tieNext }, ticks: span.ticks - ticks },
+  };
+}
+
 /** Returns the rests that would complete the measure. */
 export function listFillerRests(manuscript, measureIndex) {
   const offset = sumNoteTicks(manuscript.measures[measureIndex].notes);

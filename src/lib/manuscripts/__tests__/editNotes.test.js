@@ -66,6 +66,11 @@ describe('placeNote', () => {
     expect(formatBars(manuscript)).toEqual(['B4/2~', 'B4/2~', 'B4/2']);
   });
 
+  test('keeps the notes of the bar that it overflows into', () => {
+    const { manuscript } = placeAtEnd(parseBars(['C4/2.', 'D4/4 E4/2.']), { duration: 'half' });
+    expect(formatBars(manuscript)).toEqual(['C4/2. B4/4~', 'B4/4 D4/4 E4/2~', 'E4/4']);
+  });
+
   test('keeps the identity of the other measures', () => {
     const manuscript = createManuscript();
     expect(placeAtEnd(manuscript).manuscript.measures[7]).toBe(manuscript.measures[7]);
@@ -81,6 +86,27 @@ describe('setNoteValue', () => {
   test('shortens the next note for a dot in a full bar', () => {
     const changed = setNoteValue(parseBars(['C4/4 D4/4 E4/2', 'F4/1']), FIRST, { dotted: true });
     expect(formatBars(changed)).toEqual(['C4/4. D4/8 E4/2', 'F4/1']);
+  });
+
+  test('pushes the later notes of a full bar along, tied over the barline', () => {
+    const manuscript = parseBars(['C4/4 D4/4 E4/2', 'F4/2', 'G4/1']);
+    const changed = setNoteValue(manuscript, FIRST, { duration: 'half' });
+    expect(formatBars(changed)).toEqual(['C4/2 D4/4 E4/4~', 'E4/4 F4/2', 'G4/1']);
+  });
+
+  test('adds a bar for the notes that are pushed past the end', () => {
+    const changed = setNoteValue(parseBars(['C4/2 D4/4 E4/4']), FIRST, { duration: 'whole' });
+    expect(formatBars(changed)).toEqual(['C4/1', 'D4/4 E4/4']);
+  });
+
+  test('takes its time from the rest after it', () => {
+    const changed = setNoteValue(parseBars(['C4/4 r/4 E4/2']), FIRST, { duration: 'half' });
+    expect(formatBars(changed)).toEqual(['C4/2 E4/2']);
+  });
+
+  test('keeps a rest that has a chord symbol', () => {
+    const changed = setNoteValue(parseBars(['C4/2 G7:r/2', '']), FIRST, { duration: 'whole' });
+    expect(formatBars(changed)).toEqual(['C4/1', 'G7:r/2']);
   });
 
   test('keeps the chord symbol on the first half of an overflowing note', () => {

@@ -119,6 +119,34 @@ test('an edit does not mutate its input', () => {
   });
 });
 
+describe('a new note value', () => {
+  function applyNoteValue(manuscript, { duration, dotted, ...step }) {
+    const edit = (_, position) =>
+      getNote(manuscript, position)
+        ? setNoteValue(manuscript, position, { duration, dotted })
+        : manuscript;
+    return applyStep(manuscript, { ...step, edit });
+  }
+
+  // A shorter note leaves a gap in its bar, which ends a tie over the barline.
+  test('loses no note', () => {
+    assertProperty(
+      manuscripts,
+      steps,
+      (manuscript, step) =>
+        listSoundingNotes(applyNoteValue(manuscript, step)).length >=
+        listSoundingNotes(manuscript).length,
+    );
+  });
+
+  test('keeps every chord symbol', () => {
+    assertProperty(manuscripts, steps, (manuscript, step) => {
+      const changed = applyNoteValue(manuscript, step);
+      expect(listChordSymbols(changed)).toEqual(listChordSymbols(manuscript));
+    });
+  });
+});
+
 test('a new time signature keeps the pitch and length of every note', () => {
   assertProperty(manuscripts, timeSigs, (manuscript, timeSig) => {
     const changed = setTimeSignature(manuscript, timeSig);
