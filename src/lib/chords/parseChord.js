@@ -20,7 +20,9 @@ const MODIFIER = `(?:${[
 ].join('|')})`;
 const LIST_ITEM = `(?:${MODIFIER}|${DEGREE})`;
 const MODIFIER_LIST = `\\(${LIST_ITEM}(?:,?${LIST_ITEM})*\\)`;
-const AFTER_TRIAD = `${MAJOR}?${EXTENSION}?(?:${MODIFIER}|${MODIFIER_LIST})*`;
+// Guitar charts star a chord that has its own fingering.
+const FOOTNOTE = '(?:\\*{1,2})';
+const AFTER_TRIAD = `${MAJOR}?${EXTENSION}?(?:${MODIFIER}|${MODIFIER_LIST})*${FOOTNOTE}?`;
 
 const CHORD_PATTERN = new RegExp(
   `^(?:(${NOTE})(?:(${MINOR})|(${TRIAD}))?(${AFTER_TRIAD}))?(?:/(${NOTE}))?$`,

@@ -22,6 +22,8 @@ describe('classifyLine', () => {
     ['[A]', 'section'],
     ['[Intro] Am G x2', 'chords'],
     ['A', 'chords'],
+    ['G "hold"', 'chords'],
+    ['G|-2 h4 p2--0--|', 'tablature'],
     ['Am I blue', 'lyric'],
     ['A day', 'lyric'],
     ['[G] [C]', 'lyric'],

@@ -5,6 +5,7 @@ import { translateShape } from './primitives';
 
 const TABLATURE_SIZE = 24;
 const MIN_TABLATURE_SIZE = 16;
+const MIN_COLUMNS_PER_SYSTEM = 12;
 const TABLATURE_LINE_SPACING = 1.2;
 const TABLATURE_PADDING = 8;
 const SECTION_HEIGHT = 46;
@@ -31,10 +32,19 @@ export function layoutSectionLabel({ label }, { textScale }) {
 export function layoutTablature(lines, { textScale }) {
   const columnCount = lines.reduce((count, { text }) => Math.max(count, text.length), 1);
   const columnAdvance = measureText('-', 'mono', 1);
-  const fittingSize = CONTENT_WIDTH / (columnCount * columnAdvance);
+  // A remark beside the frets can hold characters that are wider than a column.
+  const extraAdvance = lines.reduce(
+    (advance, { text }) =>
+      Math.max(advance, measureText(text, 'mono', 1) - text.length * columnAdvance),
+    0,
+  );
+  const fittingSize = CONTENT_WIDTH / (columnCount * columnAdvance + extraAdvance);
   const size =
     textScale * Math.max(MIN_TABLATURE_SIZE, Math.min(TABLATURE_SIZE, fittingSize / textScale));
-  const columnsPerSystem = Math.floor(CONTENT_WIDTH / (size * columnAdvance) + 1e-6);
+  const columnsPerSystem = Math.max(
+    MIN_COLUMNS_PER_SYSTEM,
+    Math.floor((CONTENT_WIDTH / size - extraAdvance) / columnAdvance + 1e-6),
+  );
   const lineHeight = size * TABLATURE_LINE_SPACING;
 
   const shapes = [];

@@ -16,6 +16,7 @@ describe('parseChord', () => {
     ['B♭7♯9', 'Bb', '7#9', null],
     ['Bb9', 'Bb', '9', null],
     ['B(b9)', 'B', '(b9)', null],
+    ['D7*', 'D', '7*', null],
     ['Cb', 'Cb', '', null],
   ])('splits %s into root, quality and bass', (symbol, root, quality, bass) => {
     expect(parseChord(symbol)).toEqual({ root, quality, bass });
