@@ -11,12 +11,13 @@ export function restoreLeadingArticle(title) {
 }
 
 /**
- * Returns the last number in `text` when it is a tempo that a score can hold, otherwise null.
+ * Returns the first number in `text` that is a tempo which a score can hold, or null.
  *
  * @example parseTempoBpm('1/4 = 96 bpm') // 96
  */
 export function parseTempoBpm(text) {
-  const number = text.match(/\d+(?:[.,]\d+)?/g)?.at(-1) ?? '';
-  const tempoBpm = Math.round(Number(number.replace(',', '.')));
-  return tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM ? tempoBpm : null;
+  const numbers = (text.match(/\d+(?:[.,]\d+)?/g) ?? []).map((digits) =>
+    Math.round(Number(digits.replace(',', '.'))),
+  );
+  return numbers.find((number) => number >= MIN_TEMPO_BPM && number <= MAX_TEMPO_BPM) ?? null;
 }

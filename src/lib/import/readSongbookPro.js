@@ -42,12 +42,22 @@ function readLibrary(bytes, entryName) {
 // A song that is a PDF in SongbookPro has no text. It stays a placeholder in its sets.
 function createChartDraft({ name, author, content, TempoInt }) {
   try {
-    const [draft] = readTextChart({
+    const drafts = readTextChart({
       fileName: name,
-      text: `{title: ${toTitle(name)}}\n${content}`,
+      // The directive makes the content ChordPro, even when it has none of its own.
+      text: `{new_song}\n${content}`,
     });
+    const [draft] = drafts;
+    // A medley holds several titles, and is still one song of its set.
+    const source = drafts.map((part) => part.source).join('\n\n');
     const tempoBpm = parseTempoBpm(String(TempoInt)) ?? draft.tempoBpm;
-    return { ...draft, composer: toTitle(author) || draft.composer, tempoBpm };
+    return {
+      ...draft,
+      source,
+      title: toTitle(name) || draft.title,
+      composer: toTitle(author) || draft.composer,
+      tempoBpm,
+    };
   } catch (error) {
     if (error.code !== 'noSongs') throw error;
     return null;

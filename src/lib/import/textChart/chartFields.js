@@ -17,11 +17,20 @@ const NAMES_BY_FIELD = {
   style: ['style', 'feel'],
   ignored: ['bars', 'sorttitle'],
 };
+// The score field that holds each value which can fail to parse.
+const PARSED_FIELDS = {
+  key: 'key',
+  tempo: 'tempoBpm',
+  timeSig: 'timeSig',
+  capo: 'capoFret',
+  duration: 'durationSeconds',
+};
 const FIELD_NAMES = new Set(Object.values(NAMES_BY_FIELD).flat());
 const NOTE_NAMES = new Set(
-  `album arranger book ccli copyright flow keywords lyricist notes number originalkey tag text topic
+  `album arranger book ccli copyright difficulty flow keywords lyricist notes number originalkey tag text topic
   transcribedby translation tuning words year`.split(/\s+/),
 );
+const CAPO_FRET_PATTERN = /^(?:(?:on|at|the|fret) )*(\d+)/i;
 const ROMAN_FRETS = 'I II III IV V VI VII VIII IX X XI'.split(' ');
 
 function normalizeName(name) {
@@ -34,15 +43,26 @@ export function isFieldName(name) {
   return FIELD_NAMES.has(normalizedName) || NOTE_NAMES.has(normalizedName);
 }
 
-function findValue(tags, field) {
-  const values = NAMES_BY_FIELD[field].map(
-    (name) => tags.find((tag) => tag.value && normalizeName(tag.name) === name)?.value,
+// Returns each field's text: the first value of its best name, or ''.
+function findValues(tags) {
+  const valuesByName = new Map(
+    tags
+      .filter(({ value }) => value)
+      .map(({ name, value }) => [normalizeName(name), value])
+      .reverse(),
   );
-  return values.find(Boolean) ?? '';
+  return Object.fromEntries(
+    Object.entries(NAMES_BY_FIELD).map(([field, names]) => [
+      field,
+      names.map((name) => valuesByName.get(name)).find(Boolean) ?? '',
+    ]),
+  );
 }
 
 function parseCapoFret(text) {
-  const capoFret = Number(/\d+/.exec(text)?.[0] ?? ROMAN_FRETS.indexOf(text.toUpperCase()) + 1);
+  const capoFret = Number(
+    CAPO_FRET_PATTERN.exec(text)?.[1] ?? ROMAN_FRETS.indexOf(text.toUpperCase()) + 1,
+  );
   return capoFret <= MAX_CAPO_FRET ? capoFret : 0;
 }
 
@@ -67,16 +87,22 @@ function getShapeKey(namedKey, capoFret, source) {
   return isSoundingKey ? loweredKey : namedKey;
 }
 
-function formatNotes(tags, composer) {
-  const isNote = ({ name, value }) => {
-    const normalizedName = normalizeName(name);
-    const isCredit = [...NAMES_BY_FIELD.composer, ...NAMES_BY_FIELD.subtitle].includes(
-      normalizedName,
-    );
-    return isCredit ? toTitle(value) !== composer : !FIELD_NAMES.has(normalizedName);
-  };
+// Returns whether `fields` hold what a tag says. A second key, or a tempo in words, is not held.
+function isStoredInFields({ name, value }, values, fields) {
+  const field = Object.keys(NAMES_BY_FIELD).find((key) =>
+    NAMES_BY_FIELD[key].includes(normalizeName(name)),
+  );
+  if (!field) return false;
+  if (field === 'composer' || field === 'subtitle') return toTitle(value) === fields.composer;
+  if (field === 'ignored') return true;
+  const isParsed =
+    !(field in PARSED_FIELDS) || Boolean(fields[PARSED_FIELDS[field]]) || value === '0';
+  return isParsed && value === values[field];
+}
+
+function formatNotes(tags, values, fields) {
   return tags
-    .filter((tag) => tag.value && isNote(tag))
+    .filter((tag) => tag.value && !isStoredInFields(tag, values, fields))
     .map(({ name, value }) => `${name[0].toUpperCase()}${name.slice(1)}: ${value}`)
     .join('\n');
 }
@@ -88,20 +114,21 @@ function formatNotes(tags, composer) {
  * @example readChartFields([{ name: 'capo', value: '2' }], '| E |').transposeSemitones // 2
  */
 export function readChartFields(tags, source) {
-  const composer = toTitle(findValue(tags, 'composer') || findValue(tags, 'subtitle'));
-  const capoFret = parseCapoFret(findValue(tags, 'capo'));
-  const namedKey = parseKey(findValue(tags, 'key').replace(/[[\]]|\(.*/g, ''));
-  const semitones = capoFret + (parseInt(findValue(tags, 'transpose'), 10) || 0);
-  return {
-    title: toTitle(findValue(tags, 'title')),
+  const values = findValues(tags);
+  const composer = toTitle(values.composer || values.subtitle);
+  const capoFret = parseCapoFret(values.capo);
+  const namedKey = parseKey(values.key.replace(/[[\]]|\(.*/g, ''));
+  const semitones = capoFret + (parseInt(values.transpose, 10) || 0);
+  const fields = {
+    title: toTitle(values.title),
     composer,
     key: getShapeKey(namedKey, capoFret, source),
-    tempoBpm: parseTempoBpm(findValue(tags, 'tempo')),
-    timeSig: parseTimeSig(findValue(tags, 'timeSig')),
-    durationSeconds: parseDurationSeconds(findValue(tags, 'duration')),
-    styleLabel: toTitle(findValue(tags, 'style')),
-    notes: formatNotes(tags, composer),
+    tempoBpm: parseTempoBpm(values.tempo),
+    timeSig: parseTimeSig(values.timeSig),
+    durationSeconds: parseDurationSeconds(values.duration),
+    styleLabel: toTitle(values.style),
     capoFret,
     transposeSemitones: semitones % (MAX_TRANSPOSE_SEMITONES + 1),
   };
+  return { ...fields, notes: formatNotes(tags, values, fields) };
 }

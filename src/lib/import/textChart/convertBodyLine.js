@@ -1,6 +1,7 @@
 import { classifyLine } from '../../charts/classifyLine';
 import { tokenizeLine } from '../../charts/tokenizeLine';
 import { parseChord } from '../../chords/parseChord';
+import { convertBarShorthand, convertChordShorthand } from './convertShorthand';
 import { countChords, hasInlineChords, listWords, readSectionLabel } from './textLines';
 
 const BRACKET_PATTERN = /\[([^[\]]*)\]/g;
@@ -22,47 +23,53 @@ export function formatLyric(line) {
  */
 export function isBarLine(line) {
   if (classifyLine(line) !== 'bars') return false;
-  const tokens = tokenizeLine(line).filter(({ kind }) => kind !== 'barline');
+  const tokens = tokenizeLine(line).filter(({ kind }) => kind !== 'barline' && kind !== 'text');
   const unknownCount = tokens.filter(({ kind }) => kind === 'unknown').length;
   return unknownCount === 0 || unknownCount * 2 < tokens.length;
 }
 
-function convertBars(line, usesInlineChords) {
-  const unwrappedLine = usesInlineChords
-    ? line.replace(BRACKET_PATTERN, (bracket, symbol) =>
-        parseChord(symbol) ? ` ${symbol} ` : bracket,
-      )
-    : line;
-  return unwrappedLine.replace(/ +/g, ' ').trim();
+function unwrapChords(line, { usesInlineChords }) {
+  if (!usesInlineChords) return line;
+  return line.replace(BRACKET_PATTERN, (bracket, symbol) =>
+    parseChord(symbol) ? ` ${symbol} ` : bracket,
+  );
 }
 
-function convertUnlabelledLine(line, usesInlineChords) {
+function convertUnlabelledLine(line, conventions) {
+  const { usesInlineChords } = conventions;
   switch (classifyLine(line)) {
-    case 'bars':
-      return isBarLine(line) ? convertBars(line, usesInlineChords) : formatLyric(line);
+    case 'bars': {
+      const barLine = convertBarShorthand(unwrapChords(line, conventions), conventions);
+      return isBarLine(barLine) ? barLine.replace(/ +/g, ' ').trim() : formatLyric(line);
+    }
+    case 'tablature':
+      return line;
     case 'section':
       // Where chords are bracketed, [G] alone on a line is a chord and not rehearsal mark G.
       return usesInlineChords && countChords([line.trim()]) > 0 ? formatLyric(line) : line.trim();
     case 'chords':
-      return hasInlineChords(line) && usesInlineChords ? formatLyric(line) : line;
+      return hasInlineChords(line) && usesInlineChords
+        ? formatLyric(line)
+        : convertChordShorthand(line);
     default:
-      return line;
+      return convertChordShorthand(line);
   }
 }
 
 /**
- * Converts one line of a text chart's body to one or two lines of chart source.
+ * Converts one line of a text chart's body to one or two lines of chart source. `conventions` are
+ * those of the whole chart: `{ usesInlineChords, usesBareEndings }`.
  *
  * @example convertBodyLine('Intro: G C', { usesInlineChords: false }) // ['[Intro]', '| G | C |']
  */
-export function convertBodyLine(line, { usesInlineChords }) {
+export function convertBodyLine(line, conventions) {
   const section = classifyLine(line) === 'tablature' ? null : readSectionLabel(line);
-  if (!section) return [convertUnlabelledLine(line, usesInlineChords)];
+  if (!section) return [convertUnlabelledLine(line, conventions)];
   if (!section.rest) return [formatSection(section.label)];
 
   // Chords beside a label are bars of their own, whatever line follows them.
-  const words = listWords(section.rest);
+  const words = listWords(convertChordShorthand(section.rest));
   const isChordList = !section.rest.includes('|') && countChords(words) === words.length;
   const rest = isChordList ? `| ${words.join(' | ')} |` : section.rest;
-  return [formatSection(section.label), convertUnlabelledLine(rest, usesInlineChords)];
+  return [formatSection(section.label), convertUnlabelledLine(rest, conventions)];
 }

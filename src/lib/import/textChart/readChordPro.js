@@ -1,9 +1,11 @@
 import { isFieldName } from './chartFields';
 import { convertBodyLine, formatLyric, formatSection } from './convertBodyLine';
 import { convertGridLine } from './convertGridLine';
+import { countChords, listWords, readSectionLabel } from './textLines';
 
-const DIRECTIVE_PATTERN = /^\s*\{ *([A-Za-z][\w+]*)(?:-[\w!]+)?(?:[: ] *(.*))?\}$/;
+const DIRECTIVE_PATTERN = /^\s*\{ *([A-Za-z][\w+]*)(?:-[\w!]+)?(?:[: ](.*))?\}$/;
 const ENVIRONMENT_PATTERN = /^(start|end)_of_(\w+)$/;
+const INLINE_COMMENT_PATTERN = /\{(?:c|ci|cb|comment\w*): *([^{}[\]]+)\}/gi;
 const MAX_SECTION_LABEL_LENGTH = 24;
 
 const LONG_NAMES = {
@@ -59,11 +61,15 @@ function getEnvironmentLabel(environment, value) {
 function convertComment(value) {
   const text = removeMarkup(value).replace(/:$/, '');
   if (text === '') return [];
-  const isLabel = text.length <= MAX_SECTION_LABEL_LENGTH && !/[[|]/.test(text);
+  // A label is never transposed, so it must not hold a progression.
+  const isLabel =
+    text.length <= MAX_SECTION_LABEL_LENGTH &&
+    !/[[|]/.test(text) &&
+    countChords(listWords(text)) < 2;
   return isLabel ? [formatSection(text)] : convertBodyLine(text, { usesInlineChords: true });
 }
 
-function applyDirective(song, { name, value }) {
+function applyDirective(song, { name, value }, line) {
   const [, edge, environment] = ENVIRONMENT_PATTERN.exec(name) ?? [];
   if (edge === 'end') {
     song.environment = null;
@@ -85,6 +91,10 @@ function applyDirective(song, { name, value }) {
     if (isFieldName(metaName)) song.tags.push({ name: metaName, value: words.join(' ') });
   } else if (isFieldName(name)) {
     song.tags.push({ name, value: removeMarkup(value) });
+  } else {
+    // Some writers put a label in braces: {Verse 1}.
+    const section = readSectionLabel(line.trim().slice(1, -1));
+    if (section && !section.rest) song.lines.push(formatSection(section.label));
   }
 }
 
@@ -97,8 +107,22 @@ function addLine(song, line) {
   } else if (song.environment === 'textblock') {
     song.lines.push(formatLyric(removeMarkup(line)));
   } else {
-    song.lines.push(...convertBodyLine(removeMarkup(line), { usesInlineChords: true }));
+    const text = removeMarkup(line).replace(INLINE_COMMENT_PATTERN, '[*$1]');
+    song.lines.push(...convertBodyLine(text, { usesInlineChords: true }));
   }
+}
+
+/** @example isTitleDirective(readDirective('{t: Avalon}')) // true */
+export function isTitleDirective(directive) {
+  return directive?.name === 'title' || directive?.name === 't';
+}
+
+// A songbook is often its songs' files joined together, with no {new_song} between them.
+function startsNextSong(song, directive) {
+  if (directive?.name === 'new_song' || directive?.name === 'ns') return true;
+  return (
+    isTitleDirective(directive) && song.tags.some(isTitleDirective) && song.lines.some(Boolean)
+  );
 }
 
 function createSong() {
@@ -115,8 +139,8 @@ export function readChordPro(lines) {
   const songs = [createSong()];
   for (const line of lines) {
     const directive = readDirective(line);
-    if (directive?.name === 'new_song' || directive?.name === 'ns') songs.push(createSong());
-    else if (directive) applyDirective(songs.at(-1), directive);
+    if (startsNextSong(songs.at(-1), directive)) songs.push(createSong());
+    if (directive) applyDirective(songs.at(-1), directive, line);
     else if (!line.startsWith('#')) addLine(songs.at(-1), line);
   }
   return songs.map((song) => ({

@@ -4,7 +4,8 @@ import { toTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 import { readChartFields } from './chartFields';
 import { convertBodyLine, isBarLine } from './convertBodyLine';
-import { readChordPro, readDirective } from './readChordPro';
+import { convertBarShorthand, convertChordShorthand, hasBareFirstEnding } from './convertShorthand';
+import { isTitleDirective, readChordPro, readDirective } from './readChordPro';
 import { isUnderline, readHeader } from './readHeader';
 import { countChords, hasInlineChords, listWords, readSectionLabel, splitLines } from './textLines';
 
@@ -21,15 +22,26 @@ function readPlainChart(lines) {
   const usesInlineChords = bodyLines.some(
     (line) => classifyLine(line) === 'lyric' && hasInlineChords(line),
   );
+  const conventions = { usesInlineChords, usesBareEndings: bodyLines.some(hasBareFirstEnding) };
   const isLabelUnderline = (line, index) =>
     isUnderline(line) && readSectionLabel(bodyLines[index - 1] ?? '') !== null;
   return {
     tags,
     lines: bodyLines
       .filter((line, index) => !isLabelUnderline(line, index))
-      .flatMap((line) => convertBodyLine(line, { usesInlineChords })),
+      .flatMap((line) => convertBodyLine(line, conventions)),
     warnings: [],
   };
+}
+
+// OnSong and typed files with no {title} can have a plain header above their first directive.
+function readDirectiveChart(lines) {
+  if (lines.some((line) => isTitleDirective(readDirective(line)))) return readChordPro(lines);
+  const directiveIndex = lines.findIndex(readDirective);
+  const leadingLines = lines.slice(0, directiveIndex).filter((line) => !line.startsWith('#'));
+  const { tags, bodyLines } = readHeader(leadingLines);
+  const [firstSong, ...otherSongs] = readChordPro([...bodyLines, ...lines.slice(directiveIndex)]);
+  return [{ ...firstSong, tags: [...firstSong.tags, ...tags] }, ...otherSongs];
 }
 
 function createChartDraft({ tags, lines, warnings }, fileName) {
@@ -46,7 +58,10 @@ function createChartDraft({ tags, lines, warnings }, fileName) {
 function countChartEvidence(line) {
   if (readDirective(line) || hasInlineChords(line)) return MIN_CHART_EVIDENCE;
   const section = readSectionLabel(line);
-  const text = section?.rest ?? line;
+  const typedText = section?.rest ?? line;
+  const text = typedText.includes('|')
+    ? convertBarShorthand(typedText)
+    : convertChordShorthand(typedText);
   const kind = classifyLine(text);
   if (kind === 'chords' || isBarLine(text)) return countChords(listWords(text));
   const isSongSection = /^\W*(?:verse|chorus)\b/i.test(line) && (section || kind === 'section');
@@ -81,7 +96,7 @@ export function readTextChart({ fileName, text }) {
     const message = `chart must have at most ${MAX_LINE_COUNT} lines of ${MAX_LINE_LENGTH} characters`;
     throw new ImportError('tooLarge', message);
   }
-  const songs = lines.some(readDirective) ? readChordPro(lines) : [readPlainChart(lines)];
+  const songs = lines.some(readDirective) ? readDirectiveChart(lines) : [readPlainChart(lines)];
   const drafts = songs
     .map((song) => createChartDraft(song, fileName))
     .filter(({ source }) => source);

@@ -4,8 +4,18 @@ import { parseChord } from '../../chords/parseChord';
 const SECTION_WORDS =
   'intro|verse|pre[- ]?chorus|chorus|refrain|bridge|interlude|instrumental|solo|tag|turnaround|vamp|outro|ending|coda';
 const SECTION_LABEL = `(?:${SECTION_WORDS})(?: ?\\d{1,2}[a-z]?)?`;
-const BARE_LABEL_PATTERN = new RegExp(`^\\(?(${SECTION_LABEL}(?: \\(?x?\\dx?\\)?)?)\\)?:?$`, 'i');
+const PLAY_COUNT = '\\(?(?:x ?\\d|\\d ?x|twice|repeat)\\)?';
+const BARE_LABEL_PATTERN = new RegExp(`^\\(?(${SECTION_LABEL})\\)?:?$`, 'i');
+const REPEATED_LABEL_PATTERN = new RegExp(
+  `^[[(]?(${SECTION_LABEL})[\\])]?:? +(${PLAY_COUNT})[)\\]]?:?$`,
+  'i',
+);
 const LEADING_LABEL_PATTERN = new RegExp(`^(${SECTION_LABEL}\\b[^:|[\\]]{0,30}): +(.+)$`, 'i');
+// These are labels only before music: "Intro G C D", "Solo - G C", "A: | C | G |".
+const MUSIC_LABEL_PATTERN = new RegExp(
+  `^(?:(${SECTION_LABEL})(?: +[-–])?|([A-Z]\\d?):) +(.+)$`,
+  'i',
+);
 // OnSong allows any label. A lyric that ends with a colon has more words.
 const COLON_LABEL_PATTERN = /^((?:[^\s:|[\]]+ ){0,2}[^\s:|[\]]+):$/;
 
@@ -24,6 +34,16 @@ export function splitLines(text) {
     .map((line) => expandTabs(line).trimEnd());
 }
 
+function readMusicLabel(text) {
+  const [, word, letter, rest] = MUSIC_LABEL_PATTERN.exec(text) ?? [];
+  // Before chords, "coda" is the sign.
+  if (!rest || /^coda$/i.test(word)) return null;
+  const words = listWords(rest);
+  const chordCount = countChords(words);
+  const isMusic = rest.includes('|') ? chordCount > 0 : word && chordCount > words.length / 2;
+  return isMusic ? { label: word ?? letter, rest } : null;
+}
+
 /**
  * Returns `{ label, rest }` when `line` starts with a section label, otherwise null.
  *
@@ -31,11 +51,13 @@ export function splitLines(text) {
  */
 export function readSectionLabel(line) {
   const text = line.trim();
+  const [, repeatedLabel, playCount] = REPEATED_LABEL_PATTERN.exec(text) ?? [];
+  if (repeatedLabel) return { label: `${repeatedLabel} ${playCount}`, rest: '' };
   const match =
     COLON_LABEL_PATTERN.exec(text) ??
     BARE_LABEL_PATTERN.exec(text) ??
     LEADING_LABEL_PATTERN.exec(text);
-  return match && { label: match[1], rest: match[2] ?? '' };
+  return match ? { label: match[1], rest: match[2] ?? '' } : readMusicLabel(text);
 }
 
 /** @example listWords('|G  C|D|') // ['G', 'C', 'D'] */

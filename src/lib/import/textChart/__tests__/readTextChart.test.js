@@ -61,6 +61,44 @@ describe('header', () => {
     expect(readChart('| C | G |').title).toBe('My Song');
   });
 
+  test("splits Ultimate Guitar's heading into the title and the artist", () => {
+    expect(
+      readChart('Shenandoah Chords by Traditional', 'Difficulty: beginner', '', '| D |'),
+    ).toMatchObject({ title: 'Shenandoah', composer: 'Traditional' });
+  });
+
+  test('reads a title with tags on its line', () => {
+    expect(readChart('Blues | Key: F', '| F7 |')).toMatchObject({ title: 'Blues', key: 'F' });
+  });
+
+  test('reads the title of an OnSong header with a third untagged line', () => {
+    expect(readChart('Grace', 'Newton', 'An old tune', 'Key: G', '', 'A[G]mazing').title).toBe(
+      'Grace',
+    );
+  });
+
+  test('reads a plain header above the first directive', () => {
+    expect(readChart('Grace', 'Key: G', '', '{soc}', 'A[G]mazing')).toMatchObject({
+      title: 'Grace',
+      key: 'G',
+    });
+  });
+
+  test.each([
+    ['96 BPM', { tempoBpm: 96 }],
+    ['Tempo: 96 (swing 8ths)', { tempoBpm: 96 }],
+    ['Tempo: 96 bpm, 3/4', { tempoBpm: 96, timeSig: '3/4' }],
+    ['Slow swing, 96 bpm', { tempoBpm: 96, styleLabel: 'Slow swing' }],
+    ['3/4', { timeSig: '3/4' }],
+    ['Capo: none, tuned 1/2 step down', { capoFret: 0 }],
+  ])('reads %j', (line, expectedFields) => {
+    expect(readChart('Grace', line, '| G |')).toMatchObject(expectedFields);
+  });
+
+  test('keeps a value that its field cannot hold as a note', () => {
+    expect(readChart('Tempo: Slowly', '| G |').notes).toBe('Tempo: Slowly');
+  });
+
   test('keeps an opening lyric that has no chord', () => {
     expect(getSource('Oh my', 'A[G]mazing')).toBe('Oh my\nA[G]mazing');
   });
@@ -94,6 +132,35 @@ describe('body', () => {
 
   test('keeps a fingering from being read as bars', () => {
     expect(getSource('| A | D |', 'A:  |X02220|')).toMatch(/\n> ?A: {2}\|X02220\|$/);
+  });
+
+  test.each([
+    ['[Chorus] x2', '[Chorus x2]'],
+    ['Chorus (twice)', '[Chorus (twice)]'],
+    ['Intro G C', '[Intro]\n| G | C |'],
+    ['Solo - G - C', '[Solo]\n| G | C |'],
+    ['A: | G | C |', '[A]\n| G | C |'],
+  ])('reads the label in %j', (line, expected) => {
+    expect(getSource(line)).toBe(expected);
+  });
+
+  test.each([
+    ['| G . . . |', '| G / / / |'],
+    ['| G - C - |', '| G / C / |'],
+    ['| G - C |', '| G C |'],
+    ['| D/F#/// |', '| D/F# / / / |'],
+    ['| G | ./. |', '| G | % |'],
+    ['| G | C | (repeat 4 times)', '| G | C | "repeat 4 times"'],
+    ['| G | C | To Coda', '| G | C | tocoda'],
+    ['|1. G7 :|2. C ||', '| [1.] G7 :| [2.] C ||'],
+    ['G  -  C', 'G     C'],
+    ['G (let ring)', 'G "let ring"'],
+  ])('rewrites the shorthand %j', (line, expected) => {
+    expect(getSource(line)).toBe(expected);
+  });
+
+  test.each(['| 2. G | G7 (Am7 D7) |.', "A, B, C, it's easy"])('leaves %j as it is', (line) => {
+    expect(getSource('| C |', line)).toBe(`| C |\n${line}`);
   });
 
   test('keeps tablature as it is', () => {
@@ -152,6 +219,30 @@ describe('ChordPro', () => {
     });
   });
 
+  test('starts another song at a second title', () => {
+    const text = '{t: One}\n[G]la\n{t: Two}\n[C]la';
+    expect(readTextChart({ fileName: 'a.cho', text })).toMatchObject([
+      { title: 'One', source: '[G]la' },
+      { title: 'Two', source: '[C]la' },
+    ]);
+  });
+
+  test('keeps a later key as a note', () => {
+    expect(readChart('{key: G}', '[G]la', '{key: A}', '[A]la').notes).toBe('Key: A');
+  });
+
+  test('keeps the chords of a comment transposable', () => {
+    expect(getSource('{c: G C D}')).toBe('G C D');
+  });
+
+  test('reads a comment inside a lyric as a remark', () => {
+    expect(getSource('{t: Grace}', '[G]la {c: softly}')).toBe('[G]la [*softly]');
+  });
+
+  test('reads a label in braces as a section', () => {
+    expect(getSource('{Verse 1}', '[G]la')).toBe('[Verse 1]\n[G]la');
+  });
+
   test('reads each song of a songbook', () => {
     const text = '{t: One}\n[G]la\n{new_song}\n{t: Two}\n[C]la';
     expect(readTextChart({ fileName: 'a.cho', text }).map(({ title }) => title)).toEqual([
@@ -162,15 +253,19 @@ describe('ChordPro', () => {
 });
 
 describe('isTextChart', () => {
-  test.each(['| C | Am |', 'G   C\nAmazing grace', 'A[G]mazing', '{title: Grace}\nAmazing'])(
-    'accepts %j',
-    (text) => expect(isTextChart(text)).toBe(true),
-  );
+  test.each([
+    '| C | Am |',
+    '| C . . . | G . . . |',
+    'G   C\nAmazing grace',
+    'A[G]mazing',
+    '{title: Grace}\nAmazing',
+  ])('accepts %j', (text) => expect(isTextChart(text)).toBe(true));
 
   test.each([
     'Am I Blue\nA Foggy Day',
     'Blue Moon [Eb]\nAvalon [F] Maya sings',
     'Blue Moon | Eb\nAvalon | F',
+    'Misty (slow) | Eb\nAvalon (fast) | F',
     'Set 1:\nAvalon\n-----\nEncore:\nIndiana\n-----',
   ])('rejects the setlist %j', (text) => expect(isTextChart(text)).toBe(false));
 });
