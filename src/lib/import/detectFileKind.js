@@ -31,10 +31,8 @@ const TEXT_SIGNATURES = [
   ['musicXml', /^<[^]*score-(?:partwise|timewise)/],
   ['setlist', /^(?:\{\s*"|\[\s*["{])/],
   ['ireal', IREAL_LINK_PATTERN],
-  [
-    'setlist',
-    /^<(?:\?xml|!doctype|!--|forScore|setlists|html|head|meta|body|[ou]l|table|div|p|h\d)/i,
-  ],
+  ['html', /^<(?:head|meta|body|[ou]l|table|div|p|h\d)|^(?=<)[^]*<(?:!doctype )?html\b/i],
+  ['setlist', /^<(?:\?xml|!doctype|!--|forScore|setlists)/i],
 ];
 
 const UTF16_MARK_PATTERN = /^(?:\xFF\xFE|\xFE\xFF)/;
@@ -52,6 +50,7 @@ const MAX_BYTES_BY_KIND = {
   musicXml: MAX_XML_BYTES,
   // A forScore setlist can embed its PDFs.
   setlist: MAX_XML_BYTES,
+  html: MAX_TEXT_BYTES,
   ireal: MAX_TEXT_BYTES,
   text: MAX_TEXT_BYTES,
 };
@@ -78,7 +77,7 @@ function findTextKind(head) {
  * Recognises a file from its first `HEAD_BYTE_COUNT` bytes and checks `byteCount` against the limit
  * of that kind, so that a file is refused before it is read. Throws an `ImportError`.
  *
- * @returns {'pdf'|'image'|'audio'|'midi'|'archive'|'zip'|'musicXml'|'setlist'|'ireal'|'text'}
+ * @returns {'pdf'|'image'|'audio'|'midi'|'archive'|'zip'|'musicXml'|'setlist'|'html'|'ireal'|'text'}
  * @example detectFileKind({ fileName: 'song', headBytes: pdfBytes, byteCount: 900 }) // 'pdf'
  */
 export function detectFileKind({ fileName, headBytes, byteCount }) {

@@ -1,5 +1,6 @@
 import { decodeText } from '../text/decodeText';
 import { getTitleFromFileName } from '../text/fileNames';
+import { decodeDeclaredText } from './decodeDeclaredText';
 import { containsIrealLink, detectFileKind } from './detectFileKind';
 import { ImportError } from './ImportError';
 
@@ -55,7 +56,17 @@ async function readZipFile(file) {
 
 async function readIrealFile({ fileName, bytes }, { onProgress }) {
   const { readIreal } = await import('./ireal/readIreal');
-  return { kind: 'ireal', ...(await readIreal({ fileName, text: decodeText(bytes), onProgress })) };
+  return {
+    kind: 'ireal',
+    ...(await readIreal({ fileName, text: decodeDeclaredText(bytes), onProgress })),
+  };
+}
+
+// A saved page or mail can have its link far below the head that `detectFileKind` examines.
+function readHtmlFile(file, options) {
+  return containsIrealLink(decodeDeclaredText(file.bytes))
+    ? readIrealFile(file, options)
+    : readSetlist(file);
 }
 
 async function readTextFile(file, options) {
@@ -86,6 +97,7 @@ const READERS = {
   musicXml: readMusicXmlFile,
   setlist: readSetlist,
   zip: readZipFile,
+  html: readHtmlFile,
   ireal: readIrealFile,
   text: readTextFile,
   audio: () => ({ kind: 'audio' }),

@@ -29,6 +29,7 @@ test.each([
   ['setlist', '{ "format": "setlist" }'],
   ['setlist', '{ "note": "see irealb://x" }'],
   ['ireal', '<html><a href="irealb://x">'],
+  ['html', '<!-- saved page --><!DOCTYPE html>'],
   ['text', '{title: Avalon}'],
   ['text', '[Verse 1]'],
   ['text', '\xFF\xFE\x1A\x04\x03\x04'],

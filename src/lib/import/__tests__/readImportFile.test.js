@@ -67,3 +67,9 @@ test('refuses a chart with more lines than any song has', async () => {
 test('refuses a truncated ZIP', async () => {
   await expect(readText('a.mxl', 'PK\x03\x04broken')).rejects.toMatchObject({ code: 'damaged' });
 });
+
+test('finds an iReal Pro link far down an HTML page', async () => {
+  const link = 'irealbook://Tune=Vale=Waltz=G=n=|G Z';
+  const html = `<html><style>${' '.repeat(20_000)}</style><a href="${link}">Tune</a></html>`;
+  expect((await readText('mail.html', html)).scores).toMatchObject([{ title: 'Tune' }]);
+});

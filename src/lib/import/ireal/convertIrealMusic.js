@@ -54,8 +54,13 @@ function needsEmptyBeats(measure, timeSig) {
 }
 
 function convertAlternate(value) {
-  const symbol = convertIrealChord(value.slice(1, -1).replace(/^[sl]|[, ]+$/g, ''));
-  return symbol && !symbol.includes(' ') ? `(${symbol})` : '';
+  return value
+    .slice(1, -1)
+    .split(/[, ]+(?=[sl]?[A-GW])/)
+    .map((chord) => convertIrealChord(chord.replace(/^[sl]|[, ]+$/g, '')))
+    .filter((symbol) => symbol && !symbol.includes(' '))
+    .map((symbol) => `(${symbol})`)
+    .join(' ');
 }
 
 function convertToken(token, { lastCodaToken, writesEmptyBeats }) {

@@ -4,7 +4,11 @@ const CELLS_PER_ROW = 16;
 // no equivalent in a chart, so no pattern matches them.
 const TOKEN_PATTERNS = [
   ['text', /<[^<>]*>/],
-  ['chord', /[A-GW][b#]?(?:\*[^*|[\]{}]{1,16}\*|(?:sus|alt|add|[\d^h+#bo-])*)(?:\/[A-G][b#]?)?/],
+  // iReal Pro never writes maj, min, dim, aug or m, but links that are typed by hand do.
+  [
+    'chord',
+    /[A-GW][b#]?(?:\*[^*|[\]{}]{1,16}\*|(?:sus|alt|add|maj|min|dim|aug|m|[\d^h+#bo-])*)(?:\/[A-G][b#]?)?/,
+  ],
   ['alternate', /\([^()|]*\)/],
   ['section', /\*[A-Za-z]/],
   ['timeSig', /T\d\d/],
@@ -20,6 +24,7 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+const BLANK_MUSIC_PATTERN = /^(?:[ |[\]Z]|T\d\d)+$/;
 const OPENING_BARLINES = '|[{';
 const CLOSING_BARLINES = '|]}Z';
 const PLAYED_TYPES = new Set(['chord', 'symbol']);
@@ -109,7 +114,8 @@ export function parseIrealMeasures(music) {
     cellIndex += span.cellCount;
   });
 
-  // Drummers keep songs that have a note and no bars. One empty measure carries the note.
-  const isOnlyText = measures.length === 0 && pending.tokens.some(({ type }) => type === 'text');
-  return isOnlyText ? [{ ...pending, end: '|', cellCount: 0, startsRow: true }] : measures;
+  // Bands keep songs with only a title, key and style, or a note. Those get one empty measure.
+  const hasNote = pending.tokens.some(({ type }) => type === 'text');
+  const isUnwritten = measures.length === 0 && (hasNote || BLANK_MUSIC_PATTERN.test(music));
+  return isUnwritten ? [{ ...pending, end: '|', cellCount: 0, startsRow: true }] : measures;
 }

@@ -1,9 +1,14 @@
 import { Parser } from 'htmlparser2';
 
+import { ImportError } from '../ImportError';
+
 const LINK_START_PATTERN = /(?=irealb(?:ook)?:\/\/)/i;
 const SCHEME_PATTERN = /^(irealb|irealbook):\/\//i;
 const FIELD_SEPARATOR_PATTERN = /=|%3D/i;
 const WRAPPED_LINE_PATTERN = /^[^\s%=]*[%=]\S*$/;
+
+// Above the fields of the 10,000 songs that `readIreal` accepts, and checked before any is decoded.
+const MAX_FIELD_COUNT = 150_000;
 
 const MUSIC_PREFIX = '1r34LbKcu7';
 const BLOCK_LENGTH = 50;
@@ -78,13 +83,22 @@ function readIrealbFields(fields) {
 
   fields.forEach((field, index) => {
     const titleIndex = index - MUSIC_FIELD_INDEX;
-    if (!field.startsWith(MUSIC_PREFIX) || titleIndex < 0) return;
+    // A song with no bars has only spaces there.
+    const isBlank = /^ +$/.test(field) && titleIndex >= nextIndex && fields[titleIndex] !== '';
+    if (!(field.startsWith(MUSIC_PREFIX) || isBlank) || titleIndex < 0) return;
     const [damagedTitle] = listUnreadFields(titleIndex);
     if (damagedTitle) songs.push({ title: damagedTitle, music: '' });
 
     nextIndex = titleIndex + IREALB_FIELD_COUNT;
     const [title, composer, , style, key, , , , tempo] = fields.slice(titleIndex, nextIndex);
-    songs.push({ title, composer, style, key, tempo, music: unscrambleMusic(field) });
+    songs.push({
+      title,
+      composer,
+      style,
+      key,
+      tempo,
+      music: isBlank ? field : unscrambleMusic(field),
+    });
   });
 
   const unreadFields = listUnreadFields(fields.length);
@@ -119,5 +133,8 @@ function readLink(link) {
  * @example readIrealLinks('irealbook://Tune=Vale Nora=Waltz=C=n=|C |G7 Z')[0].songs[0].key // 'C'
  */
 export function readIrealLinks(text) {
+  if (text.split(FIELD_SEPARATOR_PATTERN, MAX_FIELD_COUNT + 1).length > MAX_FIELD_COUNT) {
+    throw new ImportError('tooLarge', `text must have at most ${MAX_FIELD_COUNT} fields`);
+  }
   return listLinks(text).map(readLink);
 }

@@ -144,3 +144,29 @@ test('refuses a playlist of more than 10,000 songs', async () => {
 test('rejects a link with no song', async () => {
   await expect(readText('irealb://nothing')).rejects.toMatchObject({ name: 'ImportError' });
 });
+
+test.each([
+  ['only spaces', '  '],
+  ['only a time signature', scrambleMusic('|T44 ')],
+])('keeps the details of a song whose music is %s', async (_, musicField) => {
+  const link = createLink(createSong({}), `Blank=Vale==Funk=Eb==${musicField}==0=0`, 'Set');
+  expect((await readText(link)).scores[1]).toMatchObject({
+    title: 'Blank',
+    key: 'Eb',
+    source: '| |',
+  });
+});
+
+test('reads qualities that are spelled out in a typed link', async () => {
+  expect((await readSong({ music: '|Cmaj7 |Amin7 Z' })).source).toBe('| Cmaj7 | Amin7 |.');
+});
+
+test('reads two alternate chords in one pair of parentheses', async () => {
+  expect((await readSong({ music: '|C(A-7 D7) Z' })).source).toBe('| C (Am7) (D7) |.');
+});
+
+test('refuses a link with more fields than any playlist has', async () => {
+  await expect(readText(`irealb://${'%='.repeat(200_000)}`)).rejects.toMatchObject({
+    code: 'tooLarge',
+  });
+});
