@@ -21,14 +21,17 @@ async function loadSong(storage, entry, settings) {
   return createSong(entry, { data, settings });
 }
 
-/** Resolves to the stored PDF, or to null when it has been damaged since its import. */
-async function loadSourceDocument(files, relativePath) {
-  try {
-    return await loadPdfDocument(await readAllBytes(await files.openReader(relativePath)));
-  } catch (error) {
-    if (error instanceof ImportError) return null;
-    throw error;
+/** Resolves to the forms of the pages that `scores` take from their one file, by page index. */
+async function embedSourceFile(files, writer, scores, reportProgress) {
+  const bytes = await readAllBytes(await files.openReader(scores[0].relativePath));
+  const embedPage = writer.createPageEmbedder(await loadPdfDocument(bytes));
+  const filePageIndexes = new Set(scores.flatMap(listFilePageIndexes));
+  const forms = new Map();
+  for (const filePageIndex of filePageIndexes) {
+    forms.set(filePageIndex, await embedPage(filePageIndex));
+    await reportProgress(forms.size / filePageIndexes.size);
   }
+  return forms;
 }
 
 /**
@@ -43,17 +46,14 @@ async function embedSourceFiles(files, writer, songs, reportProgress) {
   const formsByPath = new Map();
 
   for (const [fileIndex, relativePath] of relativePaths.entries()) {
-    const sourceDocument = await loadSourceDocument(files, relativePath);
-    if (!sourceDocument) continue;
-    const embedPage = writer.createPageEmbedder(sourceDocument);
     const fileScores = scores.filter((score) => score.relativePath === relativePath);
-    const filePageIndexes = new Set(fileScores.flatMap(listFilePageIndexes));
-    const forms = new Map();
-    for (const filePageIndex of filePageIndexes) {
-      forms.set(filePageIndex, await embedPage(filePageIndex));
-      await reportProgress((fileIndex + forms.size / filePageIndexes.size) / relativePaths.length);
+    const reportFile = (fraction) => reportProgress((fileIndex + fraction) / relativePaths.length);
+    try {
+      formsByPath.set(relativePath, await embedSourceFile(files, writer, fileScores, reportFile));
+    } catch (error) {
+      // One damaged file must not keep the rest of a set from being exported.
+      if (!(error instanceof ImportError)) throw error;
     }
-    formsByPath.set(relativePath, forms);
   }
   return formsByPath;
 }

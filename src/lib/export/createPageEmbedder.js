@@ -11,6 +11,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { PAGE_WIDTH } from '../../constants/pageColors';
+import { ImportError } from '../import/ImportError';
 import { isolatePage } from '../pdf/extractPdfPages';
 import { getVisibleBox } from '../pdf/getVisibleBox';
 
@@ -82,7 +83,8 @@ function flattenAnnotations(page) {
 /**
  * Returns `embedPage(filePageIndex)`, to be called once for each page. It resolves to the reference
  * of a form XObject in `pdfDocument` that shows the page as a viewer does, in page units. Nothing
- * of the other pages is copied. It modifies `sourceDocument`.
+ * of the other pages is copied. It modifies `sourceDocument`, and rejects with an
+ * `ImportError` when the page cannot be read.
  *
  * @example await createPageEmbedder(pdfDocument, fakeBook)(40)
  */
@@ -90,7 +92,7 @@ export function createPageEmbedder(pdfDocument, sourceDocument) {
   // One copier for all the pages copies their shared fonts once.
   const copier = PDFObjectCopier.for(sourceDocument.context, pdfDocument.context);
 
-  return async function embedPage(filePageIndex) {
+  async function copyPage(filePageIndex) {
     const page = sourceDocument.getPage(filePageIndex);
     isolatePage(page);
     flattenAnnotations(page);
@@ -103,5 +105,11 @@ export function createPageEmbedder(pdfDocument, sourceDocument) {
     const form = await sourceDocument.embedPage(page, edges, getPageMatrix(visibleBox));
     await form.embed();
     return copier.copy(form.ref);
-  };
+  }
+
+  return (filePageIndex) =>
+    copyPage(filePageIndex).catch((cause) => {
+      const message = `filePageIndex ${filePageIndex} failed to embed: ${cause.message}`;
+      throw new ImportError('damaged', message, { cause });
+    });
 }

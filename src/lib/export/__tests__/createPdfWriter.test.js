@@ -89,3 +89,12 @@ test('leaves out a hidden annotation of the source file', async () => {
   const { content } = await exportFirstPage((sourceDocument) => addStampedPage(sourceDocument, 2));
   expect(content).not.toContain('% stamp');
 });
+
+test('reports a page whose content cannot be decoded as damaged', async () => {
+  const result = exportFirstPage((sourceDocument) => {
+    const { context } = sourceDocument;
+    const contents = context.register(context.stream('0 0 m', { Filter: 'Unknown' }));
+    sourceDocument.addPage().node.set(PDFName.of('Contents'), contents);
+  });
+  await expect(result).rejects.toMatchObject({ code: 'damaged' });
+});
