@@ -12,7 +12,7 @@ export async function readBookIndex(files, pickedFile) {
     if ((await inspectPickedFile(files, pickedFile)).kind !== 'text') return null;
     const { parseBookIndex } = await import('../lib/import/bookIndex/parseBookIndex');
     const bytes = await readAllBytes(await files.openUri(pickedFile.uri));
-    return parseBookIndex(decodeText(bytes));
+    return parseBookIndex(decodeText(bytes), { isIndexExpected: true });
   } finally {
     await files.deleteUri(pickedFile.uri);
   }

@@ -15,12 +15,18 @@ const HEADER_PATTERNS = {
   title: /^(?:(?:song|tune)?(?:title|name)|song|tune|piece)s?$/,
   firstPage: /^(?:(?:start|first|from)(?:page)?(?:bookmark)?|(?:pdf)?pages?(?:no|number|start)?)$/,
   lastPage: /^(?:(?:end|last|to)(?:page)?(?:bookmark)?|pageend)$/,
+  pageCount: /^(?:(?:number|no)?ofpages|pagecount|numpages)$/,
   composer: /^(?:composer|artist|author)s?$/,
   key: /^key$/,
 };
 const HEADERLESS_COLUMNS = [
   { title: 0, firstPage: 1, lastPage: 2 },
   { firstPage: 0, lastPage: 1, title: 2 },
+];
+// A numbered setlist, or one with keys and tempos, has these shapes too.
+const AMBIGUOUS_COLUMNS = [
+  { firstPage: 0, title: 1 },
+  { title: 0, composer: 1, firstPage: 2 },
 ];
 
 // "12", "12.0", "p. 12" or "12-13".
@@ -49,7 +55,9 @@ function readEntry(row, columns) {
   if (!firstPage || !fullTitle) return null;
 
   const [, title = fullTitle, titleKey] = KEY_SUFFIX_PATTERN.exec(fullTitle) ?? [];
-  const lastPage = rangeEnd ?? PAGE_PATTERN.exec(getValue('lastPage'))?.[1];
+  const pageCount = parseInt(getValue('pageCount'), 10);
+  const countedLastPage = pageCount > 0 ? Number(firstPage) + pageCount - 1 : null;
+  const lastPage = rangeEnd ?? PAGE_PATTERN.exec(getValue('lastPage'))?.[1] ?? countedLastPage;
   return {
     title: restoreLeadingArticle(title),
     composer: toTitle(row[columns.composer] ?? ''),
@@ -73,9 +81,21 @@ function readRows(rows, columns) {
   return { entries, skippedTitles };
 }
 
-function listReadings(text, delimiter) {
-  const rows = Papa.parse(text, { delimiter, newline: '\n' })
-    .data.map((row) => row.map((cell) => cell.trim()))
+// A title that starts with a quote ("Murder" He Says) opens a cell that runs over the rows after it.
+// Such text is read one line at a time, and that line without its quoting.
+function parseRows(text, delimiter) {
+  const parseCsv = (csv) => Papa.parse(csv, { delimiter, newline: '\n' });
+  const { data, errors } = parseCsv(text);
+  if (errors.length === 0) return data;
+  return text.split('\n').map((line) => {
+    const result = line.includes('"') ? parseCsv(line) : null;
+    return result?.errors.length === 0 ? result.data[0] : line.split(delimiter);
+  });
+}
+
+function listReadings(text, delimiter, columnOrders) {
+  const rows = parseRows(text, delimiter)
+    .map((row) => row.map((cell) => cell.trim()))
     .filter((row) => row.some(Boolean) && !COMMENT_PATTERN.test(row[0]));
   const headerIndex = rows.slice(0, MAX_HEADER_ROW_INDEX).findIndex(findHeaderColumns);
   if (headerIndex !== -1) {
@@ -89,9 +109,9 @@ function listReadings(text, delimiter) {
     Infinity,
   );
   const unindentedRows = rows.map((row) => row.slice(marginWidth));
-  return HEADERLESS_COLUMNS.map((columns) => readRows(unindentedRows, columns)).filter(
-    ({ entries }) => entries.length >= rows.length * MIN_ENTRY_FRACTION,
-  );
+  return columnOrders
+    .map((columns) => readRows(unindentedRows, columns))
+    .filter(({ entries }) => entries.length >= rows.length * MIN_ENTRY_FRACTION);
 }
 
 // The wrong column order yields entries too, but their titles are page numbers.
@@ -112,15 +132,17 @@ function fillLastPages(entries) {
 /**
  * Parses the CSV index of a fake book. Returns `{ entries, skippedTitles }`, or null when `text` is
  * not an index. An entry is `{ title, composer, key, firstPage, lastPage }`, with pages counted
- * from 1. `skippedTitles` are the rows that have no page number.
+ * from 1. `skippedTitles` are the rows that have no page number. `isIndexExpected` also accepts
+ * the column orders that could be a setlist's.
  *
  * @example parseBookIndex('Avalon,12\nIndiana,14').entries[0].lastPage // 13
  */
-export function parseBookIndex(text) {
+export function parseBookIndex(text, { isIndexExpected = false } = {}) {
   if (text.length > MAX_TEXT_LENGTH) return null;
   const normalizedText = text.replace(/\r\n?/g, '\n');
+  const columnOrders = [...HEADERLESS_COLUMNS, ...(isIndexExpected ? AMBIGUOUS_COLUMNS : [])];
   const [bestReading] = DELIMITERS.filter((delimiter) => normalizedText.includes(delimiter))
-    .flatMap((delimiter) => listReadings(normalizedText, delimiter))
+    .flatMap((delimiter) => listReadings(normalizedText, delimiter, columnOrders))
     .filter((reading) => countNamedEntries(reading) > 0)
     .sort((first, second) => countNamedEntries(second) - countNamedEntries(first));
   return bestReading ? { ...bestReading, entries: fillLastPages(bestReading.entries) } : null;

@@ -73,3 +73,24 @@ test.each([
 ])('returns null for %s', (_, text) => {
   expect(parseBookIndex(text)).toBeNull();
 });
+
+test('reads the rows after a title that starts with a quote', () => {
+  expect(listRanges('"Murder" He Says,3,4\nIndiana,5,5')).toEqual([
+    ['"Murder" He Says', 3, 4],
+    ['Indiana', 5, 5],
+  ]);
+});
+
+test('ends a song by its number of pages', () => {
+  expect(listRanges('Title,Page,# of pages\nAvalon,3,2\nIndiana,9,1')[0]).toEqual(['Avalon', 3, 4]);
+});
+
+test.each(['3,Avalon\n5,Indiana', 'Avalon,Rose,3\nIndiana,Hanley,5'])(
+  'reads %j when an index is expected',
+  (text) => {
+    expect(parseBookIndex(text, { isIndexExpected: true }).entries[0]).toMatchObject({
+      title: 'Avalon',
+      firstPage: 3,
+    });
+  },
+);
