@@ -15,13 +15,6 @@ export function updateScore(database, scoreId, changes) {
   return database.runTransaction((transaction) => updateScoreRow(transaction, scoreId, changes));
 }
 
-/** Records the time for the "Recently opened" order. It does not count as an edit. */
-export function markScoreOpened(database, scoreId) {
-  return database.runTransaction((transaction) =>
-    scoreTable.updateRow(transaction, scoreId, { lastOpenedAt: Date.now() }),
-  );
-}
-
 /** Deletes scores with their marks. Setlist items become placeholders; a shared file stays. */
 export function deleteScores(storage, scoreIds) {
   return runReleasingTransaction(storage, (transaction) =>
