@@ -25,3 +25,12 @@ export async function loadSongData({ database, files }, scoreId, previousData) {
   ]);
   return { score, marks, isFileMissing };
 }
+
+/** Records times for the "Recently opened" order, from a Map. It does not count as an edit. */
+export function markScoresOpened(database, openedAtByScoreId) {
+  return database.runTransaction(async (transaction) => {
+    for (const [scoreId, lastOpenedAt] of openedAtByScoreId) {
+      await scoreTable.updateRow(transaction, scoreId, { lastOpenedAt });
+    }
+  });
+}

@@ -1,10 +1,6 @@
 import { layoutChart } from '../charts/layoutChart';
+import { yieldToEventLoop } from '../eventLoop';
 import { createPdfPage, hasPdfPages, listFilePageIndexes } from './pdfPages';
-
-/** Resolves in a later task, so that input and rendering can run first. */
-export function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 function createPdfSource(score) {
   const filePageIndexes = listFilePageIndexes(score);

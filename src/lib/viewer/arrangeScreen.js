@@ -17,6 +17,7 @@ import { getFitScale, getMusicHeight, splitPage } from './splitPage';
 
 const STANDARD_PAGE_HEIGHT = 1300;
 const PAGE_GAP = 8;
+const MIN_WHOLE_PAGE_HEIGHT = 400;
 // Continuous scroll keeps this many viewport heights of pages ready below the current page.
 const SCROLL_AHEAD_SCREENS = 1.5;
 
@@ -35,6 +36,15 @@ export const BLANK_PAGE = {
  */
 export function resolveViewMode(viewMode, viewport) {
   return viewMode === 'twoPage' && viewport.width <= viewport.height ? 'page' : viewMode;
+}
+
+/**
+ * Returns whether `viewport` is too short to read a whole page in, as on a phone in landscape.
+ *
+ * @example requiresFitWidth({ width: 844, height: 334 }) // true
+ */
+export function requiresFitWidth({ width, height }) {
+  return width > height && height < MIN_WHOLE_PAGE_HEIGHT;
 }
 
 /** Returns whether the song has, or may still have, a page at `pageIndex`. */

@@ -1,5 +1,5 @@
 import { composePage } from '../pages/composePage';
-import { yieldToEventLoop } from '../pages/createPageSource';
+import { yieldToEventLoop } from '../eventLoop';
 
 // Laid-out songs stay in memory for a return to them, up to this count.
 const MAX_SOURCE_COUNT = 8;

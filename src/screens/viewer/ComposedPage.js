@@ -9,22 +9,26 @@ function getBandStyle({ top, height }, scale) {
   return [styles.band, { top: top * scale, height: height * scale }];
 }
 
-// An Svg is a bitmap on the phone. It is drawn at the zoomed size, within a limit, and scaled to fit.
-function ShapeBand({ shapes, viewBox, top, scale, rasterZoom, colors }) {
+// An Svg is a bitmap on the phone, so it is drawn at the zoomed size, within a limit, and scaled to
+// fit. It also truncates its size to whole points, so its view box grows to match and is clipped.
+function ShapeBand({ shapes, box, band, scale, rasterZoom, colors }) {
   const shownWidth = PAGE_WIDTH * scale;
   const pixelRatio = PixelRatio.get();
-  const width = getRasterPixelWidth(shownWidth * rasterZoom * pixelRatio, viewBox) / pixelRatio;
-  const height = (width * viewBox.height) / viewBox.width;
-  const frame = { top: top * scale, width, height, transform: [{ scale: shownWidth / width }] };
+  const pixelWidth = getRasterPixelWidth(shownWidth * rasterZoom * pixelRatio, box);
+  const width = Math.round(pixelWidth / pixelRatio);
+  const height = Math.ceil((width * box.height) / box.width);
+  const viewBox = { ...box, height: (height * box.width) / width };
   return (
-    <View style={[styles.canvas, frame]}>
-      <ShapeCanvas
-        shapes={shapes}
-        viewBox={viewBox}
-        width={width}
-        height={height}
-        colors={colors}
-      />
+    <View style={getBandStyle(band, scale)}>
+      <View style={[styles.canvas, { width, height, transform: [{ scale: shownWidth / width }] }]}>
+        <ShapeCanvas
+          shapes={shapes}
+          viewBox={viewBox}
+          width={width}
+          height={height}
+          colors={colors}
+        />
+      </View>
     </View>
   );
 }
@@ -32,10 +36,9 @@ function ShapeBand({ shapes, viewBox, top, scale, rasterZoom, colors }) {
 function ComposedPageView({ composedPage, scale, rasterZoom, isCovered, paperColor, colors }) {
   const { page, segments, shapes, height } = composedPage;
   const isPdf = page.kind === 'pdf';
+  const wholePage = { top: 0, height };
   const paperBands =
-    isPdf && !isCovered
-      ? segments.filter(({ kind }) => kind === 'insertion')
-      : [{ top: 0, height }];
+    isPdf && !isCovered ? segments.filter(({ kind }) => kind === 'insertion') : [wholePage];
   const musicSegments = isPdf ? [] : segments.filter(({ kind }) => kind === 'source');
   const bandProps = { scale, rasterZoom, colors };
 
@@ -44,14 +47,20 @@ function ComposedPageView({ composedPage, scale, rasterZoom, isCovered, paperCol
       {paperBands.map((band, index) => (
         <View key={index} style={[getBandStyle(band, scale), { backgroundColor: paperColor }]} />
       ))}
-      {musicSegments.map(({ top, sourceBox }, index) => (
-        <ShapeBand key={index} shapes={page.shapes} viewBox={sourceBox} top={top} {...bandProps} />
+      {musicSegments.map((segment, index) => (
+        <ShapeBand
+          key={index}
+          shapes={page.shapes}
+          box={segment.sourceBox}
+          band={segment}
+          {...bandProps}
+        />
       ))}
       {shapes.length > 0 && (
         <ShapeBand
           shapes={shapes}
-          viewBox={{ x: 0, y: 0, width: PAGE_WIDTH, height }}
-          top={0}
+          box={{ x: 0, y: 0, width: PAGE_WIDTH, height }}
+          band={wholePage}
           {...bandProps}
         />
       )}
@@ -66,6 +75,6 @@ function ComposedPageView({ composedPage, scale, rasterZoom, isCovered, paperCol
 export const ComposedPage = memo(ComposedPageView);
 
 const styles = StyleSheet.create({
-  band: { position: 'absolute', left: 0, right: 0 },
-  canvas: { position: 'absolute', left: 0, transformOrigin: 'left top' },
+  band: { position: 'absolute', left: 0, right: 0, overflow: 'hidden' },
+  canvas: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
 });

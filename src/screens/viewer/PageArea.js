@@ -1,3 +1,4 @@
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../contexts/SettingsContext';
@@ -29,16 +30,18 @@ export function PageArea({ performance, scheduler, markup, isAutoScrolling, acti
 
   function renderMarkup({ composedPage, top, bottom, scale }, capturePixels) {
     return (
-      <MarkupOverlay
-        markup={markup}
-        composedPage={composedPage}
-        top={top}
-        height={bottom - top}
-        scale={scale}
-        zoomScale={transform.settledZoom}
-        simultaneousGestures={zoomGestures}
-        capturePixels={capturePixels}
-      />
+      <ErrorBoundary fallback={null} onError={actions.reportControlFailure}>
+        <MarkupOverlay
+          markup={markup}
+          composedPage={composedPage}
+          top={top}
+          height={bottom - top}
+          scale={scale}
+          zoomScale={transform.settledZoom}
+          simultaneousGestures={zoomGestures}
+          capturePixels={capturePixels}
+        />
+      </ErrorBoundary>
     );
   }
 
@@ -48,6 +51,7 @@ export function PageArea({ performance, scheduler, markup, isAutoScrolling, acti
         performance={performance}
         scheduler={scheduler}
         gesture={gesture}
+        onTurn={actions.turnPage}
         isNightMode={settings.isNightMode}
         renderOverlay={markup.isActive ? renderMarkup : undefined}
       />

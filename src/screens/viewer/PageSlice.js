@@ -3,6 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
 import { PAGE_WIDTH } from '../../constants/pageColors';
 
+// A screen reader takes the taps, so it turns pages through these.
+const TURN_ACTIONS = [
+  { name: 'nextPage', label: 'Next page' },
+  { name: 'previousPage', label: 'Previous page' },
+];
+
 function describeSlice({ song, pageIndex, composedPage }) {
   const name = `${song.title}, page ${pageIndex + 1}`;
   const description = composedPage?.page.description;
@@ -18,7 +24,7 @@ export function getSliceFrame({ x, y, scale, top, bottom }) {
  * Clips one page to its slice. A turn changes only the opacity here, so the next page is on screen
  * without being drawn again. `overlay` lies over the shown part.
  */
-export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, children }) {
+export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, onTurn, children }) {
   const { isVisible, top, scale } = slice;
   return (
     <View
@@ -34,7 +40,16 @@ export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, chil
       ]}
     >
       <View style={[styles.content, { top: -top * scale }]}>{children}</View>
-      <View accessible role="img" aria-label={describeSlice(slice)} style={styles.content} />
+      <View
+        accessible
+        role="img"
+        aria-label={describeSlice(slice)}
+        accessibilityActions={TURN_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onTurn(nativeEvent.actionName === 'nextPage' ? 1 : -1)
+        }
+        style={styles.content}
+      />
       {isVisible && isLoading && <LoadingPlaceholder label="Loading page" />}
       {overlay}
     </View>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { useSongPlayback } from '../../components/backingTrack/useSongPlayback';
@@ -9,6 +10,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { usePdfScheduler } from '../../hooks/usePdfScheduler';
 import { usePedal } from '../../hooks/usePedal';
 import { formatPageRange, formatSetPosition } from '../../lib/viewer/labels';
+import { describeSong, getSongKey } from '../../lib/viewer/songs';
 import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
 import { MarkupControls } from './markup/MarkupControls';
@@ -57,7 +59,8 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
 
   usePedal(actions.turnPage, sheetName === null && !markup.isSheetOpen && !isLeaving);
   useBackButton(actions.stopAnnotating, isAnnotating);
-  useSongPlayback(song.score);
+  // The backing track is queried after the song is on screen.
+  useSongPlayback(useDeferredValue(song.score));
   useOpenedRecord(song.score?.id);
   useResumeRecord(
     setlist && {
@@ -67,6 +70,13 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
     },
   );
 
+  // A failing control or sheet closes. The page and the pedal go on.
+  const boundaryProps = {
+    fallback: null,
+    resetKeys: [song.key, areControlsShown, isAnnotating, sheetName],
+    onError: actions.reportControlFailure,
+  };
+
   return (
     <View
       collapsable={false}
@@ -75,7 +85,11 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
       style={[styles.screen, isLeaving && styles.leaving]}
     >
       <ViewerHeader
-        song={song}
+        title={song.title}
+        notice={describeSong(song)}
+        musicKey={getSongKey(song)}
+        tempoBpm={song.score?.tempoBpm}
+        timeSig={song.score?.timeSig}
         positionText={getPositionText(performance)}
         isWide={frame.isWide}
         areControlsShown={areControlsShown}
@@ -90,28 +104,32 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
           actions={actions}
           style={frame.margins}
         />
-        {!isAnnotating && (
-          <BottomBar
-            performance={performance}
-            frame={frame}
-            areControlsShown={areControlsShown}
-            isAutoScrolling={isAutoScrolling}
-            actions={actions}
+        <ErrorBoundary {...boundaryProps}>
+          {!isAnnotating && (
+            <BottomBar
+              performance={performance}
+              frame={frame}
+              areControlsShown={areControlsShown}
+              isAutoScrolling={isAutoScrolling}
+              actions={actions}
+            />
+          )}
+          <MarkupControls
+            markup={markup}
+            onPreviousPage={() => actions.turnPage(-1)}
+            onNextPage={() => actions.turnPage(1)}
+            onDone={actions.stopAnnotating}
           />
-        )}
-        <MarkupControls
-          markup={markup}
-          onPreviousPage={() => actions.turnPage(-1)}
-          onNextPage={() => actions.turnPage(1)}
-          onDone={actions.stopAnnotating}
-        />
+        </ErrorBoundary>
       </View>
-      <ViewerSheet
-        name={sheetName}
-        setlistName={setlist?.name}
-        performance={performance}
-        actions={actions}
-      />
+      <ErrorBoundary {...boundaryProps}>
+        <ViewerSheet
+          name={sheetName}
+          setlistName={setlist?.name}
+          performance={performance}
+          actions={actions}
+        />
+      </ErrorBoundary>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
 
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyListMessage } from '../../components/EmptyListMessage';
@@ -81,17 +82,20 @@ export function ScoreViewerScreen({ navigation, route }) {
   return (
     <ThemeContext value={isNightMode ? nightColors : appColors}>
       {isNightMode && isFocused && <StatusBar style="light" />}
-      {setlistId ? (
-        <SetPerformance
-          key={setlistId}
-          setlistId={setlistId}
-          itemId={itemId}
-          pageIndex={pageIndex}
-          onBack={navigation.goBack}
-        />
-      ) : (
-        <ScorePerformance key={scoreId} scoreId={scoreId} pageIndex={pageIndex} />
-      )}
+      {/* Sheets render in this host, so that they are dark in night mode too. */}
+      <Portal.Host>
+        {setlistId ? (
+          <SetPerformance
+            key={setlistId}
+            setlistId={setlistId}
+            itemId={itemId}
+            pageIndex={pageIndex}
+            onBack={navigation.goBack}
+          />
+        ) : (
+          <ScorePerformance key={scoreId} scoreId={scoreId} pageIndex={pageIndex} />
+        )}
+      </Portal.Host>
     </ThemeContext>
   );
 }

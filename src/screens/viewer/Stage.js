@@ -42,7 +42,7 @@ function PageFailure({ slice, onRetry }) {
  * them, and the messages of failed pages. `renderOverlay(slice, capturePixels)` adds to each shown
  * page. Buttons lie outside the gesture's view, so pressing one never turns a page.
  */
-export function Stage({ performance, scheduler, gesture, isNightMode, renderOverlay }) {
+export function Stage({ performance, scheduler, gesture, isNightMode, renderOverlay, onTurn }) {
   const { song, plan, transform, retryFailedPages } = performance;
   const { accentBackground } = useColors();
   const colors = isNightMode ? PAGE_COLORS.night : PAGE_COLORS.day;
@@ -75,6 +75,7 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
         key={key}
         slice={slice}
         paperColor={paperColor}
+        onTurn={onTurn}
         isBlank={!isDrawable}
         isLoading={isDrawable ? isCovered : !hasFailed(slice)}
         overlay={isVisible && isDrawable && renderOverlay?.(slice, capturePixels)}

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useDatabase } from '../../contexts/StorageContext';
-import { BLANK_PAGE, resolveViewMode } from '../../lib/viewer/arrangeScreen';
+import { BLANK_PAGE, requiresFitWidth, resolveViewMode } from '../../lib/viewer/arrangeScreen';
 import { createPageStore, getPageKey } from '../../lib/viewer/createPageStore';
 import { planPages } from '../../lib/viewer/planPages';
 import { clampPosition } from '../../lib/viewer/positions';
@@ -25,7 +25,7 @@ export function usePagePlan({ songs, songCount, cursor, viewport, settings }) {
   );
   const { entries, pageCounts } = useSyncExternalStore(store.subscribe, store.getSnapshot);
   const mode = resolveViewMode(settings.viewMode, viewport);
-  const fit = settings.pageFit;
+  const fit = requiresFitWidth(viewport) ? 'width' : settings.pageFit;
 
   const result = useMemo(() => {
     const getEntry = (song, pageIndex) =>

@@ -1,11 +1,16 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { useDatabase } from '../../contexts/StorageContext';
 import { clearResumePosition, saveResumePosition } from '../../services/resumePosition';
-import { markScoreOpened } from '../../services/scores';
+import { markScoresOpened } from '../../services/songData';
 
-/** Records the position in a set until the viewer closes. `position` is null outside a set. */
+/**
+ * Records the position in a set until the user leaves the viewer. `position` is null outside a set.
+ * An unmount after an error keeps the record, so the set can be resumed.
+ */
 export function useResumeRecord(position) {
+  const navigation = useNavigation();
   const { setlistId, itemId, pageIndex } = position ?? {};
 
   useEffect(() => {
@@ -13,22 +18,27 @@ export function useResumeRecord(position) {
   }, [setlistId, itemId, pageIndex]);
 
   useEffect(() => {
-    return () => {
-      if (setlistId) clearResumePosition();
-    };
-  }, [setlistId]);
+    return setlistId && navigation.addListener('beforeRemove', clearResumePosition);
+  }, [navigation, setlistId]);
 }
 
-/** Records a score for the library's "Recently opened" order. It is null until its page shows. */
+/**
+ * Records each shown score for the library's "Recently opened" order. The write waits until the
+ * viewer closes, because a transaction reloads every query of the performance.
+ */
 export function useOpenedRecord(scoreId) {
   const database = useDatabase();
-  // The deferred value keeps the write out of the commit that shows the page.
-  const openedScoreId = useDeferredValue(scoreId);
+  const [openedAtByScoreId] = useState(() => new Map());
 
   useEffect(() => {
-    if (!openedScoreId) return;
-    markScoreOpened(database, openedScoreId).catch((error) =>
-      console.warn(`lastOpenedAt of scoreId ${openedScoreId} was not saved: ${error.message}`),
-    );
-  }, [database, openedScoreId]);
+    if (scoreId) openedAtByScoreId.set(scoreId, Date.now());
+  }, [openedAtByScoreId, scoreId]);
+
+  useEffect(() => {
+    return () => {
+      markScoresOpened(database, openedAtByScoreId).catch((error) =>
+        console.warn(`lastOpenedAt was not saved: ${error.message}`),
+      );
+    };
+  }, [database, openedAtByScoreId]);
 }

@@ -62,7 +62,10 @@ export function useStageGestures({ values, isAnnotating, onTap, onSwipe, onZoomE
       .enabled(!isAnnotating)
       .maxPointers(1)
       .minDistance(MAX_TAP_DISTANCE)
-      .onChange((event) => dragBy(values, event))
+      .onChange((event) => {
+        // iOS lets this pan go on under a second finger, which the two-finger pan already follows.
+        if (event.numberOfPointers <= 1) dragBy(values, event);
+      })
       .onEnd((event, isSuccessful) => {
         if (!isSuccessful) return;
         const direction = values.zoom.get() === 1 ? getSwipeDirection(event) : 0;

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
+import { useStableCallbacks } from '../../hooks/useStableCallback';
 import { updateSetlistItem } from '../../services/setlists';
 
 const EDITOR_ROUTES = { chart: ROUTES.chartEditor, manuscript: ROUTES.manuscriptEditor };
@@ -18,11 +19,14 @@ export const INITIAL_OVERLAYS = {
   autoScrollSongKey: null,
 };
 
-/** Returns what the viewer's controls do. `setOverlays` sets the state of `INITIAL_OVERLAYS`. */
+/**
+ * Returns what the viewer's controls do, as one constant object, so that memoised controls stay
+ * memoised. `setOverlays` sets the state of `INITIAL_OVERLAYS`.
+ */
 export function useViewerActions({ performance, markup, overlays, setOverlays, runWhenSettled }) {
   const navigation = useNavigation();
   const database = useDatabase();
-  const { runAction } = useFeedback();
+  const { runAction, showMessage } = useFeedback();
   const { song, moves, forgetChanges } = performance;
 
   const updateOverlays = (changes) => setOverlays((current) => ({ ...current, ...changes }));
@@ -44,7 +48,7 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
     });
   }
 
-  return {
+  return useStableCallbacks({
     goBack: () => navigation.goBack(),
     toggleControls,
     turnPage: hideControlsBefore(moves.turnPage),
@@ -78,6 +82,11 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
     createChart: () =>
       openEditor(ROUTES.chartEditor, { title: song.title, setlistItemId: song.item.id }),
 
+    reportControlFailure() {
+      setOverlays(INITIAL_OVERLAYS);
+      showMessage({ text: 'That could not be shown. The music is not affected.' });
+    },
+
     closeSheet: () => updateOverlays({ sheetName: null }),
     openAddToSetlist: createOpener('addToSetlist'),
     openBackingTrack: createOpener('backingTrack'),
@@ -95,5 +104,5 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
     openShare: createOpener('share'),
     openSongList: createOpener('songList'),
     openTuner: createOpener('tuner'),
-  };
+  });
 }

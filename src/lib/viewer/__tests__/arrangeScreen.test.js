@@ -1,11 +1,21 @@
 import { createComposedPage, createScene } from '../../../../testing/viewerScenes';
-import { arrangeScreen, getSliceBottom, getStepCount, resolveViewMode } from '../arrangeScreen';
+import {
+  arrangeScreen,
+  getSliceBottom,
+  getStepCount,
+  requiresFitWidth,
+  resolveViewMode,
+} from '../arrangeScreen';
 import { createPosition } from '../positions';
 
 const LANDSCAPE = { width: 1208, height: 650 };
 const listPageIndexes = (screen) => screen.slices.map((slice) => slice.pageIndex);
 
 describe('page view', () => {
+  test('fits the width on a phone in landscape', () => {
+    expect(requiresFitWidth({ width: 844, height: 334 })).toBe(true);
+  });
+
   test('centres a whole page in a wide viewport', () => {
     const { slices } = arrangeScreen(createScene({ viewport: LANDSCAPE }), createPosition(0));
     expect(slices).toMatchObject([{ x: 354, y: 0, scale: 0.5, top: 0, bottom: 1300 }]);

@@ -22,6 +22,12 @@ jest.mock('../../../lib/charts/layoutChart', () => {
   };
 });
 
+jest.mock('../../../components/tuner/TunerSheet', () => ({
+  TunerSheet() {
+    throw new Error('TunerSheet is set to fail');
+  },
+}));
+
 const ENCORE = { title: 'Encore', key: 'C' };
 const SONATA = { title: 'Sonata', pageCount: 3 };
 
@@ -34,6 +40,15 @@ test.each(['Bad layout', 'Bad render'])('%s stays within its song', async (title
   await screen.findByText('Page 1 could not be drawn');
   await pressKey('PageDown');
   await waitForPage('Encore, page 1');
+});
+
+test('a sheet that fails closes, and the pedal still turns', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { pressKey } = await performSet({ scores: [ENCORE, SONATA] });
+  await pressControl('Tuner');
+  await screen.findByText('That could not be shown. The music is not affected.');
+  await pressKey('PageDown');
+  await waitForPage('Sonata, page 1');
 });
 
 describe('a PDF page that cannot be drawn', () => {
@@ -93,7 +108,6 @@ describe('a missing stored file', () => {
 test('a transposition stays on the page when it cannot be saved', async () => {
   const { storage } = await performSet({ scores: [ENCORE] });
   await waitForPage('| C |');
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest
     .spyOn(storage.connection, 'runAsync')
     .mockRejectedValue(new Error('database or disk is full'));

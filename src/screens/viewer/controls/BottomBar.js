@@ -10,6 +10,13 @@ import { describeSong } from '../../../lib/viewer/songs';
 import { ControlPanel } from './ControlPanel';
 import { SetFooter } from './SetFooter';
 
+function getPageText(pageRange, isWide) {
+  if (pageRange.pageCount === 1) return '';
+  return isWide
+    ? `Page ${formatPageRange(pageRange, ' of ')}`
+    : `p. ${formatPageRange(pageRange, '/')}`;
+}
+
 function SongNotice({ text }) {
   const styles = useStyles(createStyles);
   return (
@@ -33,7 +40,6 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
   const { isWide, hasFixedFooter } = frame;
   const notice = isWide ? '' : describeSong(song);
   const hasFooter = hasFixedFooter || (areControlsShown && (isRequest || song.item !== null));
-  const pageText = pageRange.pageCount === 1 ? '' : `Page ${formatPageRange(pageRange, ' of ')}`;
 
   if (!notice && !areControlsShown && !hasFooter) return null;
   return (
@@ -56,7 +62,7 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
         {hasFooter && (
           <SetFooter
             performance={performance}
-            pageText={pageText}
+            pageText={getPageText(pageRange, isWide)}
             isWide={isWide}
             actions={actions}
           />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -22,22 +23,61 @@ function FooterButton({ label, hint, style, ...pressableProps }) {
   );
 }
 
-function NextSongButton({ song, isReturn, onPress }) {
+const PreviousSongButton = memo(function PreviousSongButton({ title, isWide, onPress }) {
   const styles = useStyles(createStyles);
-  const musicKey = song && getSongKey(song);
   return (
     <FooterButton
-      label={isReturn ? `Back to ${song.title}` : 'Next song'}
-      hint={song?.title}
-      disabled={!song}
+      label="Previous song"
+      hint={title}
+      disabled={!title}
+      onPress={onPress}
+      style={isWide && styles.previous}
+    >
+      <Icon name="play-skip-back" size={20} color="secondaryTextColor" />
+      {isWide && (
+        <ThemedText
+          variant="label"
+          color="secondaryTextColor"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </ThemedText>
+      )}
+    </FooterButton>
+  );
+});
+
+const SongListButton = memo(function SongListButton({ text, onPress }) {
+  const styles = useStyles(createStyles);
+  return (
+    <FooterButton label="Song list" onPress={onPress} style={styles.list}>
+      <Icon name="list" color="secondaryTextColor" />
+      {Boolean(text) && (
+        <ThemedText variant="detail" color="secondaryTextColor" isTabular>
+          {text}
+        </ThemedText>
+      )}
+    </FooterButton>
+  );
+});
+
+const NextSongButton = memo(function NextSongButton({ title, musicKey, isReturn, onPress }) {
+  const styles = useStyles(createStyles);
+  const caption = isReturn ? 'Back to' : 'Next';
+  return (
+    <FooterButton
+      label={isReturn ? `Back to ${title}` : 'Next song'}
+      hint={title}
+      disabled={!title}
       onPress={onPress}
       style={styles.next}
     >
-      <ThemedText variant="sectionLabel" color={song ? 'tertiaryTextColor' : 'primaryTextColor'}>
-        {!song ? 'End of set' : isReturn ? 'Back to' : 'Next'}
+      <ThemedText variant="sectionLabel" color={title ? 'tertiaryTextColor' : 'primaryTextColor'}>
+        {title ? caption : 'End of set'}
       </ThemedText>
       <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
-        {song?.title}
+        {title}
       </ThemedText>
       {musicKey && <KeyBadge musicKey={musicKey} />}
       <Icon
@@ -47,48 +87,30 @@ function NextSongButton({ song, isReturn, onPress }) {
       />
     </FooterButton>
   );
-}
+});
 
-/** Previous song, the song list and the next song by name. `pageText` shows on wide screens. */
+/** Previous song, the song list and the next song by name. */
 export function SetFooter({ performance, pageText, isWide, actions }) {
   const styles = useStyles(createStyles);
-  const { previousSong, nextSong, isRequest, positionInSet, songCount, song } = performance;
-  const hasSongList = isRequest ? nextSong.item !== null : song.item !== null;
+  const { previousSong, nextSong, isRequest, positionInSet, songCount, songs } = performance;
+  const isSet = songs[0].item !== null;
   const progress = (positionInSet.songIndex + 1) / songCount;
 
   return (
     <View testID="set-footer" style={styles.row}>
-      {hasSongList && <View style={[styles.progress, { width: `${progress * 100}%` }]} />}
-      <FooterButton
-        label="Previous song"
-        hint={previousSong?.title}
-        disabled={!previousSong}
+      {isSet && <View style={[styles.progress, { width: `${progress * 100}%` }]} />}
+      <PreviousSongButton
+        title={previousSong?.title}
+        isWide={isWide}
         onPress={actions.goToPreviousSong}
-        style={isWide && styles.previous}
-      >
-        <Icon name="play-skip-back" size={20} color="secondaryTextColor" />
-        {isWide && (
-          <ThemedText
-            variant="label"
-            color="secondaryTextColor"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {previousSong?.title}
-          </ThemedText>
-        )}
-      </FooterButton>
-      {hasSongList && (
-        <FooterButton label="Song list" onPress={actions.openSongList} style={styles.list}>
-          <Icon name="list" color="secondaryTextColor" />
-          {isWide && Boolean(pageText) && (
-            <ThemedText variant="detail" color="secondaryTextColor" isTabular>
-              {pageText}
-            </ThemedText>
-          )}
-        </FooterButton>
-      )}
-      <NextSongButton song={nextSong} isReturn={isRequest} onPress={actions.goToNextSong} />
+      />
+      {isSet && <SongListButton text={pageText} onPress={actions.openSongList} />}
+      <NextSongButton
+        title={nextSong?.title}
+        musicKey={nextSong && getSongKey(nextSong)}
+        isReturn={isRequest}
+        onPress={actions.goToNextSong}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,17 +10,20 @@ import { ThemedText } from '../../../components/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatKey } from '../../../lib/chords/keys';
-import { describeSong, getSongKey } from '../../../lib/viewer/songs';
 import { HEADER_HEIGHT } from '../useViewerFrame';
 
 // The header has a fixed height, which two lines of larger text would overflow.
 const MAX_FONT_SCALE = 1.3;
 
+// A page turn changes only the position, so the other parts are memoised.
+const HeaderIconButton = memo(IconButton);
+const HeaderMetronome = memo(MetronomeToggle);
+
 function HeaderText(props) {
   return <ThemedText numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
 }
 
-function KeyButton({ musicKey, hasCaption, onPress }) {
+const KeyButton = memo(function KeyButton({ musicKey, hasCaption, onPress }) {
   const styles = useStyles(createStyles);
   return (
     <PressableArea
@@ -36,7 +40,7 @@ function KeyButton({ musicKey, hasCaption, onPress }) {
       <KeyBadge musicKey={musicKey} />
     </PressableArea>
   );
-}
+});
 
 function Tempo({ tempoBpm }) {
   const styles = useStyles(createStyles);
@@ -53,11 +57,20 @@ function Tempo({ tempoBpm }) {
 }
 
 /** The bar that always shows. Its title opens the controls, which `halves` turn zones rely on. */
-export function ViewerHeader({ song, positionText, isWide, areControlsShown, actions }) {
+export const ViewerHeader = memo(function ViewerHeader({
+  title,
+  notice,
+  musicKey,
+  tempoBpm = null,
+  timeSig = null,
+  positionText,
+  isWide,
+  areControlsShown,
+  actions,
+}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { tempoBpm = null, timeSig = null } = song.score ?? {};
-  const subtitle = isWide ? describeSong(song) : positionText;
+  const subtitle = isWide ? notice : positionText;
   const divider = <View style={styles.divider} />;
 
   return (
@@ -68,15 +81,20 @@ export function ViewerHeader({ song, positionText, isWide, areControlsShown, act
       ]}
     >
       <View testID="viewer-header" style={styles.row}>
-        <IconButton icon="chevron-back" label="Back" focusable={false} onPress={actions.goBack} />
+        <HeaderIconButton
+          icon="chevron-back"
+          label="Back"
+          focusable={false}
+          onPress={actions.goBack}
+        />
         <PressableArea
           aria-label={areControlsShown ? 'Hide controls' : 'Show controls'}
-          accessibilityHint={`${song.title}, ${subtitle}`}
+          accessibilityHint={`${title}, ${subtitle}`}
           focusable={false}
           onPress={actions.toggleControls}
           style={styles.titles}
         >
-          <HeaderText variant="rowTitle">{song.title}</HeaderText>
+          <HeaderText variant="rowTitle">{title}</HeaderText>
           {Boolean(subtitle) && (
             <HeaderText
               variant="detail"
@@ -87,10 +105,10 @@ export function ViewerHeader({ song, positionText, isWide, areControlsShown, act
             </HeaderText>
           )}
         </PressableArea>
-        <KeyButton musicKey={getSongKey(song)} hasCaption={isWide} onPress={actions.openKey} />
+        <KeyButton musicKey={musicKey} hasCaption={isWide} onPress={actions.openKey} />
         {isWide && divider}
         {isWide && tempoBpm !== null && <Tempo tempoBpm={tempoBpm} />}
-        <MetronomeToggle tempoBpm={tempoBpm} timeSig={timeSig} isCompact={!isWide} />
+        <HeaderMetronome tempoBpm={tempoBpm} timeSig={timeSig} isCompact={!isWide} />
         {isWide && (
           <>
             {divider}
@@ -99,7 +117,7 @@ export function ViewerHeader({ song, positionText, isWide, areControlsShown, act
                 {positionText}
               </HeaderText>
             </PressableArea>
-            <IconButton
+            <HeaderIconButton
               icon="ellipsis-horizontal"
               label="Song menu"
               color="secondaryTextColor"
@@ -112,7 +130,7 @@ export function ViewerHeader({ song, positionText, isWide, areControlsShown, act
       </View>
     </View>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

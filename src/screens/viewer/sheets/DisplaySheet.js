@@ -11,6 +11,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { requiresFitWidth } from '../../../lib/viewer/arrangeScreen';
 
 const VIEW_MODES = [
   { value: 'page', label: 'Page', icon: 'document-outline', detail: 'One page at a time.' },
@@ -74,7 +75,7 @@ function ViewModePicker({ value, onChange }) {
 }
 
 /** How every score is shown and turned. The choices are settings, so they apply to each song. */
-export function DisplaySheet({ onClose }) {
+export function DisplaySheet({ viewport, onClose }) {
   const { settings, updateSettings } = useSettings();
   const { viewMode, pageFit, isNightMode, turnZones } = settings;
   const createSetter = (key) => (value) => updateSettings({ [key]: value });
@@ -86,7 +87,7 @@ export function DisplaySheet({ onClose }) {
         {VIEW_MODES.find((mode) => mode.value === viewMode).detail}
       </ThemedText>
       <RowGroup isRaised>
-        {MODES_WITH_FIT.includes(viewMode) && (
+        {MODES_WITH_FIT.includes(viewMode) && !requiresFitWidth(viewport) && (
           <ListRow icon="scan-outline" label="Fit">
             <SegmentedControl
               label="Fit"

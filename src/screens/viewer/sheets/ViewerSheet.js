@@ -68,7 +68,7 @@ export function ViewerSheet({ name, setlistName, performance, actions }) {
     case 'key':
       return <KeySheet song={song} changeSong={changeSong} onClose={onClose} />;
     case 'display':
-      return <DisplaySheet onClose={onClose} />;
+      return <DisplaySheet viewport={performance.scene.viewport} onClose={onClose} />;
     case 'menu':
       return <SongMenuSheet song={song} actions={actions} onClose={onClose} />;
     case 'songList':
