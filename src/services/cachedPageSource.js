@@ -1,6 +1,7 @@
 import { version as appVersion } from '../../package.json';
 import { resolveViewOptions } from '../lib/chords/instruments';
-import { createPageSource, yieldToEventLoop } from '../lib/pages/createPageSource';
+import { yieldToEventLoop } from '../lib/eventLoop';
+import { createPageSource } from '../lib/pages/createPageSource';
 import { cachedPageTable } from '../storage/tables';
 
 // Imported notation never changes, so these decide its pages. A release may change the engraver.

@@ -1,18 +1,8 @@
+import { createYielder } from '../lib/eventLoop';
 import { assertByteLimit } from '../lib/import/ImportError';
 
-export const CHUNK_BYTES = 256 * 1024;
-// File handles are synchronous on the phone, so long transfers must let the UI run.
-const MAX_BLOCKING_MS = 12;
-
-/** Returns an async function that yields to the event loop when it has not done so for a frame. */
-export function createYielder() {
-  let lastYieldMs = Date.now();
-  return async function yieldWhenDue() {
-    if (Date.now() - lastYieldMs < MAX_BLOCKING_MS) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    lastYieldMs = Date.now();
-  };
-}
+export // File handles are synchronous on the phone, so a long transfer yields between chunks.
+const CHUNK_BYTES = 256 * 1024;
 
 /** Reads a whole file into one array and closes `reader`. A file over `maxBytes` is not read. */
 export async function readAllBytes(reader, maxBytes = Infinity) {

@@ -1,4 +1,4 @@
-import { createYielder } from './fileBytes';
+import { createYielder } from '../lib/eventLoop';
 
 /**
  * Returns an async `reportProgress(fraction)` for long work. It calls `onProgress`, lets the UI

@@ -1,6 +1,6 @@
 import { createTestStorage } from '../../../testing/createTestStorage';
 import { createMelody } from '../../../testing/notationFixtures';
-import { yieldToEventLoop } from '../../lib/pages/createPageSource';
+import { yieldToEventLoop } from '../../lib/eventLoop';
 import { cachedPageTable } from '../../storage/tables';
 import { createCachedPageSource } from '../cachedPageSource';
 import { createScore, deleteScores } from '../scores';

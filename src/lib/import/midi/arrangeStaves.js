@@ -1,6 +1,7 @@
 import { CLEFS } from '../../notation/notationModel';
 import { getMidiNumber } from '../../notation/pitches';
 import { getProgramName } from './generalMidi';
+import { getMedianNoteNumber } from './groupHands';
 import { groupByMeasure } from './measureGrid';
 
 const MIDDLE_C = 60;
@@ -43,10 +44,9 @@ function findSplitNoteNumber(notes) {
   );
 }
 
-function chooseClef({ notes, programNumber }) {
-  const noteNumbers = notes.map(({ noteNumber }) => noteNumber).sort((a, b) => a - b);
-  const median = noteNumbers[Math.floor(noteNumbers.length / 2)];
-  const programName = getProgramName(programNumber);
+function chooseClef(source) {
+  const median = getMedianNoteNumber(source);
+  const programName = getProgramName(source.programNumber);
   if (programName === 'Viola') return 'alto';
   if (programName === 'Guitar' && median >= 50 && median < 66) return 'treble8vb';
   if (median < 43) return 'bass8vb';
@@ -54,10 +54,16 @@ function chooseClef({ notes, programNumber }) {
 }
 
 /**
- * Returns the staves `{ clef, notes }` of a source. The only keyboard in a file, and any part that
- * keeps spanning both clefs, is split between a treble and a bass staff.
+ * Returns the staves `{ clef, notes }` of a part's sources. Two hands get a treble and a bass staff.
+ * So do the only keyboard in a file, and any source that keeps spanning both clefs.
  */
-export function arrangeStaves(source, { measures, isOnlyKeyboard }) {
+export function arrangeStaves([source, leftHand], { measures, isOnlyKeyboard }) {
+  if (leftHand) {
+    return [
+      { clef: 'treble', notes: source.notes },
+      { clef: 'bass', notes: leftHand.notes },
+    ];
+  }
   if (source.isDrums) return [{ clef: 'percussion', notes: source.notes }];
   const measureNotes = groupByMeasure(measures, source.notes);
   if (!needsTwoStaves(source.notes, measureNotes, isOnlyKeyboard)) {

@@ -66,10 +66,14 @@ export function createCellFinder(measures) {
     const { beatTicks } = getPulse(timeSig);
     return beatTicks % TICKS_PER_QUARTER === 0 ? TICKS_PER_QUARTER : beatTicks;
   });
+  // Notes come in time order, so most look-ups are in the previous cell.
+  let cell = { start: 0, ticks: 0 };
   return (tick) => {
+    if (tick >= cell.start && tick < cell.start + cell.ticks) return cell;
     const measureIndex = findMeasureIndex(measures, tick);
     const measure = measures[measureIndex];
     const start = tick - ((tick - measure.start) % cellTicks[measureIndex]);
-    return { start, ticks: Math.min(cellTicks[measureIndex], measure.end - start) };
+    cell = { start, ticks: Math.min(cellTicks[measureIndex], measure.end - start) };
+    return cell;
   };
 }

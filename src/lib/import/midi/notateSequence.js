@@ -3,6 +3,7 @@ import { alignNotes } from './alignNotes';
 import { arrangeStaves, listMeasureClefs } from './arrangeStaves';
 import { assignVoices } from './assignVoices';
 import { getDrumHead, isKeyboardProgram } from './generalMidi';
+import { groupHands } from './groupHands';
 import { createCellFinder, createMeasureGrid, findMeasureIndex } from './measureGrid';
 import { listKeys, spellNote } from './midiKeys';
 import { assertMidiLimits } from './midiLimits';
@@ -49,14 +50,17 @@ function createPitchedHeads(measures, { start, noteNumbers }, isTied) {
 }
 
 /** Returns the notation model's Staff in each bar, for one of a source's staves. */
-function notateStaff({ clef, notes }, syllables, { measures, findCell, isApproximate }) {
+async function notateStaff({ clef, notes }, syllables, context) {
+  const { measures, findCell, isApproximate, yieldWhenDue } = context;
   const isDrums = clef === 'percussion';
   const quantizedNotes = quantizeNotes(notes, { findCell, isApproximate, isDrums });
+  await yieldWhenDue();
   const voices = assignVoices(quantizedNotes, { isSingleVoice: isApproximate });
   const lyrics = attachSyllables(
     voices.flat().sort((a, b) => a.start - b.start),
     syllables,
   );
+  await yieldWhenDue();
   const voiceSlices = voices.map((chords) => sliceChords(measures, chords));
   const measureVoices = measures.map((_, measureIndex) =>
     voiceSlices.map((slices) => slices[measureIndex]).filter((slices) => slices.length > 0),
@@ -65,19 +69,39 @@ function notateStaff({ clef, notes }, syllables, { measures, findCell, isApproxi
     clef,
     measureVoices.map((slices) => slices.flat().flatMap(({ chord }) => chord.noteNumbers)),
   );
-  return measures.map(({ start, end, timeSig, key }, measureIndex) => ({
-    clef: clefs[measureIndex],
-    keyFifths: isDrums ? 0 : key.keyFifths,
-    voices: measureVoices[measureIndex].map((slices, voiceIndex) =>
-      notateVoice(slices, {
-        duration: end - start,
-        timeSig,
-        showsRests: voiceIndex === 0,
-        createHeads: (chord, isTied) =>
-          isDrums ? createDrumHeads(chord) : createPitchedHeads(measures, chord, isTied),
-        getLyric: (chord) => lyrics.get(chord),
-      }),
-    ),
+  const staves = [];
+  for (const [measureIndex, { start, end, timeSig, key }] of measures.entries()) {
+    await yieldWhenDue();
+    staves.push({
+      clef: clefs[measureIndex],
+      keyFifths: isDrums ? 0 : key.keyFifths,
+      voices: measureVoices[measureIndex].map((slices, voiceIndex) =>
+        notateVoice(slices, {
+          duration: end - start,
+          timeSig,
+          showsRests: voiceIndex === 0,
+          createHeads: (chord, isTied) =>
+            isDrums ? createDrumHeads(chord) : createPitchedHeads(measures, chord, isTied),
+          getLyric: (chord) => lyrics.get(chord),
+        }),
+      ),
+    });
+  }
+  return staves;
+}
+
+/** Returns the sources with their notes aligned, and with their `name` and `syllables`. */
+function listAlignedSources({ sources, microsecondsPerBeat }, { trackNames, syllables }) {
+  const names = listPartNames(sources, trackNames);
+  const alignedSources = sources.map((source) => ({
+    ...source,
+    notes: alignNotes(source.notes, microsecondsPerBeat),
+  }));
+  const syllablesBySource = assignSyllables(alignedSources, syllables);
+  return alignedSources.map((source, index) => ({
+    ...source,
+    name: names[index],
+    syllables: syllablesBySource.get(source) ?? [],
   }));
 }
 
@@ -86,35 +110,33 @@ function hasNotes({ staves }) {
 }
 
 /**
- * Writes a sequence as notation, with one part for each source and no silent bars at either end.
+ * Writes a sequence as notation, with no silent bars at either end. It awaits `yieldWhenDue` often.
  *
- * @returns {{ notation, key, isApproximate }} `key` is the opening `{ keyFifths, isMinor }`.
+ * @returns {Promise<{ notation, key, isApproximate }>} `key` is the opening `{ keyFifths, isMinor }`.
  */
-export function notateSequence(sequence, { trackNames, syllables }) {
-  const sources = sequence.sources.map((source) => ({
-    ...source,
-    notes: alignNotes(source.notes, sequence.microsecondsPerBeat),
-  }));
+export async function notateSequence(sequence, text, yieldWhenDue) {
+  const sources = listAlignedSources(sequence, text);
+  await yieldWhenDue();
   const measures = createMeasures(sources, sequence);
   const isApproximate = isFreelyPlayed(sources.flatMap(({ notes }) => notes));
-  const context = { measures, findCell: createCellFinder(measures), isApproximate };
+  const context = { measures, findCell: createCellFinder(measures), isApproximate, yieldWhenDue };
   const keyboards = sources.filter(
     ({ isDrums, programNumber }) => !isDrums && isKeyboardProgram(programNumber),
   );
-  const syllablesBySource = assignSyllables(sources, syllables);
 
-  const partStaves = sources.map((source) => {
+  const parts = [];
+  const staves = [];
+  for (const { name, sources: partSources } of groupHands(sources)) {
+    await yieldWhenDue();
+    const [source] = partSources;
     const isOnlyKeyboard = keyboards.length === 1 && keyboards[0] === source;
-    return arrangeStaves(source, { measures, isOnlyKeyboard }).map((staff, staffIndex) =>
-      notateStaff(staff, (staffIndex === 0 && syllablesBySource.get(source)) || [], context),
-    );
-  });
-  const parts = listPartNames(sources, trackNames).map((name, index) => ({
-    id: `P${index + 1}`,
-    name,
-    staffCount: partStaves[index].length,
-  }));
-  const staves = partStaves.flat();
+    const partStaves = arrangeStaves(partSources, { measures, isOnlyKeyboard });
+    parts.push({ id: `P${parts.length + 1}`, name, staffCount: partStaves.length });
+    for (const [staffIndex, staff] of partStaves.entries()) {
+      await yieldWhenDue();
+      staves.push(await notateStaff(staff, staffIndex === 0 ? source.syllables : [], context));
+    }
+  }
   const allMeasures = measures.map(({ start, end, timeSig }, measureIndex) => ({
     duration: end - start,
     timeSig,

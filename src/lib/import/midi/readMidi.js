@@ -1,5 +1,6 @@
 import { MAX_MIDI_BYTES, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../../constants/limits';
 import { getKeyFromFifths } from '../../chords/keys';
+import { createYielder } from '../../eventLoop';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { assertByteLimit } from '../ImportError';
 import { readMidiText } from './midiText';
@@ -12,16 +13,20 @@ const APPROXIMATE_WARNING =
   'This was played freely, so its rhythms and barlines are approximate. The pitches are as played.';
 
 /**
- * Reads a MIDI file (format 0, 1 or 2, karaoke or RMID) into a score draft with notation. Throws
- * an ImportError when the file is damaged, has no notes or exceeds a limit.
+ * Reads a MIDI file (format 0, 1 or 2, karaoke or RMID) into a score draft with notation. Rejects
+ * with an ImportError when the file is damaged, has no notes or exceeds a limit.
  *
- * @example readMidi({ fileName: 'Minuet.mid', bytes }).notation.parts[0].name // 'Piano'
+ * @example (await readMidi({ fileName: 'Minuet.mid', bytes })).notation.parts[0].name // 'Piano'
  */
-export function readMidi({ fileName, bytes }) {
+export async function readMidi({ fileName, bytes }) {
   assertByteLimit(bytes.length, MAX_MIDI_BYTES);
-  const sequence = readSequence(parseMidiFile(bytes));
+  const yieldWhenDue = createYielder();
+  const midiFile = parseMidiFile(bytes);
+  await yieldWhenDue();
+  const sequence = readSequence(midiFile);
+  await yieldWhenDue();
   const text = readMidiText(sequence);
-  const { notation, key, isApproximate } = notateSequence(sequence, text);
+  const { notation, key, isApproximate } = await notateSequence(sequence, text, yieldWhenDue);
   const tempoBpm = Math.round(60e6 / sequence.microsecondsPerBeat);
   const hasPitches = sequence.sources.some(({ isDrums }) => !isDrums);
   return {

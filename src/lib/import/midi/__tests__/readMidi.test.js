@@ -29,8 +29,8 @@ function listLyrics(draft, staffIndex) {
 }
 
 describe('containers', () => {
-  test('a file with no meta events is in 4/4 at 120, named after the file', () => {
-    expect(readTracks([MELODY])).toMatchObject({
+  test('a file with no meta events is in 4/4 at 120, named after the file', async () => {
+    expect(await readTracks([MELODY])).toMatchObject({
       type: 'midi',
       title: 'Test tune',
       timeSig: '4/4',
@@ -39,77 +39,82 @@ describe('containers', () => {
     });
   });
 
-  test('each channel of a format 0 file is a part', () => {
+  test('each channel of a format 0 file is a part', async () => {
     const flute = { type: 'programChange', start: 0, channel: 1, programNumber: 73 };
-    const draft = readTracks([[flute, ...MELODY, ...createNote(79, 0, 4, 1)]], 0);
+    const draft = await readTracks([[flute, ...MELODY, ...createNote(79, 0, 4, 1)]], 0);
     expect(listPartNames(draft)).toEqual(['Piano', 'Flute']);
   });
 
-  test('the tracks of a format 2 file follow one another', () => {
-    expect(formatStaff(readTracks([MELODY, createNote(72, 0, 4)], 2), 1)).toEqual(['', 'C5/1']);
+  test('the tracks of a format 2 file follow one another', async () => {
+    expect(formatStaff(await readTracks([MELODY, createNote(72, 0, 4)], 2), 1)).toEqual([
+      '',
+      'C5/1',
+    ]);
   });
 
-  test('an RMID file is unwrapped', () => {
+  test('an RMID file is unwrapped', async () => {
     const midiBytes = createMidiBytes([MELODY]);
     const header = Buffer.from('RIFF\0\0\0\0RMIDdata\0\0\0\0', 'latin1');
     header.writeUInt32LE(midiBytes.length, 16);
     const bytes = Uint8Array.from([...header, ...midiBytes]);
-    expect(formatStaff(readMidi({ fileName: 'a.rmi', bytes }))).toEqual(['C4/4 D4/4 E4/4 F4/4']);
+    expect(formatStaff(await readMidi({ fileName: 'a.rmi', bytes }))).toEqual([
+      'C4/4 D4/4 E4/4 F4/4',
+    ]);
   });
 });
 
 describe('rhythm', () => {
-  test('notes played near the beat land on it', () => {
-    const draft = readTracks([[...createNote(60, 0.02, 1.8), ...createNote(62, 1.98, 1.9)]]);
+  test('notes played near the beat land on it', async () => {
+    const draft = await readTracks([[...createNote(60, 0.02, 1.8), ...createNote(62, 1.98, 1.9)]]);
     expect(formatStaff(draft)).toEqual(['C4/2 D4/2']);
   });
 
-  test('three notes in a beat are a triplet', () => {
-    const draft = readTracks([createMelody([60, 62, 64], 1 / 3)]);
+  test('three notes in a beat are a triplet', async () => {
+    const draft = await readTracks([createMelody([60, 62, 64], 1 / 3)]);
     expect(formatStaff(draft)).toEqual(['(3)C4/8 D4/8 E4/8 r/4 r/2']);
   });
 
-  test('the eighths of 6/8 are not triplets', () => {
-    const draft = readTracks([[createMeter(6, 8), ...createMelody([60, 62, 64], 0.5)]]);
+  test('the eighths of 6/8 are not triplets', async () => {
+    const draft = await readTracks([[createMeter(6, 8), ...createMelody([60, 62, 64], 0.5)]]);
     expect(formatStaff(draft)).toEqual(['C4/8 D4/8 E4/8 r/4.']);
   });
 
-  test('a note is tied over the barline', () => {
-    expect(formatStaff(readTracks([createNote(60, 3, 2)]))).toEqual([
+  test('a note is tied over the barline', async () => {
+    expect(formatStaff(await readTracks([createNote(60, 3, 2)]))).toEqual([
       'r/2 r/4 C4/4~',
       'C4/4 r/4 r/2',
     ]);
   });
 
-  test('a strummed chord has one onset', () => {
+  test('a strummed chord has one onset', async () => {
     const notes = [60, 64, 67].flatMap((number, index) => createNote(number, index * 0.03, 3.9));
-    expect(formatStaff(readTracks([notes]))).toEqual(['C4+E4+G4/1']);
+    expect(formatStaff(await readTracks([notes]))).toEqual(['C4+E4+G4/1']);
   });
 
-  test('a note held under a melody is a second voice', () => {
-    const draft = readTracks([[...createNote(60, 0, 4), ...createMelody([72, 74], 2)]]);
+  test('a note held under a melody is a second voice', async () => {
+    const draft = await readTracks([[...createNote(60, 0, 4), ...createMelody([72, 74], 2)]]);
     expect(formatStaff(draft)).toEqual(['C5/2 D5/2 & C4/1']);
   });
 
-  test('a meter change starts at its bar', () => {
-    const draft = readTracks([[createMeter(3, 4, 4), ...createNote(60, 0, 7)]]);
+  test('a meter change starts at its bar', async () => {
+    const draft = await readTracks([[createMeter(3, 4, 4), ...createNote(60, 0, 7)]]);
     expect(draft.notation.measures.map(({ timeSig }) => timeSig)).toEqual(['4/4', '3/4']);
   });
 
-  test('silent bars before the first note are dropped', () => {
-    expect(formatStaff(readTracks([createNote(60, 8, 4)]))).toEqual(['C4/1']);
+  test('silent bars before the first note are dropped', async () => {
+    expect(formatStaff(await readTracks([createNote(60, 8, 4)]))).toEqual(['C4/1']);
   });
 
-  test('free playing is labelled approximate', () => {
+  test('free playing is labelled approximate', async () => {
     const notes = [0.12, 0.87, 1.42, 2.18, 2.91, 3.58].flatMap((start) =>
       createNote(60, start, 0.3),
     );
-    expect(readTracks([notes]).styleLabel).toBe('Approximate rhythm');
+    expect((await readTracks([notes])).styleLabel).toBe('Approximate rhythm');
   });
 
-  test('a track that is steadily late is not approximate', () => {
+  test('a track that is steadily late is not approximate', async () => {
     const notes = Array.from({ length: 16 }, (_, index) => createNote(60, index + 0.07, 0.9));
-    expect(readTracks([notes.flat()]).styleLabel).toBe('');
+    expect((await readTracks([notes.flat()])).styleLabel).toBe('');
   });
 });
 
@@ -118,27 +123,33 @@ describe('pitch', () => {
     [-5, 'Gb4/1'],
     [2, 'F#4/1'],
     [-7, 'Gb4/1'],
-  ])('a black key is spelled for a signature of %i', (key, expected) => {
+  ])('a black key is spelled for a signature of %i', async (key, expected) => {
     const signature = createMetaEvent('keySignature', { key, scale: 0 });
-    expect(formatStaff(readTracks([[signature, ...createNote(66, 0, 4)]]))).toEqual([expected]);
+    expect(formatStaff(await readTracks([[signature, ...createNote(66, 0, 4)]]))).toEqual([
+      expected,
+    ]);
   });
 
-  test('C flat keeps the octave of its letter', () => {
+  test('C flat keeps the octave of its letter', async () => {
     const signature = createMetaEvent('keySignature', { key: -6, scale: 0 });
-    expect(formatStaff(readTracks([[signature, ...createNote(71, 0, 4)]]))).toEqual(['Cb5/1']);
+    expect(formatStaff(await readTracks([[signature, ...createNote(71, 0, 4)]]))).toEqual([
+      'Cb5/1',
+    ]);
   });
 
-  test('a file without a key takes it from its notes', () => {
-    expect(readTracks([createMelody([62, 64, 66, 67, 69, 71, 73, 74, 69, 62])]).key).toBe('D');
+  test('a file without a key takes it from its notes', async () => {
+    expect((await readTracks([createMelody([62, 64, 66, 67, 69, 71, 73, 74, 69, 62])])).key).toBe(
+      'D',
+    );
   });
 
-  test('a piano is split between a treble and a bass staff', () => {
-    const draft = readTracks([[...createNote(43, 0, 4), ...createNote(72, 0, 4)]]);
+  test('a piano is split between a treble and a bass staff', async () => {
+    const draft = await readTracks([[...createNote(43, 0, 4), ...createNote(72, 0, 4)]]);
     expect([formatStaff(draft, 0), formatStaff(draft, 1)]).toEqual([['C5/1'], ['G2/1']]);
   });
 
-  test('a hi-hat is a cross on a percussion staff', () => {
-    const [staff] = readTracks([createNote(42, 0, 0.1, 9)]).notation.measures[0].staves;
+  test('a hi-hat is a cross on a percussion staff', async () => {
+    const [staff] = (await readTracks([createNote(42, 0, 0.1, 9)])).notation.measures[0].staves;
     expect([staff.clef, staff.voices[0][0].heads]).toEqual([
       'percussion',
       [{ pitch: 'G5', shape: 'x' }],
@@ -146,36 +157,73 @@ describe('pitch', () => {
   });
 });
 
+describe('a keyboard on two tracks', () => {
+  const RIGHT_HAND = createNote(72, 0, 4);
+  const LEFT_HAND = createNote(48, 0, 4);
+
+  function readNamedTracks(upperName, lowerName) {
+    return readTracks([
+      [createText('trackName', upperName), ...RIGHT_HAND],
+      [createText('trackName', lowerName), ...LEFT_HAND],
+    ]);
+  }
+
+  test.each([
+    ['', ''],
+    ['Piano right', 'Piano left'],
+    ['Piano (R.H.)', 'Piano (L.H.)'],
+    ['Right hand', 'Left hand'],
+  ])('is one part with two staves for the names "%s" and "%s"', async (upperName, lowerName) => {
+    const draft = await readNamedTracks(upperName, lowerName);
+    expect(draft.notation.parts).toEqual([{ id: 'P1', name: 'Piano', staffCount: 2 }]);
+  });
+
+  test('has its right hand on the upper staff', async () => {
+    expect(formatStaff(await readTracks([LEFT_HAND, RIGHT_HAND]), 0)).toEqual(['C5/1']);
+  });
+
+  test('is not assumed of two singers with the default program', async () => {
+    expect(listPartNames(await readNamedTracks('Soprano', 'Bass'))).toEqual(['Soprano', 'Bass']);
+  });
+});
+
 describe('text', () => {
-  test('the name of a first track without notes is the title', () => {
-    expect(readTracks([[createText('trackName', 'Minuet')], MELODY]).title).toBe('Minuet');
+  test('the name of a first track without notes is the title', async () => {
+    expect((await readTracks([[createText('trackName', 'Minuet')], MELODY])).title).toBe('Minuet');
   });
 
-  test('parts of one name are numbered', () => {
+  test('parts of one name are numbered', async () => {
     const track = [createText('trackName', 'Violin'), ...MELODY];
-    expect(listPartNames(readTracks([track, track]))).toEqual(['Violin 1', 'Violin 2']);
+    expect(listPartNames(await readTracks([track, track]))).toEqual(['Violin 1', 'Violin 2']);
   });
 
-  test('karaoke headers give the title and the composer', () => {
+  test('karaoke headers give the title and the composer', async () => {
     const headers = [createText('text', '@TLullaby'), createText('text', '@TBrahms')];
-    expect(readTracks([headers, MELODY])).toMatchObject({ title: 'Lullaby', composer: 'Brahms' });
+    expect(await readTracks([headers, MELODY])).toMatchObject({
+      title: 'Lullaby',
+      composer: 'Brahms',
+    });
   });
 
-  test('karaoke words go under the part that has their rhythm', () => {
+  test('karaoke words go under the part that has their rhythm', async () => {
     const words = ['\\Twin', 'kle', ' star'].map((text, start) => createText('text', text, start));
-    const draft = readTracks([[createText('text', '@K'), ...words], createNote(48, 0, 4), MELODY]);
+    const draft = await readTracks([
+      [createText('text', '@K'), ...words],
+      createNote(48, 0, 4),
+      MELODY,
+    ]);
     expect(listLyrics(draft, 1)).toEqual(['Twin-', 'kle', 'star']);
   });
 
-  test('lyrics in UTF-8 are decoded', () => {
+  test('lyrics in UTF-8 are decoded', async () => {
     const byteText = Buffer.from('für').toString('latin1');
-    expect(listLyrics(readTracks([[createText('lyrics', byteText), ...MELODY]]), 0)).toEqual([
+    expect(listLyrics(await readTracks([[createText('lyrics', byteText), ...MELODY]]), 0)).toEqual([
       'für',
     ]);
   });
 
-  test('lyrics in another encoding are left out with a warning', () => {
-    expect(readTracks([[createText('lyrics', 'f\xFCr'), ...MELODY]]).warnings).toEqual([
+  test('lyrics in another encoding are left out with a warning', async () => {
+    expect((await readTracks([[createText('lyrics', 'f\xFCr'), ...MELODY]])).warnings).toEqual([
       'The lyrics could not be read and were left out.',
     ]);
   });

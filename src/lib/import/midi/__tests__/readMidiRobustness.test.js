@@ -25,9 +25,9 @@ const VALID_BYTES = createMidiBytes([
   createNote(38, 0, 1, 9),
 ]);
 
-function getErrorCode(bytes) {
+async function getErrorCode(bytes) {
   try {
-    readMidi({ fileName: 'a.mid', bytes });
+    await readMidi({ fileName: 'a.mid', bytes });
     return null;
   } catch (error) {
     if (error.name !== 'ImportError') throw error;
@@ -36,46 +36,59 @@ function getErrorCode(bytes) {
 }
 
 describe('refusals', () => {
-  test('every truncation of a file is damaged', () => {
-    const codes = Array.from(VALID_BYTES, (_, end) => getErrorCode(VALID_BYTES.subarray(0, end)));
+  test('every truncation of a file is damaged', async () => {
+    const codes = await Promise.all(
+      Array.from(VALID_BYTES, (_, end) => getErrorCode(VALID_BYTES.subarray(0, end))),
+    );
     expect(new Set(codes)).toEqual(new Set(['damaged']));
   });
 
-  test('a file without notes is damaged', () => {
-    expect(getErrorCode(createMidiBytes([[]]))).toBe('damaged');
+  test('a file without notes is damaged', async () => {
+    expect(await getErrorCode(createMidiBytes([[]]))).toBe('damaged');
   });
 
-  test('an event length that overflows to a negative number is damaged', () => {
+  test('an event length that overflows to a negative number is damaged', async () => {
     const header = createMidiBytes([[]]).subarray(0, 18);
     const textEvent = [0, 0xff, 0x01, 0x8f, 0xff, 0xff, 0xff, 0x78];
-    expect(getErrorCode(Uint8Array.from([...header, 0, 0, 0, 8, ...textEvent]))).toBe('damaged');
+    expect(await getErrorCode(Uint8Array.from([...header, 0, 0, 0, 8, ...textEvent]))).toBe(
+      'damaged',
+    );
   });
 
-  test('a file over the size limit is too large', () => {
-    expect(getErrorCode(new Uint8Array(MAX_MIDI_BYTES + 1))).toBe('tooLarge');
+  test('a file over the size limit is too large', async () => {
+    expect(await getErrorCode(new Uint8Array(MAX_MIDI_BYTES + 1))).toBe('tooLarge');
   });
 
-  test('a small file that lasts 100,000 bars is too large', () => {
-    expect(getErrorCode(createMidiBytes([createNote(60, 400_000, 1)]))).toBe('tooLarge');
+  test('a small file that lasts 100,000 bars is too large', async () => {
+    expect(await getErrorCode(createMidiBytes([createNote(60, 400_000, 1)]))).toBe('tooLarge');
   });
 
-  test('a cluster held for thousands of bars is too large', () => {
+  test('a cluster held for thousands of bars is too large', async () => {
     const notes = Array.from({ length: 100 }, (_, number) => createNote(number, 0, 20_000));
-    expect(getErrorCode(createMidiBytes([notes.flat()]))).toBe('tooLarge');
+    expect(await getErrorCode(createMidiBytes([notes.flat()]))).toBe('tooLarge');
   });
 });
 
-test('corrupted bytes give a score or an ImportError', () => {
+test('corrupted bytes give a score or an ImportError', async () => {
   const corruptions = fc.array(fc.tuple(fc.nat(VALID_BYTES.length - 1), fc.nat(255)), {
     minLength: 1,
     maxLength: 4,
   });
-  const property = fc.property(corruptions, (changes) => {
+  const property = fc.asyncProperty(corruptions, async (changes) => {
     const bytes = VALID_BYTES.slice();
     for (const [offset, value] of changes) bytes[offset] = value;
-    expect([null, 'damaged', 'tooLarge']).toContain(getErrorCode(bytes));
+    expect([null, 'damaged', 'tooLarge']).toContain(await getErrorCode(bytes));
   });
-  fc.assert(property, { ...RUN_OPTIONS, numRuns: 1500 });
+  await fc.assert(property, { ...RUN_OPTIONS, numRuns: 1500 });
+});
+
+test('a long file lets other tasks run while it is read', async () => {
+  const notes = Array.from({ length: 20_000 }, (_, index) => createNote(60, index / 4, 0.25));
+  const bytes = createMidiBytes([notes.flat()]);
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+  await readMidi({ fileName: 'a.mid', bytes });
+  expect(onTimeout).toHaveBeenCalled();
 });
 
 describe('any performance', () => {
@@ -89,18 +102,25 @@ describe('any performance', () => {
     notes: fc.array(fc.tuple(fc.nat(127), fc.nat(48), fc.nat(24)), { minLength: 1, maxLength: 40 }),
   });
 
-  function assertVoices(checkVoices) {
-    const property = fc.property(performances, ({ meter, meterStart, stepCount, notes }) => {
-      const events = notes.flatMap(([number, start, length]) =>
-        createNote(number, start / stepCount, length / stepCount),
-      );
-      const draft = readTracks([[createMetaEvent('timeSignature', meter, meterStart), ...events]]);
-      const voices = draft.notation.measures.flatMap(({ duration, staves }) =>
-        staves.flatMap((staff) => staff.voices.map((voice, index) => ({ duration, voice, index }))),
-      );
-      checkVoices(voices, notes);
-    });
-    fc.assert(property, RUN_OPTIONS);
+  async function assertVoices(checkVoices) {
+    const property = fc.asyncProperty(
+      performances,
+      async ({ meter, meterStart, stepCount, notes }) => {
+        const events = notes.flatMap(([number, start, length]) =>
+          createNote(number, start / stepCount, length / stepCount),
+        );
+        const draft = await readTracks([
+          [createMetaEvent('timeSignature', meter, meterStart), ...events],
+        ]);
+        const voices = draft.notation.measures.flatMap(({ duration, staves }) =>
+          staves.flatMap((staff) =>
+            staff.voices.map((voice, index) => ({ duration, voice, index })),
+          ),
+        );
+        checkVoices(voices, notes);
+      },
+    );
+    await fc.assert(property, RUN_OPTIONS);
   }
 
   function sumVoiceTicks(voice) {
@@ -111,8 +131,8 @@ describe('any performance', () => {
     }, 0);
   }
 
-  test('prints exactly the pitches that were played', () => {
-    assertVoices((voices, notes) => {
+  test('prints exactly the pitches that were played', async () => {
+    await assertVoices((voices, notes) => {
       const heads = voices.flatMap(({ voice }) => voice.flatMap((note) => note.heads ?? []));
       expect(new Set(heads.map(({ pitch }) => getMidiNumber(pitch)))).toEqual(
         new Set(notes.map(([noteNumber]) => noteNumber)),
@@ -120,8 +140,8 @@ describe('any performance', () => {
     });
   });
 
-  test('fills each bar exactly with its first voice', () => {
-    assertVoices((voices) => {
+  test('fills each bar exactly with its first voice', async () => {
+    await assertVoices((voices) => {
       for (const { duration, voice } of voices.filter(({ index }) => index === 0)) {
         expect(sumVoiceTicks(voice)).toBe(duration);
       }
