@@ -8,10 +8,19 @@ import { formatCount } from '../../lib/text/formatValues';
 import { summarizeEntries } from './describeEntry';
 
 /** Progress while files are read. Afterwards, the button that finishes the import. */
-export function ImportFooter({ importQueue, onAddChart }) {
+export function ImportFooter({ importQueue, trackImport, onAddChart }) {
   const navigation = useNavigation();
   const { queue, entries, activeEntries, unsavedCharts } = importQueue;
 
+  if (trackImport.fraction !== null) {
+    return (
+      <ProgressFooter
+        label="Adding the track"
+        fraction={trackImport.fraction}
+        onCancel={trackImport.cancel}
+      />
+    );
+  }
   if (activeEntries.length > 0) {
     const fileCount = entries.filter(({ runId }) => runId === activeEntries[0].runId).length;
     const finishedCount = fileCount - activeEntries.length;

@@ -22,6 +22,7 @@ import { ImportSources } from './ImportSources';
 import { SupportedFormats } from './SupportedFormats';
 import { useEntryActions } from './useEntryActions';
 import { useImportQueue } from './useImportQueue';
+import { useTrackImport } from './useTrackImport';
 
 const SOURCE_PANE_WIDTH = 380;
 
@@ -41,6 +42,7 @@ export function ImportScreen({ navigation, route }) {
   const [sheet, setSheet] = useState(null);
   const importQueue = useImportQueue();
   const actions = useEntryActions(importQueue.queue, setSheet);
+  const trackImport = useTrackImport(actions.finishStep);
   const isWide = useIsWideLayout();
   const photoCapture = usePhotoCapture();
   const draftPageCount = useCapturePages().data?.length ?? 0;
@@ -97,7 +99,11 @@ export function ImportScreen({ navigation, route }) {
     <ScreenLayout
       footer={
         entries.length > 0 && (
-          <ImportFooter importQueue={importQueue} onAddChart={actions.addChart} />
+          <ImportFooter
+            importQueue={importQueue}
+            trackImport={trackImport}
+            onAddChart={actions.addChart}
+          />
         )
       }
     >
@@ -119,7 +125,12 @@ export function ImportScreen({ navigation, route }) {
           contentContainerStyle={styles.content}
         />
       </View>
-      <ImportSheets sheet={sheet} actions={actions} onClose={() => setSheet(null)} />
+      <ImportSheets
+        sheet={sheet}
+        actions={actions}
+        onAttachTrack={trackImport.attachTrack}
+        onClose={() => setSheet(null)}
+      />
     </ScreenLayout>
   );
 }

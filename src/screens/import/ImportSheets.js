@@ -1,20 +1,11 @@
 import { ScorePickerSheet } from '../../components/ScorePickerSheet';
 import { useFeedback } from '../../contexts/FeedbackContext';
-import { useAttachBackingTrack } from '../../hooks/useAttachBackingTrack';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { PasteLinkSheet } from './PasteLinkSheet';
 
 /** Shows the Import screen's open `sheet`, which is `{ name, entry? }` or null. */
-export function ImportSheets({ sheet, actions, onClose }) {
+export function ImportSheets({ sheet, actions, onAttachTrack, onClose }) {
   const { showMessage } = useFeedback();
-  const attachBackingTrack = useAttachBackingTrack();
-
-  async function attachAudio([score]) {
-    const { id, pickedFile } = sheet.entry;
-    if (await attachBackingTrack(score, pickedFile)) {
-      actions.finishStep({ entryId: id, summary: `Backing track for “${score.title}”` });
-    }
-  }
 
   function openBook([score]) {
     if (hasPdfPages(score)) actions.applyIndex(sheet.entry, score.id);
@@ -28,7 +19,7 @@ export function ImportSheets({ sheet, actions, onClose }) {
       return (
         <ScorePickerSheet
           title="Which score is this track for?"
-          onPick={attachAudio}
+          onPick={([score]) => onAttachTrack(sheet.entry, score)}
           onClose={onClose}
         />
       );

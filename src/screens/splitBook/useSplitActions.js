@@ -51,9 +51,9 @@ export function useSplitActions(book, split) {
   function saveSongs(keepsBook) {
     return runAction(async () => {
       await splitBook(storage, book.id, { songs: validSongs, keepsBook });
-      const summary = `Added ${formatCount(validSongs.length, 'song')} from “${book.title}”`;
-      showMessage({ text: summary });
-      finishImportStep(summary);
+      const songCountText = formatCount(validSongs.length, 'song');
+      showMessage({ text: `Added ${songCountText} from “${book.title}”` });
+      finishImportStep(`“${book.title}” is split into ${songCountText}`);
       setIsSaved(true);
     });
   }

@@ -88,6 +88,26 @@ test('opens Setlist Match for a setlist file', async () => {
   expect(await screen.findByRole('button', { name: 'Save setlist' })).toBeOnTheScreen();
 });
 
+test('returns to the other files after one setlist is saved', async () => {
+  await importFiles([
+    createPickedFile('Friday.txt', 'Avalon\nIndiana'),
+    createPickedFile('Take 1', 'ID3\x03'),
+  ]);
+  await pressEnabledButton('Match songs');
+  await pressEnabledButton('Save setlist');
+  expect(await screen.findByText('1 added · 1 waiting for you')).toBeOnTheScreen();
+});
+
+test('stops offering a pack once it is added', async () => {
+  const uri = await backUpStorage(await createTestStorage({ scores: [{ title: 'Avalon' }] }));
+  await importFiles([{ uri, name: 'Backup.gigpack' }]);
+  await pressEnabledButton('Restore');
+  await screen.findByText('Added 1 score');
+  await pressEnabledButton('Back');
+  await screen.findByTestId('import-result');
+  expect(screen.queryByRole('button', { name: 'Open pack' })).toBeNull();
+});
+
 test('opens a backup that has lost its extension for review', async () => {
   const uri = await backUpStorage(await createTestStorage({ scores: [{ title: 'Avalon' }] }));
   await importFiles([{ uri, name: 'attachment' }]);
@@ -97,6 +117,15 @@ test('opens a backup that has lost its extension for review', async () => {
 test('asks which score an audio file belongs to', async () => {
   await importFiles([createPickedFile('Take 1', 'ID3\x03')]);
   expect(await screen.findByText('Which score is this track for?')).toBeOnTheScreen();
+});
+
+test('offers Cancel while a backing track is copied', async () => {
+  const { adapters, storage } = await openImport({ library: { scores: [{ title: 'Avalon' }] } });
+  adapters.documentPicker.pickFiles.mockResolvedValue([createPickedFile('Take 1', 'ID3\x03')]);
+  await pressEnabledButton('Choose files');
+  jest.spyOn(storage.files, 'getFreeBytes').mockReturnValue(new Promise(() => {}));
+  await pressEnabledButton(/Avalon/);
+  expect(await screen.findByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
 });
 
 test('opens the page editor for photos that are picked as files', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
 import { createPickedPdf } from '../../../../testing/createPickedPdf';
@@ -59,4 +59,13 @@ test('replaces the book with the songs that lie inside it', async () => {
   await pressEnabledButton('Add to library');
   await screen.findByText('Added 1 song from “Book”');
   expect(await scoreTable.selectRows(app.storage.database)).toMatchObject([{ title: 'Avalon' }]);
+});
+
+test('stops offering the split on the import card once it is done', async () => {
+  await loadIndex(await openBook(), 'Avalon,3,4');
+  await pressEnabledButton('Add 1 song');
+  await pressEnabledButton('Add to library');
+  const card = await screen.findByTestId('import-result');
+  await waitFor(() => expect(card).toHaveTextContent(/split into 1 song/));
+  expect(screen.queryByRole('button', { name: 'Split into songs' })).toBeNull();
 });
