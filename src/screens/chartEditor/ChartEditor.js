@@ -23,7 +23,7 @@ const TABLET_MIN_SIDE = 600;
 // Below this height, which an open keyboard leaves, only the source and the page are shown.
 const MIN_UNCROWDED_HEIGHT = 380;
 const MIN_HEIGHT_FOR_STATUS = 180;
-const SOURCE_FONT_SIZES = { phone: 14, tablet: 15 };
+const SOURCE_FONT_SIZES = { phone: 13, tablet: 15 };
 
 /** The editor of one chart: its details and source, beside or under the live page. */
 export function ChartEditor({ score, initialTitle, setlistItemId }) {

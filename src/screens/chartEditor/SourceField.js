@@ -33,6 +33,7 @@ export function SourceField({ source, fontSize, ...inputProps }) {
       disableFullscreenUI
       keyboardAppearance={colors.isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.tertiaryTextColor}
+      selectionColor={colors.accentColor}
       style={[styles.input, { fontSize, lineHeight: Math.round(fontSize * LINE_SPACING) }]}
       {...inputProps}
     />
