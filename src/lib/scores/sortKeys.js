@@ -6,7 +6,7 @@ const PUNCTUATION_PATTERN = /[!-/:-@[-`{-~“”«»¿¡…–—]/g;
 // Sorts after "z", so that the # section comes last.
 const OTHER_SECTION_PREFIX = '~';
 
-export const OTHER_SECTION_LETTER = '#';
+const OTHER_SECTION_LETTER = '#';
 export const INDEX_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ', OTHER_SECTION_LETTER];
 
 /**

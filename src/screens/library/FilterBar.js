@@ -14,7 +14,7 @@ export function FilterBar({ resultCount, ...chipProps }) {
       <FilterChips {...chipProps} />
       {isWide && (
         <View style={styles.summary}>
-          <ThemedText variant="detail" color="tertiaryTextColor" isTabular>
+          <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
             {formatCount(resultCount, 'score')}
           </ThemedText>
           <SortButton showsLabel />
