@@ -204,6 +204,23 @@ describe('spacing', () => {
     expect(lower.x).toBeGreaterThanOrEqual(upper.x + upper.width);
   });
 
+  it('leaves room for an accidental left of a displaced notehead', () => {
+    const system = engrave(createMelody(['16:D5 16:D5+Eb5']), { isJustified: false });
+    const [flat] = listGlyphs(system, /\uE260/);
+    expect(flat.x).toBeGreaterThan(system.noteheads[0].x + system.noteheads[0].width);
+  });
+
+  it('moves a dynamic out of the way of a beam between two staves', () => {
+    const voice = createVoice('8:E4 8:G3', { 1: { staffOffset: 1 } });
+    const marks = [{ type: 'dynamic', tick: 0, text: 'p' }];
+    const staves = [createStaff([voice], { marks }), createStaff(['1:C2'], { clef: 'bass' })];
+    const parts = [{ id: 'P1', name: '', staffCount: 2 }];
+    const system = engrave(createNotation({ parts, measures: [createMeasure(staves)] }), {
+      y: 100,
+    });
+    expect(listGlyphs(system, /\uE520/)[0].y).toBeLessThan(100);
+  });
+
   it('keeps long words apart on short notes', () => {
     const system = engrave(
       createMelody([createSungVoice('16:C5 16:C5', ['strength', 'through'])]),

@@ -149,7 +149,7 @@ function separateVoices(entries) {
   }
 }
 
-/** Lets VexFlow stack the accidentals and dots of notes that sound together. Returns the left room. */
+/** Lets VexFlow stack the accidentals and dots of notes that sound together. Returns the accidentals' width. */
 function formatModifiers(entries) {
   if (entries.every(({ vexNote }) => vexNote.getModifiers().length === 0)) return 0;
   const modifiers = entries.flatMap(({ vexNote }) => vexNote.getModifiers());
@@ -174,7 +174,8 @@ function formatModifiers(entries) {
 export function formatSimultaneousEntries(entries) {
   if (entries.length > 1) separateVoices(entries);
   const tickContext = new TickContext();
-  let left = formatModifiers(entries);
+  const accidentalsWidth = formatModifiers(entries);
+  let displacedHeadWidth = 0;
   let right = 0;
   for (const { vexNote, note, stemDirection } of entries) {
     vexNote.setTickContext(tickContext).setStave(originStave).preFormat();
@@ -183,9 +184,12 @@ export function formatSimultaneousEntries(entries) {
     const flagWidth = hasUpFlag ? FLAG_WIDTH * Math.min(1, width / NOTEHEAD_WIDTH) : 0;
     const dotsWidth = note.dots ? note.dots * DOT_WIDTH + 2 : 0;
     const headsRight = vexNote.getXShift() + width + vexNote.getRightDisplacedHeadPx();
-    left = Math.max(left, vexNote.getLeftDisplacedHeadPx() - vexNote.getXShift());
+    displacedHeadWidth = Math.max(
+      displacedHeadWidth,
+      vexNote.getLeftDisplacedHeadPx() - vexNote.getXShift(),
+    );
     right = Math.max(right, headsRight + flagWidth + dotsWidth);
   }
-  if (entries.some(({ note }) => note.isArpeggio)) left += ARPEGGIO_WIDTH;
-  return { tickContext, left, right };
+  const arpeggioWidth = entries.some(({ note }) => note.isArpeggio) ? ARPEGGIO_WIDTH : 0;
+  return { tickContext, left: arpeggioWidth + accidentalsWidth + displacedHeadWidth, right };
 }

@@ -68,9 +68,28 @@ function drawChordSymbols(marks, drawing) {
   }
 }
 
+/** Returns whether a beam between this row and the one on `side` lies between `left` and `right`. */
+function hasCrossStaffBeam(bars, rowIndex, side, { left, right }) {
+  const otherRowIndex = side === DOWN ? rowIndex + 1 : rowIndex - 1;
+  const hasRow = (group, index) => group.some((entry) => entry.rowIndex === index);
+  return bars.some(({ beams }) =>
+    beams.some(
+      ({ group }) =>
+        group[0].x <= right &&
+        group.at(-1).x >= left &&
+        hasRow(group, rowIndex) &&
+        hasRow(group, otherRowIndex),
+    ),
+  );
+}
+
 /** Draws what is written around one staff, from the inside out. */
 export function drawStaffMarks({ bars, spans, rowIndex, isSung, width }, drawing) {
-  const getDynamicSide = ({ isBelow }) => ((isBelow ?? !isSung) ? DOWN : UP);
+  // A beam between two staves leaves no room there, so a dynamic goes to the other side.
+  function getDynamicSide({ isBelow, x, left = x, right = x + NOTEHEAD_WIDTH }) {
+    const side = (isBelow ?? !isSung) ? DOWN : UP;
+    return hasCrossStaffBeam(bars, rowIndex, side, { left, right }) ? -side : side;
+  }
   const marks = bars
     .flatMap(
       (bar) =>
