@@ -9,7 +9,7 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { usePdfScheduler } from '../../hooks/usePdfScheduler';
 import { usePedal } from '../../hooks/usePedal';
-import { formatPageRange, formatSetPosition } from '../../lib/viewer/labels';
+import { formatPageRange } from '../../lib/viewer/formatPageRange';
 import { describeSong, getSongKey } from '../../lib/viewer/songs';
 import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
@@ -27,8 +27,8 @@ const TOOLBAR_CLEARANCE = 180;
 
 function getPositionText({ song, position, songCount, pageRange, isRequest }) {
   if (isRequest) return 'Request';
-  if (song.item) return formatSetPosition(song, position.songIndex, songCount);
-  return `Page ${formatPageRange(pageRange, '/')}`;
+  if (song.item) return `${position.songIndex + 1}/${songCount}`;
+  return song.status === 'ready' ? `Page ${formatPageRange(pageRange, '/')}` : '';
 }
 
 /** Plays `entries`: the songs of `setlist`, or one score when that is null. */
@@ -90,6 +90,7 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
         musicKey={getSongKey(song)}
         tempoBpm={song.score?.tempoBpm}
         timeSig={song.score?.timeSig}
+        setName={song.setName}
         positionText={getPositionText(performance)}
         isWide={frame.isWide}
         areControlsShown={areControlsShown}

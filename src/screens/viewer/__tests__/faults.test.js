@@ -114,4 +114,6 @@ test('a transposition stays on the page when it cannot be saved', async () => {
   await pressControl('Transpose down');
   await screen.findByText(/Not enough space to save/);
   await waitForPage('| B |');
+  // Closing the viewer writes the time that the score was opened.
+  jest.restoreAllMocks();
 });

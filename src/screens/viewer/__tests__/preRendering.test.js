@@ -39,7 +39,7 @@ const getAll = (testId) => screen.queryAllByTestId(testId, { includeHiddenElemen
 
 function waitForHiddenPages(count) {
   const listReadyPages = () => getAll('hidden-page').filter((page) => !page.props['aria-busy']);
-  return waitFor(() => expect(listReadyPages()).toHaveLength(count));
+  return waitFor(() => expect(listReadyPages().length).toBe(count));
 }
 
 /** Returns the queries, layouts and mounts between `turn` and the commit that shows `pageName`. */

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { ThemedText } from '../../../components/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { formatPageRange } from '../../../lib/viewer/labels';
+import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 import { describeSong } from '../../../lib/viewer/songs';
 import { ControlPanel } from './ControlPanel';
 import { SetFooter } from './SetFooter';

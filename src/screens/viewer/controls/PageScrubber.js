@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../components/ThemedText';
 import { ValueSlider } from '../../../components/ValueSlider';
 import { SPACE } from '../../../constants/theme';
-import { formatPageRange } from '../../../lib/viewer/labels';
+import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 
 /** Moves through the pages of the song while it is dragged. */
 export function PageScrubber({ pageIndex, pageRange, onChange }) {

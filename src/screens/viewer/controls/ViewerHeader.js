@@ -42,6 +42,24 @@ const KeyButton = memo(function KeyButton({ musicKey, hasCaption, onPress }) {
   );
 });
 
+// A long set name is cut short, and the position never is.
+function Position({ setName, positionText, variant }) {
+  const styles = useStyles(createStyles);
+  const textProps = { variant, color: 'secondaryTextColor' };
+  return (
+    <View style={styles.positionTexts}>
+      {Boolean(setName) && (
+        <HeaderText {...textProps} style={styles.setName}>
+          {setName}
+        </HeaderText>
+      )}
+      <HeaderText {...textProps} isTabular style={styles.positionText}>
+        {setName ? `\u00A0· ${positionText}` : positionText}
+      </HeaderText>
+    </View>
+  );
+}
+
 function Tempo({ tempoBpm }) {
   const styles = useStyles(createStyles);
   return (
@@ -63,6 +81,7 @@ export const ViewerHeader = memo(function ViewerHeader({
   musicKey,
   tempoBpm = null,
   timeSig = null,
+  setName,
   positionText,
   isWide,
   areControlsShown,
@@ -70,7 +89,7 @@ export const ViewerHeader = memo(function ViewerHeader({
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const subtitle = isWide ? notice : positionText;
+  const positionProps = { setName, positionText };
   const divider = <View style={styles.divider} />;
 
   return (
@@ -89,19 +108,16 @@ export const ViewerHeader = memo(function ViewerHeader({
         />
         <PressableArea
           aria-label={areControlsShown ? 'Hide controls' : 'Show controls'}
-          accessibilityHint={`${title}, ${subtitle}`}
+          accessibilityHint={`${title}, ${isWide ? notice : positionText}`}
           focusable={false}
           onPress={actions.toggleControls}
           style={styles.titles}
         >
           <HeaderText variant="rowTitle">{title}</HeaderText>
-          {Boolean(subtitle) && (
-            <HeaderText
-              variant="detail"
-              color={isWide ? 'warningColor' : 'secondaryTextColor'}
-              isTabular={!isWide}
-            >
-              {subtitle}
+          {!isWide && Boolean(positionText) && <Position variant="detail" {...positionProps} />}
+          {isWide && Boolean(notice) && (
+            <HeaderText variant="detail" color="warningColor">
+              {notice}
             </HeaderText>
           )}
         </PressableArea>
@@ -112,11 +128,15 @@ export const ViewerHeader = memo(function ViewerHeader({
         {isWide && (
           <>
             {divider}
-            <PressableArea focusable={false} onPress={actions.openPosition} style={styles.position}>
-              <HeaderText variant="label" color="secondaryTextColor" isTabular>
-                {positionText}
-              </HeaderText>
-            </PressableArea>
+            {Boolean(positionText) && (
+              <PressableArea
+                focusable={false}
+                onPress={actions.openPosition}
+                style={styles.position}
+              >
+                <Position variant="label" {...positionProps} />
+              </PressableArea>
+            )}
             <HeaderIconButton
               icon="ellipsis-horizontal"
               label="Song menu"
@@ -149,6 +169,9 @@ const createStyles = (colors) =>
     field: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
     tempo: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs, marginRight: SPACE.xs },
     position: { maxWidth: 180, alignSelf: 'stretch', justifyContent: 'center' },
+    positionTexts: { flexDirection: 'row' },
+    setName: { flexShrink: 1 },
+    positionText: { flexShrink: 0 },
     divider: {
       width: SIZE.hairline,
       height: SPACE.lg,
