@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { createProgressReporter } from '../services/importProgress';
+import { createProgressReporter } from '../services/progress';
 
 /**
  * Runs long work with progress and Cancel. `runTask(task)` awaits `task(reportProgress)` and

@@ -6,7 +6,7 @@ import { commitStagedFile } from '../storage/storedFiles';
 import { backingTrackTable } from '../storage/tables';
 import { copyWithProgress } from './fileBytes';
 import { inspectPickedFile } from './importFile';
-import { createProgressReporter } from './importProgress';
+import { createProgressReporter } from './progress';
 import { runReleasingTransaction, withStagedFiles } from './storedFiles';
 
 /** Only the device's player can tell whether it decodes a file. */

@@ -2,7 +2,7 @@ import { detectFileKind, HEAD_BYTE_COUNT } from '../lib/import/detectFileKind';
 import { readImportFile } from '../lib/import/readImportFile';
 import { readAllBytes } from './fileBytes';
 import { saveImportedContent } from './importContent';
-import { createProgressReporter, scaleProgress } from './importProgress';
+import { createProgressReporter, scaleProgress } from './progress';
 
 // These kinds continue in a screen of their own, which reads the file itself.
 const UNREAD_KINDS = new Set(['image', 'audio', 'archive']);

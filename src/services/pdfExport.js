@@ -10,7 +10,7 @@ import { createFileName } from '../lib/text/fileNames';
 import { createScoreEntry, createSong, listSetEntries } from '../lib/viewer/songs';
 import { writeExportFile } from './exportFiles';
 import { readAllBytes } from './fileBytes';
-import { scaleProgress } from './importProgress';
+import { scaleProgress } from './progress';
 import { loadSongData } from './songData';
 
 const EMBEDDING_PROGRESS_END = 0.3;

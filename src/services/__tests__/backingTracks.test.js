@@ -10,7 +10,7 @@ import {
 import { getBackingTrack } from '../../storage/backingTracks';
 import { scoreTable } from '../../storage/tables';
 import { attachBackingTrack, removeBackingTrack, saveBackingTrackVolume } from '../backingTracks';
-import { createProgressReporter } from '../importProgress';
+import { createProgressReporter } from '../progress';
 
 async function getScoreId({ database }) {
   return (await scoreTable.selectRow(database, 'TRUE')).id;

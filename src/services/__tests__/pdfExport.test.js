@@ -7,7 +7,7 @@ import { readPdfContent } from '../../../testing/pdfContent';
 import { formatColor } from '../../lib/export/createCanvas';
 import { getScore } from '../../storage/scores';
 import { readAllBytes, writeAllBytes } from '../fileBytes';
-import { createProgressReporter } from '../importProgress';
+import { createProgressReporter } from '../progress';
 import { exportPdf } from '../pdfExport';
 
 async function runExport(storage, options, reportProgress = createProgressReporter()) {

@@ -6,7 +6,7 @@ import { createFileName } from '../../lib/text/fileNames';
 import { storedFileTable } from '../../storage/tables';
 import { prepareExportPath } from '../exportFiles';
 import { readAllBytes, writeAllBytes } from '../fileBytes';
-import { scaleProgress } from '../importProgress';
+import { scaleProgress } from '../progress';
 import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
 
 const EXTRACTION_PROGRESS_SHARE = 0.3;

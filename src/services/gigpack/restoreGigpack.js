@@ -3,7 +3,7 @@ import { moveRecordPages } from '../../lib/gigpack/scoreRecord';
 import { createId } from '../../storage/createId';
 import { insertScores, updateScoreRow } from '../../storage/scores';
 import { backingTrackTable, scoreCategoryTable, scoreTable } from '../../storage/tables';
-import { scaleProgress } from '../importProgress';
+import { scaleProgress } from '../progress';
 import { withStagedFiles } from '../storedFiles';
 import { stageArchiveFiles } from './restoreFiles';
 import { restoreCategories, restoreSetlists } from './restoreLists';

@@ -9,7 +9,7 @@ import { getBackingTrack } from '../../storage/backingTracks';
 import { listCategoryLinks } from '../../storage/categories';
 import { getScore } from '../../storage/scores';
 import { loadScoreMarks } from '../marks';
-import { scaleProgress } from '../importProgress';
+import { scaleProgress } from '../progress';
 import { assertFreeSpace } from '../storedFiles';
 import { createZipWriter } from './zipStreams';
 
