@@ -171,6 +171,25 @@ describe('ties and slurs', () => {
     },
   );
 
+  it.each([0, 1])(
+    'keeps a slur above the notes across a system break, in system %i',
+    (firstMeasureIndex) => {
+      const getLocation = (measureIndex) => ({
+        measureIndex,
+        staffIndex: 0,
+        voiceIndex: 0,
+        tick: 0,
+      });
+      const notation = {
+        ...createMelody(['2:D5 2:E5', '2:E4 2:F4']),
+        spans: [{ type: 'slur', start: getLocation(0), end: getLocation(1) }],
+      };
+      const { shapes, noteheads } = engrave(notation, { firstMeasureIndex, measureCount: 1 });
+      const [, startY] = shapes.find(({ d }) => d?.includes('C')).d.match(/-?[\d.]+/g);
+      expect(Number(startY)).toBeLessThan(noteheads[0].y);
+    },
+  );
+
   it('draws a slur through a system that holds neither of its ends', () => {
     const getLocation = (measureIndex) => ({ measureIndex, staffIndex: 0, voiceIndex: 0, tick: 0 });
     const notation = {

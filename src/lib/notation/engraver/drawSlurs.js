@@ -24,11 +24,13 @@ export function listSlurredEntries(slur, bars) {
     );
 }
 
-function chooseSide({ isBelow, startEntry }, entries, usesStoredDirections) {
+function chooseSide({ isBelow, startEntry, startsHere, endsHere }, entries, usesStoredDirections) {
   const voiceSide = entries.find((entry) => entry.voiceSide)?.voiceSide;
   if (isBelow !== undefined && (voiceSide || usesStoredDirections)) return isBelow ? DOWN : UP;
   if (startEntry?.order < 0 && entries.length <= 4) return -startEntry.stemDirection;
   if (voiceSide) return voiceSide;
+  // The pieces of a slur must lie on one side, and a system knows only its own stems.
+  if (!startsHere || !endsHere) return UP;
   const notes = entries.filter(({ note, order }) => note.heads && order === 0);
   return notes.length > 0 && notes.every(({ stemDirection }) => stemDirection === UP) ? DOWN : UP;
 }
