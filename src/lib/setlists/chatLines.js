@@ -40,10 +40,15 @@ const MARKED_NOTICE_PATTERN = /\] [^:]{1,60}: \u200e/;
 // Control characters, direction marks and zero-width spaces.
 const INVISIBLE_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+// Runs of spaces or dots that align columns.
+const COLUMN_GAP_PATTERN = /(?<=\p{L})(?: {3,}| ?\.{4,} ?)(?=[\p{L}(])/gu;
 const SPACE_PATTERN = /[^\S\t]+/g;
 
 function readLine(rawLine) {
-  const cleanLine = rawLine.replace(INVISIBLE_PATTERN, '').replace(SPACE_PATTERN, ' ');
+  const cleanLine = rawLine
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(COLUMN_GAP_PATTERN, '\t')
+    .replace(SPACE_PATTERN, ' ');
   const text = cleanLine.replace(/^ | $/g, '').replace(EDIT_MARK_PATTERN, '');
   const line = { text, isIndented: cleanLine.startsWith(' '), requiresMatch: false };
 
@@ -66,8 +71,10 @@ function markSenderAbove(lines, timeLine) {
   if (!senderLine) return;
   const isRepeated = earlierLine?.text === senderLine.text;
   const startsBlock = !earlierLine?.text && /^\d\d/.test(timeLine.text);
-  if (isRepeated) earlierLine.requiresMatch = true;
-  if (isRepeated || startsBlock || timeLine.isIndented || !BARE_CLOCK_PATTERN.test(timeLine.text)) {
+  if (isRepeated) earlierLine.text = '';
+  if (isRepeated || (timeLine.isIndented && !BARE_CLOCK_PATTERN.test(timeLine.text))) {
+    senderLine.text = '';
+  } else if (startsBlock || timeLine.isIndented || !BARE_CLOCK_PATTERN.test(timeLine.text)) {
     senderLine.requiresMatch = true;
   }
 }

@@ -7,6 +7,8 @@ import { findExactEntry, findSimilarEntry } from './titleIndex';
 // A shorter later field is a name, and "Ines" is one edit from "Lines".
 const MIN_SIMILAR_LATER_FIELD_LENGTH = 8;
 const MIN_NAME_LENGTH = 3;
+// Enough for hundreds of misspelt or missing songs. A pasted chat export would take minutes.
+const MAX_SIMILAR_SEARCH_COUNT = 1500;
 
 function listNames(text) {
   return normalizeTitle(text)
@@ -30,10 +32,14 @@ function narrowChoices(choices, predicates) {
   }, choices);
 }
 
-/** In "Blue Moon, A" the letter is a key, and in "Foggy Day, A" it is the title's article. */
+/**
+ * Normalising drops an "A" beside a title. In "Blue Moon, A" and "A - Blue Moon" it is a key, and in
+ * "Foggy Day, A" it is the title's article.
+ */
 function getDetailText({ title, detailText }, entryScores) {
   const hasArticle = entryScores.some((score) => /^a |, a\b/i.test(score.title));
-  return /, ?A$/.test(title) && !hasArticle ? `A|${detailText}` : detailText;
+  const hasKey = /^[([]?A(?:[)\]:]| [-–])/.test(title) || (/, ?A$/.test(title) && !hasArticle);
+  return hasKey ? `A|${detailText}` : detailText;
 }
 
 function createMatch(candidate, entry, { isExact, hints }) {
@@ -84,20 +90,28 @@ function findExactMatch(index, candidates, hints) {
 function findSimilarMatch(index, candidates, hints) {
   let best = null;
   // The shorter reading is usually the closer one, and its similarity narrows the later searches.
-  const shortestFirst = [...candidates].sort(
-    (first, second) => first.text.length - second.text.length,
-  );
+  const shortestFirst = candidates
+    .filter(
+      ({ text, isFirstField }) => isFirstField || text.length >= MIN_SIMILAR_LATER_FIELD_LENGTH,
+    )
+    .sort((first, second) => first.text.length - second.text.length);
   for (const candidate of shortestFirst) {
-    if (!candidate.isFirstField && candidate.text.length < MIN_SIMILAR_LATER_FIELD_LENGTH) continue;
+    if (index.searchCount >= MAX_SIMILAR_SEARCH_COUNT) break;
+    index.searchCount += 1;
     const result = findSimilarEntry(index, candidate.text, best?.similarity);
     if (result) best = { ...result, candidate };
   }
   return best && createMatch(best.candidate, best.entry, { isExact: false, hints });
 }
 
+function isSinger({ text, detailText }, singerNames) {
+  return singerNames.has(text) && parseSongDetails(detailText).remarks.length > 0;
+}
+
 /**
  * Finds the score that a line names: the first exact reading, else the most similar one, else an
  * uncertain exact one. `hints` (`composer`, `performanceKey`) choose among scores with one title.
+ * `index` comes from `createMatchIndex`.
  * Returns `{ score, confidence, tiedScores, details }`, or null.
  *
  * @example findScoreMatch(index, 'Valarie (Eb)').confidence // 'medium'
@@ -105,7 +119,10 @@ function findSimilarMatch(index, candidates, hints) {
 export function findScoreMatch(index, line, hints = {}) {
   const candidates = listTitleCandidates(line)
     .map((candidate) => ({ ...candidate, text: normalizeTitle(candidate.title) }))
-    .filter(({ text }) => text !== '');
+    .filter(({ text }) => text !== '')
+    .map((candidate) =>
+      isSinger(candidate, index.singerNames) ? { ...candidate, isCertain: false } : candidate,
+    );
   const certainCandidates = candidates.filter(({ isCertain }) => isCertain);
   return (
     findExactMatch(index, certainCandidates, hints) ??

@@ -2,10 +2,10 @@ import { MAX_PERFORMANCE_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../constants/l
 
 /**
  * Turns the results of `matchSetlistItems` into the rows that the user reviews. `confidence` can then
- * also become 'confirmed'. A song that was struck out starts as dropped.
+ * also become 'confirmed'.
  */
 export function createReviewRows(results) {
-  return results.map((result, index) => ({ ...result, id: index, isDropped: result.isStruckOut }));
+  return results.map((result, index) => ({ ...result, id: index }));
 }
 
 /** Returns the row with `score` as the user's choice. */

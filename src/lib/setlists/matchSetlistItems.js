@@ -1,10 +1,15 @@
+import { createMatchIndex } from './createMatchIndex';
 import { findScoreMatch } from './findScoreMatch';
+import { isChatter } from './isChatter';
 import { normalizeTitle } from './normalizeTitle';
 import { parseSetlistLines } from './parseSetlistText';
-import { removeListMarker } from './titleCandidates';
-import { createTitleIndex, findExactEntry } from './titleIndex';
+import { getItemDetails } from './songDetails';
+import { removeListMarker, splitSongLine } from './titleCandidates';
+import { findExactEntry } from './titleIndex';
 
-const SONG_SEPARATOR_PATTERN = /(?:[,;、] *| (?:\/|\+|-?>|→) )(?![^()]*\))/;
+// After a dash, "into", "&" and a tight slash are part of a note.
+const SONG_SEPARATOR_PATTERN =
+  /(?:[,;、] *| (?:[/+|•→]|-?>+|\d{1,2}[.)]) |(?:\/| & | into )(?<! [-–] .*))(?![^()]*\))/;
 
 function createResult(item, overrides) {
   return {
@@ -18,17 +23,8 @@ function createResult(item, overrides) {
     sourceText: item.line?.text ?? item.title,
     placeholderTitle: item.title,
     tiedScoreIds: [],
-    isStruckOut: item.line?.isStruckOut ?? false,
+    isDropped: item.line?.isStruckOut ?? false,
     ...overrides,
-  };
-}
-
-/** The match shows where the title really ends, so its details replace the line's first reading. */
-function getLineDetails({ fields }, { performanceKey, capoFret, remarks }) {
-  return {
-    performanceKey: fields?.performanceKey ?? performanceKey,
-    capoFret: fields?.capoFret ?? capoFret,
-    performanceNote: fields?.performanceNote ?? (remarks.join(', ') || null),
   };
 }
 
@@ -36,13 +32,31 @@ function isLibraryTitle(index, text) {
   return findExactEntry(index, normalizeTitle(text)) !== undefined;
 }
 
-/** Splits "Avalon, Whispering, Dinah" or a medley when the library has at least half of its parts. */
+/** Splits "Avalon, Dinah" or a medley when half of its parts match, and one of them exactly. */
 function splitSongs(index, text) {
   const parts = removeListMarker(text).split(SONG_SEPARATOR_PATTERN);
-  if (parts.length < 2) return null;
-  const foundCount = parts.filter((part) => findScoreMatch(index, part)).length;
+  if (parts.length < 2 || !parts.some((part) => isLibraryTitle(index, splitSongLine(part).title)))
+    return null;
+  const foundCount = parts.filter(
+    (part) => !index.singerNames.has(normalizeTitle(part)) && findScoreMatch(index, part),
+  ).length;
   if (foundCount < Math.max(2, parts.length / 2)) return null;
   return parseSetlistLines(parts.map((part) => ({ text: part }))).items;
+}
+
+/** Splits "~Avalon~ Dinah" into the struck-out song and the library song that replaces it. */
+function splitReplacement(index, { text, replacementText }) {
+  if (!replacementText || !findScoreMatch(index, replacementText)) return null;
+  const struckText = text.slice(0, text.lastIndexOf(replacementText)).replace(/[-=>→ ]+$/, '');
+  return [`~${struckText}~`, replacementText].flatMap(
+    (part) => parseSetlistLines([{ text: part }]).items,
+  );
+}
+
+function isChatterItem({ line, performanceKey }) {
+  const isListed =
+    !line || line.fields || performanceKey || removeListMarker(line.text) !== line.text;
+  return !isListed && isChatter(line.text);
 }
 
 function matchSong(index, item) {
@@ -52,18 +66,22 @@ function matchSong(index, item) {
     match &&
     (match.details.remarks.length === 0 ||
       (match.confidence === 'high' && SONG_SEPARATOR_PATTERN.test(match.score.title)));
-  const songs = line && !coversLine && splitSongs(index, line.text);
+  const songs =
+    line && !coversLine && (splitReplacement(index, line) ?? splitSongs(index, line.text));
   if (songs) return songs.flatMap((song) => matchItem(index, song));
 
   if (line?.requiresMatch && match?.confidence !== 'high' && !match?.tiedScores.length) return [];
-  if (!match) return [createResult(item)];
+  if (!match) return [createResult(item, isChatterItem(item) && { isDropped: true })];
   return [
     createResult(item, {
       title: match.score.title,
       scoreId: match.score.id,
       confidence: match.confidence,
       tiedScoreIds: match.tiedScores.map(({ id }) => id),
-      ...(line && getLineDetails(line, match.details)),
+      // The match shows where the title really ends, so its details replace the first reading.
+      ...(line && getItemDetails(match.details, line.fields)),
+      // "Laura:" is a sender, even in a library with that song.
+      ...(line?.text.endsWith(':') && { isDropped: true }),
     }),
   ];
 }
@@ -92,12 +110,13 @@ function matchItem(index, item) {
  *
  * A result is `{ kind, title, scoreId, confidence, performanceKey, capoFret, performanceNote }`,
  * with the library's title when matched. For the review it also has `sourceText`,
- * `placeholderTitle`, `isStruckOut`, and `tiedScoreIds` when several scores fit equally.
+ * `placeholderTitle`, `tiedScoreIds` when several scores fit equally, and `isDropped` for a line that
+ * is struck out or reads as conversation.
  *
  * @example matchSetlistItems([{ kind: 'song', title: 'avalon' }], scores)[0].confidence // 'high'
  */
 export function matchSetlistItems(items, scores) {
-  const index = createTitleIndex(scores);
+  const index = createMatchIndex(scores, items);
   const hasScoreIds = items.some(({ scoreId }) => scoreId);
   const scoreById = new Map(hasScoreIds ? scores.map((score) => [score.id, score]) : []);
   return items.flatMap((item) => {

@@ -7,9 +7,11 @@ const AND_PATTERN = /[&+]| n /g;
 // A sharp after a note name stays, so that "Prelude in C#" differs from "Prelude in C".
 const SEPARATOR_PATTERN = /(?:[^\p{L}\p{M}\p{N}#]|(?<![a-g])#)+/gu;
 const ARTICLE_PATTERN = /\b(?:the|an?) /g;
+const INITIALS_PATTERN = /\b(?:[a-z]\.){2,}/g;
 
 function removePunctuation(text) {
   return text
+    .replace(INITIALS_PATTERN, (initials) => `${initials.replaceAll('.', '')} `)
     .replace(TRAILING_ARTICLE_PATTERN, ' ')
     .replace(APOSTROPHE_PATTERN, '')
     .replace(AND_PATTERN, ' and ')

@@ -1,12 +1,13 @@
 import { foldText } from '../text/foldText';
 
 const COUNT = String.raw`(?:\d{1,2}|one|two|three|four|five|[ivx]{1,4}|[a-d])`;
-const ORDINAL = String.raw`(?:\d(?:st|nd|rd|th|er|e|o|\.)?|first|second|third|fourth|last|final|opening|closing|acoustic|electric|dance|dinner|late|primer|segundo|erstes|zweites)`;
-const SET = '(?:set|act|block|half|bloque|bloco|tanda|teil|runde|сет|отделение)';
+const ORDINAL = String.raw`(?:\d(?:st|nd|rd|th|ere?|eme|e|a|o|\.)?|first|second|third|fourth|last|final|opening|closing|acoustic|electric|dance|dinner|late|primer|segundo|erstes|zweites)`;
+const SET = '(?:set|act|block|half|partie|parte|bloque|bloco|tanda|teil|runde|сет|отделение)';
 const ENCORE = '(?:encores?|zugaben?|rappels?|bis|bises|toegift|бис|アンコール)';
 const BREAK = String.raw`(?:(?:short|long|set|band|dinner|\d+ ?min(?:ute)?s?) )?(?:break|interval|intermission|pause|pausa|pauze|descanso|intervalo|entracte|перерыв|антракт)`;
+const START_TIME = String.raw`\d{1,2}(?:[:.]\d\d ?(?:[ap]m)?| ?[ap]m)`;
 const LABEL_PATTERN = new RegExp(
-  String.raw`^(?:${SET} ?#?${COUNT}|${ORDINAL} ${SET}|${ENCORE}(?: ${COUNT})?|${BREAK}|sound ?check)(?: \d.*)?$`,
+  String.raw`^(?:${START_TIME} )?(?:${SET} ?#?${COUNT}|${ORDINAL} ${SET}|${ENCORE}(?: ${COUNT})?|${BREAK}|sound ?check|spares|reserves|extras|第.[部幕]|\d${foldText('부')})(?: \d.*)?$`,
 );
 const ENCORE_PATTERN = new RegExp(`^${ENCORE}`);
 // These are also song titles, so they need a colon.
@@ -31,7 +32,9 @@ function isHeadingLabel(text) {
  */
 export function parseHeading(line) {
   const decorationMatch = DECORATION_PATTERN.exec(line);
-  const text = decorationMatch ? (decorationMatch[1] ?? decorationMatch[2]) : line;
+  const text = decorationMatch
+    ? (decorationMatch[1] ?? decorationMatch[2])
+    : line.replace(/^\(([^()]+)\)$/, '$1');
   const endsWithColon = /[:：]$/.test(text);
   const title = text.replace(/\s*[:：]$/, '').replace(/\t+/g, ' ');
   const [label] = text.split(LABEL_END_PATTERN);

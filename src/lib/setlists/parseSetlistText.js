@@ -3,10 +3,11 @@ import Papa from 'papaparse';
 import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
 import { ImportError } from '../import/ImportError';
 import { readChatLines } from './chatLines';
+import { respellGermanB } from './keyNames';
 import { parseHeading } from './parseHeading';
 import { removeMarkup } from './removeMarkup';
-import { parseSongDetails } from './songDetails';
-import { joinCells, parseHeaderRow, readTableRow } from './tableRows';
+import { getItemDetails, parseSongDetails, startsWithSongDetail } from './songDetails';
+import { joinCells, parseHeaderRow, readTableRow, stackColumnBlocks } from './tableRows';
 import { removeListMarker, splitSongLine } from './titleCandidates';
 
 const MAX_LINE_LENGTH = 1000;
@@ -16,7 +17,7 @@ const CELL_DELIMITERS = ['\t', ';', ',', '|'];
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
-const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?: (?=[^-–—])|-(?=\p{L}))/u;
+const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:(?:st|nd|rd|th)? (?!set\b)(?=[^-–—])|-(?=\p{L}))/iu;
 const TOTAL_ROW_PATTERN = /^(?:sub|grand )?total(?: time)?$/i;
 const LIST_NAME_PATTERN = /^set ?list\b|\bset ?list:?$/i;
 
@@ -46,18 +47,28 @@ function splitLines(text) {
 }
 
 function parseRows(text, delimiter) {
-  const { data } = Papa.parse(text, { delimiter, newline: '\n' });
+  const options = { delimiter, newline: '\n' };
+  const result = Papa.parse(text, options);
+  // A stray quotation mark would swallow the rows below it. Fast mode reads quotes as text.
+  const { data } =
+    result.errors.length > 0 ? Papa.parse(text, { ...options, fastMode: true }) : result;
   return data.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()));
 }
 
-/** Returns the cell delimiter of a header row among the first lines, or null. */
+/** Returns the cell delimiter of a header row, or of a row of set names, among the first lines, or null. */
 function findTableDelimiter(lines) {
   for (const { text } of lines.slice(0, MAX_PREAMBLE_LINE_COUNT + 1)) {
     for (const delimiter of CELL_DELIMITERS.filter((character) => text.includes(character))) {
-      if (parseHeaderRow(parseRows(text, delimiter)[0])) return delimiter;
+      const [cells] = parseRows(text, delimiter);
+      const setCount = cells.filter((cell) => parseHeading(cell)?.hasSetLabel).length;
+      if (parseHeaderRow(cells) || (delimiter === '\t' && setCount > 1)) return delimiter;
     }
   }
   return null;
+}
+
+function hasSameColumns(firstKinds, secondKinds) {
+  return String(firstKinds.filter(Boolean)) === String(secondKinds.filter(Boolean));
 }
 
 /**
@@ -70,10 +81,10 @@ export function convertRowsToLines(rows) {
   const lines = [];
   let columnKinds = null;
   let currentSetName = '';
-  for (const cells of rows) {
+  for (const cells of stackColumnBlocks(rows)) {
     const headerKinds = parseHeaderRow(cells);
     // Below the header, a row is a header again only when it repeats the columns.
-    if (headerKinds && (!columnKinds || String(headerKinds) === String(columnKinds))) {
+    if (headerKinds && (!columnKinds || hasSameColumns(headerKinds, columnKinds))) {
       if (!columnKinds) lines.forEach((line) => Object.assign(line, { isAboveHeader: true }));
       columnKinds = headerKinds;
     } else if (!columnKinds) {
@@ -107,6 +118,27 @@ function punctuateBareNumbers(lines) {
   });
 }
 
+/** "Key: Eb" or "(capo 2)" below a song. With other words in it, such a line must be indented. */
+function isDetailLine({ text, isIndented, fields }, previousLine) {
+  if (fields || removeListMarker(text) !== text || !startsWithSongDetail(text)) return false;
+  const { performanceKey, capoFret, remarks } = parseSongDetails(text);
+  const isContinuation = remarks.length === 0 || (isIndented && !previousLine.isIndented);
+  return Boolean(performanceKey || capoFret) && isContinuation && !parseHeading(previousLine.text);
+}
+
+function mergeDetailLines(lines) {
+  const mergedLines = [];
+  for (const line of lines) {
+    const previousLine = mergedLines.at(-1);
+    if (previousLine?.text.length < MAX_LINE_LENGTH && isDetailLine(line, previousLine)) {
+      mergedLines.push({ ...mergedLines.pop(), text: `${previousLine.text} | ${line.text}` });
+    } else {
+      mergedLines.push(line);
+    }
+  }
+  return mergedLines;
+}
+
 /** Returns how many unnumbered lines introduce a list whose other lines are mostly numbered. */
 function countPreambleLines(lines) {
   const hasMarker = lines.map(({ text }) => removeListMarker(text) !== text);
@@ -120,17 +152,14 @@ function countPreambleLines(lines) {
   );
 }
 
-function createSongItem({ text, fields, isStruckOut, requiresMatch }) {
+function createSongItem({ text, fields, isStruckOut, replacementText, requiresMatch }) {
   const { title, detailText } = splitSongLine(text);
-  const { performanceKey, capoFret, remarks } = parseSongDetails(detailText);
   return {
     kind: 'song',
     title,
     composer: fields?.composer ?? '',
-    performanceKey: fields?.performanceKey ?? performanceKey,
-    capoFret: fields?.capoFret ?? capoFret,
-    performanceNote: fields?.performanceNote ?? (remarks.join(', ') || null),
-    line: { text, fields, isStruckOut, requiresMatch },
+    ...getItemDetails(parseSongDetails(detailText), fields),
+    line: { text, fields, isStruckOut, replacementText, requiresMatch },
   };
 }
 
@@ -158,11 +187,10 @@ function createItems(line) {
  */
 export function parseSetlistLines(rawLines) {
   assertSizeLimits(rawLines.map(({ text }) => text));
-  const lines = punctuateBareNumbers(
-    rawLines
-      .map((line) => ({ ...line, ...removeMarkup(line.text.slice(0, MAX_LINE_LENGTH)) }))
-      .filter(({ text }) => WORD_PATTERN.test(text)),
-  );
+  const plainLines = rawLines
+    .map((line) => ({ ...line, ...removeMarkup(line.text.slice(0, MAX_LINE_LENGTH)) }))
+    .filter(({ text }) => WORD_PATTERN.test(text));
+  const lines = mergeDetailLines(punctuateBareNumbers(plainLines));
   const hasListName = lines.length > 1 && LIST_NAME_PATTERN.test(lines[0].text);
   const preambleCount = Math.max(countPreambleLines(lines), hasListName ? 1 : 0);
   const nameLine = lines.find(
@@ -187,7 +215,7 @@ export function parseSetlistLines(rawLines) {
  * @example parseSetlistText('Friday\n1. Avalon\n2. Whispering').name // 'Friday'
  */
 export function parseSetlistText(text) {
-  const lines = readChatLines(splitLines(text));
+  const lines = readChatLines(respellGermanB(splitLines(text)));
   const delimiter = findTableDelimiter(lines);
   if (delimiter) {
     const tableText = lines.map((line) => line.text).join('\n');

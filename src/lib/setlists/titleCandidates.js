@@ -1,11 +1,12 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { parseSongDetails, startsWithSongDetail } from './songDetails';
 
-const BULLET = String.raw`(?:[-*+>]+\s+|-(?=\p{L})|[•◦▪▫‣⁃∙·●○■□►▸▶➤→–—☐☑☒✓✔・]\s*)`;
-const CHECKBOX = String.raw`\[[ xX]?\]\s*`;
+const BULLET = String.raw`(?:[-*+>]+\s+|-(?=\p{L})|o (?=\p{Lu})|[•◦▪▫‣⁃∙·●○■□►▸▶➤→–—☐☑☒✓✔・]\s*)`;
+const CHECKBOX = String.raw`(?:\[[ xXv✓]?\]|\([ x]?\))\s*`;
 // "9.20 Special", "26-2" and "12-Bar Blues" go straight on after the punctuation.
 const LIST_NUMBER = [
-  String.raw`(?:#|No\.? ?)?\p{Nd}{1,3}(?!-\p{L})[a-z]?\s*(?:\.?[-–—:/.,;|．、]+(?!\p{Nd})|\.?[)）\]]|\t)`,
+  String.raw`(?:#|No\.? ?)?\p{Nd}{1,3}(?!-\p{L})[a-z]?\s*(?:\.?[-–—:/.,;|．、_º°]+(?!\p{Nd})|\.?[)）\]]|\t)`,
+  '[一二三四五六七八九十]{1,3}、',
   String.raw`[(\[（]\p{Nd}{1,3}[)\]）]`,
   String.raw`(?:[a-z]|[ivx]{2,5})[.)]\s|[A-Z]\)\s|[IVX]{1,5}[.)]\s(?![A-Z]\.)`,
 ].join('|');
@@ -17,20 +18,25 @@ const SENDER_PATTERN = /^[^:：([\t]{1,40}(?:：|:(?!\d\d))\s*/;
 // With no library to ask, only one capitalised word counts as a sender, unless titles begin with it.
 const FIRST_NAME_SENDER_PATTERN =
   /^(?!(?:Re|Suite|Medley|Hymn|Psalm|Theme|Intro|Prelude|Overture|Finale|Mission):)\p{Lu}\p{Ll}+: (?=\S)/u;
-const BARE_NUMBER_PATTERN = /^\d{1,3} +/;
+const BARE_PREFIX_PATTERN = /^(?:\d{1,3}|[A-Z]\.) +/;
+const KEY_PREFIX_PATTERN = /^([A-G][#b♯♭]?m?):? +(?=[\p{L}\p{N}])/u;
+const KEY_AFTER_WORD_PATTERN = /\p{L}{2}.*?(?:[([]|[-–] )[A-G][#b♯♭]?m?(?:[)\],]| [-–])/u;
+const QUOTED_TITLE_PATTERN = /["“„«「『《]([^"“”»」』》]+)["“”»」』》]/;
 // A start time or a rank. Titles have these too: "9:20 Special", "#9 Dream".
 const SLOT_PATTERN =
-  /^(?:\d{1,2}[:.]\d\d ?(?:[ap]m)?|#\d{1,3})\s+(?:[-–—]\s+)?|^\d{1,3}-(?=\p{L})/iu;
+  /^(?:\d{1,2}[:.]\d\d ?(?:[ap]m)?|#\d{1,3}|\d\.\d)\s+(?:[-–—]\s+)?|^\d{1,3}-(?=\p{L})/iu;
 
 const FIELD_BREAK = String.raw`\s[-/•·=]+\s|\s*[–—|\t]\s*|\s-(?=\S)|-\s`;
 const FIELD_START_PATTERN = new RegExp(String.raw`${FIELD_BREAK}|^[(\[][^)\]]*[)\]]\s*`, 'g');
 // "by the Riverside" and "by Me" continue a title.
 const ARTIST_BREAK = String.raw`\sby\s(?!(?:the|[Mm][ey]|[Yy]our?|a)\b)|\s(?:feat|ft)\.?\s`;
 const TITLE_END_PATTERN = new RegExp(
-  String.raw`^(?:${FIELD_BREAK}|\s*[(\[{~（【]|${ARTIST_BREAK})`,
+  String.raw`^(?:${FIELD_BREAK}|\s*[(\[{<~（【]|${ARTIST_BREAK})`,
 );
-const BOUNDARY_PATTERN = /\s+|[-–—|,;:：/([{~（【]/g;
+const BOUNDARY_PATTERN = /\s+|[-–—|,;:：/_([{<~（【]/g;
 const PARENTHESISED_WORDS_PATTERN = /\(([^()\s]+ [^()]+)\)/;
+// "Oasis, Wonderwall". One short word after a comma is a singer.
+const AFTER_ARTIST_PATTERN = /^[^,]+, ([^,]{8,})$/;
 
 // These bound the work for a line of prose.
 const MAX_FIELD_COUNT = 4;
@@ -55,7 +61,7 @@ function listTitleEnds(text) {
     if (index === 0 || !/[\p{L}\p{N}]/u.test(text.slice(ends[0]?.index ?? 0, index))) continue;
     if (TITLE_END_PATTERN.test(remainder) || startsWithSongDetail(remainder)) {
       ends.unshift({ index, isCertain: true });
-    } else if (/^[,;:：]/.test(remainder)) {
+    } else if (/^[,;:：]|^ [B-G] \p{Lu}/u.test(remainder)) {
       ends.unshift({ index, isCertain: false });
     }
     if (ends.length === MAX_TITLE_END_COUNT) break;
@@ -70,7 +76,10 @@ function createCandidate(title, { detailText = '', isCertain = true, isFirstFiel
 function listShortenedCandidates(text, { prefix = '', isFirstField = true } = {}) {
   return listTitleEnds(text).map(({ index, isCertain }) =>
     createCandidate(text.slice(0, index), {
-      detailText: `${prefix}|${text.slice(index).replace(/^[-:：/]/, '')}`,
+      detailText: `${prefix}|${text
+        .slice(index)
+        .replace(/^[-:：/_]/, '')
+        .replace(/^ ([B-G]) /, '$1|')}`,
       isCertain,
       isFirstField,
     }),
@@ -83,11 +92,35 @@ function listLaterFieldCandidates(text) {
     const offset = match.index + match[0].length;
     const prefix = text.slice(0, offset);
     const remainder = text.slice(offset);
-    return [
+    const candidates = [
       createCandidate(remainder, { detailText: prefix, isFirstField: false }),
       ...listShortenedCandidates(remainder, { prefix, isFirstField: false }),
     ];
+    // In "New Tune (Eb) - Laura" the title has ended at the key, and the rest is a singer.
+    if (!KEY_AFTER_WORD_PATTERN.test(prefix)) return candidates;
+    return candidates.map((candidate) => ({ ...candidate, isCertain: false }));
   });
+}
+
+/** Reads "Eb Valerie". A bare letter may be a word or an initial, and "A" is an article. */
+function listKeyPrefixCandidates(text) {
+  const [prefix, key] = KEY_PREFIX_PATTERN.exec(text) ?? [];
+  if (!prefix || prefix === 'A ') return [];
+  const remainder = text.slice(prefix.length);
+  const isSignedKey = prefix.trim().length > 1;
+  return [
+    createCandidate(remainder, { detailText: key, isFirstField: false }),
+    ...listShortenedCandidates(remainder, { prefix: key, isFirstField: false }),
+  ].map((candidate) => ({ ...candidate, isCertain: candidate.isCertain && isSignedKey }));
+}
+
+function listQuotedCandidates(text) {
+  const [quotation, title] = QUOTED_TITLE_PATTERN.exec(text) ?? [];
+  const isAtEdge = quotation && (text.startsWith(quotation) || text.endsWith(quotation));
+  if (!isAtEdge) return [];
+  return [
+    createCandidate(title, { detailText: text.replace(quotation, '|'), isFirstField: false }),
+  ];
 }
 
 /**
@@ -103,14 +136,21 @@ export function listTitleCandidates(line) {
   const message = body === line ? removeListMarker(afterSender) : afterSender;
   const texts = [...new Set([line, body, body.replace(SLOT_PATTERN, ''), message])];
   const uncertainTitles = [
-    BARE_NUMBER_PATTERN.test(body) && body.replace(BARE_NUMBER_PATTERN, ''),
+    BARE_PREFIX_PATTERN.test(body) && body.replace(BARE_PREFIX_PATTERN, ''),
     PARENTHESISED_WORDS_PATTERN.exec(body)?.[1],
+    AFTER_ARTIST_PATTERN.exec(body)?.[1],
   ].filter(Boolean);
 
+  const [wholeLine, ...strippedLines] = texts.map((text) => createCandidate(text));
+
   return [
-    ...texts.map((text) => createCandidate(text)),
+    wholeLine,
+    // Before the stripped lines, which take the key of "Eb: Valerie" for a sender.
+    ...listKeyPrefixCandidates(body),
+    ...strippedLines,
     ...texts.flatMap((text) => listShortenedCandidates(text)),
     ...listLaterFieldCandidates(body),
+    ...listQuotedCandidates(body),
     ...uncertainTitles.map((title) => createCandidate(title, { isCertain: false })),
   ];
 }
@@ -138,6 +178,9 @@ export function splitSongLine(line) {
     ({ index, isCertain }) => isCertain && isUnambiguousDetail(body.slice(index)),
   );
   const index = end?.index ?? body.length;
-  const title = body.slice(0, index).trim();
+  const title = body
+    .slice(0, index)
+    .trim()
+    .replace(/ (?:in|key)$/, '');
   return { title: title.replace(/^["“«](.+)["”»]$/, '$1'), detailText: body.slice(index) };
 }

@@ -129,7 +129,7 @@ describe('titles', () => {
   });
 
   test('reports a song that is struck out', () => {
-    expect(matchLine('2. ~Dinah~')).toMatchObject({ title: 'Dinah', isStruckOut: true });
+    expect(matchLine('2. ~Dinah~')).toMatchObject({ title: 'Dinah', isDropped: true });
   });
 });
 
