@@ -21,3 +21,16 @@ test('reads a font where TextDecoder knows only UTF-8', async () => {
   const font = fontkit.create(await createFakeTypesetter().readFont());
   expect(font.postscriptName).toBe('Inter-Regular');
 });
+
+test('leaves a TextDecoder that still streams UTF-8 for other libraries', async () => {
+  globalThis.TextDecoder = Utf8TextDecoder;
+  await loadFontkit();
+  const decoder = new TextDecoder();
+  const firstChunk = decoder.decode(Uint8Array.of(0x42, 0xe2), { stream: true });
+  expect(firstChunk + decoder.decode(Uint8Array.of(0x99, 0xad))).toBe('B♭');
+});
+
+test('keeps a TextDecoder that is already complete', async () => {
+  await loadFontkit();
+  expect(globalThis.TextDecoder).toBe(NodeTextDecoder);
+});
