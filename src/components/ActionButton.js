@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.sm + SPACE.xs,
   },
   textContent: { paddingHorizontal: SPACE.sm },
   label: { flexShrink: 1, fontFamily: FONTS.bold, textAlign: 'center' },

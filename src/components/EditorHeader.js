@@ -3,14 +3,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
+import { useEdgeToEdgeStyle } from '../hooks/useEdgeToEdgeStyle';
 import { IconButton } from './IconButton';
 
 /** The slim bar of an editor: a back button, then `children`. It extends under the status bar. */
 export function EditorHeader({ onBack, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   return (
-    <View style={[styles.bar, { paddingTop: insets.top }]}>
+    <View style={[styles.bar, edgeToEdgeStyle, { paddingTop: insets.top }]}>
       <View style={styles.row}>
         <IconButton icon="chevron-back" label="Back" onPress={onBack} />
         {children}

@@ -39,7 +39,8 @@ function createPaperTheme(colors) {
       surface: colors.cardBackground,
       onSurface: colors.primaryTextColor,
       surfaceVariant: colors.raisedBackground,
-      onSurfaceVariant: colors.secondaryTextColor,
+      // The calendar draws its month in this colour at 70% opacity.
+      onSurfaceVariant: colors.primaryTextColor,
       outline: colors.trackColor,
       outlineVariant: colors.dividerColor,
       error: colors.errorColor,

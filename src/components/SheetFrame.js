@@ -104,16 +104,21 @@ const createStyles = (colors) =>
       width: '100%',
       maxWidth: SIZE.sheetWidth,
       backgroundColor: colors.cardBackground,
+      borderColor: colors.dividerColor,
+      borderTopWidth: SIZE.hairline,
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
       overflow: 'hidden',
     },
     centeredCard: {
-      borderColor: colors.dividerColor,
       borderRadius: RADIUS.sheet,
       borderWidth: SIZE.hairline,
     },
-    shortLayoutCard: { maxWidth: SIZE.formWidth },
+    shortLayoutCard: {
+      maxWidth: SIZE.formWidth,
+      borderLeftWidth: SIZE.hairline,
+      borderRightWidth: SIZE.hairline,
+    },
     tallCard: { height: 760 },
     grabber: {
       alignSelf: 'center',

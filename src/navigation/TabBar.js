@@ -6,6 +6,7 @@ import { ThemedText } from '../components/ThemedText';
 import { ROUTES } from '../constants/routes';
 import { SIZE, SPACE } from '../constants/theme';
 import { useStyles } from '../contexts/ThemeContext';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 
 const TAB_ICONS = {
@@ -16,7 +17,8 @@ const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
-  const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const isWide = useIsWideLayout() || isShort;
 
   function openTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key });
@@ -35,7 +37,11 @@ export function TabBar({ state, navigation, insets }) {
             aria-label={route.name}
             aria-selected={isActive}
             onPress={() => openTab(route)}
-            style={[styles.tab, isWide ? styles.wideTab : styles.narrowTab]}
+            style={[
+              styles.tab,
+              isWide ? styles.wideTab : styles.narrowTab,
+              isShort && styles.shortTab,
+            ]}
           >
             <Icon
               name={TAB_ICONS[route.name][isActive ? 'active' : 'inactive']}
@@ -66,6 +72,7 @@ const createStyles = (colors) =>
       borderTopWidth: SIZE.hairline,
     },
     tab: { height: SIZE.tabBarHeight, alignItems: 'center', justifyContent: 'center' },
+    shortTab: { height: SIZE.touchTarget },
     narrowTab: { flex: 1, gap: 2 },
     wideTab: { width: 176, flexDirection: 'row', gap: SPACE.sm },
   });

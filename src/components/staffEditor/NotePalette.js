@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { ThemedText } from '../ThemedText';
 import { createPaletteGroups } from './paletteGroups';
 import { KEY_PADDING, PaletteKey } from './PaletteKey';
@@ -68,13 +69,14 @@ export function NotePalette({ editor, onOpenSheet }) {
   const styles = useStyles(createStyles);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const groups = createPaletteGroups(editor, onOpenSheet);
   const { rows, hasTitles } = LAYOUTS.find(
     (layout) => width - insets.left - insets.right >= layout.minWidth && height >= layout.minHeight,
   );
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, edgeToEdgeStyle, { paddingBottom: insets.bottom }]}>
       <View style={[styles.rows, hasTitles && styles.titledRows]}>
         {rows.map((names) => (
           <View key={names[0]} style={[styles.keys, hasTitles && styles.titledRow]}>

@@ -151,7 +151,7 @@ export function CueSheet({ markup }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    symbols: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
+    symbols: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
     // Six in a row at any sheet width.
     symbol: {
       flexGrow: 1,

@@ -14,6 +14,8 @@ import { CompactToolbar, WideToolbar } from './MarkupToolbar';
 
 const WIDE_TOOLBAR_WIDTH = 700;
 const COMPACT_TOOLBAR_WIDTH = 420;
+// Seven buttons and the card's padding need this width. A narrower card loses its margins.
+const PADDED_TOOLBAR_MIN_WIDTH = 328;
 
 function Notice({ role, icon, iconColor, title, detail, actionLabel, onAction }) {
   const styles = useStyles(createStyles);
@@ -77,6 +79,7 @@ export function MarkupControls({ markup, ...toolbarProps }) {
   const cardStyle = [
     styles.card,
     { width: Math.min(availableWidth, isWide ? WIDE_TOOLBAR_WIDTH : COMPACT_TOOLBAR_WIDTH) },
+    availableWidth < PADDED_TOOLBAR_MIN_WIDTH && styles.fullWidthCard,
   ];
 
   useBackButton(markup.endTask, Boolean(markup.pendingInsertionKind));
@@ -122,6 +125,7 @@ const createStyles = (colors) =>
       boxShadow: `0 6px 16px -4px ${colors.backdropColor}`,
       padding: SPACE.sm,
     },
+    fullWidthCard: { width: '100%', paddingHorizontal: SPACE.xs },
     notice: {
       flexDirection: 'row',
       alignItems: 'center',

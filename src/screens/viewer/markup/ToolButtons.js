@@ -30,16 +30,7 @@ const COLOR_LABELS = {
 
 /** An icon button of the toolbar. It takes no focus, which would stop a pedal on Android. */
 export function ToolbarButton(props) {
-  const styles = useStyles(createStyles);
-  return (
-    <IconButton
-      focusable={false}
-      color="secondaryTextColor"
-      iconSize={22}
-      style={styles.button}
-      {...props}
-    />
-  );
+  return <IconButton focusable={false} color="secondaryTextColor" iconSize={22} {...props} />;
 }
 
 export function ToolButtons({ markup }) {
@@ -132,10 +123,7 @@ export function ColorButtons({ markup }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    // Seven buttons need to give a little on a phone that is 320 points wide.
-    button: { flexShrink: 1 },
     option: {
-      flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
       width: SIZE.touchTarget,
