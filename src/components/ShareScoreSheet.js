@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useSettings } from '../contexts/SettingsContext';
 import { useScore } from '../hooks/useScore';
 import { describePdfView } from '../lib/export/describePdfView';
@@ -7,16 +5,13 @@ import { hasPdfPages } from '../lib/pages/pdfPages';
 import { BottomSheet } from './BottomSheet';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
-import { BackingTrackSwitch } from './sharing/BackingTrackSwitch';
-import { useBackingTracks } from './sharing/useBackingTracks';
+import { GigpackGroup } from './sharing/GigpackGroup';
 import { useExport } from './sharing/useExport';
 
 /** Shares or prints a score. The viewer passes the `viewOptions` and `setlistItem` that it shows. */
 export function ShareScoreSheet({ scoreId, viewOptions, setlistItem, onClose }) {
   const { data: score } = useScore(scoreId);
   const { settings } = useSettings();
-  const tracks = useBackingTracks([scoreId]);
-  const [includesAudio, setIncludesAudio] = useState(false);
   const exporter = useExport(onClose);
 
   const disabled = exporter.isBusy || !score;
@@ -48,24 +43,12 @@ export function ShareScoreSheet({ scoreId, viewOptions, setlistItem, onClose }) 
             onPress={() => exporter.printPdf(pdfOptions)}
           />
         </RowGroup>
-        <RowGroup isRaised title="For Gigstave">
-          <ListRow
-            icon="albums-outline"
-            label="Editable copy"
-            detail="Music and markings, as a .gigpack file"
-            hasChevron
-            disabled={disabled}
-            onPress={() => exporter.shareGigpack({ score, includesAudio })}
-          />
-          {tracks.length > 0 && (
-            <BackingTrackSwitch
-              tracks={tracks}
-              value={includesAudio}
-              disabled={disabled}
-              onChange={setIncludesAudio}
-            />
-          )}
-        </RowGroup>
+        <GigpackGroup
+          label="Editable copy"
+          scoreIds={[scoreId]}
+          disabled={disabled}
+          onShare={(options) => exporter.shareGigpack({ score, ...options })}
+        />
       </BottomSheet>
       {exporter.captureElement}
     </>

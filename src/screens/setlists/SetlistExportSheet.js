@@ -1,12 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { BackingTrackSwitch } from '../../components/sharing/BackingTrackSwitch';
+import { GigpackGroup } from '../../components/sharing/GigpackGroup';
 import { PdfRow } from '../../components/sharing/PdfRow';
-import { useBackingTracks } from '../../components/sharing/useBackingTracks';
 import { useExport } from '../../components/sharing/useExport';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -18,8 +16,6 @@ import { exportGigset, exportSetlistText } from '../../services/setlistExports';
 export function SetlistExportSheet({ setlist, onClose }) {
   const { runAction, showMessage } = useFeedback();
   const { settings } = useSettings();
-  const tracks = useBackingTracks(setlist.items.flatMap((item) => item.scoreId ?? []));
-  const [includesAudio, setIncludesAudio] = useState(false);
   const exporter = useExport(onClose);
   const disabled = exporter.isBusy;
 
@@ -42,23 +38,12 @@ export function SetlistExportSheet({ setlist, onClose }) {
   return (
     <>
       <BottomSheet title="Export setlist" footer={exporter.footer} onClose={onClose}>
-        <RowGroup isRaised title="For Gigstave">
-          <ListRow
-            icon="albums-outline"
-            label="Setlist with scores"
-            detail="Music and markings, as a .gigpack file"
-            hasChevron
-            disabled={disabled}
-            onPress={() => exporter.shareGigpack({ setlist, includesAudio })}
-          />
-          {tracks.length > 0 && (
-            <BackingTrackSwitch
-              tracks={tracks}
-              value={includesAudio}
-              disabled={disabled}
-              onChange={setIncludesAudio}
-            />
-          )}
+        <GigpackGroup
+          label="Setlist with scores"
+          scoreIds={setlist.items.flatMap((item) => item.scoreId ?? [])}
+          disabled={disabled}
+          onShare={(options) => exporter.shareGigpack({ setlist, ...options })}
+        >
           <ListRow
             icon="list-outline"
             label="Setlist only"
@@ -67,7 +52,7 @@ export function SetlistExportSheet({ setlist, onClose }) {
             disabled={disabled}
             onPress={() => exporter.shareFile((storage) => exportGigset(storage, setlist))}
           />
-        </RowGroup>
+        </GigpackGroup>
         <RowGroup isRaised title="PDF and print">
           <PdfRow
             icon="musical-notes-outline"
