@@ -1,0 +1,71 @@
+import {
+  chooseFiles,
+  createPdfFile,
+  getButton,
+  pressButton,
+  pressScoreAction,
+} from '../support/app';
+import { createTextFile, importFiles } from '../support/import';
+import { blockFileWrites, captureSheet, LONG_TITLE } from '../support/scenes';
+
+async function visitImport(page, capture) {
+  await page.context().grantPermissions([]);
+  await pressButton(page, 'Import');
+  await getButton(page, 'Choose files').waitFor();
+  await capture('start');
+  await pressButton(page, 'iReal link');
+  await page.getByRole('textbox', { name: 'Link' }).fill('not a link');
+  await pressButton(page, 'Import link');
+  await captureSheet(page, capture, 'link-error');
+  await pressButton(page, 'Camera');
+  await page.getByText('Camera access is off').waitFor();
+  await capture('camera-denied');
+
+  const chooseImportFiles = (files) =>
+    chooseFiles(page, () => pressButton(page, 'Choose files'), files);
+  await chooseImportFiles([
+    createTextFile('Torn.pdf', '%PDF-1.7 and no more'),
+    await createPdfFile(`${LONG_TITLE}.pdf`, 2),
+    createTextFile('grace.txt', '{title: Amazing Grace}\nA[G]mazing [C]grace'),
+  ]);
+  await getButton(page, 'Add 1 chart').waitFor();
+  await capture('results');
+
+  await blockFileWrites(page);
+  await chooseImportFiles([await createPdfFile('Sonata.pdf', 3)]);
+  await page.getByRole('progressbar', { name: 'Importing' }).waitFor();
+  await capture('progress');
+}
+
+async function visitCapture(page, capture) {
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  await pressButton(page, 'Import');
+  await chooseFiles(page, () => pressButton(page, 'Camera'), [{ name: 'photo.jpg', buffer }]);
+  await page.getByRole('slider', { name: 'Top left corner' }).waitFor();
+  await capture('page');
+  await pressButton(page, 'Save 1 page');
+  await captureSheet(page, capture, 'title');
+}
+
+async function visitSplitBook(page, capture) {
+  await importFiles(page, [await createPdfFile('Gig Book.pdf', 8)]);
+  await pressButton(page, 'Done');
+  await pressScoreAction(page, 'Gig Book', 'Split into songs');
+  await getButton(page, 'Load index').waitFor();
+  await capture('start');
+  await chooseFiles(page, () => pressButton(page, 'Load index'), [
+    createTextFile('index.csv', `Title;Page\nAvalon;1\n${LONG_TITLE};3\nWhispering;6\nDinah;40`),
+  ]);
+  await getButton(page, 'Edit Avalon').waitFor();
+  await capture('songs');
+  await pressButton(page, 'Edit Avalon');
+  await captureSheet(page, capture, 'song');
+  await pressButton(page, 'Add 3 songs');
+  await captureSheet(page, capture, 'confirm');
+}
+
+export const importTours = [
+  { name: 'import', run: visitImport },
+  { name: 'capture', run: visitCapture },
+  { name: 'split-book', run: visitSplitBook },
+];

@@ -1,0 +1,45 @@
+import { createDemoLibrary } from '../../dev/demo/demoLibrary';
+import { getButton, getScoreRow, openTab, pressButton, restartApp } from '../support/app';
+
+/** Grants the microphone and replaces its signal with a sine wave of `frequencyHz`. */
+async function playIntoMicrophone(page, frequencyHz) {
+  await page.context().grantPermissions(['microphone']);
+  await page.evaluate((frequency) => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const audioContext = new AudioContext();
+      const oscillator = new OscillatorNode(audioContext, { frequency });
+      const destination = oscillator.connect(audioContext.createMediaStreamDestination());
+      oscillator.start();
+      return destination.stream;
+    };
+  }, frequencyHz);
+}
+
+async function visitTools(page, capture) {
+  await page.context().grantPermissions([]);
+  await openTab(page, 'Tools');
+  await page.getByText('Microphone needed for tuning').waitFor();
+  await capture('microphone-denied');
+
+  await page.context().clearPermissions();
+  await restartApp(page);
+  await playIntoMicrophone(page, 466.5);
+  await openTab(page, 'Tools');
+  await page.getByText('In tune').waitFor();
+  await capture('tuner');
+
+  // A tablet in landscape shows both tools and has no selector.
+  const selector = page.getByRole('radio', { name: 'Metronome' });
+  if (await selector.isVisible()) await selector.click();
+  await pressButton(page, 'Start');
+  await getButton(page, 'Stop').waitFor();
+  await capture('metronome');
+
+  await openTab(page, 'Library');
+  await getScoreRow(page, 'After You’ve Gone').hover();
+  await page.mouse.wheel(0, 5000);
+  await getScoreRow(page, 'Whispering').waitFor();
+  await capture('floating-metronome');
+}
+
+export const toolTours = [{ name: 'tools', library: createDemoLibrary(), run: visitTools }];

@@ -1,0 +1,111 @@
+import { createDemoLibrary } from '../../dev/demo/demoLibrary';
+import { createSongXml } from '../../testing/musicXmlFixtures';
+import { createPdfFile, getButton, getScoreRow, pressButton, restartApp } from '../support/app';
+import { createTextFile } from '../support/import';
+import {
+  drawCircle,
+  getPositionIn,
+  importAndOpen,
+  selectOption,
+  startAnnotating,
+} from '../support/markup';
+import { captureConfirmation, captureSheet, closeSheet, getSheet } from '../support/scenes';
+import { getStaff } from '../support/staffEditor';
+import { getShownPage, performSetlist, pressControl } from '../support/viewer';
+
+async function selectViewMode(page, label) {
+  await pressControl(page, 'Display');
+  await selectOption(page, label);
+  await closeSheet(page);
+}
+
+async function visitPerformance(page, capture) {
+  await performSetlist(page, 'Friday at the Boathouse');
+  await pressControl(page, 'Song list');
+  await capture('song-list');
+  await pressButton(page, '3. Last Tram Home');
+  await getShownPage(page, 'Last Tram Home').waitFor();
+  await capture('chart');
+  await pressButton(page, 'Show controls');
+  await capture('controls');
+  for (const [buttonName, name] of [
+    ['Key: C', 'key'],
+    ['Song menu', 'menu'],
+    ['Find a song', 'request'],
+    ['Insert', 'insert'],
+    ['Tuner', 'tuner'],
+  ]) {
+    await pressControl(page, buttonName);
+    await captureSheet(page, capture, name);
+  }
+  await pressControl(page, 'Display');
+  await capture('display');
+  await page.getByRole('switch', { name: 'Night mode' }).click();
+  await closeSheet(page);
+  await capture('night');
+  await restartApp(page);
+  await captureConfirmation(page, capture, 'resume', 'Resume');
+}
+
+async function visitPdf(page, capture) {
+  await importAndOpen(page, await createPdfFile('Sonata.pdf', 4), 'Sonata');
+  await pressButton(page, 'Show controls');
+  await capture('controls');
+  await pressControl(page, 'Page order');
+  await page.getByLabel('Pages in playing order').fill('1, 2, 9');
+  await pressButton(page, 'Save order');
+  await captureSheet(page, capture, 'page-order-error');
+  await pressControl(page, 'Crop');
+  await page.getByRole('slider', { name: 'Crop left edge' }).waitFor();
+  await capture('crop');
+  await pressButton(page, 'Cancel');
+  await selectViewMode(page, 'Half page');
+  await page.keyboard.press('PageDown');
+  await capture('half-page');
+  await selectViewMode(page, 'Scroll');
+  await capture('scroll');
+
+  await page.evaluate(async () => {
+    const rootDirectory = await navigator.storage.getDirectory();
+    await rootDirectory.removeEntry('documents', { recursive: true });
+  });
+  await restartApp(page);
+  await getScoreRow(page, 'Sonata').click();
+  await getButton(page, 'Re-attach PDF').waitFor();
+  await capture('missing-file');
+}
+
+async function visitMarkup(page, capture) {
+  const surface = page.getByTestId('markup-surface').first();
+  await importAndOpen(page, createTextFile('song.musicxml', createSongXml(24)), 'Harbour Light');
+  await capture('notation');
+  await pressButton(page, 'Key: G');
+  await captureSheet(page, capture, 'parts');
+
+  await startAnnotating(page);
+  await drawCircle(page, await getPositionIn(surface, 0.6, 0.2), 16);
+  await capture('pen');
+  await selectOption(page, 'Cue');
+  const { x, y } = await getPositionIn(surface, 0.5, 0.12);
+  await page.mouse.click(x, y);
+  await page.getByRole('textbox', { name: 'Text' }).fill('Watch the singer');
+  await capture('cue');
+  await pressButton(page, 'Add cue');
+
+  await pressButton(page, 'Insert stave');
+  const gapButton = page.getByRole('button', { name: /^Insert at gap 1 / });
+  await gapButton.waitFor();
+  await capture('gaps');
+  await gapButton.click();
+  await page.getByTestId('selected-insertion').waitFor();
+  await capture('stave');
+  await pressButton(page, 'Write notes');
+  await getStaff(getSheet(page), 1).waitFor();
+  await capture('stave-notes');
+}
+
+export const viewerTours = [
+  { name: 'performance', library: createDemoLibrary(), run: visitPerformance },
+  { name: 'pdf', run: visitPdf },
+  { name: 'markup', run: visitMarkup },
+];
