@@ -1,6 +1,7 @@
 import { MAX_XML_DEPTH } from '../../../constants/limits';
 import { parseKey } from '../../chords/keys';
 import { isGigset, parseGigset } from '../../setlists/gigset';
+import { assertItemCountLimit } from '../../setlists/parseSetlistText';
 import { ImportError } from '../ImportError';
 
 const LIST_FIELD_PATTERN = /song|item|track|tune|title|score|entries|^set(?:list)?s?$/i;
@@ -30,6 +31,7 @@ function extractItems(value, { isInList, depth }) {
   if (typeof value === 'string') return isInList ? [{ kind: 'song', title: value }] : [];
   if (!isObject(value)) return [];
   if (Array.isArray(value)) {
+    assertItemCountLimit(value.length);
     return value.flatMap((element) => extractItems(element, { isInList: true, depth: depth + 1 }));
   }
 

@@ -195,6 +195,7 @@ describe('refusals', () => {
     ['too much text', 'tooLarge', 'a'.repeat(MAX_TEXT_BYTES + 1)],
     ['too many lines', 'tooLarge', 'a\n'.repeat(MAX_SETLIST_ITEM_COUNT + 1)],
     ['too many elements', 'tooLarge', '<br>'.repeat(60_000)],
+    ['too many stray end tags', 'tooLarge', `<p>Avalon${'</b>'.repeat(400_000)}`],
     ['deep XML', 'tooLarge', createForScoreXml('<a>'.repeat(100))],
     ['deep HTML', 'tooLarge', '<div>'.repeat(10_000)],
     ['deep JSON', 'tooLarge', '['.repeat(100) + ']'.repeat(100)],
