@@ -86,16 +86,25 @@ function listShortenedCandidates(text, { prefix = '', isFirstField = true } = {}
   );
 }
 
+function listCandidatesAfter(prefix, text) {
+  return [
+    createCandidate(text, { detailText: prefix, isFirstField: false }),
+    ...listShortenedCandidates(text, { prefix, isFirstField: false }),
+  ];
+}
+
+/** After a list marker, "First dance: Valerie" has a label to keep, and not a sender. */
+function listLabelledCandidates(text) {
+  const label = SENDER_PATTERN.exec(text)?.[0];
+  return label ? listCandidatesAfter(label.replace(/[:：]\s*$/, ''), text.slice(label.length)) : [];
+}
+
 /** Reads the title from a later field, as in "Amy Winehouse - Valerie" or "(Eb) Valerie". */
 function listLaterFieldCandidates(text) {
   return [...text.matchAll(FIELD_START_PATTERN)].slice(0, MAX_FIELD_COUNT).flatMap((match) => {
     const offset = match.index + match[0].length;
     const prefix = text.slice(0, offset);
-    const remainder = text.slice(offset);
-    const candidates = [
-      createCandidate(remainder, { detailText: prefix, isFirstField: false }),
-      ...listShortenedCandidates(remainder, { prefix, isFirstField: false }),
-    ];
+    const candidates = listCandidatesAfter(prefix, text.slice(offset));
     // In "New Tune (Eb) - Laura" the title has ended at the key, and the rest is a singer.
     if (!KEY_AFTER_WORD_PATTERN.test(prefix)) return candidates;
     return candidates.map((candidate) => ({ ...candidate, isCertain: false }));
@@ -106,12 +115,11 @@ function listLaterFieldCandidates(text) {
 function listKeyPrefixCandidates(text) {
   const [prefix, key] = KEY_PREFIX_PATTERN.exec(text) ?? [];
   if (!prefix || prefix === 'A ') return [];
-  const remainder = text.slice(prefix.length);
   const isSignedKey = prefix.trim().length > 1;
-  return [
-    createCandidate(remainder, { detailText: key, isFirstField: false }),
-    ...listShortenedCandidates(remainder, { prefix: key, isFirstField: false }),
-  ].map((candidate) => ({ ...candidate, isCertain: candidate.isCertain && isSignedKey }));
+  return listCandidatesAfter(key, text.slice(prefix.length)).map((candidate) => ({
+    ...candidate,
+    isCertain: candidate.isCertain && isSignedKey,
+  }));
 }
 
 function listQuotedCandidates(text) {
@@ -132,8 +140,8 @@ function listQuotedCandidates(text) {
  */
 export function listTitleCandidates(line) {
   const body = removeListMarker(line);
-  const afterSender = body.replace(SENDER_PATTERN, '');
-  const message = body === line ? removeListMarker(afterSender) : afterSender;
+  const hasMarker = body !== line;
+  const message = hasMarker ? body : removeListMarker(body.replace(SENDER_PATTERN, ''));
   const texts = [...new Set([line, body, body.replace(SLOT_PATTERN, ''), message])];
   const uncertainTitles = [
     BARE_PREFIX_PATTERN.test(body) && body.replace(BARE_PREFIX_PATTERN, ''),
@@ -148,6 +156,7 @@ export function listTitleCandidates(line) {
     // Before the stripped lines, which take the key of "Eb: Valerie" for a sender.
     ...listKeyPrefixCandidates(body),
     ...strippedLines,
+    ...(hasMarker ? listLabelledCandidates(body) : []),
     ...texts.flatMap((text) => listShortenedCandidates(text)),
     ...listLaterFieldCandidates(body),
     ...listQuotedCandidates(body),

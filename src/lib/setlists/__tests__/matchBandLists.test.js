@@ -53,6 +53,7 @@ describe('details', () => {
   test.each([
     ['Dinah (-2)', '-2'],
     ['Dinah x2', 'x2'],
+    ['1. FIRST DANCE: Dinah - F - Maya', 'FIRST DANCE, Maya'],
     ['Dinah w/ Sam', 'w/ Sam'],
     ['Dinah p.27', 'p.27'],
     ['Waller "Dinah"', 'Waller'],
