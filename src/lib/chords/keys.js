@@ -104,6 +104,23 @@ export function getSemitonesBetweenKeys(fromKey, toKey) {
 }
 
 /**
+ * Returns the key that `calledKey` means for a song in `songKey`. A minor key that is called for a
+ * song in major is its relative minor, and so is the song's own relative major for a song in minor.
+ * Any other key names the tonic, as when a list leaves out the "m".
+ *
+ * @example resolveCalledKey('Eb', 'Dm') // 'F'
+ */
+export function resolveCalledKey(songKey, calledKey) {
+  const isSongMinor = isMinorKey(songKey);
+  if (isMinorKey(calledKey) === isSongMinor) return calledKey;
+  const relativeKey = getKeyFromFifths(getKeyFifths(calledKey), isSongMinor);
+  const isRelative = isSongMinor
+    ? getSemitonesBetweenKeys(songKey, relativeKey) === 0
+    : getSemitonesBetweenKeys(songKey, calledKey) !== 0;
+  return isRelative ? relativeKey : getTonic(calledKey) + (isSongMinor ? 'm' : '');
+}
+
+/**
  * Returns a key as musicians write it.
  *
  * @example formatKey('Bbm') // 'B♭m'

@@ -3,7 +3,13 @@
  * is its setlist item, or null outside a set.
  */
 import { resolveViewOptions } from '../chords/instruments';
-import { formatKey, getSemitonesBetweenKeys, getTonic, transposeKey } from '../chords/keys';
+import {
+  formatKey,
+  getSemitonesBetweenKeys,
+  getTonic,
+  resolveCalledKey,
+  transposeKey,
+} from '../chords/keys';
 import { hasPdfPages } from '../pages/pdfPages';
 import { getSoundingKey, getSourceKey } from '../scores/scoreKeys';
 import { getItemKey } from '../setlists/setlistItems';
@@ -62,11 +68,12 @@ function getItemViewOptions(score, { performanceKey, capoFret, transposeSemitone
   if (!performanceKey || !scoreKey) {
     return { capoFret, transposeSemitones };
   }
+  const targetKey = resolveCalledKey(scoreKey, performanceKey);
   // Counting from the sounding key keeps the octave of the score's own transposition.
   const semitones =
-    (score.transposeSemitones + getSemitonesBetweenKeys(scoreKey, performanceKey)) %
+    (score.transposeSemitones + getSemitonesBetweenKeys(scoreKey, targetKey)) %
     SEMITONES_PER_OCTAVE;
-  const tonic = getTonic(performanceKey);
+  const tonic = getTonic(targetKey);
   const isSpelledAlike =
     getTonic(transposeKey(getSourceKey(score), semitones, score.accidentalPref)) === tonic;
   const accidentalPref = isSpelledAlike ? undefined : ACCIDENTAL_PREFS[tonic[1]];
@@ -121,7 +128,10 @@ export function getSongKey({ item, score }) {
 
 function describeFixedKey(score, performanceKey) {
   const writtenKey = getSourceKey(score);
-  if (!performanceKey || performanceKey === writtenKey) {
+  if (
+    !performanceKey ||
+    (writtenKey && resolveCalledKey(writtenKey, performanceKey) === writtenKey)
+  ) {
     return null;
   }
   const instruction = `Play in ${formatKey(performanceKey)}`;

@@ -25,6 +25,17 @@ describe('createSong', () => {
     expect(song.viewOptions.transposeSemitones).toBe(-7);
   });
 
+  test.each([
+    ['its relative minor', 'Eb', 'Cm', 0],
+    ['the relative minor of another key', 'Eb', 'Dm', 2],
+    ['the minor of its own tonic', 'A', 'Am', 0],
+    ['its relative major', 'Gm', 'Bb', 0],
+    ['a tonic without the m', 'Am', 'D', 5],
+  ])('reads an item key in the other mode: %s', (_, key, performanceKey, expected) => {
+    const song = createTestSong({ ...CHART, key }, { performanceKey });
+    expect(song.viewOptions.transposeSemitones).toBe(expected);
+  });
+
   test('spells the chords like the key of the item', () => {
     expect(createTestSong(CHART, { performanceKey: 'C#' }).viewOptions.accidentalPref).toBe(
       'sharp',
