@@ -21,6 +21,8 @@ const FIRST_CHORD_BONUS = 0.35;
 const LAST_CHORD_BONUS = 0.35;
 // A chart that loops ends on the dominant, which leads back to a tonic at the top.
 const TURNAROUND_BONUS = 0.3;
+// The I7 of a blues would otherwise count as the dominant of its IV7.
+const BLUES_BONUS = 0.6;
 
 function getChordFamily(quality) {
   if (/^(?:dim|[o°ºøØh])|^m7?\(?b5/.test(quality)) return 'diminished';
@@ -50,9 +52,18 @@ function isTonicChord({ root, quality }, key) {
   );
 }
 
-function isDominantChord({ root, quality }, key) {
+/** Returns whether a chord is a dominant seventh whose root is `degreeSemitones` above the tonic. */
+function isSeventhChord({ root, quality }, key, degreeSemitones) {
   const semitones = getModulo(getPitchClass(root) - getPitchClass(getTonic(key)), 12);
-  return semitones === 7 && getChordFamily(quality) === 'dominant';
+  return semitones === degreeSemitones && getChordFamily(quality) === 'dominant';
+}
+
+/** Returns whether the first three chord changes are the I7, IV7 and I7 of `key`. */
+function opensLikeBlues(chords, key) {
+  const changes = chords.filter(({ root }, index) => root !== chords[index - 1]?.root);
+  return [0, 5, 0].every(
+    (semitones, index) => index < changes.length && isSeventhChord(changes[index], key, semitones),
+  );
 }
 
 function rateKey(key, chords, countedChords) {
@@ -67,7 +78,8 @@ function rateKey(key, chords, countedChords) {
     totalWeight / chords.length +
     (startsOnTonic ? FIRST_CHORD_BONUS : 0) +
     (isTonicChord(chords.at(-1), key) ? LAST_CHORD_BONUS : 0) +
-    (startsOnTonic && isDominantChord(chords.at(-1), key) ? TURNAROUND_BONUS : 0)
+    (startsOnTonic && isSeventhChord(chords.at(-1), key, 7) ? TURNAROUND_BONUS : 0) +
+    (startsOnTonic && opensLikeBlues(chords, key) ? BLUES_BONUS : 0)
   );
 }
 

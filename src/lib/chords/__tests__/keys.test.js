@@ -64,6 +64,10 @@ describe('keys', () => {
 });
 
 describe('inferKey', () => {
+  test('takes the first chord of a blues as its tonic', () => {
+    expect(inferKey('F7 Bb7 F7 Bb7 F7 D7'.split(' ').map(parseChord))).toBe('F');
+  });
+
   test.each([
     ['C Am F G7', 'C'],
     ['Dm7 G7 Cmaj7', 'C'],
