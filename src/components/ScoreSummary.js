@@ -11,7 +11,7 @@ import { ThemedText } from './ThemedText';
 /** A score's type icon, title, composer and key. `details` follow the composer. */
 export function ScoreSummary({ score, details = [], children }) {
   const soundingKey = getSoundingKey(score);
-  const detailText = [score.composer, ...details].filter(Boolean).join(' · ');
+  const detailText = [score.composer, ...details, score.noteLine].filter(Boolean).join(' · ');
   return (
     <View style={styles.summary}>
       <ScoreTypeIcon type={score.type} />

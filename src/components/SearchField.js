@@ -22,6 +22,8 @@ export function SearchField({ placeholder = 'Search titles, composers, notes', s
       right={props.value ? undefined : () => null}
       autoCapitalize="none"
       autoCorrect={false}
+      // The next search replaces the last one without a tap on Clear.
+      selectTextOnFocus
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.field, style]}
       inputStyle={styles.input}

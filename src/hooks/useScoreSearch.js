@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { listSearchWords } from '../lib/scores/searchText';
 import { findScoreIds, listScoreSummaries } from '../storage/scoreSearch';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -11,23 +12,31 @@ async function loadScoresById(database) {
 
 /**
  * Searches the library. Summaries load once for each change of the library, and a keystroke
- * fetches only ids. `filter` is the argument of `findScoreIds`. `data` is `{ scores, scoresById }`.
+ * fetches only ids. `filter` is the argument of `findScoreIds`. `data` is
+ * `{ scores, scoresById, isRanked }`, where `isRanked` means that a query ordered the scores.
  */
 export function useScoreSearch(filter) {
   const summaryQuery = useDatabaseQuery(['scoreSummaries'], loadScoresById);
   const idQuery = useDatabaseQuery(
     ['scoreIds', filter],
-    (database) => findScoreIds(database, filter),
+    async (database) => ({
+      scoreIds: await findScoreIds(database, filter),
+      isRanked: listSearchWords(filter.query ?? '').length > 0,
+    }),
     { placeholderData: keepPreviousData, structuralSharing: false, gcTime: 0 },
   );
 
   const scoresById = summaryQuery.data;
-  const scoreIds = idQuery.data;
+  const { scoreIds, isRanked } = idQuery.data ?? {};
   const data = useMemo(() => {
     if (!scoresById || !scoreIds) return undefined;
     // The two queries finish separately, so either may be one change ahead.
-    return { scoresById, scores: scoreIds.map((id) => scoresById.get(id)).filter(Boolean) };
-  }, [scoresById, scoreIds]);
+    return {
+      scoresById,
+      isRanked,
+      scores: scoreIds.map((id) => scoresById.get(id)).filter(Boolean),
+    };
+  }, [scoresById, scoreIds, isRanked]);
 
   return {
     data,

@@ -1,4 +1,5 @@
 import { listSearchWords } from '../lib/scores/searchText';
+import { createSortKey } from '../lib/scores/sortKeys';
 
 const SUMMARY_COLUMNS = [
   'id',
@@ -22,6 +23,14 @@ const SORT_ORDERS = {
   added: `createdAt DESC, ${TITLE_ORDER}`,
 };
 
+// `searchText` starts with the title's line. The parameters are the query's sort key twice, and then
+// its words as one phrase twice.
+const TITLE_MATCH_RANK = `CASE
+  WHEN sortKey = ? THEN 0
+  WHEN instr(sortKey, ?) = 1 OR instr(searchText, ?) = 1 THEN 1
+  WHEN instr(searchText, ?) BETWEEN 1 AND instr(searchText, char(10)) THEN 2
+  ELSE 3 END`;
+
 // One JSON value crosses from SQLite to JavaScript much faster than thousands of rows.
 async function selectJsonArray(reader, valueSql, fromSql, parameters) {
   const [{ json }] = await reader.getAll(
@@ -33,7 +42,8 @@ async function selectJsonArray(reader, valueSql, fromSql, parameters) {
 
 /**
  * Returns what lists show of every score, without its content: `SUMMARY_COLUMNS`, `categoryIds`,
- * `hasBackingTrack`, and the first character of each sort key.
+ * `hasBackingTrack`, the first character of each sort key, and for a PDF the first line of its notes
+ * as `noteLine`, which names the book of a split song.
  */
 export function listScoreSummaries(reader) {
   return selectJsonArray(
@@ -42,6 +52,8 @@ export function listScoreSummaries(reader) {
       ${SUMMARY_COLUMNS.map((column) => `'${column}', ${column}`)},
       'titleInitial', substr(sortKey, 1, 1),
       'composerInitial', substr(composerSortKey, 1, 1),
+      'noteLine',
+      CASE WHEN type = 'pdf' THEN substr(notes, 1, instr(notes || char(10), char(10)) - 1) END,
       'hasBackingTrack', id IN (SELECT scoreId FROM BackingTrack),
       'categoryIds',
       json((SELECT json_group_array(categoryId) FROM ScoreCategory WHERE scoreId = Score.id)))`,
@@ -51,7 +63,8 @@ export function listScoreSummaries(reader) {
 
 /**
  * Returns the ids of the scores that contain every word of `query` and are in every one of
- * `categoryIds`, ordered by `sort`. `instr` has no wildcards, so % and _ are plain characters.
+ * `categoryIds`. A title that is the query comes first, then one that starts with it, then one that
+ * contains it, and `sort` orders each group. `instr` has no wildcards, so % and _ are plain characters.
  */
 export function findScoreIds(reader, { query = '', categoryIds = [], type, sort = 'title' }) {
   const words = listSearchWords(query);
@@ -62,10 +75,14 @@ export function findScoreIds(reader, { query = '', categoryIds = [], type, sort 
     ...categoryIds.map(() => 'id IN (SELECT scoreId FROM ScoreCategory WHERE categoryId = ?)'),
     ...types.map(() => 'type = ?'),
   ];
+  const hasWords = words.length > 0;
+  const order = hasWords ? `${TITLE_MATCH_RANK}, ${SORT_ORDERS[sort]}` : SORT_ORDERS[sort];
+  const [sortKey, phrase] = [createSortKey(query), words.join(' ')];
+  const orderParameters = hasWords ? [sortKey, sortKey, phrase, phrase] : [];
   return selectJsonArray(
     reader,
     'id',
-    `(SELECT id FROM Score WHERE ${conditions.join(' AND ')} ORDER BY ${SORT_ORDERS[sort]})`,
-    [...words, ...categoryIds, ...types],
+    `(SELECT id FROM Score WHERE ${conditions.join(' AND ')} ORDER BY ${order})`,
+    [...words, ...categoryIds, ...types, ...orderParameters],
   );
 }

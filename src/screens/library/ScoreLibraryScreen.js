@@ -30,7 +30,7 @@ export function ScoreLibraryScreen({ navigation }) {
     [navigation],
   );
 
-  function renderLibrary({ scoresById }) {
+  function renderLibrary({ scoresById, isRanked }) {
     if (scoresById.size === 0) return <EmptyLibrary />;
     const actionScore = scoresById.get(actionScoreId);
     return (
@@ -58,6 +58,7 @@ export function ScoreLibraryScreen({ navigation }) {
             <ScoreList
               scores={library.scores}
               categories={library.categories}
+              isRanked={isRanked}
               searchKey={library.searchKey}
               selectedIds={selection.selectedIds}
               onPress={selection.selectedIds ? selection.toggleScore : openScore}

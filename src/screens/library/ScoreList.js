@@ -68,15 +68,18 @@ const RowList = memo(function RowList({ listRef, rows, selectedIds, ...rowProps 
   );
 });
 
-/** The scores in cards, with the A–Z index. It returns to the top when `searchKey` changes. */
-export function ScoreList({ scores, searchKey, ...rowListProps }) {
+/**
+ * The scores in cards, with the A–Z index unless `isRanked`. It returns to the top when `searchKey`
+ * changes.
+ */
+export function ScoreList({ scores, isRanked, searchKey, ...rowListProps }) {
   const { librarySort } = useSettings().settings;
   const { fontScale } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const listRef = useRef(null);
   const { rows, offsetByLetter } = useMemo(
-    () => listLibraryRows(scores, librarySort, getRowHeights(fontScale)),
-    [scores, librarySort, fontScale],
+    () => listLibraryRows(scores, isRanked ? 'rank' : librarySort, getRowHeights(fontScale)),
+    [scores, isRanked, librarySort, fontScale],
   );
   const hasIndex = rows.length > scores.length;
 

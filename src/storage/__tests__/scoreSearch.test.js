@@ -69,3 +69,18 @@ test('orders the newest score first', async () => {
   ];
   expect(await findIds(scores, { sort: 'added' })).toEqual(['B', 'A']);
 });
+
+test('ranks the exact title, then its start, then its middle, then other fields', async () => {
+  const scores = [
+    { title: 'Avalon', notes: 'blue' },
+    { title: 'Afro Blue' },
+    { title: 'Blue Moon' },
+    { title: 'The Blue' },
+  ];
+  expect(await findIds(scores, { query: 'blue' })).toEqual([
+    'The Blue',
+    'Blue Moon',
+    'Afro Blue',
+    'Avalon',
+  ]);
+});
