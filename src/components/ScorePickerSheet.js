@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SCORE_TYPES } from '../constants/scoreTypes';
 import { SPACE } from '../constants/theme';
 import { useScoreSearch } from '../hooks/useScoreSearch';
 import { formatCount } from '../lib/text/formatValues';
@@ -14,22 +15,22 @@ import { QueryContent } from './QueryContent';
 import { ScoreSummary } from './ScoreSummary';
 import { SearchField } from './SearchField';
 
-function NoScoresMessage({ hasQuery }) {
+function NoScoresMessage({ hasQuery, type }) {
   return hasQuery ? (
     <EmptyListMessage icon="search-outline" title="No matches" message="Try fewer words." />
   ) : (
     <EmptyListMessage
       icon="musical-notes-outline"
-      title="Your library is empty"
-      message="Type or import some music in the Library tab first."
+      title={type ? `No ${SCORE_TYPES[type].label} in your library` : 'Your library is empty'}
+      message={type ? 'Import it first.' : 'Type or import some music in the Library tab first.'}
     />
   );
 }
 
-function ScorePicker({ isMultiple, initialQuery, onPick }) {
+function ScorePicker({ type, isMultiple, initialQuery, onPick }) {
   const [query, setQuery] = useState(initialQuery);
   const [selectedScores, setSelectedScores] = useState([]);
-  const search = useScoreSearch({ query });
+  const search = useScoreSearch({ query, type });
 
   function renderScore({ item: score }) {
     const otherScores = selectedScores.filter(({ id }) => id !== score.id);
@@ -56,7 +57,7 @@ function ScorePicker({ isMultiple, initialQuery, onPick }) {
         <QueryContent query={search}>
           {({ scores }) =>
             scores.length === 0 ? (
-              <NoScoresMessage hasQuery={query !== ''} />
+              <NoScoresMessage hasQuery={query !== ''} type={type} />
             ) : (
               <FlashList
                 data={scores}
@@ -82,9 +83,13 @@ function ScorePicker({ isMultiple, initialQuery, onPick }) {
   );
 }
 
-/** Searches the library, closes, and calls `onPick` with score summaries in the order chosen. */
+/**
+ * Searches the library, or only its scores of `type`. It closes and calls `onPick` with score
+ * summaries in the order chosen.
+ */
 export function ScorePickerSheet({
   title,
+  type,
   isMultiple = false,
   initialQuery = '',
   onPick,
@@ -97,7 +102,12 @@ export function ScorePickerSheet({
 
   return (
     <BottomSheet title={title} isTall onClose={onClose}>
-      <ScorePicker isMultiple={isMultiple} initialQuery={initialQuery} onPick={pickScores} />
+      <ScorePicker
+        type={type}
+        isMultiple={isMultiple}
+        initialQuery={initialQuery}
+        onPick={pickScores}
+      />
     </BottomSheet>
   );
 }

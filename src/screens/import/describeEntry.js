@@ -2,9 +2,7 @@ import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { describeImportError } from '../../lib/import/ImportError';
 import { getTitleFromFileName } from '../../lib/text/fileNames';
 import { formatCount } from '../../lib/text/formatValues';
-
-// Shorter PDFs are nearly always one piece. Any PDF can be split from the library.
-const MIN_BOOK_PAGE_COUNT = 10;
+import { isBook } from './findBookWithIndex';
 
 const STATUSES = {
   waiting: { label: 'Waiting', icon: 'time-outline', color: 'secondaryTextColor' },
@@ -56,7 +54,6 @@ function describeScores(result, fileName) {
   const { addedScores, duplicates, setlists } = result;
   const scores = [...addedScores, ...duplicates];
   const onlyScore = scores.length === 1 ? scores[0] : null;
-  const isBook = onlyScore?.type === 'pdf' && onlyScore.pageCount >= MIN_BOOK_PAGE_COUNT;
   const hasAdded = addedScores.length > 0 || setlists.some(({ isNew }) => isNew);
   return {
     icon: SCORE_TYPES[scores[0].type].icon,
@@ -65,7 +62,9 @@ function describeScores(result, fileName) {
     scoreId: onlyScore?.id,
     actions: [
       setlists.length > 0 && { name: 'openSetlist', label: 'Open setlist' },
-      isBook && hasAdded && { name: 'splitBook', label: 'Split into songs' },
+      onlyScore &&
+        isBook(onlyScore) &&
+        hasAdded && { name: 'splitBook', label: 'Split into songs' },
       duplicates.length > 0 && {
         name: 'addCopies',
         label: duplicates.length === 1 ? 'Add a copy' : 'Add copies',
@@ -118,7 +117,7 @@ function describeResult(result, fileName) {
       return createNextStep(
         'book-outline',
         `Fake-book index · ${formatCount(result.bookIndex.entries.length, 'song')}`,
-        { name: 'chooseBook', label: 'Choose book' },
+        { name: 'chooseBook', label: 'Use as index' },
         { name: 'readAsSetlist', label: 'It’s a setlist' },
       );
     default:

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { ROUTES } from '../../constants/routes';
 import { getTitleFromFileName } from '../../lib/text/fileNames';
+import { findBookWithIndex } from './findBookWithIndex';
 
 /**
  * Returns the stable functions behind the buttons of the result cards. `openSheet({ name, entry })`
@@ -20,6 +21,13 @@ export function useEntryActions(queue, openSheet) {
       navigation.navigate(routeName, { ...params, importStep });
     }
 
+    /** Opens a book with the index that was imported beside it. Returns whether there is one. */
+    function openBookWithIndex(entries) {
+      const pair = findBookWithIndex(entries);
+      if (pair) actions.applyIndex(pair.indexEntry, pair.book.id);
+      return pair !== null;
+    }
+
     const actions = {
       openScore: (scoreId) => navigation.navigate(ROUTES.viewer, { scoreId }),
       retry: ({ id }) => queue.rerunEntry(id),
@@ -29,13 +37,17 @@ export function useEntryActions(queue, openSheet) {
       addCopies: ({ id, result }) =>
         queue.rerunEntry(id, { copiedIndexes: result.duplicates.map(({ index }) => index) }),
       chooseAudioScore: (entry) => openSheet({ name: 'audioScore', entry }),
-      chooseBook: (entry) => openSheet({ name: 'book', entry }),
+      chooseBook(entry) {
+        if (!openBookWithIndex(queue.getEntries())) openSheet({ name: 'book', entry });
+      },
       applyIndex: (entry, scoreId) =>
         openStep(ROUTES.splitBook, entry, { scoreId, bookIndex: entry.result.bookIndex }),
       openArchive: (entry) =>
         openStep(ROUTES.archiveImport, entry, { pickedFile: entry.pickedFile }),
-      splitBook: (entry) =>
-        openStep(ROUTES.splitBook, entry, { scoreId: entry.result.addedScores[0].id }),
+      splitBook(entry) {
+        if (openBookWithIndex(queue.getEntries())) return;
+        openStep(ROUTES.splitBook, entry, { scoreId: entry.result.addedScores[0].id });
+      },
       matchSetlists: (entry) =>
         openStep(ROUTES.setlistMatch, entry, { setlistDrafts: entry.result.setlistDrafts }),
       finishStep: ({ entryId, summary }) => queue.updateEntry(entryId, { stepSummary: summary }),
@@ -53,6 +65,8 @@ export function useEntryActions(queue, openSheet) {
       const { kind, isSwitchable, setlistDrafts, warnings } = entry.result;
       if (batch.every(({ result }) => result.kind === 'image')) {
         navigation.navigate(ROUTES.capture, { title: getTitleFromFileName(entry.pickedFile.name) });
+      } else if (batch.length === 2) {
+        openBookWithIndex(batch);
       } else if (batch.length === 1 && !isSwitchable && !warnings?.length) {
         if (kind === 'audio') actions.chooseAudioScore(entry);
         if (kind === 'archive') actions.openArchive(entry);

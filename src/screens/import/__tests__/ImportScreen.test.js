@@ -171,3 +171,27 @@ describe('a file from another app', () => {
     expect(await screen.findByText('PDF · 1 page')).toBeOnTheScreen();
   });
 });
+
+describe('a fake-book index', () => {
+  const createIndexFile = () => createPickedFile('index.csv', 'Avalon,1,2\nDinah,3,4\nIndiana,5,6');
+
+  test('opens the book that was imported with it', async () => {
+    await importFiles([await createPickedPdf('Gig Book.pdf', 12), createIndexFile()]);
+    expect(await screen.findByRole('button', { name: 'Add 3 songs' })).toBeOnTheScreen();
+  });
+
+  test('asks for its book when two were imported with it', async () => {
+    const books = [await createPickedPdf('One.pdf', 12), await createPickedPdf('Two.pdf', 13)];
+    await importFiles([...books, createIndexFile()]);
+    await pressEnabledButton('Use as index');
+    expect(await screen.findByText('Which book is this index for?')).toBeOnTheScreen();
+  });
+
+  test('offers no chart as its book', async () => {
+    const app = await openImport({ library: { scores: [{ title: 'Whispering' }] } });
+    app.adapters.documentPicker.pickFiles.mockResolvedValue([createIndexFile()]);
+    await pressEnabledButton('Choose files');
+    await pressEnabledButton('Use as index');
+    expect(await screen.findByText('No PDF in your library')).toBeOnTheScreen();
+  });
+});
