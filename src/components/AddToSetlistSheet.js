@@ -9,15 +9,14 @@ import { formatCount } from '../lib/text/formatValues';
 import { addSetlistItems, createSetlist, removeSetlistItems } from '../services/setlists';
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
-import { EmptyListMessage } from './EmptyListMessage';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 import { QueryContent } from './QueryContent';
 import { SetlistNameSheet } from './SetlistNameSheet';
 import { SetlistSummary } from './SetlistSummary';
 
-/** Appends scores to a setlist that the user picks or creates. */
-export function AddToSetlistSheet({ scoreIds, onClose }) {
+/** Appends scores to a setlist that the user picks or creates, and then calls `onAdded`. */
+export function AddToSetlistSheet({ scoreIds, onAdded, onClose }) {
   const database = useDatabase();
   const { showMessage, runAction } = useFeedback();
   const query = useSetlistGroups();
@@ -35,12 +34,14 @@ export function AddToSetlistSheet({ scoreIds, onClose }) {
         actionLabel: 'Undo',
         onAction: () => runAction(() => removeSetlistItems(database, itemIds)),
       });
+      onAdded?.();
     });
   }
 
   async function addToNewSetlist(name) {
     await createSetlist(database, { name, items });
     showMessage({ text: describeResult(name) });
+    onAdded?.();
   }
 
   function renderSetlist({ item: setlist }) {
@@ -52,9 +53,10 @@ export function AddToSetlistSheet({ scoreIds, onClose }) {
     );
   }
 
-  if (isNaming) {
+  if (isNaming || setlists?.length === 0) {
     return <SetlistNameSheet onSubmit={addToNewSetlist} onClose={onClose} />;
   }
+  if (!setlists && !query.error) return null;
   return (
     <BottomSheet
       title="Add to setlist"
@@ -65,17 +67,7 @@ export function AddToSetlistSheet({ scoreIds, onClose }) {
       onClose={onClose}
     >
       <QueryContent query={query}>
-        {() =>
-          setlists.length === 0 ? (
-            <EmptyListMessage
-              icon="list-outline"
-              title="No setlists yet"
-              message="Start one with the button below."
-            />
-          ) : (
-            <FlatList data={setlists} renderItem={renderSetlist} />
-          )
-        }
+        {() => <FlatList data={setlists} renderItem={renderSetlist} />}
       </QueryContent>
     </BottomSheet>
   );

@@ -60,7 +60,13 @@ export function SelectionBar({ selection, scores }) {
           onPress={deleteSelection}
         />
       </View>
-      {openSheet === 'setlist' && <AddToSetlistSheet scoreIds={scoreIds} onClose={closeSheet} />}
+      {openSheet === 'setlist' && (
+        <AddToSetlistSheet
+          scoreIds={scoreIds}
+          onAdded={selection.endSelection}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'categories' && (
         <AssignCategoriesSheet scoreIds={scoreIds} onClose={closeSheet} />
       )}

@@ -10,16 +10,31 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
-import { formatKey, isMinorKey } from '../../lib/chords/keys';
+import { formatKey, isMinorKey, transposeKey } from '../../lib/chords/keys';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { getItemKey } from '../../lib/setlists/setlistItems';
+
+function describeCapo(capoFret, soundingKey) {
+  if (capoFret === 0) return 'No capo';
+  if (!soundingKey) return `Capo ${capoFret}`;
+  return `Capo ${capoFret}\n${formatKey(transposeKey(soundingKey, -capoFret))} shapes`;
+}
 
 function KeyAndCapoFields({ item, onChange }) {
   const [isPickingKey, setIsPickingKey] = useState(false);
   const itemKey = getItemKey(item);
   const libraryKey = item.score && getSoundingKey(item.score);
   const libraryCapoFret = item.score?.capoFret ?? 0;
-  const capoFret = item.capoFret ?? libraryCapoFret;
+  const storedCapoFret = item.capoFret ?? libraryCapoFret;
+  // A second tap can come before the first is stored, and must count from the first.
+  const [editedCapoFret, setEditedCapoFret] = useState(null);
+  const capoFret = editedCapoFret ?? storedCapoFret;
+
+  async function changeCapoFret(fret) {
+    setEditedCapoFret(fret);
+    const isSaved = await onChange({ capoFret: fret === libraryCapoFret ? null : fret });
+    if (!isSaved) setEditedCapoFret(null);
+  }
 
   return (
     <>
@@ -33,10 +48,10 @@ function KeyAndCapoFields({ item, onChange }) {
         <Stepper
           label="capo"
           value={capoFret}
-          valueText={capoFret ? `Capo ${capoFret}` : 'No capo'}
+          valueText={describeCapo(capoFret, itemKey)}
           min={0}
           max={MAX_CAPO_FRET}
-          onChange={(fret) => onChange({ capoFret: fret === libraryCapoFret ? null : fret })}
+          onChange={changeCapoFret}
           style={styles.field}
         />
       </View>
@@ -55,7 +70,10 @@ function KeyAndCapoFields({ item, onChange }) {
   );
 }
 
-/** The fields of one item. `onChange` gets a new key or capo, and `onChangeText` each keystroke. */
+/**
+ * The fields of one item. `onChange` gets a new key or capo and resolves to whether it was saved.
+ * `onChangeText` gets each keystroke.
+ */
 export function SetlistItemFields({ item, onChange, onChangeText }) {
   const [title, setTitle] = useState(item.title);
   const [note, setNote] = useState(item.performanceNote ?? '');

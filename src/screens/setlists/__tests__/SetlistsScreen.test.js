@@ -127,3 +127,11 @@ test('appends a score from the library', async () => {
   await screen.findByText('Added 1 song to Friday');
   await waitForStoredItem(rendered, 3, { scoreId: 'whispering' });
 });
+
+test('counts capo taps that come before the previous one is stored', async () => {
+  const rendered = await openSetlist();
+  await pressButton('Edit Avalon');
+  const increaseButton = await screen.findByRole('button', { name: 'Increase capo' });
+  for (let tapCount = 0; tapCount < 3; tapCount += 1) fireEvent.press(increaseButton);
+  await waitForStoredItem(rendered, 0, { capoFret: 3 });
+});
