@@ -29,6 +29,11 @@ export function assertItemCountLimit(itemCount) {
   }
 }
 
+/** Tells whether a draft's item is a song whatever the library holds, unlike a sender or a name. */
+export function isSongItem({ kind, line }) {
+  return kind === 'song' && !line?.requiresMatch;
+}
+
 function assertSizeLimits(texts) {
   assertItemCountLimit(texts.filter(Boolean).length);
   const totalLength = texts.reduce((sum, text) => sum + text.length, 0);
@@ -120,7 +125,9 @@ function punctuateBareNumbers(lines) {
 
 /** "Key: Eb" or "(capo 2)" below a song. With other words in it, such a line must be indented. */
 function isDetailLine({ text, isIndented, fields }, previousLine) {
-  if (fields || removeListMarker(text) !== text || !startsWithSongDetail(text)) return false;
+  // A lone letter heads a section of an alphabetical list.
+  if (fields || (text.length === 1 && !isIndented)) return false;
+  if (removeListMarker(text) !== text || !startsWithSongDetail(text)) return false;
   const { performanceKey, capoFret, remarks } = parseSongDetails(text);
   const isContinuation = remarks.length === 0 || (isIndented && !previousLine.isIndented);
   return Boolean(performanceKey || capoFret) && isContinuation && !parseHeading(previousLine.text);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
 import { ImportError } from '../../lib/import/ImportError';
-import { parseSetlistText } from '../../lib/setlists/parseSetlistText';
+import { isSongItem, parseSetlistText } from '../../lib/setlists/parseSetlistText';
 
 // A longer text, such as a whole chat export, would stall the field.
 const MAX_PASTE_LENGTH = 200_000;
@@ -48,8 +48,7 @@ export function usePastedText({ readsClipboard }) {
   function parseText() {
     try {
       const draft = parseSetlistText(text);
-      if (draft.items.some(({ kind, line }) => kind === 'song' && !line.requiresMatch))
-        return draft;
+      if (draft.items.some(isSongItem)) return draft;
       setError(NO_SONGS_MESSAGE);
     } catch (parseError) {
       if (!(parseError instanceof ImportError)) throw parseError;

@@ -1,5 +1,9 @@
 import { MAX_SETLIST_NAME_LENGTH, MAX_TEXT_BYTES, MAX_XML_BYTES } from '../../../constants/limits';
-import { assertItemCountLimit, parseSetlistText } from '../../setlists/parseSetlistText';
+import {
+  assertItemCountLimit,
+  isSongItem,
+  parseSetlistText,
+} from '../../setlists/parseSetlistText';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { decodeDeclaredText } from '../decodeDeclaredText';
 import { toTitle } from '../draftFields';
@@ -43,7 +47,7 @@ function finishDraft(draft, fileName) {
     ),
     items: draft.items
       .map((item) => ({ ...item, title: toTitle(item.title) }))
-      .filter(({ title, line }) => title !== '' && !line?.requiresMatch),
+      .filter(({ title }) => title !== ''),
   };
 }
 
@@ -58,7 +62,7 @@ export async function readSetlistFile({ fileName, bytes }) {
   const result = await readContent(bytes);
   const setlists = result.setlists
     .map((draft) => finishDraft(draft, fileName))
-    .filter(({ items }) => items.some(({ kind }) => kind === 'song'));
+    .filter(({ items }) => items.some(isSongItem));
   if (setlists.length === 0) throw new ImportError('noSongs', `${fileName} has no song titles`);
   return { ...result, setlists };
 }

@@ -46,6 +46,10 @@ describe('details', () => {
     },
   );
 
+  test('does not take the letter of an alphabetical list for a key', () => {
+    expect(listValues('Avalon\nD\nDinah', 'performanceKey')).not.toContain('D');
+  });
+
   test('does not take capo shapes for the key', () => {
     expect(matchLine('Dinah (Em shapes, capo 2)').performanceKey).toBeNull();
   });

@@ -7,6 +7,7 @@ import { gzipSync } from 'fflate';
 import { buildBinary } from 'plist';
 
 import { MAX_SETLIST_ITEM_COUNT, MAX_TEXT_BYTES } from '../../../../constants/limits';
+import { matchSetlistItems } from '../../../setlists/matchSetlistItems';
 import { readSetlistFile } from '../readSetlistFile';
 
 const GIGSET_BYTES = readFileSync(path.join(__dirname, 'fixtures', 'version-1.gigset'));
@@ -15,9 +16,11 @@ function readFile(content, fileName = 'Friday.4ss') {
   return readSetlistFile({ fileName, bytes: Uint8Array.from(Buffer.from(content)) });
 }
 
-async function readTitles(content) {
+async function readTitles(content, scores = []) {
   const { setlists } = await readFile(content);
-  return setlists[0].items.map(({ kind, title }) => (kind === 'heading' ? `# ${title}` : title));
+  return matchSetlistItems(setlists[0].items, scores).map(({ kind, title }) =>
+    kind === 'heading' ? `# ${title}` : title,
+  );
 }
 
 async function createPdfBytes() {
@@ -229,4 +232,10 @@ test.each([
     }),
     { seed: 8, numRuns: 400 },
   );
+});
+
+test('keeps a library song that stands above a numbered list in a text file', async () => {
+  const scores = [{ id: '1', title: 'Avalon', composer: '', key: null }];
+  const titles = await readTitles('Avalon\n1. Dinah\n2. Margie', scores);
+  expect(titles).toEqual(['Avalon', 'Dinah', 'Margie']);
 });
