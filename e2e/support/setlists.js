@@ -22,3 +22,14 @@ export async function pasteList(page, buttonName, text) {
   await pressButton(page, buttonName);
   await pressButton(page, 'Find the songs');
 }
+
+/** Creates the first setlist of a library, with the scores named by `titles`, and leaves it open. */
+export async function createSetlist(page, name, titles) {
+  await openTab(page, 'Setlists');
+  await pressButton(page, 'New setlist');
+  await page.getByLabel('Setlist name').fill(name);
+  await pressButton(page, 'Create');
+  await pressButton(page, 'Add songs');
+  for (const title of titles) await page.getByRole('checkbox', { name: title }).click();
+  await pressButton(page, `Add ${titles.length} songs`);
+}

@@ -32,3 +32,8 @@ export async function pressControl(page, name) {
   }
   await pressButton(page, name);
 }
+
+/** Returns the canvas of the shown PDF page. Its `data-file-page-index` is the page in the file. */
+export function getShownPdfCanvas(page) {
+  return page.locator('[data-testid="pdf-tile"][style*="opacity: 1;"] canvas').first();
+}
