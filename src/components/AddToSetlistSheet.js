@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../constants/theme';
 import { useFeedback } from '../contexts/FeedbackContext';
@@ -14,6 +14,9 @@ import { PressableArea } from './PressableArea';
 import { QueryContent } from './QueryContent';
 import { SetlistNameSheet } from './SetlistNameSheet';
 import { SetlistSummary } from './SetlistSummary';
+
+// A longer list gets a tall sheet and is virtualised.
+const MAX_SHORT_LIST_LENGTH = 8;
 
 /** Appends scores to a setlist that the user picks or creates, and then calls `onAdded`. */
 export function AddToSetlistSheet({ scoreIds, onAdded, onClose }) {
@@ -44,9 +47,9 @@ export function AddToSetlistSheet({ scoreIds, onAdded, onClose }) {
     onAdded?.();
   }
 
-  function renderSetlist({ item: setlist }) {
+  function renderSetlist(setlist) {
     return (
-      <PressableArea onPress={() => addToSetlist(setlist)} style={styles.row}>
+      <PressableArea key={setlist.id} onPress={() => addToSetlist(setlist)} style={styles.row}>
         <SetlistSummary setlist={setlist} />
         <Icon name="add-circle-outline" size={24} color="accentColor" />
       </PressableArea>
@@ -57,17 +60,24 @@ export function AddToSetlistSheet({ scoreIds, onAdded, onClose }) {
     return <SetlistNameSheet onSubmit={addToNewSetlist} onClose={onClose} />;
   }
   if (!setlists && !query.error) return null;
+  const isTall = setlists?.length > MAX_SHORT_LIST_LENGTH;
   return (
     <BottomSheet
       title="Add to setlist"
-      isTall
+      isTall={isTall}
       footer={
         <ActionButton isLarge icon="add" label="New setlist" onPress={() => setIsNaming(true)} />
       }
       onClose={onClose}
     >
       <QueryContent query={query}>
-        {() => <FlatList data={setlists} renderItem={renderSetlist} />}
+        {() =>
+          isTall ? (
+            <FlatList data={setlists} renderItem={({ item }) => renderSetlist(item)} />
+          ) : (
+            <View>{setlists.map(renderSetlist)}</View>
+          )
+        }
       </QueryContent>
     </BottomSheet>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCORE_TYPES } from '../constants/scoreTypes';
 import { SPACE } from '../constants/theme';
@@ -8,13 +8,17 @@ import { KeyBadge } from './KeyBadge';
 import { ScoreTypeIcon } from './ScoreTypeIcon';
 import { ThemedText } from './ThemedText';
 
+// In a narrower window, the title needs the icon's width.
+const ICON_MIN_WINDOW_WIDTH = 360;
+
 /** A score's type icon, title, composer and key. `details` follow the composer. */
 export function ScoreSummary({ score, details = [], children }) {
+  const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const soundingKey = getSoundingKey(score);
   const detailText = [score.composer, ...details, score.noteLine].filter(Boolean).join(' · ');
   return (
     <View style={styles.summary}>
-      <ScoreTypeIcon type={score.type} />
+      {hasIcon && <ScoreTypeIcon type={score.type} />}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>

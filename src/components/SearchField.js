@@ -1,34 +1,47 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { FONTS, RADIUS, SIZE } from '../constants/theme';
 import { useColors, useStyles } from '../contexts/ThemeContext';
 import { MAX_FONT_SCALE } from './ThemedText';
 
-export function SearchField({ placeholder = 'Search titles, composers, notes', style, ...props }) {
+const LABEL = 'Search titles, composers, notes';
+// A narrower field would cut the label off.
+const FULL_PLACEHOLDER_MIN_WIDTH = 280;
+
+export function SearchField({ style, ...props }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const [isNarrow, setIsNarrow] = useState(false);
   return (
-    <Searchbar
-      aria-label={placeholder}
-      role="searchbox"
-      placeholder={placeholder}
-      placeholderTextColor={colors.tertiaryTextColor}
-      icon="search-outline"
-      iconColor={colors.tertiaryTextColor}
-      clearIcon="close-circle"
-      clearAccessibilityLabel="Clear search"
-      // Paper otherwise keeps an invisible clear button in an empty field.
-      right={props.value ? undefined : () => null}
-      autoCapitalize="none"
-      autoCorrect={false}
-      // The next search replaces the last one without a tap on Clear.
-      selectTextOnFocus
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.field, style]}
-      inputStyle={styles.input}
-      {...props}
-    />
+    <View
+      style={style}
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < FULL_PLACEHOLDER_MIN_WIDTH)
+      }
+    >
+      <Searchbar
+        aria-label={LABEL}
+        role="searchbox"
+        placeholder={isNarrow ? 'Search' : LABEL}
+        placeholderTextColor={colors.tertiaryTextColor}
+        icon="search-outline"
+        iconColor={colors.tertiaryTextColor}
+        clearIcon="close-circle"
+        clearAccessibilityLabel="Clear search"
+        // Paper otherwise keeps an invisible clear button in an empty field.
+        right={props.value ? undefined : () => null}
+        autoCapitalize="none"
+        autoCorrect={false}
+        // The next search replaces the last one without a tap on Clear.
+        selectTextOnFocus
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.field}
+        inputStyle={styles.input}
+        {...props}
+      />
+    </View>
   );
 }
 

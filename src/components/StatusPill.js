@@ -5,11 +5,15 @@ import { useColors } from '../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
 
+// In a crowded row only longer labels are cut, so that a short one is not reduced to a letter.
+const MAX_UNCUT_LABEL_LENGTH = 8;
+
 /** A short tinted label. `color` names a colour token. */
 export function StatusPill({ label, icon, color = 'secondaryTextColor' }) {
   const colors = useColors();
+  const flexShrink = label.length > MAX_UNCUT_LABEL_LENGTH ? 1 : 0;
   return (
-    <View style={[styles.pill, { backgroundColor: getTint(colors[color]) }]}>
+    <View style={[styles.pill, { flexShrink, backgroundColor: getTint(colors[color]) }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <ThemedText variant="caption" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -21,7 +25,6 @@ export function StatusPill({ label, icon, color = 'secondaryTextColor' }) {
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     borderRadius: RADIUS.round,

@@ -47,6 +47,7 @@ export function usePhotoCapture() {
 
   return {
     isCameraDenied,
+    dismissCameraNotice: () => setIsCameraDenied(false),
     isAdding,
     takePhoto: (replacedPageId) =>
       addPages(openCamera, { replacedPageId, failureText: 'The camera could not be opened.' }),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PressableArea } from '../../components/PressableArea';
 import { ThemedText } from '../../components/ThemedText';
-import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { RADIUS, SIZE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 function ToolButton({ icon, label, color = 'accentColor', ...pressableProps }) {
@@ -58,7 +58,6 @@ const createStyles = (colors) =>
   StyleSheet.create({
     tools: {
       flexDirection: 'row',
-      paddingHorizontal: SPACE.xs,
       backgroundColor: colors.cardBackground,
       borderColor: colors.dividerColor,
       borderWidth: SIZE.hairline,

@@ -104,7 +104,7 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
             ]}
           />
         )}
-        <View style={styles.editingPane}>
+        <View style={[styles.editingPane, !isLandscape && !isCrowded && styles.uncrowdedPane]}>
           {showsDetails && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.details}>
               <ChartDetailsFields
@@ -173,6 +173,8 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.control,
     },
     editingPane: { flex: 1, gap: SPACE.sm, padding: PANE_PADDING },
+    // On a small phone the transpose tools take two rows, and the page gives up the height.
+    uncrowdedPane: { minHeight: 270 },
     details: { flexGrow: 0 },
     sourceCard: {
       flex: 1,

@@ -1,16 +1,25 @@
 import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { PressableArea } from '../../components/PressableArea';
 import { ThemedText } from '../../components/ThemedText';
 import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { NARROW_KEY_PAGES, WIDE_KEY_PAGES } from './chordKeys';
 
 const TONE_COLORS = { mark: 'noteColor', rhythm: 'accentColor' };
 const MAX_SHORT_LABEL_LENGTH = 2;
 const KEY_GAP = SPACE.xs;
+// The longest wide page and "More keys" need this window width.
+const WIDE_PAGES_MIN_WIDTH = 1016;
+
+function getKeyPages(isOneRow, windowWidth) {
+  if (!isOneRow) return NARROW_KEY_PAGES;
+  if (windowWidth >= WIDE_PAGES_MIN_WIDTH) return WIDE_KEY_PAGES;
+  return NARROW_KEY_PAGES.map((rows) => [rows.flat()]);
+}
 
 function ChordKey({ name, onPress, children }) {
   const styles = useStyles(createStyles);
@@ -24,11 +33,12 @@ function ChordKey({ name, onPress, children }) {
 function ChordKeyBarView({ isOneRow, onPressKey }) {
   const styles = useStyles(createStyles);
   const [pageTurnCount, setPageTurnCount] = useState(0);
-  const pages = isOneRow ? WIDE_KEY_PAGES : NARROW_KEY_PAGES;
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
+  const pages = getKeyPages(isOneRow, useWindowDimensions().width);
   const rows = pages[pageTurnCount % pages.length];
 
   return (
-    <View role="toolbar" aria-label="Chord keys" style={styles.bar}>
+    <View role="toolbar" aria-label="Chord keys" style={[styles.bar, edgeToEdgeStyle]}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"

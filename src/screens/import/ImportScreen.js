@@ -58,6 +58,8 @@ export function ImportScreen({ navigation, route }) {
   }, [actions, finishedStep]);
 
   function chooseFiles() {
+    // On a phone, the notice would push the results out of view.
+    photoCapture.dismissCameraNotice();
     const importChosenFiles = async () =>
       actions.importFiles(await documentPicker.pickFiles({ isMultiple: true }));
     runAction(
