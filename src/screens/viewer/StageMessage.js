@@ -5,6 +5,8 @@ import { ThemedText } from '../../components/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 /**
  * Stands in place of a page. Only `children`, its buttons, take touches, so the turn zones around
  * them still work. `details` go under the title, which `isTitleCard` sets large enough for a stage.
@@ -19,9 +21,12 @@ export function StageMessage({ icon, title, isTitleCard = false, details, messag
         <ThemedText
           role="heading"
           variant={isTitleCard ? 'pageTitle' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={5}
           adjustsFontSizeToFit
-          style={[styles.text, isTitleCard && styles.cardTitle]}
+          style={[
+            styles.text,
+            isTitleCard && title.length <= MAX_LARGE_TITLE_LENGTH && styles.cardTitle,
+          ]}
         >
           {title}
         </ThemedText>

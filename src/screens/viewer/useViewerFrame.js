@@ -8,6 +8,7 @@ export const HEADER_HEIGHT = SIZE.stageControl;
 export const FOOTER_HEIGHT = SIZE.stageControl;
 
 const MIN_WIDE_WIDTH = 640;
+const MIN_REGULAR_WIDTH = 360;
 // Below this height, as on a phone in landscape, the set's footer hides with the other controls.
 const MIN_HEIGHT_WITH_FOOTER = 500;
 
@@ -44,4 +45,9 @@ export function useViewerFrame(isSet) {
   }
 
   return { viewport, margins, hasFixedFooter, isWide: width >= MIN_WIDE_WIDTH, onLayout };
+}
+
+/** Tells whether the window is as narrow as the smallest phones, where captions must give way. */
+export function useIsNarrowWindow() {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }

@@ -63,7 +63,7 @@ export function ControlPanel({ performance, isWide, isAutoScrolling, actions }) 
   const isReady = song.status === 'ready';
 
   const scrubber = pageRange.pageCount > 1 && (
-    <View style={styles.scrubber}>
+    <View style={isWide && styles.scrubber}>
       <PageScrubber
         pageIndex={position.pageIndex}
         pageRange={pageRange}
@@ -145,7 +145,7 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       gap: SPACE.md,
     },
-    scrubber: { flexGrow: 1 },
+    scrubber: { flex: 1 },
     autoScroll: { width: 340 },
     row: { flexDirection: 'row', gap: SPACE.sm },
   });

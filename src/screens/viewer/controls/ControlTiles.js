@@ -6,13 +6,17 @@ import { PressableArea } from '../../../components/PressableArea';
 import { ThemedText } from '../../../components/ThemedText';
 import { FONTS, RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { useIsNarrowWindow } from '../useViewerFrame';
 
 function TileLabel({ label }) {
+  const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowWindow();
   return (
     <ThemedText
       variant="caption"
       numberOfLines={1}
       adjustsFontSizeToFit
+      style={isNarrow && styles.narrowLabel}
       maxFontSizeMultiplier={1.3}
     >
       {label}
@@ -82,6 +86,7 @@ const createStyles = (colors) =>
     face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
     // The basis makes it as wide as two tiles and the gap between them.
     stepper: { flexGrow: 2, flexBasis: SPACE.sm + 4 * SIZE.hairline, flexDirection: 'row' },
+    narrowLabel: { fontSize: 10.5 },
     step: { height: '100%' },
     value: { fontFamily: FONTS.chord, fontSize: 21, lineHeight: 23 },
   });

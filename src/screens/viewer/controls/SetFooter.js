@@ -8,7 +8,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { getSongKey } from '../../../lib/viewer/songs';
-import { FOOTER_HEIGHT } from '../useViewerFrame';
+import { FOOTER_HEIGHT, useIsNarrowWindow } from '../useViewerFrame';
 
 function FooterButton({ label, hint, style, ...pressableProps }) {
   const styles = useStyles(createStyles);
@@ -65,6 +65,7 @@ const SongListButton = memo(function SongListButton({ text, onPress }) {
 const NextSongButton = memo(function NextSongButton({ title, musicKey, isReturn, onPress }) {
   const styles = useStyles(createStyles);
   const caption = isReturn ? 'Back to' : 'Next';
+  const isNarrow = useIsNarrowWindow();
   return (
     <FooterButton
       label={isReturn ? `Back to ${title}` : 'Next song'}
@@ -73,9 +74,11 @@ const NextSongButton = memo(function NextSongButton({ title, musicKey, isReturn,
       onPress={onPress}
       style={styles.next}
     >
-      <ThemedText variant="sectionLabel" color={title ? 'tertiaryTextColor' : 'primaryTextColor'}>
-        {title ? caption : 'End of set'}
-      </ThemedText>
+      {!(title && isNarrow) && (
+        <ThemedText variant="sectionLabel" color={title ? 'tertiaryTextColor' : 'primaryTextColor'}>
+          {title ? caption : 'End of set'}
+        </ThemedText>
+      )}
       <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
         {title}
       </ThemedText>

@@ -168,7 +168,7 @@ const createStyles = (colors) =>
     titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: -SPACE.xs },
     field: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
     tempo: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs, marginRight: SPACE.xs },
-    position: { maxWidth: 180, alignSelf: 'stretch', justifyContent: 'center' },
+    position: { maxWidth: 136, alignSelf: 'stretch', justifyContent: 'center' },
     positionTexts: { flexDirection: 'row' },
     setName: { flexShrink: 1 },
     positionText: { flexShrink: 0 },
