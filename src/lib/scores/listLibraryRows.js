@@ -26,9 +26,25 @@ export function listLibraryRows(scores, sort, rowHeights) {
       rows.push({ letter, offset, height: rowHeights.letter });
       offset += rowHeights.letter;
     }
-    rows.push({ score, isFirst, isLast, offset, height: rowHeights.score });
+    rows.push({ score, scoreIndex, isFirst, isLast, offset, height: rowHeights.score });
     offset += rowHeights.score;
   });
 
   return { rows, offsetByLetter };
+}
+
+/**
+ * Returns the index of the row at `offset`, or of the nearest row when there is none.
+ *
+ * @example findRowIndex([{ offset: 0 }, { offset: 30 }, { offset: 90 }], 45) // 1
+ */
+export function findRowIndex(rows, offset) {
+  let lowIndex = 0;
+  let highIndex = rows.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    if (rows[middleIndex].offset <= offset) lowIndex = middleIndex;
+    else highIndex = middleIndex - 1;
+  }
+  return lowIndex;
 }

@@ -114,7 +114,11 @@ const createStyles = (colors) =>
       borderRightWidth: SIZE.hairline,
     },
     header: { paddingHorizontal: SPACE.sm },
-    list: { padding: ROW_PADDING, paddingTop: SPACE.xs },
+    list: {
+      padding: ROW_PADDING,
+      paddingBottom: SIZE.floatingControlClearance,
+      paddingTop: SPACE.xs,
+    },
     note: { marginBottom: SPACE.sm, marginHorizontal: ROW_PADDING, marginTop: SPACE.lg },
     row: {
       flexDirection: 'row',

@@ -53,5 +53,5 @@ export function EmptyLibrary() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  formats: { marginTop: SPACE.sm, textAlign: 'center' },
+  formats: { width: '100%', marginTop: SPACE.sm, textAlign: 'center' },
 });

@@ -1,12 +1,13 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
-import { SIZE, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { listLibraryRows } from '../../lib/scores/listLibraryRows';
 import { AlphabetIndex, INDEX_WIDTH } from './AlphabetIndex';
+import { RecyclingList } from './RecyclingList';
 import { ScoreRow } from './ScoreRow';
 
 const CATEGORY_PILLS_MIN_WIDTH = 1000;
@@ -17,55 +18,30 @@ function getRowHeights(fontScale) {
   return { score: 22 + Math.ceil(40 * textScale), letter: 18 + Math.ceil(15 * textScale) };
 }
 
-// Keys by position reuse the mounted rows for the results of the next keystroke.
-function getRowKey(_, rowIndex) {
-  return String(rowIndex);
-}
-
-function getRowLayout(rows, rowIndex) {
-  return { index: rowIndex, offset: rows[rowIndex].offset, length: rows[rowIndex].height };
-}
-
 const RowList = memo(function RowList({ listRef, rows, selectedIds, ...rowProps }) {
-  const { width, height } = useWindowDimensions();
-  const screenRowCount = Math.ceil(height / rows.at(-1).height);
+  const showsCategoryPills = useWindowDimensions().width >= CATEGORY_PILLS_MIN_WIDTH;
 
-  function renderRow({ item: { offset, letter, ...row } }) {
+  function renderRow({ letter, score, isFirst, isLast }) {
     if (letter) {
       return (
-        <View style={[styles.letterRow, { height: row.height }]}>
-          <ThemedText variant="sectionLabel" color="tertiaryTextColor">
-            {letter}
-          </ThemedText>
-        </View>
+        <ThemedText variant="sectionLabel" color="tertiaryTextColor" style={styles.letter}>
+          {letter}
+        </ThemedText>
       );
     }
     return (
       <ScoreRow
-        {...row}
+        score={score}
+        isFirst={isFirst}
+        isLast={isLast}
+        isSelected={selectedIds?.has(score.id)}
+        showsCategoryPills={showsCategoryPills}
         {...rowProps}
-        isSelected={selectedIds?.has(row.score.id)}
-        showsCategoryPills={width >= CATEGORY_PILLS_MIN_WIDTH}
       />
     );
   }
 
-  return (
-    <FlatList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemLayout={getRowLayout}
-      initialNumToRender={screenRowCount}
-      maxToRenderPerBatch={screenRowCount}
-      windowSize={3}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    />
-  );
+  return <RecyclingList ref={listRef} rows={rows} renderRow={renderRow} />;
 });
 
 /**
@@ -83,9 +59,7 @@ export function ScoreList({ scores, isRanked, searchKey, ...rowListProps }) {
   );
   const hasIndex = rows.length > scores.length;
 
-  const scrollToOffset = useCallback((offset) => {
-    listRef.current.scrollToOffset({ offset, animated: false });
-  }, []);
+  const scrollToOffset = useCallback((offset) => listRef.current.jumpTo(offset), []);
 
   useEffect(() => scrollToOffset(0), [searchKey, scrollToOffset]);
 
@@ -101,6 +75,5 @@ const styles = StyleSheet.create({
   area: { flex: 1, paddingLeft: SPACE.md, paddingRight: INDEX_WIDTH },
   wideArea: { paddingLeft: SPACE.lg },
   areaWithoutIndex: { paddingRight: SPACE.md, paddingTop: SPACE.sm },
-  content: { paddingBottom: SIZE.floatingControlClearance },
-  letterRow: { justifyContent: 'flex-end', paddingBottom: 6, paddingLeft: SPACE.xs },
+  letter: { position: 'absolute', bottom: 6, left: SPACE.xs },
 });

@@ -15,7 +15,6 @@ const MAX_PILL_COUNT = 3;
 export const ScoreRow = memo(function ScoreRow({
   score,
   categories,
-  height,
   isFirst,
   isLast,
   isSelected,
@@ -31,12 +30,7 @@ export const ScoreRow = memo(function ScoreRow({
 
   return (
     <View
-      style={[
-        styles.row,
-        { height },
-        isFirst ? styles.firstRow : styles.laterRow,
-        isLast && styles.lastRow,
-      ]}
+      style={[styles.row, isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}
     >
       <PressableArea
         testID="score-row"
@@ -77,6 +71,7 @@ export const ScoreRow = memo(function ScoreRow({
 const createStyles = (colors) =>
   StyleSheet.create({
     row: {
+      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       backgroundColor: colors.cardBackground,

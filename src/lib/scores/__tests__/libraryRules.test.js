@@ -1,6 +1,6 @@
 import { parseSettings } from '../../settings';
 import { completeScore } from '../completeScore';
-import { listLibraryRows } from '../listLibraryRows';
+import { findRowIndex, listLibraryRows } from '../listLibraryRows';
 import { parseDurationText, parseTempoText } from '../parseDetails';
 import { getSoundingKey } from '../scoreKeys';
 import { createSortKey, getIndexLetter } from '../sortKeys';
@@ -26,6 +26,15 @@ test('puts a header before the first score of each letter', () => {
 test('has no headers in an order by date', () => {
   const scores = ['a', 'c'].map((titleInitial) => ({ titleInitial }));
   expect(listLibraryRows(scores, 'added', ROW_HEIGHTS).rows).toHaveLength(2);
+});
+
+test.each([
+  [-10, 0],
+  [30, 1],
+  [89, 1],
+  [500, 2],
+])('finds the offset %d in row %d', (offset, expectedIndex) => {
+  expect(findRowIndex([{ offset: 0 }, { offset: 30 }, { offset: 90 }], offset)).toBe(expectedIndex);
 });
 
 test('gives E shapes with capo 2 the sounding key F#', () => {
