@@ -135,3 +135,14 @@ test('counts capo taps that come before the previous one is stored', async () =>
   for (let tapCount = 0; tapCount < 3; tapCount += 1) fireEvent.press(increaseButton);
   await waitForStoredItem(rendered, 0, { capoFret: 3 });
 });
+
+test('asks only for a name when a selection is added to the first setlist', async () => {
+  await renderApp({ library: { scores: LIBRARY.scores } });
+  await pressButton('More for Avalon');
+  await pressButton(/^Select/);
+  await pressButton('Add to setlist');
+  fireEvent.changeText(await screen.findByLabelText('Setlist name'), 'Sunday');
+  await pressButton('Create');
+  await screen.findByText('Added 1 song to Sunday');
+  expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
+});
