@@ -85,6 +85,7 @@ export const SIZE = {
   sheetWidth: 520,
   formWidth: 680,
   twoPaneMinWidth: 768,
+  spaciousMinWidth: 1000,
   tallLayoutMinHeight: 500,
   // The bottom padding with which a list's last row scrolls clear of the floating metronome.
   floatingControlClearance: 96,

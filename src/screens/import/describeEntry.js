@@ -1,5 +1,6 @@
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { describeImportError } from '../../lib/import/ImportError';
+import { isSongItem } from '../../lib/setlists/parseSetlistText';
 import { getTitleFromFileName } from '../../lib/text/fileNames';
 import { formatCount } from '../../lib/text/formatValues';
 import { isBook } from './findBookWithIndex';
@@ -74,9 +75,7 @@ function describeScores(result, fileName) {
 }
 
 function describeSetlists({ setlistDrafts, addedScores }) {
-  const songs = setlistDrafts
-    .flatMap(({ items }) => items)
-    .filter(({ kind }) => kind !== 'heading');
+  const songs = setlistDrafts.flatMap(({ items }) => items).filter(isSongItem);
   return [
     setlistDrafts.length === 1 ? 'Setlist' : formatCount(setlistDrafts.length, 'setlist'),
     formatCount(songs.length, 'song'),

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ThemedText } from '../../components/ThemedText';
-import { SPACE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { formatCount } from '../../lib/text/formatValues';
 import { FilterChips } from './FilterChips';
@@ -9,14 +9,17 @@ import { SortButton } from './SortButton';
 
 export function FilterBar({ resultCount, ...chipProps }) {
   const isWide = useIsWideLayout();
+  const showsCount = useWindowDimensions().width >= SIZE.spaciousMinWidth;
   return (
     <View style={styles.bar}>
       <FilterChips {...chipProps} />
       {isWide && (
         <View style={styles.summary}>
-          <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
-            {formatCount(resultCount, 'score')}
-          </ThemedText>
+          {showsCount && (
+            <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
+              {formatCount(resultCount, 'score')}
+            </ThemedText>
+          )}
           <SortButton showsLabel />
         </View>
       )}

@@ -2,15 +2,13 @@ import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
-import { SPACE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { listLibraryRows } from '../../lib/scores/listLibraryRows';
 import { AlphabetIndex, INDEX_WIDTH } from './AlphabetIndex';
 import { RecyclingList } from './RecyclingList';
 import { ScoreRow } from './ScoreRow';
-
-const CATEGORY_PILLS_MIN_WIDTH = 1000;
 
 // Known heights let the A–Z index jump to an exact offset without rendering the rows between.
 function getRowHeights(fontScale) {
@@ -19,7 +17,7 @@ function getRowHeights(fontScale) {
 }
 
 const RowList = memo(function RowList({ listRef, rows, selectedIds, ...rowProps }) {
-  const showsCategoryPills = useWindowDimensions().width >= CATEGORY_PILLS_MIN_WIDTH;
+  const showsCategoryPills = useWindowDimensions().width >= SIZE.spaciousMinWidth;
 
   function renderRow({ letter, score, isFirst, isLast }) {
     if (letter) {

@@ -40,6 +40,11 @@ test('refuses a truncated PDF', async () => {
   await expect(readPdf({ fileName: 'a.pdf', bytes })).rejects.toMatchObject({ code: 'damaged' });
 });
 
+test('refuses a PDF with megabytes of garbage between its objects', async () => {
+  const bytes = new Uint8Array(Buffer.from(`%PDF-1.4\n${'garbage '.repeat(200_000)}\n%%EOF`));
+  await expect(readPdf({ fileName: 'a.pdf', bytes })).rejects.toThrow('outside any object');
+});
+
 test('finds the end of a stream whose length is wrong', async () => {
   const bytes = await createPdfBytes((page) => page.drawText('Avalon'));
   const text = Buffer.from(bytes)
