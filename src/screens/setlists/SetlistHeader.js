@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Icon } from '../../components/Icon';
@@ -6,12 +6,10 @@ import { IconButton } from '../../components/IconButton';
 import { PressableArea } from '../../components/PressableArea';
 import { ThemedText } from '../../components/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { formatEventDate } from '../../lib/setlists/eventDates';
 import { formatRunningTime, summarizeSongs } from '../../lib/setlists/setlistItems';
 import { formatCount } from '../../lib/text/formatValues';
-
-// Below this height, a phone on its side, the header shrinks to one row.
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 500;
 
 function Fact({ icon, text, color = 'secondaryTextColor' }) {
   return (
@@ -49,7 +47,7 @@ function Facts({ setlist: { eventDate, items }, onEditDate }) {
 
 /** A setlist's name, facts and buttons. `onBack` is set where the list of setlists is not beside it. */
 export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onOpenSheet }) {
-  const isShort = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isShort = useIsShortLayout();
   const hasSongs = setlist.items.some(({ kind }) => kind === 'song');
   const actions = [
     { icon: 'add', label: 'Add songs', onPress: () => onOpenSheet('addSongs') },
@@ -132,8 +130,13 @@ const styles = StyleSheet.create({
   title: { marginRight: SPACE.xs },
   narrowTitle: { fontSize: 24, lineHeight: 30 },
   wideDetails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm + SPACE.xs,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   dateButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1 },

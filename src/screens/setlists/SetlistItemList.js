@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
-import { SPACE } from '../../constants/theme';
+import { SIZE, SPACE } from '../../constants/theme';
 import { listSetlistRows } from '../../lib/setlists/setlistItems';
 import { SetHeadingRow } from './SetHeadingRow';
 import { SetlistItemRow } from './SetlistItemRow';
@@ -64,6 +64,6 @@ export function SetlistItemList({ items, hasColumns, onMove, onPerform, onEdit, 
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // The bottom padding clears the floating metronome control and the Undo message.
-  content: { paddingHorizontal: SPACE.md, paddingBottom: 2 * SPACE.xxl },
+  content: { paddingHorizontal: SPACE.md, paddingBottom: SIZE.floatingControlClearance },
   wideContent: { paddingHorizontal: SPACE.lg },
 });

@@ -13,6 +13,7 @@ import { ROUTES } from '../../constants/routes';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useDatabase } from '../../contexts/StorageContext';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useSetlistGroups } from '../../hooks/useSetlists';
 import { createSetlist } from '../../services/setlists';
@@ -48,7 +49,8 @@ export function SetlistsScreen({ navigation }) {
   const database = useDatabase();
   const paneStyle = { paddingTop: useSafeAreaInsets().top };
   const isDetailWide = useWindowDimensions().width - SIDEBAR_WIDTH >= MIN_WIDE_DETAIL_WIDTH;
-  const hasTwoPanes = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const hasTwoPanes = useIsWideLayout() && !isShort;
   const query = useSetlistGroups();
   const setlists = Object.values(query.data ?? {}).flat();
   const { selectedId, selectSetlist } = useSelectedSetlist(setlists, hasTwoPanes);
