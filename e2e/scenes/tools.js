@@ -27,6 +27,9 @@ async function visitTools(page, capture) {
   await openTab(page, 'Tools');
   await page.getByText('In tune').waitFor();
   await capture('tuner');
+  await pressButton(page, 'Play reference tone');
+  await getButton(page, 'Stop reference tone').waitFor();
+  await capture('reference-tone');
 
   // A tablet in landscape shows both tools and has no selector.
   const selector = page.getByRole('radio', { name: 'Metronome' });

@@ -9,7 +9,13 @@ import {
   selectOption,
   startAnnotating,
 } from '../support/markup';
-import { captureConfirmation, captureSheet, closeSheet, getSheet } from '../support/scenes';
+import {
+  captureConfirmation,
+  captureSheet,
+  closeSheet,
+  getSheet,
+  pressSheetRow,
+} from '../support/scenes';
 import { getStaff } from '../support/staffEditor';
 import { getShownPage, performSetlist, pressControl } from '../support/viewer';
 
@@ -38,6 +44,9 @@ async function visitPerformance(page, capture) {
     await pressControl(page, buttonName);
     await captureSheet(page, capture, name);
   }
+  await pressControl(page, 'Song menu');
+  await pressSheetRow(page, 'Metronome');
+  await captureSheet(page, capture, 'metronome');
   await pressControl(page, 'Display');
   await capture('display');
   await page.getByRole('switch', { name: 'Night mode' }).click();
@@ -62,6 +71,8 @@ async function visitPdf(page, capture) {
   await selectViewMode(page, 'Half page');
   await page.keyboard.press('PageDown');
   await capture('half-page');
+  await selectViewMode(page, 'Two pages');
+  await capture('two-pages');
   await selectViewMode(page, 'Scroll');
   await capture('scroll');
 
