@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { SIZE } from '../constants/theme';
@@ -17,7 +18,7 @@ const CUSTOM_ICON_PATHS = {
 };
 
 /** A decorative icon: an Ionicons name or one of the custom ones. `color` is a token or a value. */
-export function Icon({ name, size = SIZE.icon, color = 'primaryTextColor' }) {
+export const Icon = memo(function Icon({ name, size = SIZE.icon, color = 'primaryTextColor' }) {
   const resolvedColor = useColors()[color] ?? color;
   const customPath = CUSTOM_ICON_PATHS[name];
 
@@ -34,4 +35,4 @@ export function Icon({ name, size = SIZE.icon, color = 'primaryTextColor' }) {
       />
     </Svg>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FONTS, RADIUS, SIZE } from '../constants/theme';
@@ -6,7 +7,7 @@ import { formatKey } from '../lib/chords/keys';
 import { ThemedText } from './ThemedText';
 
 /** A key such as 'Bb' or 'F#m' in a tinted box, or a dashed box when `musicKey` is null. */
-export function KeyBadge({ musicKey }) {
+export const KeyBadge = memo(function KeyBadge({ musicKey }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.badge, !musicKey && styles.emptyBadge]}>
@@ -19,7 +20,7 @@ export function KeyBadge({ musicKey }) {
       </ThemedText>
     </View>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCORE_TYPES } from '../constants/scoreTypes';
@@ -5,7 +6,7 @@ import { getTint, RADIUS } from '../constants/theme';
 import { useColors } from '../contexts/ThemeContext';
 import { Icon } from './Icon';
 
-export function ScoreTypeIcon({ type }) {
+export const ScoreTypeIcon = memo(function ScoreTypeIcon({ type }) {
   const { icon, color } = SCORE_TYPES[type];
   const colors = useColors();
   return (
@@ -13,7 +14,7 @@ export function ScoreTypeIcon({ type }) {
       <Icon name={icon} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint, RADIUS, SPACE } from '../constants/theme';
@@ -9,7 +10,7 @@ import { ThemedText } from './ThemedText';
 const MAX_UNCUT_LABEL_LENGTH = 8;
 
 /** A short tinted label. `color` names a colour token. */
-export function StatusPill({ label, icon, color = 'secondaryTextColor' }) {
+export const StatusPill = memo(function StatusPill({ label, icon, color = 'secondaryTextColor' }) {
   const colors = useColors();
   const flexShrink = label.length > MAX_UNCUT_LABEL_LENGTH ? 1 : 0;
   return (
@@ -20,7 +21,7 @@ export function StatusPill({ label, icon, color = 'secondaryTextColor' }) {
       </ThemedText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {
