@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { sumValues } from '../../lib/numbers';
 import { formatByteCount } from '../../lib/text/formatValues';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
@@ -13,7 +14,7 @@ import { useBackingTracks } from './useBackingTracks';
 export function GigpackGroup({ label, scoreIds, disabled, onShare, children }) {
   const tracks = useBackingTracks(scoreIds);
   const [includesAudio, setIncludesAudio] = useState(false);
-  const byteCount = tracks.reduce((sum, track) => sum + track.byteCount, 0);
+  const byteCount = sumValues(tracks, (track) => track.byteCount);
   return (
     <RowGroup isRaised title="For Gigstave">
       <ListRow

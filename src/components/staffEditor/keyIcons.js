@@ -1,5 +1,6 @@
 import { layoutChordSymbol } from '../../lib/charts/layoutChordSymbol';
 import { getGlyph } from '../../lib/glyphs/getGlyph';
+import { sumValues } from '../../lib/numbers';
 
 export const KEY_ICON_SIZE = 40;
 
@@ -25,8 +26,7 @@ function createGlyph(character, size, x = CENTER, y = CENTER) {
 /** The font's barlines are too fine for a key, so these are built from `parts`, left to right. */
 function createBarlineIcon(parts) {
   const advances = parts.map((part) => BARLINE_PART_WIDTHS[part] + BARLINE_GAP);
-  const sumAdvances = (count) =>
-    advances.slice(0, count).reduce((sum, advance) => sum + advance, 0);
+  const sumAdvances = (count) => sumValues(advances.slice(0, count));
   const left = CENTER - (sumAdvances(parts.length) - BARLINE_GAP) / 2;
   return parts.flatMap((part, index) => {
     const rect = { type: 'rect', x: left + sumAdvances(index), width: BARLINE_PART_WIDTHS[part] };

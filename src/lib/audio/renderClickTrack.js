@@ -1,6 +1,6 @@
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
 import { MAX_SAMPLE_VALUE } from './encodeWav';
-import { MAX_BEATS_PER_MEASURE } from './tempo';
+import { isValidTempo, MAX_BEATS_PER_MEASURE } from './tempo';
 
 const SAMPLE_RATE = 16000;
 const CLICK_SECONDS = 0.04;
@@ -18,7 +18,7 @@ function renderClick(frequencyHz, amplitude) {
 }
 
 function assertClickOptions(tempoBpm, beatsPerMeasure) {
-  if (!(tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM)) {
+  if (!isValidTempo(tempoBpm)) {
     throw new RangeError(
       `tempoBpm must be between ${MIN_TEMPO_BPM} and ${MAX_TEMPO_BPM}, received ${tempoBpm}`,
     );

@@ -1,5 +1,6 @@
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
 import { parseMeter } from '../notation/notationModel';
+import { clamp, sumValues } from '../numbers';
 
 export const MAX_BEATS_PER_MEASURE = 12;
 const DEFAULT_BEATS_PER_MEASURE = 4;
@@ -22,6 +23,16 @@ const TEMPO_MARKINGS = [
   { minBpm: 0, name: 'Grave' },
 ];
 
+/** @example isValidTempo(301) // false */
+export function isValidTempo(tempoBpm) {
+  return tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM;
+}
+
+/** @example clampTempo(420.4) // 300 */
+export function clampTempo(tempoBpm) {
+  return clamp(Math.round(tempoBpm), MIN_TEMPO_BPM, MAX_TEMPO_BPM);
+}
+
 /** @example getTempoMarking(132) // 'Allegro' */
 export function getTempoMarking(tempoBpm) {
   return TEMPO_MARKINGS.find(({ minBpm }) => tempoBpm >= minBpm).name;
@@ -35,7 +46,7 @@ export function getTempoMarking(tempoBpm) {
 export function getBeatsPerMeasure(timeSig) {
   if (!timeSig) return DEFAULT_BEATS_PER_MEASURE;
   const { beatCounts, beatValue } = parseMeter(timeSig);
-  const noteCount = beatCounts.reduce((sum, beatCount) => sum + beatCount);
+  const noteCount = sumValues(beatCounts);
   if (!(noteCount >= 1)) return DEFAULT_BEATS_PER_MEASURE;
 
   const isCompound =
@@ -68,5 +79,5 @@ export function addTap(tapTimesMs, timeMs) {
 export function getTapTempo(tapTimesMs) {
   if (tapTimesMs.length < 2) return null;
   const meanIntervalMs = (tapTimesMs.at(-1) - tapTimesMs[0]) / (tapTimesMs.length - 1);
-  return Math.min(MAX_TEMPO_BPM, Math.max(MIN_TEMPO_BPM, Math.round(60_000 / meanIntervalMs)));
+  return clampTempo(60_000 / meanIntervalMs);
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '../numbers';
 import { getModulo, getNoteFifths, getPitchClass } from './notes';
 import { MAJOR_KEYS, MINOR_KEYS, getKeyFifths, getTonic, isMinorKey } from './keys';
 import { isMinorQuality } from './parseChord';
@@ -93,7 +94,7 @@ export function inferKey(parsedChords) {
   const chords = parsedChords.filter(({ root }) => root);
   if (chords.length === 0) return null;
   const countedChords = countChords(chords);
-  const meanFifths = chords.reduce((sum, { root }) => sum + getNoteFifths(root), 0) / chords.length;
+  const meanFifths = sumValues(chords, ({ root }) => getNoteFifths(root)) / chords.length;
   const candidates = [...MAJOR_KEYS, ...MINOR_KEYS].map((key) => ({
     key,
     rating: rateKey(key, chords, countedChords),

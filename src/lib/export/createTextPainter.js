@@ -2,6 +2,7 @@ import { PDFHexString } from '@cantoo/pdf-lib';
 
 import { getGlyph } from '../glyphs/getGlyph';
 import { mergeShapes } from '../glyphs/mergeShapes';
+import { sumValues } from '../numbers';
 import { formatNumbers } from './convertSvgPath';
 import { formatColor, PRINT_COLORS } from './createCanvas';
 import { loadFontkit } from './loadFontkit';
@@ -137,7 +138,7 @@ export async function createTextPainter(pdfDocument, { readFont, captureText }) 
     const text = shape.text.normalize('NFC').replace(/\s/g, ' ');
     if (!text.trim()) return;
     const runs = await createRuns(text, shape);
-    const width = runs.reduce((sum, run) => sum + run.width, 0);
+    const width = sumValues(runs, (run) => run.width);
     let x = shape.x - width * ALIGN_FRACTIONS[shape.align];
     for (const run of runs) {
       run.draw(canvas, x, shape.y);

@@ -1,4 +1,5 @@
-import { MAX_TEMPO_BPM, MAX_TITLE_LENGTH, MIN_TEMPO_BPM } from '../../constants/limits';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { isValidTempo } from '../audio/tempo';
 
 /** @example toTitle('  Blue \t Moon ') // 'Blue Moon' */
 export function toTitle(text) {
@@ -19,5 +20,5 @@ export function parseTempoBpm(text) {
   const numbers = (text.match(/\d+(?:[.,]\d+)?/g) ?? []).map((digits) =>
     Math.round(Number(digits.replace(',', '.'))),
   );
-  return numbers.find((number) => number >= MIN_TEMPO_BPM && number <= MAX_TEMPO_BPM) ?? null;
+  return numbers.find(isValidTempo) ?? null;
 }

@@ -1,4 +1,5 @@
 import { getMeterTicks, TICKS_PER_QUARTER } from '../notation/notationModel';
+import { clamp } from '../numbers';
 
 // Lengths without a unit are in staff spaces.
 const SPACES_ABOVE_MIDDLE_LINE = 7.5;
@@ -33,7 +34,7 @@ export function getSystemGeometry(width, timeSig) {
     middleLineY: SPACES_ABOVE_MIDDLE_LINE * staffSpace,
     margin,
     staffSpace,
-    measuresPerSystem: Math.min(Math.max(fittingCount, 1), MAX_MEASURES_PER_SYSTEM),
+    measuresPerSystem: clamp(fittingCount, 1, MAX_MEASURES_PER_SYSTEM),
   };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import { createScoreView } from './createScoreView';
 import { buildMeasure } from './engraver/buildMeasure';
 import { drawSystem, getMinSystemSpaces, placeSystem } from './engraver/drawSystem';
@@ -30,10 +31,7 @@ function getStaffSpace({ rows, measuresPerSystem }) {
   if (measuresPerSystem < Infinity) return LEAD_SHEET_STAFF_SPACE;
   const rowCount = rows.length;
   const fittingSpace = (PAGE_HEIGHT - 200) / (rowCount * SPACES_PER_ROW);
-  return (
-    STAFF_SPACES[rowCount - 1] ??
-    Math.max(MIN_STAFF_SPACE, Math.min(FULL_PAGE_STAFF_SPACE, fittingSpace))
-  );
+  return STAFF_SPACES[rowCount - 1] ?? clamp(fittingSpace, MIN_STAFF_SPACE, FULL_PAGE_STAFF_SPACE);
 }
 
 function sumHeights(systems) {

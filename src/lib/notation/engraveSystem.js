@@ -1,3 +1,4 @@
+import { sumValues } from '../numbers';
 import { createScoreView } from './createScoreView';
 import { buildMeasure } from './engraver/buildMeasure';
 import { drawSystem, placeSystem } from './engraver/drawSystem';
@@ -9,7 +10,7 @@ const WHOLE_MEASURE_WIDTH = 16 * STAFF_SPACE;
 
 /** Scales a measure's springs so that its width follows its duration and not its notes. */
 function equalizeWidth({ gaps, measure }) {
-  const idealWidth = gaps.reduce((sum, gap) => sum + gap.idealWidth, 0);
+  const idealWidth = sumValues(gaps, (gap) => gap.idealWidth);
   const factor = (WHOLE_MEASURE_WIDTH * measure.duration) / TICKS_PER_WHOLE / idealWidth;
   for (const gap of gaps) gap.idealWidth *= factor;
 }

@@ -1,3 +1,5 @@
+import { sumValues } from '../numbers';
+
 /**
  * The notation model. MusicXML, MIDI and manuscripts all become this JSON, and the engraver draws
  * it. It is a stored format: a field may be added, but changing one needs a new NOTATION_VERSION.
@@ -133,5 +135,5 @@ export function parseMeter(timeSig) {
  */
 export function getMeterTicks(timeSig) {
   const { beatCounts, beatValue } = parseMeter(timeSig);
-  return beatCounts.reduce((sum, beatCount) => sum + beatCount) * getValueTicks(beatValue);
+  return sumValues(beatCounts) * getValueTicks(beatValue);
 }

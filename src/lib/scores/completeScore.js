@@ -1,11 +1,8 @@
-import { MAX_TEMPO_BPM, MAX_TITLE_LENGTH, MIN_TEMPO_BPM } from '../../constants/limits';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { clampTempo } from '../audio/tempo';
 import { inferChartKey } from '../charts/inferChartKey';
 import { createSearchText } from './searchText';
 import { createSortKey } from './sortKeys';
-
-function limitTempo(tempoBpm) {
-  return tempoBpm ? Math.min(Math.max(Math.round(tempoBpm), MIN_TEMPO_BPM), MAX_TEMPO_BPM) : null;
-}
 
 /**
  * Fills the fields that a draft omits and computes the derived ones.
@@ -24,7 +21,7 @@ export function completeScore(draft) {
     styleLabel: draft.styleLabel ?? '',
     key: draft.key ?? null,
     inferredKey: draft.type === 'chart' && !draft.key ? inferChartKey(draft.source) : null,
-    tempoBpm: limitTempo(draft.tempoBpm),
+    tempoBpm: draft.tempoBpm ? clampTempo(draft.tempoBpm) : null,
     transposeSemitones: draft.transposeSemitones ?? 0,
     accidentalPref: draft.accidentalPref ?? 'auto',
     capoFret: draft.capoFret ?? 0,

@@ -1,4 +1,5 @@
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
+import { isValidTempo } from '../audio/tempo';
 
 const DURATION_PATTERN = /^(\d{1,3})(?:[:.]([0-5]\d))?$/;
 
@@ -11,7 +12,7 @@ const DURATION_PATTERN = /^(\d{1,3})(?:[:.]([0-5]\d))?$/;
 export function parseTempoText(text) {
   if (text.trim() === '') return { value: null };
   const value = Math.round(Number(text));
-  return value >= MIN_TEMPO_BPM && value <= MAX_TEMPO_BPM
+  return isValidTempo(value)
     ? { value }
     : { error: `Tempo can be ${MIN_TEMPO_BPM} to ${MAX_TEMPO_BPM}.` };
 }

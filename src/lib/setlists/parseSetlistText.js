@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
 import { ImportError } from '../import/ImportError';
+import { sumValues } from '../numbers';
 import { readChatLines } from './chatLines';
 import { respellGermanB } from './keyNames';
 import { parseHeading } from './parseHeading';
@@ -36,7 +37,7 @@ export function isSongItem({ kind, line }) {
 
 function assertSizeLimits(texts) {
   assertItemCountLimit(texts.filter(Boolean).length);
-  const totalLength = texts.reduce((sum, text) => sum + text.length, 0);
+  const totalLength = sumValues(texts, (text) => text.length);
   if (totalLength > MAX_TOTAL_LENGTH) {
     const message = `totalLength must be at most ${MAX_TOTAL_LENGTH}, received ${totalLength}`;
     throw new ImportError('tooLarge', message);

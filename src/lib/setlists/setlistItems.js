@@ -1,3 +1,4 @@
+import { sumValues } from '../numbers';
 import { getSoundingKey } from '../scores/scoreKeys';
 
 /**
@@ -20,7 +21,7 @@ export function summarizeSongs(items) {
   const durations = songs.map(({ score }) => score?.durationSeconds).filter(Boolean);
   return {
     songCount: songs.length,
-    durationSeconds: durations.reduce((sum, durationSeconds) => sum + durationSeconds, 0),
+    durationSeconds: sumValues(durations),
     isDurationComplete: durations.length === songs.length,
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ProgressFooter } from '../../components/ProgressFooter';
 import { ThemedText } from '../../components/ThemedText';
+import { sumValues } from '../../lib/numbers';
 import { formatCount } from '../../lib/text/formatValues';
 import { summarizeEntries } from './describeEntry';
 
@@ -24,7 +25,7 @@ export function ImportFooter({ importQueue, trackImport, onAddChart }) {
   if (activeEntries.length > 0) {
     const fileCount = entries.filter(({ runId }) => runId === activeEntries[0].runId).length;
     const finishedCount = fileCount - activeEntries.length;
-    const runningFraction = activeEntries.reduce((sum, { fraction }) => sum + fraction, 0);
+    const runningFraction = sumValues(activeEntries, ({ fraction }) => fraction);
     return (
       <ProgressFooter
         label={`Importing ${finishedCount + 1} of ${fileCount}`}

@@ -7,6 +7,7 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { useStorage } from '../../contexts/StorageContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { sumValues } from '../../lib/numbers';
 import { formatByteCount } from '../../lib/text/formatValues';
 import { getStorageUsage } from '../../storage/storedFiles';
 
@@ -18,7 +19,7 @@ const USAGE_KINDS = [
 
 function StorageUsage({ usage }) {
   const colors = useColors();
-  const usedBytes = USAGE_KINDS.reduce((sum, { kind }) => sum + usage[kind], 0);
+  const usedBytes = sumValues(USAGE_KINDS, ({ kind }) => usage[kind]);
   return (
     <View style={styles.content}>
       <View style={styles.totals}>

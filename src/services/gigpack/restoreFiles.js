@@ -1,4 +1,5 @@
 import { ImportError } from '../../lib/import/ImportError';
+import { sumValues } from '../../lib/numbers';
 import { createId } from '../../storage/createId';
 import { commitStagedFile, listLibraryFiles } from '../../storage/storedFiles';
 import { pendingFileTable, storedFileTable } from '../../storage/tables';
@@ -61,7 +62,7 @@ export async function stageArchiveFiles(
   const repairs = await listRepairs(storage.files, libraryFiles, archiveFiles);
 
   const copyTasks = [...additions, ...repairs].filter(({ file }) => !file.isMissing);
-  const totalByteCount = copyTasks.reduce((sum, { file }) => sum + file.entry.uncompressedSize, 0);
+  const totalByteCount = sumValues(copyTasks, ({ file }) => file.entry.uncompressedSize);
   await assertFreeSpace(storage.files, totalByteCount);
 
   let copiedByteCount = 0;

@@ -5,6 +5,7 @@ import {
   MANIFEST_ENTRY_NAME,
   parseScoreRecord,
 } from '../../lib/gigpack/gigpackFormat';
+import { sumValues } from '../../lib/numbers';
 import { getBackingTrack } from '../../storage/backingTracks';
 import { listCategoryLinks } from '../../storage/categories';
 import { getScore } from '../../storage/scores';
@@ -84,7 +85,7 @@ async function addFiles(zip, files) {
  * an `openReader` on each file, and `loadRecord(scoreId)`. A failure leaves no partial file.
  */
 export async function writeGigpack(cacheFiles, relativePath, contents, reportProgress) {
-  const fileByteCount = contents.files.reduce((sum, file) => sum + file.byteCount, 0);
+  const fileByteCount = sumValues(contents.files, (file) => file.byteCount);
   await assertFreeSpace(cacheFiles, fileByteCount);
 
   const reportFileProgress = scaleProgress(reportProgress, SCORE_PROGRESS_SHARE, 1);

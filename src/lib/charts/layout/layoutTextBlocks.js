@@ -1,4 +1,5 @@
 import { measureText } from '../../glyphs/measureText';
+import { clamp } from '../../numbers';
 import { createSectionMark } from './marks';
 import { CONTENT_LEFT, CONTENT_WIDTH } from './pageMetrics';
 import { translateShape } from './primitives';
@@ -39,8 +40,7 @@ export function layoutTablature(lines, { textScale }) {
     0,
   );
   const fittingSize = CONTENT_WIDTH / (columnCount * columnAdvance + extraAdvance);
-  const size =
-    textScale * Math.max(MIN_TABLATURE_SIZE, Math.min(TABLATURE_SIZE, fittingSize / textScale));
+  const size = textScale * clamp(fittingSize / textScale, MIN_TABLATURE_SIZE, TABLATURE_SIZE);
   const columnsPerSystem = Math.max(
     MIN_COLUMNS_PER_SYSTEM,
     Math.floor((CONTENT_WIDTH / size - extraAdvance) / columnAdvance + 1e-6),

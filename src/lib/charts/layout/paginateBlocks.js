@@ -1,3 +1,4 @@
+import { sumValues } from '../../numbers';
 import { BOTTOM_MARGIN, PAGE_HEIGHT, ROW_PITCH } from './pageMetrics';
 
 /** The y below which nothing is placed. */
@@ -34,7 +35,7 @@ function placeBlocks(blocks, scale) {
     if (previousBlock.kind !== 'bars') return Math.max(0, 40 * scale + block.top);
     return Math.max(0, ROW_PITCH * scale - previousBlock.bottom + block.top);
   });
-  const totalStretch = stretches.reduce((sum, stretch) => sum + stretch, 0);
+  const totalStretch = sumValues(stretches);
   const spareHeight = Math.max(0, CONTENT_BOTTOM - measureBlocks(blocks));
   const stretchRatio = totalStretch > spareHeight ? spareHeight / totalStretch : 1;
 

@@ -1,13 +1,11 @@
+import { clamp } from '../../numbers';
+
 /** A box is `{ left, top, right, bottom }`, as fractions of the rotated image. */
 export const FULL_BOX = { left: 0, top: 0, right: 1, bottom: 1 };
 
 const MIN_BOX_FRACTION = 0.1;
 const PNG_COLOR_TYPE_INDEX = 25;
 const PNG_ALPHA_FLAG = 4;
-
-function clampValue(value, min, max) {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** @example getRotatedSize({ width: 4, height: 3 }, 90) // { width: 3, height: 4 } */
 export function getRotatedSize({ width, height }, rotationDegrees) {
@@ -47,8 +45,8 @@ export function moveCorner(box, { xEdge, yEdge }, offset) {
   };
   return {
     ...box,
-    [xEdge]: clampValue(box[xEdge] + offset.x, ...ranges[xEdge]),
-    [yEdge]: clampValue(box[yEdge] + offset.y, ...ranges[yEdge]),
+    [xEdge]: clamp(box[xEdge] + offset.x, ...ranges[xEdge]),
+    [yEdge]: clamp(box[yEdge] + offset.y, ...ranges[yEdge]),
   };
 }
 

@@ -1,5 +1,6 @@
 import { getModulo, transposeNote } from '../../chords/notes';
 import { getMidiNumber } from '../../notation/pitches';
+import { sumValues } from '../../numbers';
 
 const MAX_KEY_FIFTHS = 7;
 const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
@@ -33,9 +34,11 @@ function findBestKey(counts, keys) {
 }
 
 function countAccidentals(counts, keyFifths) {
-  return counts
-    .filter((_, pitchClass) => !MAJOR_SCALE.includes(getModulo(pitchClass - keyFifths * 7, 12)))
-    .reduce((sum, count) => sum + count, 0);
+  return sumValues(
+    counts.filter(
+      (_, pitchClass) => !MAJOR_SCALE.includes(getModulo(pitchClass - keyFifths * 7, 12)),
+    ),
+  );
 }
 
 /**

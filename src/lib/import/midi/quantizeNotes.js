@@ -1,4 +1,5 @@
 import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import { sumValues } from '../../numbers';
 
 const EIGHTH_TICKS = getValueTicks(8);
 const SIXTEENTH_TICKS = getValueTicks(16);
@@ -47,8 +48,7 @@ function chooseStepTicks(cell, onsets, isApproximate) {
     return isCrowded ? THIRTY_SECOND_TICKS : SIXTEENTH_TICKS;
   }
   const getCost = ({ stepTicks, penaltyTicks }) =>
-    penaltyTicks +
-    offsets.reduce((sum, offset) => sum + getStepError(offset, stepTicks), 0) / offsets.length;
+    penaltyTicks + sumValues(offsets, (offset) => getStepError(offset, stepTicks)) / offsets.length;
   return SUBDIVISIONS.filter(
     ({ isTriplet }) => !isTriplet || cell.ticks === TICKS_PER_QUARTER,
   ).reduce((best, candidate) => (getCost(candidate) < getCost(best) ? candidate : best)).stepTicks;

@@ -1,4 +1,5 @@
-import { MAX_MIDI_BYTES, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../../constants/limits';
+import { MAX_MIDI_BYTES } from '../../../constants/limits';
+import { isValidTempo } from '../../audio/tempo';
 import { getKeyFromFifths } from '../../chords/keys';
 import { createYielder } from '../../eventLoop';
 import { getTitleFromFileName } from '../../text/fileNames';
@@ -36,7 +37,7 @@ export async function readMidi({ fileName, bytes }) {
     styleLabel: isApproximate ? APPROXIMATE_LABEL : '',
     key: hasPitches ? getKeyFromFifths(key.keyFifths, key.isMinor) : null,
     timeSig: notation.measures[0].timeSig,
-    tempoBpm: tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM ? tempoBpm : null,
+    tempoBpm: isValidTempo(tempoBpm) ? tempoBpm : null,
     durationSeconds: sequence.durationSeconds || null,
     notation,
     warnings: [...(isApproximate ? [APPROXIMATE_WARNING] : []), ...text.warnings],

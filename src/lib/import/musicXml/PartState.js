@@ -1,4 +1,5 @@
 import { TICKS_PER_QUARTER, TICKS_PER_WHOLE } from '../../notation/notationModel';
+import { clamp } from '../../numbers';
 import { ImportError } from '../ImportError';
 import { getChildNumber } from './elements';
 
@@ -50,7 +51,7 @@ export class PartState {
   }
 
   getTick(offsetTicks = 0) {
-    return Math.max(0, Math.min(MAX_MEASURE_TICKS, Math.round(this.position + offsetTicks)));
+    return clamp(Math.round(this.position + offsetTicks), 0, MAX_MEASURE_TICKS);
   }
 
   advance(ticks) {

@@ -1,5 +1,6 @@
 import { parseChord } from '../../chords/parseChord';
 import { getValueTicks, parseMeter } from '../../notation/notationModel';
+import { sumValues } from '../../numbers';
 import { quoteStaffText } from '../quoteStaffText';
 
 const MEASURES_PER_LINE = 4;
@@ -32,7 +33,7 @@ export function hasOnlyChords({ measures }) {
 /** Returns a meter as plain numbers: '4/4' for 'C', '5/8' for '3+2/8'. */
 export function formatPlainMeter(timeSig) {
   const { beatCounts, beatValue } = parseMeter(timeSig);
-  return `${beatCounts.reduce((sum, count) => sum + count)}/${beatValue}`;
+  return `${sumValues(beatCounts)}/${beatValue}`;
 }
 
 function formatChordToken({ text }) {

@@ -1,4 +1,5 @@
 import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex } from '../../notation/pitches';
+import { clamp } from '../../numbers';
 import {
   cleanText,
   findChild,
@@ -93,7 +94,7 @@ const NOTATION_READERS = {
     note.isArpeggio = true;
   },
   tremolo({ attributes, text }, item, { warnings }) {
-    item.note.tremolo = Math.max(1, Math.min(8, Math.round(Number(text)) || 3));
+    item.note.tremolo = clamp(Math.round(Number(text)) || 3, 1, 8);
     item.isPairedTremolo = attributes.type === 'start' || attributes.type === 'stop';
     if (item.isPairedTremolo) warnings.addSubstitution('tremolo');
   },

@@ -1,4 +1,5 @@
 import { classifyLine } from '../../charts/classifyLine';
+import { sumValues } from '../../numbers';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { toTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
@@ -77,7 +78,7 @@ export function isTextChart(text) {
   const lines = splitLines(text.slice(0, EXAMINED_LINE_COUNT * MAX_LINE_LENGTH))
     .slice(0, EXAMINED_LINE_COUNT)
     .map((line) => line.slice(0, MAX_LINE_LENGTH));
-  return lines.reduce((sum, line) => sum + countChartEvidence(line), 0) >= MIN_CHART_EVIDENCE;
+  return sumValues(lines, countChartEvidence) >= MIN_CHART_EVIDENCE;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { sumValues } from '../../numbers';
 import { getMidiNumber } from '../pitches';
 import { drawCurve } from './drawCurve';
 import { DOWN, getPositionY, UP } from './metrics';
@@ -9,7 +10,7 @@ const SLUR_ROOM = 3;
 function getTieSide({ positions, stemDirection, voiceSide }, headIndex) {
   if (voiceSide) return voiceSide;
   const position = positions[headIndex];
-  const balance = positions.reduce((sum, other) => sum + Math.sign(position - other), 0);
+  const balance = sumValues(positions, (other) => Math.sign(position - other));
   if (balance === 0) return -stemDirection;
   return balance > 0 ? UP : DOWN;
 }

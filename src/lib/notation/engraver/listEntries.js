@@ -1,3 +1,4 @@
+import { sumValues } from '../../numbers';
 import { getValueTicks } from '../notationModel';
 import { groupBeamsByMeter, groupExplicitBeams, groupGraceBeams } from './beamGroups';
 import { createEntry } from './createEntry';
@@ -44,7 +45,7 @@ function listBeamGroups(voiceEntries, part, measure) {
 
 function getMeanPosition(entries) {
   const positions = entries.flatMap((entry) => entry.positions);
-  return positions.reduce((sum, position) => sum + position, 0) / positions.length;
+  return sumValues(positions) / positions.length;
 }
 
 /** Sends the upper voice of a shared staff up and the lower down, wherever they sound together. */

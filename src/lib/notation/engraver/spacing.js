@@ -1,5 +1,6 @@
 // Horizontal spacing as springs and rods. A gap between two columns is a spring whose length follows
 // the duration. A rod is the least distance at which two things in one lane do not touch.
+import { sumValues } from '../../numbers';
 import { TICKS_PER_QUARTER } from '../notationModel';
 
 const QUARTER_NOTE_WIDTH = 35;
@@ -61,7 +62,7 @@ export function sumGapWidths(gaps, stretch) {
 export function solveStretch(gaps, width) {
   let elasticGaps = gaps;
   for (let fixedWidth = 0; ;) {
-    const idealWidth = elasticGaps.reduce((sum, gap) => sum + gap.idealWidth, 0);
+    const idealWidth = sumValues(elasticGaps, (gap) => gap.idealWidth);
     if (idealWidth === 0) return 0;
     const stretch = (width - fixedWidth) / idealWidth;
     const isFixed = (gap) => gap.minWidth > gap.idealWidth * stretch;
