@@ -2,6 +2,7 @@ import { version as appVersion } from '../../package.json';
 import { resolveViewOptions } from '../lib/chords/instruments';
 import { yieldToEventLoop } from '../lib/eventLoop';
 import { createPageSource } from '../lib/pages/createPageSource';
+import { getCachedPage } from '../storage/cachedPages';
 import { cachedPageTable } from '../storage/tables';
 
 // Imported notation never changes, so these decide its pages. A release may change the engraver.
@@ -28,11 +29,8 @@ export function createCachedPageSource(database, score, viewOptions) {
   let firstPage = null;
 
   async function loadFirstPage(options) {
-    const row = await cachedPageTable.selectRow(database, 'scoreId = ? AND cacheKey = ?', [
-      score.id,
-      cacheKey,
-    ]);
-    if (row) return row.page;
+    const cachedPage = await getCachedPage(database, score.id, cacheKey);
+    if (cachedPage) return cachedPage;
     const page = await source.getPage(0, options);
     // A full disk or a deleted score must not interrupt a performance: the page is engraved again.
     storePage(database, { scoreId: score.id, cacheKey, page }).catch((error) =>

@@ -1,4 +1,4 @@
-import { getScore, insertScores } from '../storage/scores';
+import { getScore, insertScores, listScoreRows } from '../storage/scores';
 import { createId } from '../storage/createId';
 import { backingTrackTable, scoreCategoryTable } from '../storage/tables';
 import { copyMarks } from './marks';
@@ -13,7 +13,7 @@ export function duplicateScore(database, scoreId) {
     const [copy] = await insertScores(transaction, [{ ...draft, title: `${draft.title} (copy)` }]);
     await copyMarks(transaction, { fromScoreId: scoreId, toScoreId: copy.id });
     for (const table of [scoreCategoryTable, backingTrackTable]) {
-      const rows = await table.selectRows(transaction, 'scoreId = ?', [scoreId]);
+      const rows = await listScoreRows(transaction, table, scoreId);
       await table.insertRows(
         transaction,
         rows.map((row) => ({ ...row, id: createId(), scoreId: copy.id })),

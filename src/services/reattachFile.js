@@ -1,7 +1,6 @@
 import { MAX_PDF_BYTES } from '../constants/limits';
-import { getScore } from '../storage/scores';
+import { getScore, replaceScoreFile } from '../storage/scores';
 import { commitStagedFile } from '../storage/storedFiles';
-import { scoreTable } from '../storage/tables';
 import { readAllBytes } from './fileBytes';
 import { runReleasingTransaction, withStagedFiles } from './storedFiles';
 
@@ -21,9 +20,7 @@ export async function reattachFile(storage, scoreId, pickedFile) {
     const stagedFile = await staging.stageCopy(pickedFile, 'pdf');
     await runReleasingTransaction(storage, async (transaction) => {
       await commitStagedFile(transaction, { ...stagedFile, pageSizes });
-      for (const { id } of await scoreTable.selectRows(transaction, 'fileId = ?', [score.fileId])) {
-        await scoreTable.updateRow(transaction, id, { fileId: stagedFile.id });
-      }
+      await replaceScoreFile(transaction, score.fileId, stagedFile.id);
     });
   });
   return true;

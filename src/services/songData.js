@@ -4,7 +4,7 @@ import { scoreTable } from '../storage/tables';
 import { loadScoreMarks } from './marks';
 
 async function isUnchanged(database, { score, isFileMissing }) {
-  const row = await scoreTable.selectRow(database, 'id = ?', [score.id]);
+  const row = await scoreTable.getRow(database, score.id);
   return !isFileMissing && row?.updatedAt === score.updatedAt && row.fileId === score.fileId;
 }
 

@@ -1,7 +1,6 @@
 import { ImportError } from '../lib/import/ImportError';
 import { createId } from '../storage/createId';
-import { IN_LIST } from '../storage/defineTable';
-import { releaseUnusedFiles } from '../storage/storedFiles';
+import { listPendingPaths, releaseUnusedFiles } from '../storage/storedFiles';
 import { pendingFileTable } from '../storage/tables';
 import { writeAllBytes } from './fileBytes';
 import { isStorageFullError } from './storageErrors';
@@ -20,13 +19,8 @@ export async function assertFreeSpace(files, byteCount) {
 /** Deletes those of `relativePaths` that are pending, or every pending file when it is omitted. */
 export async function deletePendingFiles({ database, files }, relativePaths) {
   try {
-    const pendingFiles = relativePaths
-      ? await pendingFileTable.selectRows(database, `relativePath ${IN_LIST}`, [
-          JSON.stringify(relativePaths),
-        ])
-      : await pendingFileTable.selectRows(database);
-    if (pendingFiles.length === 0) return;
-    const pendingPaths = pendingFiles.map((file) => file.relativePath);
+    const pendingPaths = await listPendingPaths(database, relativePaths);
+    if (pendingPaths.length === 0) return;
     for (const relativePath of pendingPaths) await files.delete(relativePath);
     await database.runTransaction((transaction) =>
       pendingFileTable.deleteRows(transaction, pendingPaths),

@@ -37,6 +37,11 @@ export function defineTable(name, { columns: plainColumns, jsonColumns = [] }) {
     return row ?? null;
   }
 
+  /** Returns the row whose first column equals `id`, or null. */
+  function getRow(reader, id) {
+    return selectRow(reader, `${columns[0]} = ?`, [id]);
+  }
+
   async function insertRows(transaction, rows) {
     const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
     const rowPlaceholders = `(${columns.map(() => '?')})`;
@@ -67,5 +72,15 @@ export function defineTable(name, { columns: plainColumns, jsonColumns = [] }) {
     ]);
   }
 
-  return { name, columns, parseRow, selectRows, selectRow, insertRows, updateRow, deleteRows };
+  return {
+    name,
+    columns,
+    parseRow,
+    selectRows,
+    selectRow,
+    getRow,
+    insertRows,
+    updateRow,
+    deleteRows,
+  };
 }

@@ -53,6 +53,16 @@ export async function updateScoreRow(transaction, scoreId, changes) {
   return score;
 }
 
+/** Points every score that uses the file `oldFileId` at the file `newFileId`. */
+export async function replaceScoreFile(transaction, oldFileId, newFileId) {
+  await transaction.run('UPDATE Score SET fileId = ? WHERE fileId = ?', [newFileId, oldFileId]);
+}
+
+/** Returns the rows of `table` that belong to the score. */
+export function listScoreRows(reader, table, scoreId) {
+  return table.selectRows(reader, 'scoreId = ?', [scoreId]);
+}
+
 /** Returns the Score rows whose stored file has `contentHash`. */
 export function findScoresByFileHash(reader, contentHash) {
   return scoreTable.selectRows(

@@ -13,7 +13,7 @@ export function listSetlists(reader) {
 
 /** Returns a setlist with the `items` of `listSetlistItems`, or null when it does not exist. */
 export async function getSetlist(reader, id) {
-  const setlist = await setlistTable.selectRow(reader, 'id = ?', [id]);
+  const setlist = await setlistTable.getRow(reader, id);
   return setlist && { ...setlist, items: await listSetlistItems(reader, id) };
 }
 

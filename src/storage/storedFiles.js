@@ -1,9 +1,20 @@
+import { IN_LIST } from './defineTable';
 import { pendingFileTable, storedFileTable } from './tables';
 
 /** Makes a staged file permanent. `stagedFile` may have `pageSizes` added to it. */
 export async function commitStagedFile(transaction, stagedFile) {
   await storedFileTable.insertRows(transaction, [stagedFile]);
   await pendingFileTable.deleteRows(transaction, [stagedFile.relativePath]);
+}
+
+/** Returns those of `relativePaths` that are pending, or every pending path when it is omitted. */
+export async function listPendingPaths(reader, relativePaths) {
+  const pendingFiles = relativePaths
+    ? await pendingFileTable.selectRows(reader, `relativePath ${IN_LIST}`, [
+        JSON.stringify(relativePaths),
+      ])
+    : await pendingFileTable.selectRows(reader);
+  return pendingFiles.map((file) => file.relativePath);
 }
 
 /** Marks the files that no row uses any more as pending, and returns their relative paths. */

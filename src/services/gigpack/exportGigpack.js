@@ -37,7 +37,7 @@ async function collectFiles(storage, recordsById, exportPath, reportProgress) {
   const archiveFiles = [];
 
   for (const [fileIndex, fileId] of storedFileIds.entries()) {
-    const storedFile = await storedFileTable.selectRow(storage.database, 'id = ?', [fileId]);
+    const storedFile = await storedFileTable.getRow(storage.database, fileId);
     const file = await describeStoredFile(storage.files, storedFile);
     const users = records.filter((record) => record.fileId === fileId);
     const songs = users.filter((record) => !file.isMissing && isPartOfBook(record, file));

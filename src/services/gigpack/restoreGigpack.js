@@ -32,7 +32,7 @@ async function decideSteps(database, { scores: plannedScores, manifest }, declin
 
 /** Adds the marks and details of `record` to the library's score with the same content. */
 async function mergeRecord(transaction, record, { scoreId, addsDetails }) {
-  const score = await scoreTable.selectRow(transaction, 'id = ?', [scoreId]);
+  const score = await scoreTable.getRow(transaction, scoreId);
   const movedRecord = moveRecordPages(record, score.firstPageIndex);
   await restoreMarks(transaction, scoreId, movedRecord.marks);
   const details = addsDetails ? getMissingDetails(score, movedRecord) : {};

@@ -41,7 +41,7 @@ function createCopy(setlist, backupCreatedAt) {
 }
 
 async function insertMissingSetlist(transaction, setlist) {
-  if (await setlistTable.selectRow(transaction, 'id = ?', [setlist.id])) return false;
+  if (await setlistTable.getRow(transaction, setlist.id)) return false;
   await setlistTable.insertRows(transaction, [setlist]);
   const itemRows = setlist.items.map((item, position) => ({
     ...item,
