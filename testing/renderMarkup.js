@@ -75,8 +75,9 @@ function settle(interact) {
   });
 }
 
-export function pressControl(name) {
-  return settle(() => fireEvent.press(screen.getByLabelText(name)));
+/** Presses the named controls in order, with no render between the presses. */
+export function pressControl(...names) {
+  return settle(() => names.forEach((name) => fireEvent.press(screen.getByLabelText(name))));
 }
 
 /** Drags through `[x, y]` points. `fields` go on every event, and the drag ends in `endState`. */

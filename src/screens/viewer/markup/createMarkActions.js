@@ -23,9 +23,15 @@ export function createMarkActions(edit) {
 
   return {
     addStroke(composedPage, stroke) {
-      edit((marks, context) => ({
-        after: { annotations: createStrokeAnnotations(composedPage, stroke, context) },
-      }));
+      edit((marks, context) => {
+        // `composedPage` can still show an insertion that was just undone. A piece on it would
+        // violate a foreign key, and block every later save.
+        const annotations = createStrokeAnnotations(composedPage, stroke, context).filter(
+          ({ insertionId }) =>
+            !insertionId || marks.insertions.some(({ id }) => id === insertionId),
+        );
+        return annotations.length > 0 ? { after: { annotations } } : null;
+      });
     },
 
     eraseAnnotations(touchedAnnotations, mergeKey) {

@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { useDatabase } from '../../../contexts/StorageContext';
 import {
@@ -36,17 +37,22 @@ export function useMarkHistory({ score, marks, onMarksChange }) {
   const [historiesByScoreId, setHistoriesByScoreId] = useState({});
   const history = historiesByScoreId[score?.id] ?? EMPTY_HISTORY;
 
-  // Two strokes can end between renders, and the second must build on the first.
+  // Two strokes or two presses of Undo can arrive between renders, and the second must build on
+  // the first.
   const latestRef = useRef(null);
   useLayoutEffect(() => {
-    latestRef.current = { scoreId: score?.id, marks };
-  }, [score?.id, marks]);
+    latestRef.current = { scoreId: score?.id, marks, history };
+  }, [score?.id, marks, history]);
 
-  function updateHistory(update) {
-    setHistoriesByScoreId((histories) => ({
-      ...histories,
-      [score.id]: update(histories[score.id] ?? EMPTY_HISTORY),
-    }));
+  // The user frees space in another app, so a return to this one retries a failed save.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', saveQueue.flush);
+    return () => subscription.remove();
+  }, [saveQueue]);
+
+  function setHistory(newHistory) {
+    latestRef.current.history = newHistory;
+    setHistoriesByScoreId((histories) => ({ ...histories, [score.id]: newHistory }));
   }
 
   function applyChange(change) {
@@ -69,19 +75,23 @@ export function useMarkHistory({ score, marks, onMarksChange }) {
     }
     const change = createMarkChange(sides);
     applyChange(change);
-    updateHistory((current) => appendChange(current, change, mergeKey));
+    setHistory(appendChange(latestRef.current.history, change, mergeKey));
   }
 
   function undo() {
-    const step = history.past.at(-1);
+    const { past, future } = latestRef.current.history;
+    const step = past.at(-1);
+    if (!step) return;
     step.changes.map(invertMarkChange).reverse().forEach(applyChange);
-    updateHistory(({ past, future }) => ({ past: past.slice(0, -1), future: [step, ...future] }));
+    setHistory({ past: past.slice(0, -1), future: [step, ...future] });
   }
 
   function redo() {
-    const [step] = history.future;
+    const { past, future } = latestRef.current.history;
+    const [step] = future;
+    if (!step) return;
     step.changes.forEach(applyChange);
-    updateHistory(({ past, future }) => ({ past: [...past, step], future: future.slice(1) }));
+    setHistory({ past: [...past, step], future: future.slice(1) });
   }
 
   return {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 
 import {
@@ -74,6 +75,23 @@ describe('undo and redo', () => {
     expect(await readMarks()).toEqual(marks);
   });
 
+  test('two presses of Undo before a render undo two strokes', async () => {
+    const { readMarks } = await renderMarkup();
+    await tapPointer([100, 100]);
+    await tapPointer([100, 300]);
+    await pressControl('Undo', 'Undo');
+    expect((await readMarks()).annotations).toEqual([]);
+  });
+
+  test('a press of Redo too many does not block later saves', async () => {
+    const { readMarks } = await renderMarkup();
+    await tapPointer([100, 100]);
+    await pressControl('Undo');
+    await pressControl('Redo', 'Redo');
+    await tapPointer([100, 300]);
+    expect((await readMarks()).annotations).toHaveLength(2);
+  });
+
   test('one undo restores every stroke of an eraser sweep', async () => {
     const { readMarks } = await renderMarkup();
     await tapPointer([100, 100]);
@@ -98,6 +116,18 @@ test('shows a failed save and stores the stroke on retry', async () => {
   await dragPointer(LINE);
   expect(screen.getByText('Free some space, then try again.')).toBeOnTheScreen();
   await pressControl('Try again');
+  expect((await readMarks()).annotations).toHaveLength(1);
+});
+
+test('retries a failed save when the user returns to the app', async () => {
+  AppState.addEventListener.mockClear();
+  const { storage, readMarks } = await renderMarkup();
+  jest
+    .spyOn(storage.connection, 'runAsync')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  await dragPointer(LINE);
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(() => Promise.all(listeners.map((listener) => listener('active'))));
   expect((await readMarks()).annotations).toHaveLength(1);
 });
 
