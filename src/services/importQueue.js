@@ -1,3 +1,4 @@
+import { createEmitter } from '../lib/createEmitter';
 import { addCapturePage } from './capturePages';
 import { importFile } from './importFile';
 
@@ -30,7 +31,7 @@ export function isActiveEntry({ status }) {
  * follow React's external store contract.
  */
 export function createImportQueue({ storage, camera }) {
-  const subscribers = new Set();
+  const { emit, subscribe } = createEmitter();
   let entries = [];
   let runId = 0;
   let abortController = null;
@@ -40,7 +41,7 @@ export function createImportQueue({ storage, camera }) {
 
   function setEntries(nextEntries) {
     entries = nextEntries;
-    subscribers.forEach((subscriber) => subscriber());
+    emit();
   }
 
   function updateEntry(entryId, changes) {
@@ -94,11 +95,7 @@ export function createImportQueue({ storage, camera }) {
     getEntries: () => entries,
     updateEntry,
     cancel,
-
-    subscribe(subscriber) {
-      subscribers.add(subscriber);
-      return () => subscribers.delete(subscriber);
-    },
+    subscribe,
 
     /** Imports `pickedFiles` and resolves to their finished entries. */
     addFiles(pickedFiles) {

@@ -1,3 +1,4 @@
+import { createEmitter } from '../lib/createEmitter';
 import { writeMarkChange } from '../storage/marks';
 import { scoreTable } from '../storage/tables';
 
@@ -6,20 +7,20 @@ const queuesByDatabase = new WeakMap();
 async function writeEntries(transaction, entries) {
   for (const { scoreId, change } of entries) {
     // A score can be deleted while its change waits for a retry.
-    const scoreRow = await scoreTable.selectRow(transaction, 'id = ?', [scoreId]);
+    const scoreRow = await scoreTable.getRow(transaction, scoreId);
     if (scoreRow) await writeMarkChange(transaction, change);
   }
 }
 
 function createMarkSaveQueue(database) {
-  const subscribers = new Set();
+  const { emit, subscribe } = createEmitter();
   let pendingEntries = [];
   let error = null;
   let lastFlush = Promise.resolve();
 
   function setError(newError) {
     error = newError;
-    subscribers.forEach((subscriber) => subscriber());
+    emit();
   }
 
   async function writePendingEntries() {
@@ -51,10 +52,7 @@ function createMarkSaveQueue(database) {
         .filter((entry) => entry.scoreId === scoreId)
         .map(({ change }) => change);
     },
-    subscribe(subscriber) {
-      subscribers.add(subscriber);
-      return () => subscribers.delete(subscriber);
-    },
+    subscribe,
   };
 }
 

@@ -1,3 +1,4 @@
+import { createEmitter } from '../lib/createEmitter';
 import { createTaskQueue } from '../lib/createTaskQueue';
 import { MIGRATIONS } from './migrations';
 
@@ -43,24 +44,16 @@ async function migrateDatabase(connection) {
 export async function createDatabase(connection) {
   await migrateDatabase(connection);
 
-  const subscribers = new Set();
+  const { emit, subscribe } = createEmitter();
   const getAll = (sql, parameters = []) => connection.getAllAsync(sql, parameters);
   const run = (sql, parameters = []) => connection.runAsync(sql, parameters);
   const enqueue = createTaskQueue();
 
-  function notifySubscribers() {
-    subscribers.forEach((subscriber) => subscriber());
-  }
-
   function runTransaction(task) {
     const result = enqueue(() => runInTransaction(connection, () => task({ getAll, run })));
+    const notifySubscribers = () => emit();
     result.then(notifySubscribers, notifySubscribers);
     return result;
-  }
-
-  function subscribe(subscriber) {
-    subscribers.add(subscriber);
-    return () => subscribers.delete(subscriber);
   }
 
   return { getAll, runTransaction, subscribe };

@@ -1,17 +1,16 @@
+import { createEmitter } from '../../lib/createEmitter';
+
 /** Returns an observable state object. `update` merges changes and notifies the subscribers. */
 export function createStore(initialState) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   let state = initialState;
 
   return {
     getState: () => state,
     update(changes) {
       state = { ...state, ...changes };
-      listeners.forEach((listener) => listener(state));
+      emit(state);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
