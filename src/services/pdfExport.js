@@ -71,7 +71,8 @@ async function addSongPages(writer, song, formsByPath, reportProgress) {
   for (let pageIndex = 0; ; pageIndex += 1) {
     const page = await pageSource.getPage(pageIndex, { isBackground: true });
     if (!page) return;
-    await writer.addComposedPage(await composePage(page, { score, marks, pageIndex }), {
+    const composedPage = await composePage(page, { score, marks, viewOptions, pageIndex });
+    await writer.addComposedPage(composedPage, {
       sourceForm: formsByPath.get(page.relativePath)?.get(page.filePageIndex),
       header: pageIndex === 0 && song.item ? layoutSongHeader(song) : undefined,
     });

@@ -66,6 +66,7 @@ export const insertionTable = defineTable('Insertion', {
     'keyFifths',
     'timeSig',
     'pickupTicks',
+    'writtenSemitones',
     'createdAt',
   ],
   jsonColumns: ['anchor', 'isMinor', 'measures'],

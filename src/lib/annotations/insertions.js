@@ -3,11 +3,15 @@ import {
   MAX_INSERTION_STAVE_COUNT,
   MIN_INSERTION_HEIGHT,
 } from '../../constants/limits';
+import { resolveViewOptions } from '../chords/instruments';
 import { getKeyFifths, isMinorKey } from '../chords/keys';
 import { createManuscript } from '../manuscripts/manuscriptModel';
+import { transposeManuscript } from '../manuscripts/transposeManuscript';
+import { getPartSemitones } from '../notation/createScoreView';
 import { INSERTED_STAVE } from '../pages/insertedStaves';
+import { hasPdfPages } from '../pages/pdfPages';
 import { createSplitFields } from '../pages/splitLines';
-import { getSoundingKey } from '../scores/scoreKeys';
+import { getSourceKey } from '../scores/scoreKeys';
 import { clamp } from './geometry';
 import { listInsertionAnnotations } from './marks';
 
@@ -38,6 +42,7 @@ export function createInsertion(composedPage, { id, kind, y }, context) {
     timeSig: null,
     pickupTicks: null,
     measures: null,
+    writtenSemitones: null,
     createdAt: context.createdAt,
     ...createSplitFields(composedPage, y, context.revision),
   };
@@ -80,14 +85,18 @@ export function setStaveCount(insertion, staveCount, marks) {
 }
 
 /**
- * Returns the notes of an inserted stave for the staff editor. A blank stave starts in the key and
- * time of its score.
+ * Returns how many semitones the music beside an insertion is shown from its source.
  *
- * @example getInsertionManuscript(blankStave, { key: 'F#m', timeSig: '2/4' }).keyFifths // 3
+ * @example getShownSemitones(insertion, chart, { instrument: 'Bb' }) // 2
  */
-export function getInsertionManuscript(insertion, score) {
-  if (insertion.measures) return createManuscript(insertion);
-  const key = getSoundingKey({ ...score, accidentalPref: 'auto' });
+export function getShownSemitones(insertion, score, viewOptions) {
+  if (hasPdfPages(score)) return 0;
+  const part = score.notation?.parts.find(({ id }) => id === insertion.anchor?.partId);
+  return getPartSemitones(part ?? {}, resolveViewOptions(score, viewOptions));
+}
+
+function createBlankManuscript(insertion, score) {
+  const key = getSourceKey(score);
   return createManuscript(
     {
       keyFifths: key && getKeyFifths(key),
@@ -96,6 +105,22 @@ export function getInsertionManuscript(insertion, score) {
     },
     insertion.staveCount * NEW_MEASURES_PER_STAVE,
   );
+}
+
+/**
+ * Returns the notes of an inserted stave, transposed as the page is. A blank stave starts in the
+ * key and time of the page.
+ *
+ * @example getInsertionManuscript(blankStave, { key: 'F#m', timeSig: '2/4' }).keyFifths // 3
+ */
+export function getInsertionManuscript(insertion, score, viewOptions) {
+  const manuscript = insertion.measures
+    ? createManuscript(insertion)
+    : createBlankManuscript(insertion, score);
+  return transposeManuscript(manuscript, {
+    semitones: getShownSemitones(insertion, score, viewOptions) - (insertion.writtenSemitones ?? 0),
+    accidentalPref: resolveViewOptions(score, viewOptions).accidentalPref,
+  });
 }
 
 /**

@@ -7,8 +7,9 @@
  *   set, they are page units from the top left of that insertion. The pieces of a stroke that
  *   crosses a split line or several measures share one `strokeId`. A cue's `width` is its text size.
  * insertion:  { id, scoreId, page, yOffset, kind: 'space' | 'stave', height, staveCount, anchor,
- *               clef, keyFifths, isMinor, timeSig, pickupTicks, measures, createdAt }
+ *               clef, keyFifths, isMinor, timeSig, pickupTicks, measures, writtenSemitones, createdAt }
  *   The fields from `clef` to `measures` are a manuscript, and null until notes are written.
+ *   `writtenSemitones` is how far the page was transposed when they were last edited.
  * revision:   { id, scoreId, anchorTexts }
  *
  * Every edit is a change, `{ before, after }`: the affected records as they were and as they become.

@@ -37,6 +37,7 @@ const marksSchema = v.object({
       yOffset: v.number(),
       height: v.number(),
       staveCount: defineInteger(0),
+      writtenSemitones: v.nullish(defineInteger(-11, 11)),
     }),
   ),
   annotations: v.array(

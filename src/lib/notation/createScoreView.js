@@ -1,8 +1,11 @@
 import { isMinorKey } from '../chords/keys';
 import { transposeStaff } from './transposeStaff';
 
-// A part for a transposing instrument already has its offset, which an instrument view replaces.
-function getPartSemitones(part, { displaySemitones = 0, instrument = 'C' }) {
+/**
+ * Returns how far a part is shown from its source. A part for a transposing instrument already has
+ * its offset, which an instrument view replaces.
+ */
+export function getPartSemitones(part, { displaySemitones = 0, instrument = 'C' }) {
   const writtenOffset = instrument === 'C' ? 0 : (part.writtenOffset ?? 0);
   return (displaySemitones - (writtenOffset % 12)) % 12;
 }

@@ -1,13 +1,12 @@
-import { getKeyFifths, getKeyFromFifths, transposeKey } from '../chords/keys';
+import { getKeyFifths, getKeyFromFifths, MAX_KEY_FIFTHS, transposeKey } from '../chords/keys';
 import { getNoteFifths, getNoteFromFifths } from '../chords/notes';
 import { formatChord, parseChord } from '../chords/parseChord';
 import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex, parsePitch } from './pitches';
 
-const MAX_KEY_FIFTHS = 7;
 const MAX_ALTER = 2;
 
 /** Returns the transposition as a distance in semitones, in staff positions and in fifths. */
-function getInterval(keyFifths, { semitones, accidentalPref, isMinor }) {
+export function getInterval(keyFifths, { semitones, accidentalPref, isMinor }) {
   const targetKey = transposeKey(getKeyFromFifths(keyFifths, isMinor), semitones, accidentalPref);
   let targetFifths = getKeyFifths(targetKey);
   if (Math.abs(targetFifths) > MAX_KEY_FIFTHS) targetFifths -= 12 * Math.sign(targetFifths);
@@ -17,7 +16,8 @@ function getInterval(keyFifths, { semitones, accidentalPref, isMinor }) {
   return { semitones, fifths, positions: 4 * fifths + 7 * octaves };
 }
 
-function transposePitch(pitch, interval) {
+/** Moves a pitch by the result of `getInterval`. */
+export function transposePitch(pitch, interval) {
   const midiNumber = getMidiNumber(pitch) + interval.semitones;
   const getAlter = (index) => midiNumber - getMidiNumber(getPitchAtDiatonicIndex(index));
   let diatonicIndex = getDiatonicIndex(pitch) + interval.positions;
@@ -46,13 +46,16 @@ function transposeNote(note, interval) {
   };
 }
 
-// Chord symbols move by the notes' interval, so the two are always spelled alike.
+/** Moves a chord symbol by the notes' interval, so that the two are always spelled alike. */
+export function transposeChordText(text, interval) {
+  const chord = parseChord(text);
+  if (!chord) return text;
+  const transposeName = (name) => name && getNoteFromFifths(getNoteFifths(name) + interval.fifths);
+  return formatChord({ ...chord, root: transposeName(chord.root), bass: transposeName(chord.bass) });
+}
+
 function transposeMark(mark, interval) {
-  const chord = mark.type === 'chord' && parseChord(mark.text);
-  if (!chord) return mark;
-  const transpose = (name) => name && getNoteFromFifths(getNoteFifths(name) + interval.fifths);
-  const text = formatChord({ ...chord, root: transpose(chord.root), bass: transpose(chord.bass) });
-  return { ...mark, text };
+  return mark.type === 'chord' ? { ...mark, text: transposeChordText(mark.text, interval) } : mark;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
 import { getMarkPageIndex } from '../annotations/anchors';
+import { getInsertionManuscript } from '../annotations/insertions';
 import { placeAnnotation } from '../annotations/placeAnnotation';
 import { resolveAnchorIndex } from '../annotations/revisions';
 import { createBlankStaveShapes } from './insertedStaves';
@@ -64,12 +65,15 @@ function placeAnnotations({ page, marks, segments, ...lookups }) {
   return placedAnnotations;
 }
 
-async function createInsertionShapes({ insertion, top }) {
+async function createInsertionShapes({ insertion, top }, score, viewOptions) {
   if (!insertion) return [];
   if (!insertion.measures) return createBlankStaveShapes(insertion.staveCount, top);
-  if (engravingsByInsertion.get(insertion)?.top !== top) {
+  const manuscript = getInsertionManuscript(insertion, score, viewOptions);
+  const layoutKey = JSON.stringify([top, manuscript]);
+  if (engravingsByInsertion.get(insertion)?.layoutKey !== layoutKey) {
     const { layoutInsertedStaves } = await import('../manuscripts/layoutInsertedStaves');
-    engravingsByInsertion.set(insertion, { top, shapes: layoutInsertedStaves(insertion, top) });
+    const shapes = layoutInsertedStaves({ ...insertion, ...manuscript }, top);
+    engravingsByInsertion.set(insertion, { layoutKey, shapes });
   }
   return engravingsByInsertion.get(insertion).shapes;
 }
@@ -95,11 +99,12 @@ function listAnnotationShapes(placedAnnotations) {
  * - `shapes` are the inserted staves, then highlights, ink and cues.
  * - `placedAnnotations` are the results of placeAnnotation, for hit testing.
  *
- * `pageIndex` locates marks only on a generated page that has no anchors.
+ * `pageIndex` locates marks only on a generated page that has no anchors. `viewOptions` are those
+ * that the page was laid out with, and they transpose the notes of inserted staves.
  *
  * @example (await composePage(page, { score, marks })).height // page.height + 150
  */
-export async function composePage(page, { score, marks, pageIndex = 0 }) {
+export async function composePage(page, { score, marks, viewOptions, pageIndex = 0 }) {
   const anchorsByIndex = groupAnchorsByIndex(page);
   const lookups = {
     markPageIndex: getMarkPageIndex(page, pageIndex),
@@ -108,7 +113,9 @@ export async function composePage(page, { score, marks, pageIndex = 0 }) {
   };
   const segments = createSegments(page, listSplits({ page, marks, ...lookups }));
   const placedAnnotations = placeAnnotations({ page, marks, segments, ...lookups });
-  const insertionShapes = await Promise.all(segments.map(createInsertionShapes));
+  const insertionShapes = await Promise.all(
+    segments.map((segment) => createInsertionShapes(segment, score, viewOptions)),
+  );
   const lastSegment = segments.at(-1);
 
   return {

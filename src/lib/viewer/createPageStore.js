@@ -69,8 +69,9 @@ export function createPageStore(createSource) {
   async function createEntry(source, { song, pageIndex, isVisible }) {
     try {
       const page = await source.pages.getPage(pageIndex, { isBackground: !isVisible });
-      const { score, marks } = song;
-      return { song, composedPage: page && (await composePage(page, { score, marks, pageIndex })) };
+      const { score, marks, viewOptions } = song;
+      const options = { score, marks, viewOptions, pageIndex };
+      return { song, composedPage: page && (await composePage(page, options)) };
     } catch (error) {
       source.failedPageIndex = Math.min(pageIndex, source.failedPageIndex ?? pageIndex);
       return { song, error };

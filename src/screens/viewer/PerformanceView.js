@@ -51,6 +51,7 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
 
   const markup = useMarkup({
     score: song.score ?? undefined,
+    viewOptions: song.viewOptions,
     marks: song.marks,
     onMarksChange: performance.setMarks,
     isActive: isAnnotating,

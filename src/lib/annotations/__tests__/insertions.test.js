@@ -44,3 +44,39 @@ test('adds a stave when the bars no longer fit', async () => {
   const insertion = setInsertionManuscript(marks.insertions[0], createManuscript({}, 8), marks);
   expect(insertion.staveCount).toBe(2);
 });
+
+describe('the notes of an inserted stave', () => {
+  const CHART = { type: 'chart', key: 'C' };
+  const STAVE = {
+    staveCount: 1,
+    keyFifths: 0,
+    writtenSemitones: 0,
+    measures: [
+      { notes: [{ pitch: 'E4', duration: 'quarter', chordSymbol: 'C/E' }], barline: 'final' },
+    ],
+  };
+  const getFirstNote = (...parameters) =>
+    getInsertionManuscript(...parameters).measures[0].notes[0];
+
+  test('transpose with the page, and so do their chord symbols', () => {
+    expect(getFirstNote(STAVE, CHART, { transposeSemitones: -2 })).toMatchObject({
+      pitch: 'D4',
+      chordSymbol: 'Bb/D',
+    });
+  });
+
+  test('return to concert pitch after being written in an instrument view', () => {
+    const stave = { ...STAVE, keyFifths: 2, writtenSemitones: 2 };
+    expect(getFirstNote(stave, CHART, { instrument: 'C' }).pitch).toBe('D4');
+  });
+
+  test('stay as written on a PDF', () => {
+    expect(getFirstNote(STAVE, { type: 'pdf' }, { instrument: 'Bb' }).pitch).toBe('E4');
+  });
+
+  test('stay as written beside a part that is already for the instrument', () => {
+    const score = { type: 'musicxml', notation: { parts: [{ id: 'P1', writtenOffset: 2 }] } };
+    const stave = { ...STAVE, anchor: { partId: 'P1' } };
+    expect(getFirstNote(stave, score, { instrument: 'Bb' }).pitch).toBe('E4');
+  });
+});

@@ -10,6 +10,7 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import {
   getInsertionManuscript,
+  getShownSemitones,
   setInsertionManuscript,
 } from '../../../lib/annotations/insertions';
 
@@ -24,14 +25,16 @@ const StaffEditor = lazy(async () => ({
  */
 export function InsertionNotesEditor({ markup }) {
   const styles = useStyles(createStyles);
-  const insertion = markup.selectedInsertion;
-  const [initialManuscript] = useState(() => getInsertionManuscript(insertion, markup.score));
+  const { selectedInsertion: insertion, score, viewOptions } = markup;
+  const [initialManuscript] = useState(() => getInsertionManuscript(insertion, score, viewOptions));
   const [mergeKey] = useState(() => Symbol('notes'));
 
   useBackButton(markup.endTask);
 
   function saveManuscript(manuscript) {
-    const update = (current, marks) => setInsertionManuscript(current, manuscript, marks);
+    const writtenSemitones = getShownSemitones(insertion, score, viewOptions);
+    const update = (current, marks) =>
+      setInsertionManuscript({ ...current, writtenSemitones }, manuscript, marks);
     markup.updateInsertion(insertion.id, update, mergeKey);
   }
 

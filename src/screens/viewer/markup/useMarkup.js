@@ -19,7 +19,7 @@ const NO_TASK = {};
  * The state of annotate mode, shared by `MarkupOverlay` on each page and by `MarkupControls`.
  * `onMarksChange(scoreId, marks)` is called on each edit, before the edit is saved.
  */
-export function useMarkup({ score, marks, onMarksChange, isActive }) {
+export function useMarkup({ score, viewOptions, marks, onMarksChange, isActive }) {
   const { requestConfirmation } = useFeedback();
   const { edit, ...history } = useMarkHistory({ score, marks, onMarksChange });
   const actions = createMarkActions(edit);
@@ -76,6 +76,7 @@ export function useMarkup({ score, marks, onMarksChange, isActive }) {
     ...history,
     ...actions,
     score,
+    viewOptions,
     marks,
     isActive,
     tool,
