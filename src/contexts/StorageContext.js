@@ -12,12 +12,25 @@ function createQueryClient() {
   });
 }
 
+// TanStack restarts a refetch but lets a first load finish, and would keep its outdated result.
+function invalidateAllQueries(queryClient) {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  queryClient.invalidateQueries();
+  for (const { queryKey, promise } of firstLoads) {
+    Promise.allSettled([promise]).then(() =>
+      queryClient.invalidateQueries({ queryKey, exact: true }),
+    );
+  }
+}
+
 /** Provides the open storage, and invalidates every query after each transaction. */
 export function StorageProvider({ storage, children }) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const unsubscribe = storage.database.subscribe(() => queryClient.invalidateQueries());
+    const unsubscribe = storage.database.subscribe(() => invalidateAllQueries(queryClient));
     return () => {
       unsubscribe();
       queryClient.clear();
