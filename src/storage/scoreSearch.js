@@ -1,5 +1,6 @@
 import { listSearchWords } from '../lib/scores/searchText';
 import { createSortKey } from '../lib/scores/sortKeys';
+import { IN_LIST } from './defineTable';
 
 const SUMMARY_COLUMNS = [
   'id',
@@ -15,6 +16,7 @@ const SUMMARY_COLUMNS = [
   'pageCount',
 ];
 
+const NO_LIMIT = -1;
 const TITLE_ORDER = 'sortKey, composerSortKey, id';
 const SORT_ORDERS = {
   title: TITLE_ORDER,
@@ -41,11 +43,11 @@ async function selectJsonArray(reader, valueSql, fromSql, parameters) {
 }
 
 /**
- * Returns what lists show of every score, without its content: `SUMMARY_COLUMNS`, `categoryIds`,
+ * Returns what lists show of `scoreIds`, or of every score, without the content: `SUMMARY_COLUMNS`, `categoryIds`,
  * `hasBackingTrack`, the first character of each sort key, and for a PDF the first line of its notes
  * as `noteLine`, which names the book of a split song.
  */
-export function listScoreSummaries(reader) {
+export function listScoreSummaries(reader, scoreIds) {
   return selectJsonArray(
     reader,
     `json_object(
@@ -57,7 +59,8 @@ export function listScoreSummaries(reader) {
       'hasBackingTrack', id IN (SELECT scoreId FROM BackingTrack),
       'categoryIds',
       json((SELECT json_group_array(categoryId) FROM ScoreCategory WHERE scoreId = Score.id)))`,
-    'Score',
+    scoreIds ? `Score WHERE id ${IN_LIST}` : 'Score',
+    scoreIds ? [JSON.stringify(scoreIds)] : [],
   );
 }
 
@@ -66,7 +69,10 @@ export function listScoreSummaries(reader) {
  * `categoryIds`. A title that is the query comes first, then one that starts with it, then one that
  * contains it, and `sort` orders each group. `instr` has no wildcards, so % and _ are plain characters.
  */
-export function findScoreIds(reader, { query = '', categoryIds = [], type, sort = 'title' }) {
+export function findScoreIds(
+  reader,
+  { query = '', categoryIds = [], type, sort = 'title', limit = NO_LIMIT },
+) {
   const words = listSearchWords(query);
   const types = type ? [type] : [];
   const conditions = [
@@ -82,7 +88,7 @@ export function findScoreIds(reader, { query = '', categoryIds = [], type, sort 
   return selectJsonArray(
     reader,
     'id',
-    `(SELECT id FROM Score WHERE ${conditions.join(' AND ')} ORDER BY ${order})`,
-    [...words, ...categoryIds, ...types, ...orderParameters],
+    `(SELECT id FROM Score WHERE ${conditions.join(' AND ')} ORDER BY ${order} LIMIT ?)`,
+    [...words, ...categoryIds, ...types, ...orderParameters, limit],
   );
 }

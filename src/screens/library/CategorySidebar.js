@@ -33,7 +33,7 @@ function SidebarRow({ icon, label, count, isSelected, onPress }) {
         {label}
       </ThemedText>
       <ThemedText variant="detail" color={detailColor} isTabular>
-        {count.toLocaleString('en')}
+        {count?.toLocaleString('en')}
       </ThemedText>
     </PressableArea>
   );

@@ -15,7 +15,7 @@ export function FilterBar({ resultCount, ...chipProps }) {
       <FilterChips {...chipProps} />
       {isWide && (
         <View style={styles.summary}>
-          {showsCount && (
+          {showsCount && resultCount !== null && (
             <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
               {formatCount(resultCount, 'score')}
             </ThemedText>

@@ -30,7 +30,7 @@ export function ScoreLibraryScreen({ navigation }) {
     [navigation],
   );
 
-  function renderLibrary({ scoresById, isRanked }) {
+  function renderLibrary({ scoresById, isRanked, isPartial }) {
     if (scoresById.size === 0) return <EmptyLibrary />;
     const actionScore = scoresById.get(actionScoreId);
     return (
@@ -39,7 +39,7 @@ export function ScoreLibraryScreen({ navigation }) {
           <CategorySidebar
             categories={library.categories}
             filter={library.filter}
-            scoreCount={scoresById.size}
+            scoreCount={isPartial ? null : scoresById.size}
             onFilterChange={library.setFilter}
           />
         )}
@@ -49,7 +49,7 @@ export function ScoreLibraryScreen({ navigation }) {
             categories={library.categories}
             filter={library.filter}
             scoresById={scoresById}
-            resultCount={library.scores.length}
+            resultCount={isPartial ? null : library.scores.length}
             onFilterChange={library.setFilter}
           />
           {library.scores.length === 0 ? (
