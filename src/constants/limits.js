@@ -6,6 +6,8 @@ export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_XML_BYTES = 50 * MEGABYTE;
 export const MAX_MIDI_BYTES = 2 * MEGABYTE;
 export const MAX_TEXT_BYTES = 5 * MEGABYTE;
+// In characters, for a text chart or a book's index.
+export const MAX_TEXT_LENGTH = 1_000_000;
 // The PDF of a photo score is assembled in memory, at about one megabyte a page.
 export const MAX_CAPTURE_PAGE_COUNT = 100;
 export const MAX_ARCHIVE_JSON_BYTES = 100 * MEGABYTE;

@@ -1,6 +1,9 @@
 /** Every page is this many units wide, on every device. */
 export const PAGE_WIDTH = 1000;
 
+/** The height of a generated page, unless one system needs more. */
+export const PAGE_HEIGHT = 1300;
+
 /** The colour for each role that a shape's `color` can name. */
 export const PAGE_COLORS = {
   day: {

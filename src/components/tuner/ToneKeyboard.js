@@ -4,13 +4,13 @@ import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatNote, HIGHEST_NOTE, LOWEST_NOTE, spellNote } from '../../lib/audio/notes';
+import { MAJOR_SCALE_SEMITONES } from '../../lib/notation/pitches';
 import { PressableArea } from '../PressableArea';
 import { ThemedText } from '../ThemedText';
 
 // Semitones above C. A null is the gap between two groups of black keys.
 const BLACK_KEY_STEPS = [1, 3, null, 6, 8, 10];
-const WHITE_KEY_STEPS = [0, 2, 4, 5, 7, 9, 11];
-const KEY_WIDTH = `${100 / WHITE_KEY_STEPS.length}%`;
+const KEY_WIDTH = `${100 / MAJOR_SCALE_SEMITONES.length}%`;
 
 /** One octave of keys around `note`, named as the user's instrument reads them. */
 export function ToneKeyboard({ note, scale, onChange }) {
@@ -53,7 +53,7 @@ export function ToneKeyboard({ note, scale, onChange }) {
   return (
     <View role="radiogroup" aria-label="Note of the tone">
       <View style={styles.row}>{BLACK_KEY_STEPS.map(renderKey)}</View>
-      <View style={styles.row}>{WHITE_KEY_STEPS.map(renderKey)}</View>
+      <View style={styles.row}>{MAJOR_SCALE_SEMITONES.map(renderKey)}</View>
     </View>
   );
 }

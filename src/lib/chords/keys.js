@@ -14,6 +14,9 @@ export const MAJOR_KEYS = 'C C# Db D Eb E F F# Gb G Ab A Bb B Cb'.split(' ');
 /** Every minor key that has a key signature, in rising order. */
 export const MINOR_KEYS = 'Cm C#m Dm D#m Ebm Em Fm F#m Gm G#m Abm Am A#m Bbm Bm'.split(' ');
 
+/** A key signature has at most this many sharps or flats. */
+export const MAX_KEY_FIFTHS = 7;
+
 // A minor key's tonic lies three fifths above that of the major key with the same signature.
 const RELATIVE_MINOR_FIFTHS = 3;
 

@@ -1,7 +1,5 @@
 import { getTonic } from './keys';
-import { getModulo, getNoteFifths, getNoteFromFifths } from './notes';
-
-const LETTERS_BY_DEGREE = 'CDEFGAB';
+import { getModulo, getNoteFifths, getNoteFromFifths, NOTE_LETTERS } from './notes';
 
 // Degrees run from b5 to #6 on the line of fifths. Others (b1, #3) take their enharmonic name.
 const LOWEST_DEGREE_FIFTHS = -6;
@@ -11,7 +9,7 @@ function getScaleDegree(note, key) {
   const fifths = getNoteFifths(note) - getNoteFifths(getTonic(key));
   const isUsualDegree = fifths >= LOWEST_DEGREE_FIFTHS && fifths <= HIGHEST_DEGREE_FIFTHS;
   const noteInC = getNoteFromFifths(isUsualDegree ? fifths : getModulo(fifths + 5, 12) - 5);
-  return `${noteInC.slice(1)}${LETTERS_BY_DEGREE.indexOf(noteInC[0]) + 1}`;
+  return `${noteInC.slice(1)}${NOTE_LETTERS.indexOf(noteInC[0]) + 1}`;
 }
 
 /**

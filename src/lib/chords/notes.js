@@ -1,7 +1,8 @@
 // A note is handled as its index on the line of fifths (F = -1, C = 0, G = 1, F# = 6), which
 // keeps its spelling: an interval is one addition, and enharmonic notes are 12 apart.
 
-const LETTERS_BY_FIFTHS = 'FCGDAEB';
+export const NOTE_LETTERS = 'CDEFGAB';
+export const LETTERS_BY_FIFTHS = 'FCGDAEB';
 const LETTER_COUNT = 7;
 const FIFTHS_BY_ACCIDENTAL = { '': 0, '#': LETTER_COUNT, b: -LETTER_COUNT };
 

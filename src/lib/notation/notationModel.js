@@ -72,6 +72,9 @@ const NOTATION_VERSION = 1;
 // Divisible by 3, 5, 7 and 64, so that the usual tuplets fall on whole ticks.
 export const TICKS_PER_QUARTER = 6720;
 export const TICKS_PER_WHOLE = 4 * TICKS_PER_QUARTER;
+export const EIGHTH_TICKS = TICKS_PER_WHOLE / 8;
+export const SIXTEENTH_TICKS = TICKS_PER_WHOLE / 16;
+export const THIRTY_SECOND_TICKS = TICKS_PER_WHOLE / 32;
 
 /** The pitch on the middle line of a five-line staff, for each clef. */
 export const CLEFS = {

@@ -1,6 +1,7 @@
-const STEPS = 'CDEFGAB';
-const STEP_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
-const SHARP_ORDER = 'FCGDAEB';
+import { LETTERS_BY_FIFTHS, NOTE_LETTERS } from '../chords/notes';
+
+/** The semitones of each degree of a major scale above its tonic. */
+export const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 
 /**
  * Splits a pitch into its letter, its alteration in semitones and its octave.
@@ -32,7 +33,7 @@ export function formatPitch({ step, alter, octave }) {
  */
 export function getDiatonicIndex(pitch) {
   const { step, octave } = parsePitch(pitch);
-  return octave * STEPS.length + STEPS.indexOf(step);
+  return octave * NOTE_LETTERS.length + NOTE_LETTERS.indexOf(step);
 }
 
 /**
@@ -41,8 +42,12 @@ export function getDiatonicIndex(pitch) {
  * @example getPitchAtDiatonicIndex(8, 1) // 'D#1'
  */
 export function getPitchAtDiatonicIndex(diatonicIndex, alter = 0) {
-  const octave = Math.floor(diatonicIndex / STEPS.length);
-  return formatPitch({ step: STEPS[diatonicIndex - octave * STEPS.length], alter, octave });
+  const octave = Math.floor(diatonicIndex / NOTE_LETTERS.length);
+  return formatPitch({
+    step: NOTE_LETTERS[diatonicIndex - octave * NOTE_LETTERS.length],
+    alter,
+    octave,
+  });
 }
 
 /**
@@ -52,7 +57,7 @@ export function getPitchAtDiatonicIndex(diatonicIndex, alter = 0) {
  */
 export function getMidiNumber(pitch) {
   const { step, alter, octave } = parsePitch(pitch);
-  return (octave + 1) * 12 + STEP_SEMITONES[STEPS.indexOf(step)] + alter;
+  return (octave + 1) * 12 + MAJOR_SCALE_SEMITONES[NOTE_LETTERS.indexOf(step)] + alter;
 }
 
 /**
@@ -61,5 +66,5 @@ export function getMidiNumber(pitch) {
  * @example getKeyAlter('E', -2) // -1
  */
 export function getKeyAlter(step, keyFifths) {
-  return Math.ceil((keyFifths - SHARP_ORDER.indexOf(step)) / SHARP_ORDER.length) || 0;
+  return Math.ceil((keyFifths - LETTERS_BY_FIFTHS.indexOf(step)) / LETTERS_BY_FIFTHS.length) || 0;
 }

@@ -1,6 +1,5 @@
 // Every length is in page units. Rows scale the lengths of bars and chords by their `scale`.
 
-export const PAGE_HEIGHT = 1300;
 export const BOTTOM_MARGIN = 24;
 
 /** The left margin is wider, because it holds the time signature. */

@@ -1,5 +1,6 @@
+import { PAGE_HEIGHT } from '../../../constants/pageColors';
 import { sumValues } from '../../numbers';
-import { BOTTOM_MARGIN, PAGE_HEIGHT, ROW_PITCH } from './pageMetrics';
+import { BOTTOM_MARGIN, ROW_PITCH } from './pageMetrics';
 
 /** The y below which nothing is placed. */
 export const CONTENT_BOTTOM = PAGE_HEIGHT - BOTTOM_MARGIN;

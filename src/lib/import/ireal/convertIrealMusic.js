@@ -1,9 +1,9 @@
+import { DEFAULT_TIME_SIG } from '../../charts/beats';
 import { quoteStaffText } from '../quoteStaffText';
 import { convertIrealChord } from './convertIrealChord';
 import { parseIrealMeasures } from './parseIrealMeasures';
 
 const MEASURES_PER_LINE = 4;
-const DEFAULT_TIME_SIG = '4/4';
 
 const SECTION_NAMES = { i: 'Intro', v: 'Verse', V: 'Verse' };
 const SYMBOLS = { x: '%', r: '%%', p: '/', n: 'N.C.' };

@@ -1,6 +1,5 @@
-import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import { SIXTEENTH_TICKS, TICKS_PER_QUARTER } from '../../notation/notationModel';
 
-const SIXTEENTH_TICKS = getValueTicks(16);
 // A strummed or rolled chord is heard as one onset within this time.
 const CHORD_SPREAD_MICROSECONDS = 35_000;
 // Just under a sixteenth-note triplet, whatever the tempo.

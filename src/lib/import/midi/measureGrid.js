@@ -1,8 +1,7 @@
 import { getPulse } from '../../manuscripts/rhythm';
-import { getMeterTicks, getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import { getMeterTicks, SIXTEENTH_TICKS, TICKS_PER_QUARTER } from '../../notation/notationModel';
 import { assertMidiLimits } from './midiLimits';
 
-const SIXTEENTH_TICKS = getValueTicks(16);
 const DENOMINATORS = [1, 2, 4, 8, 16];
 const MAX_NUMERATOR = 32;
 

@@ -1,9 +1,11 @@
-import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import {
+  EIGHTH_TICKS,
+  SIXTEENTH_TICKS,
+  THIRTY_SECOND_TICKS,
+  TICKS_PER_QUARTER,
+} from '../../notation/notationModel';
 import { sumValues } from '../../numbers';
 
-const EIGHTH_TICKS = getValueTicks(8);
-const SIXTEENTH_TICKS = getValueTicks(16);
-const THIRTY_SECOND_TICKS = getValueTicks(32);
 const TRIPLET_TICKS = TICKS_PER_QUARTER / 3;
 
 // A finer subdivision must lower the mean onset error by its penalty to be chosen.
