@@ -18,8 +18,8 @@ export function createVoice(text, fieldsByIndex = {}) {
 
 /** Returns a model staff in the treble clef. A voice may be the text of createVoice. */
 export function createStaff(voices, fields = {}) {
-  const toVoice = (voice) => (typeof voice === 'string' ? createVoice(voice) : voice);
-  return { clef: 'treble', keyFifths: 0, voices: voices.map(toVoice), ...fields };
+  const resolveVoice = (voice) => (typeof voice === 'string' ? createVoice(voice) : voice);
+  return { clef: 'treble', keyFifths: 0, voices: voices.map(resolveVoice), ...fields };
 }
 
 /** Returns a full model measure, in 4/4 unless `fields` has another `timeSig`. */

@@ -43,19 +43,19 @@ export const camera = {
   async editImage(uri, edit) {
     // Decoded photos are tens of megabytes of native memory, which the collector does not see.
     const sharedObjects = [];
-    const track = (sharedObject) => {
+    const retainObject = (sharedObject) => {
       sharedObjects.push(sharedObject);
       return sharedObject;
     };
     try {
-      const context = track(ImageManipulator.manipulate(uri));
+      const context = retainObject(ImageManipulator.manipulate(uri));
       if (edit.rotationDegrees) context.rotate(edit.rotationDegrees);
       // The crop is planned from the rendered size, since one pixel too many makes it throw.
-      const rotatedImage = track(await context.renderAsync());
+      const rotatedImage = retainObject(await context.renderAsync());
       const { crop, outputSize } = planImageEdit(rotatedImage, edit);
       if (edit.cropBox) context.crop(crop);
       if (outputSize.width !== crop.width) context.resize(outputSize);
-      const editedImage = track(await context.renderAsync());
+      const editedImage = retainObject(await context.renderAsync());
       const saved = await editedImage.saveAsync({
         format: SAVE_FORMATS[edit.format],
         compress: edit.quality,

@@ -20,13 +20,16 @@ function LoopRange({ durationSeconds }) {
   const endSeconds = useTrackValue('loopEndSeconds') ?? startSeconds;
   if (startSeconds === null) return null;
 
-  const toPercent = (seconds) => `${(100 * seconds) / durationSeconds}%`;
+  const formatPercent = (seconds) => `${(100 * seconds) / durationSeconds}%`;
   return (
     <View style={styles.rangeArea}>
       <View
         style={[
           styles.range,
-          { marginLeft: toPercent(startSeconds), width: toPercent(endSeconds - startSeconds) },
+          {
+            marginLeft: formatPercent(startSeconds),
+            width: formatPercent(endSeconds - startSeconds),
+          },
         ]}
       />
     </View>

@@ -1,5 +1,5 @@
 import { getEndBarline, setBarline, startsRepeat } from '../../lib/manuscripts/editMeasures';
-import { canTieNote, nudgeNote, toggleAccidental } from '../../lib/manuscripts/editNotes';
+import { canTieNote, shiftNotePitch, toggleAccidental } from '../../lib/manuscripts/editNotes';
 import { parsePitch } from '../../lib/notation/pitches';
 import { KEY_ICONS } from './keyIcons';
 
@@ -65,11 +65,11 @@ function listModifierKeys(editor) {
 export function createPaletteGroups(editor, openSheet) {
   const { manuscript, selection, note, input, commit } = editor;
   const alter = note?.pitch ? parsePitch(note.pitch).alter : null;
-  const createNudgeKey = (label, icon, direction) => ({
+  const createShiftKey = (label, icon, direction) => ({
     label,
     icon,
     disabled: alter === null,
-    onPress: () => commit(nudgeNote(manuscript, selection, direction)),
+    onPress: () => commit(shiftNotePitch(manuscript, selection, direction)),
   });
 
   return {
@@ -112,8 +112,8 @@ export function createPaletteGroups(editor, openSheet) {
     nudge: {
       title: 'Nudge',
       keys: [
-        createNudgeKey('Move up', 'arrow-up', 1),
-        createNudgeKey('Move down', 'arrow-down', -1),
+        createShiftKey('Move up', 'arrow-up', 1),
+        createShiftKey('Move down', 'arrow-down', -1),
       ],
     },
     deletion: {

@@ -2,7 +2,7 @@
 // `{ kind, shapes, anchors, description, top, bottom, gapBefore }`, in its own y coordinates.
 import { resolveViewOptions } from '../chords/instruments';
 import { inferParsedChartKey } from './inferChartKey';
-import { createChordSetter } from './layout/createChordSetter';
+import { createChordLayoutCache } from './layout/createChordLayoutCache';
 import { layoutBarRow } from './layout/layoutBarRow';
 import { layoutHeader, layoutRunningHeader } from './layout/layoutHeader';
 import { layoutLyricLine } from './layout/layoutLyricLine';
@@ -84,7 +84,7 @@ export function layoutChartBlocks(score, viewOptions) {
   const context = {
     textScale,
     barsPerRow,
-    setChord: createChordSetter(key, options),
+    layoutChord: createChordLayoutCache(key, options),
     rowsByLine: planBarRows(chart.lines, { barsPerRow, initialTimeSig: score.timeSig }),
   };
 

@@ -10,7 +10,7 @@ function resemblesChord(text) {
   return /^[A-G]\S*$/.test(text) && !/^[A-G][a-z]{3,}[.:!]?$/.test(text);
 }
 
-function toLyricMark(token, text) {
+function createLyricMark(token, text) {
   if (CHORD_KINDS.has(token.kind)) return { kind: token.kind, chord: token.chord, text };
   if (token.kind === 'unknown' && resemblesChord(text)) return { kind: 'unknown', text };
   return { kind: 'text', label: token.label ?? text.replace(/^\*/, ''), text };
@@ -42,7 +42,7 @@ export function parseLyricLine(lineText) {
   const marks = [];
   let removedLength = 0;
   const text = removeLyricPrefix(lineText).replace(INLINE_CHORD_PATTERN, (bracket, name, index) => {
-    const mark = toLyricMark(readWord(name.trim()), name.trim());
+    const mark = createLyricMark(readWord(name.trim()), name.trim());
     mark.offset = index - removedLength;
     marks.push(mark);
     removedLength += bracket.length;
@@ -58,7 +58,7 @@ export function parseLyricLine(lineText) {
  */
 export function convertToLyricMarks(tokens) {
   return tokens.map((token) => {
-    const mark = toLyricMark(token, token.text);
+    const mark = createLyricMark(token, token.text);
     mark.offset = token.column;
     return mark;
   });

@@ -60,7 +60,7 @@ function isSeventhChord({ root, quality }, key, degreeSemitones) {
 }
 
 /** Returns whether the first three chord changes are the I7, IV7 and I7 of `key`. */
-function opensLikeBlues(chords, key) {
+function hasBluesOpening(chords, key) {
   const changes = chords.filter(({ root }, index) => root !== chords[index - 1]?.root);
   return [0, 5, 0].every(
     (semitones, index) => index < changes.length && isSeventhChord(changes[index], key, semitones),
@@ -80,7 +80,7 @@ function rateKey(key, chords, countedChords) {
     (startsOnTonic ? FIRST_CHORD_BONUS : 0) +
     (isTonicChord(chords.at(-1), key) ? LAST_CHORD_BONUS : 0) +
     (startsOnTonic && isSeventhChord(chords.at(-1), key, 7) ? TURNAROUND_BONUS : 0) +
-    (startsOnTonic && opensLikeBlues(chords, key) ? BLUES_BONUS : 0)
+    (startsOnTonic && hasBluesOpening(chords, key) ? BLUES_BONUS : 0)
   );
 }
 

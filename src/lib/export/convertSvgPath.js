@@ -13,9 +13,15 @@ export function formatNumbers(values) {
 }
 
 function convertQuadraticCurve([startX, startY], [controlX, controlY, endX, endY]) {
-  const blend = (value, control) => value + ((control - value) * 2) / 3;
-  const firstControl = [blend(startX, controlX), blend(startY, controlY)];
-  return [...firstControl, blend(endX, controlX), blend(endY, controlY), endX, endY];
+  const blendCoordinate = (value, control) => value + ((control - value) * 2) / 3;
+  const firstControl = [blendCoordinate(startX, controlX), blendCoordinate(startY, controlY)];
+  return [
+    ...firstControl,
+    blendCoordinate(endX, controlX),
+    blendCoordinate(endY, controlY),
+    endX,
+    endY,
+  ];
 }
 
 /** Returns the cubic curves of a circular arc, one for each quarter turn. */

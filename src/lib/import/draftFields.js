@@ -1,8 +1,8 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { isValidTempo } from '../audio/tempo';
 
-/** @example toTitle('  Blue \t Moon ') // 'Blue Moon' */
-export function toTitle(text) {
+/** @example normalizeTitle('  Blue \t Moon ') // 'Blue Moon' */
+export function normalizeTitle(text) {
   return text.replace(/\s+/g, ' ').trim().normalize('NFC').slice(0, MAX_TITLE_LENGTH);
 }
 

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { MAX_SETLIST_NAME_LENGTH, MAX_XML_BYTES } from '../../constants/limits';
 import { decodeText } from '../text/decodeText';
 import { getTitleFromFileName } from '../text/fileNames';
-import { parseTempoBpm, toTitle } from './draftFields';
+import { parseTempoBpm, normalizeTitle } from './draftFields';
 import { assertByteLimit, ImportError } from './ImportError';
 import { readTextChart } from './textChart/readTextChart';
 
@@ -54,8 +54,8 @@ function createChartDraft({ name, author, content, TempoInt }) {
     return {
       ...draft,
       source,
-      title: toTitle(name) || draft.title,
-      composer: toTitle(author) || draft.composer,
+      title: normalizeTitle(name) || draft.title,
+      composer: normalizeTitle(author) || draft.composer,
       tempoBpm,
     };
   } catch (error) {
@@ -81,14 +81,14 @@ export function readSongbookPro({ fileName, bytes }, entryName) {
     const scoreIndex = draft ? scores.push(draft) - 1 : undefined;
     itemsBySongId.set(song.Id, {
       kind: 'song',
-      title: toTitle(song.name) || 'Untitled',
+      title: normalizeTitle(song.name) || 'Untitled',
       scoreIndex,
     });
   }
   if (scores.length === 0) throw new ImportError('noSongs', 'library has no song with text');
 
   const setlists = sets.map(({ details, contents }) => ({
-    name: (toTitle(details.name) || getTitleFromFileName(fileName)).slice(
+    name: (normalizeTitle(details.name) || getTitleFromFileName(fileName)).slice(
       0,
       MAX_SETLIST_NAME_LENGTH,
     ),

@@ -7,7 +7,7 @@ import {
   isPickupMeasure,
   listFillerRests,
 } from './manuscriptModel';
-import { getNoteTicks, sumNoteTicks, toPrintedValue } from './rhythm';
+import { getNoteTicks, sumNoteTicks, getPrintedValue } from './rhythm';
 
 const PARTS = [{ id: 'P1', name: '', staffCount: 1 }];
 const LEAD_SHEET_MEASURES_PER_SYSTEM = 4;
@@ -17,7 +17,7 @@ function convertNotes(notes, startTick) {
   let tick = startTick;
   return notes.map((note) => {
     const head = { pitch: note.pitch, ...(note.tieNext && { tie: true }) };
-    const converted = { tick, ...toPrintedValue(note), ...(note.pitch && { heads: [head] }) };
+    const converted = { tick, ...getPrintedValue(note), ...(note.pitch && { heads: [head] }) };
     tick += getNoteTicks(note);
     return converted;
   });

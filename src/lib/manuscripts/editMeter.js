@@ -71,7 +71,7 @@ function appendSpan(target, measures, { start, ticks, note }) {
 }
 
 /** Rewrites every note, at the same time from the start, into the bars of another meter. */
-function rebar(manuscript, changes) {
+function rebarManuscript(manuscript, changes) {
   const target = { ...manuscript, ...changes };
   const { spans, barlines, totalTicks } = createTimeline(manuscript);
   const lastWrittenIndex = manuscript.measures.findLastIndex(({ notes }) => notes.length > 0);
@@ -101,7 +101,7 @@ function rebar(manuscript, changes) {
 export function setTimeSignature(manuscript, timeSig) {
   if (timeSig === manuscript.timeSig) return manuscript;
   const pickupTicks = manuscript.pickupTicks % getMeterTicks(timeSig);
-  return rebar(manuscript, { timeSig, pickupTicks });
+  return rebarManuscript(manuscript, { timeSig, pickupTicks });
 }
 
 function removePickup(manuscript) {
@@ -126,5 +126,5 @@ export function setPickup(manuscript, pickupTicks) {
   const resized = { ...manuscript, pickupTicks };
   return getFreeTicks(resized, 0) >= 0
     ? removeBrokenTies(resized, 0)
-    : rebar(manuscript, { pickupTicks });
+    : rebarManuscript(manuscript, { pickupTicks });
 }

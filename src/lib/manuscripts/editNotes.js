@@ -76,7 +76,7 @@ export function moveNote(manuscript, position, staffPosition) {
 }
 
 /** Moves a note one line or space up (`direction` 1) or down (-1), within the ledger lines. */
-export function nudgeNote(manuscript, position, direction) {
+export function shiftNotePitch(manuscript, position, direction) {
   const { pitch } = getNote(manuscript, position);
   if (pitch === null) return manuscript;
   const staffPosition = getStaffPosition(pitch, manuscript.clef) + direction;

@@ -28,9 +28,9 @@ export function findTapTarget(manuscript, system, { x, y }, noteTicks) {
   const gapIndex = offsets.filter((offset) => offset > 0).length;
   const freeTicks = getFreeTicks(manuscript, measureIndex);
   // Between two notes, a new one has to fit, so that a stray tap never overwrites music.
-  const hasRoom = gapIndex === noteBoxes.length ? freeTicks > 0 : freeTicks >= noteTicks;
+  const hasFreeTicks = gapIndex === noteBoxes.length ? freeTicks > 0 : freeTicks >= noteTicks;
   const fillerDistance = fillerBox ? Math.abs(getOffset(fillerBox)) : Infinity;
-  const isGap = hasRoom && nearestDistance > Math.min(NOTE_REACH * staffSpace, fillerDistance);
+  const isGap = hasFreeTicks && nearestDistance > Math.min(NOTE_REACH * staffSpace, fillerDistance);
   const noteIndex = isGap ? gapIndex : distances.indexOf(nearestDistance);
   return { kind: isGap ? 'gap' : 'note', position: { measureIndex, noteIndex }, staffPosition };
 }

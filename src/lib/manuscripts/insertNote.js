@@ -3,7 +3,7 @@ import { appendMeasures } from './editMeasures';
 import { fitSpan, getFreeTicks, removeBrokenTies, updateMeasure } from './manuscriptModel';
 import { getNoteTicks, sumNoteTicks } from './rhythm';
 
-function toSpan(note) {
+function createSpan(note) {
   return { note, ticks: getNoteTicks(note) };
 }
 
@@ -34,7 +34,7 @@ function writeSpans(manuscript, measureIndex, earlierNotes, spans) {
   const written = updateMeasure(manuscript, measureIndex, { notes });
   if (remainders.length === 0) return written;
   const extended = ensureMeasure(written, measureIndex + 1);
-  const nextSpans = extended.measures[measureIndex + 1].notes.map(toSpan);
+  const nextSpans = extended.measures[measureIndex + 1].notes.map(createSpan);
   return writeSpans(extended, measureIndex + 1, [], [...remainders, ...nextSpans]);
 }
 
@@ -42,7 +42,7 @@ function writeSpans(manuscript, measureIndex, earlierNotes, spans) {
 function insertSpan(manuscript, { measureIndex, noteIndex }, span, pushedSpans) {
   const { notes } = manuscript.measures[measureIndex];
   const earlierNotes = notes.slice(0, noteIndex);
-  const laterSpans = notes.slice(noteIndex).map(toSpan);
+  const laterSpans = notes.slice(noteIndex).map(createSpan);
   const followingSpans =
     pushedSpans.length > 0
       ? [...pushedSpans, ...laterSpans]
@@ -70,7 +70,7 @@ function insertSpan(manuscript, { measureIndex, noteIndex }, span, pushedSpans) 
  * @example insertNote(manuscript, position, { pitch: 'C4', duration: 'half', dotted: false })
  */
 export function insertNote(manuscript, position, note) {
-  const result = insertSpan(manuscript, position, toSpan(note), []);
+  const result = insertSpan(manuscript, position, createSpan(note), []);
   const lastIndex = result.position.measureIndex;
   return {
     manuscript: removeBrokenTies(result.manuscript, position.measureIndex, lastIndex),

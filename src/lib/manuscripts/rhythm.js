@@ -104,8 +104,8 @@ export function splitIntoValues({ offset, ticks, timeSig, isRest = false }) {
 /**
  * Returns a note value as the notation model writes it.
  *
- * @example toPrintedValue({ duration: 'half', dotted: true }) // { value: 2, dots: 1 }
+ * @example getPrintedValue({ duration: 'half', dotted: true }) // { value: 2, dots: 1 }
  */
-export function toPrintedValue({ duration, dotted }) {
+export function getPrintedValue({ duration, dotted }) {
   return { value: DURATION_VALUES[duration], ...(dotted && { dots: 1 }) };
 }

@@ -1,3 +1,4 @@
+import { PAGE_HEIGHT, PAGE_WIDTH } from '../../constants/pageColors';
 import { clamp } from '../numbers';
 import { createScoreView } from './createScoreView';
 import { buildMeasure } from './engraver/buildMeasure';
@@ -7,8 +8,6 @@ import { STAFF_HEIGHT, STAFF_SPACE } from './engraver/metrics';
 import { placeBox } from './engraver/placeShapes';
 import { layoutTitle } from './layoutTitle';
 
-const PAGE_WIDTH = 1000;
-const PAGE_HEIGHT = 1300;
 const SIDE_MARGIN = 46;
 const TOP_MARGIN = 36;
 const BOTTOM_MARGIN = 40;
@@ -85,7 +84,7 @@ function composeNotationPage(view, heading, systems, gap) {
  *
  * `options` are the resolved view options with `title`, `composer`, `styleLabel` and `key`.
  * `getPage(pageIndex)` engraves what is missing and returns null past the end.
- * `layOutNextSystem()` does one system of that work, and returns false when none is left.
+ * `layoutNextSystem()` does one system of that work, and returns false when none is left.
  * `getPageCount()` is null until then.
  *
  * @example createNotationLayout(notation, { title: 'Air', displaySemitones: 2 }).getPage(0)
@@ -120,7 +119,7 @@ export function createNotationLayout(notation, options = {}) {
     return freeHeight / Math.max(1, systems.length - 1) / staffSpace;
   }
 
-  function hasRoomFor(system) {
+  function canFitSystem(system) {
     return (
       waitingSystems.length === 0 || getFillingGap([...waitingSystems, system]) >= MIN_SYSTEM_GAP
     );
@@ -151,29 +150,29 @@ export function createNotationLayout(notation, options = {}) {
     });
   }
 
-  function layOutNextSystem() {
+  function layoutNextSystem() {
     if (isComplete) return false;
     if (nextMeasureIndex < view.measureCount) {
       const system = drawNextSystem();
-      if (!hasRoomFor(system)) finishPage(MAX_SYSTEM_GAP);
+      if (!canFitSystem(system)) finishPage(MAX_SYSTEM_GAP);
       waitingSystems.push(system);
     }
     isComplete = nextMeasureIndex >= view.measureCount;
     if (isComplete) finishPage(LAST_PAGE_SYSTEM_GAP);
     // A full page is ready without engraving the system that will not fit it.
-    else if (!hasRoomFor(smallestSystem)) finishPage(MAX_SYSTEM_GAP);
+    else if (!canFitSystem(smallestSystem)) finishPage(MAX_SYSTEM_GAP);
     return !isComplete;
   }
 
   function getPage(pageIndex) {
-    while (pages.length <= pageIndex && !isComplete) layOutNextSystem();
+    while (pages.length <= pageIndex && !isComplete) layoutNextSystem();
     return pages[pageIndex] ?? null;
   }
 
   return {
     measureCount: view.measureCount,
     getPage,
-    layOutNextSystem,
+    layoutNextSystem,
     getReadyPageCount: () => pages.length,
     getPageCount: () => (isComplete ? pages.length : null),
   };

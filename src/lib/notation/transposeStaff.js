@@ -51,7 +51,11 @@ export function transposeChordText(text, interval) {
   const chord = parseChord(text);
   if (!chord) return text;
   const transposeName = (name) => name && getNoteFromFifths(getNoteFifths(name) + interval.fifths);
-  return formatChord({ ...chord, root: transposeName(chord.root), bass: transposeName(chord.bass) });
+  return formatChord({
+    ...chord,
+    root: transposeName(chord.root),
+    bass: transposeName(chord.bass),
+  });
 }
 
 function transposeMark(mark, interval) {

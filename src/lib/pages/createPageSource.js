@@ -29,7 +29,7 @@ function createNotationSource(score, viewOptions) {
       // The engraver is large, so it loads on first use and not at start-up.
       const { createScoreNotationLayout } = await import('./createScoreNotationLayout');
       layout ??= createScoreNotationLayout(score, viewOptions);
-      while (isBackground && layout.getReadyPageCount() <= pageIndex && layout.layOutNextSystem()) {
+      while (isBackground && layout.getReadyPageCount() <= pageIndex && layout.layoutNextSystem()) {
         await yieldToEventLoop();
       }
       return layout.getPage(pageIndex);

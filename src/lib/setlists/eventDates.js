@@ -4,9 +4,9 @@ const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 /**
  * Returns the local calendar day of `date` as an event date, which has no time zone.
  *
- * @example toEventDate(new Date(2027, 0, 15, 23, 30)) // '2027-01-15'
+ * @example createEventDate(new Date(2027, 0, 15, 23, 30)) // '2027-01-15'
  */
-export function toEventDate(date) {
+export function createEventDate(date) {
   const [month, day] = [date.getMonth() + 1, date.getDate()].map((value) =>
     String(value).padStart(2, '0'),
   );
@@ -45,7 +45,7 @@ export function formatEventDate(eventDate, today) {
  * today is upcoming.
  */
 export function groupSetlistsByDate(setlists, today) {
-  const todayEventDate = toEventDate(today);
+  const todayEventDate = createEventDate(today);
   const datedSetlists = setlists
     .filter(({ eventDate }) => eventDate)
     .sort((first, second) => parseEventDate(first.eventDate) - parseEventDate(second.eventDate));

@@ -25,7 +25,7 @@ function isSameComposer(text, composer) {
 }
 
 /** Applies each predicate in turn, skipping one that would leave no choice. */
-function narrowChoices(choices, predicates) {
+function filterChoices(choices, predicates) {
   return predicates.reduce((remainingChoices, predicate) => {
     const matchingChoices = remainingChoices.filter(predicate);
     return matchingChoices.length > 0 ? matchingChoices : remainingChoices;
@@ -49,7 +49,7 @@ function createMatch(candidate, entry, { isExact, hints }) {
   const details = parseSongDetails(getDetailText(candidate, entryScores));
   const names = [hints.composer, details.artist, ...details.remarks].filter(Boolean);
   const key = hints.performanceKey ?? details.performanceKey;
-  const scores = narrowChoices(entryScores, [
+  const scores = filterChoices(entryScores, [
     (score) => names.some((name) => isSameComposer(name, score.composer)),
     (score) => Boolean(key) && score.key === key,
     (score) => foldText(score.title) === foldText(candidate.title),
@@ -81,7 +81,7 @@ function findExactMatch(index, candidates, hints) {
   const hits = candidates
     .map((candidate) => ({ candidate, entry: findExactEntry(index, candidate.text) }))
     .filter(({ entry }) => entry);
-  const matches = narrowChoices(hits, [
+  const matches = filterChoices(hits, [
     ({ candidate, entry }) => candidate.text === entry.text || !/ \w$/.test(candidate.text),
   ]).map(({ candidate, entry }) => createMatch(candidate, entry, { isExact: true, hints }));
   return matches.find(({ details }) => details.remarks.length === 0) ?? matches[0] ?? null;

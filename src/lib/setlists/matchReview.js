@@ -23,7 +23,7 @@ export function unlinkRow(row, kind) {
 /**
  * Counts the songs that will be saved.
  *
- * @example countReviewRows(rows) // { songCount: 6, foundCount: 5, doubtfulCount: 1, missingCount: 1 }
+ * @example countReviewRows(rows) // { songCount: 6, foundCount: 5, uncertainCount: 1, missingCount: 1 }
  */
 export function countReviewRows(rows) {
   const songs = rows.filter(({ kind, isDropped }) => kind === 'song' && !isDropped);
@@ -31,7 +31,7 @@ export function countReviewRows(rows) {
   return {
     songCount: songs.length,
     foundCount,
-    doubtfulCount: songs.filter(({ confidence }) => confidence === 'medium').length,
+    uncertainCount: songs.filter(({ confidence }) => confidence === 'medium').length,
     missingCount: songs.length - foundCount,
   };
 }

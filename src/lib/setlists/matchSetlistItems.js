@@ -1,6 +1,6 @@
 import { createMatchIndex } from './createMatchIndex';
 import { findScoreMatch } from './findScoreMatch';
-import { isChatter } from './isChatter';
+import { isConversation } from './isConversation';
 import { normalizeTitle } from './normalizeTitle';
 import { parseSetlistLines } from './parseSetlistText';
 import { getItemDetails } from './songDetails';
@@ -53,10 +53,10 @@ function splitReplacement(index, { text, replacementText }) {
   );
 }
 
-function isChatterItem({ line, performanceKey }) {
+function isConversationItem({ line, performanceKey }) {
   const isListed =
     !line || line.fields || performanceKey || removeListMarker(line.text) !== line.text;
-  return !isListed && isChatter(line.text);
+  return !isListed && isConversation(line.text);
 }
 
 function matchSong(index, item) {
@@ -71,7 +71,7 @@ function matchSong(index, item) {
   if (songs) return songs.flatMap((song) => matchItem(index, song));
 
   if (line?.requiresMatch && match?.confidence !== 'high' && !match?.tiedScores.length) return [];
-  if (!match) return [createResult(item, isChatterItem(item) && { isDropped: true })];
+  if (!match) return [createResult(item, isConversationItem(item) && { isDropped: true })];
   return [
     createResult(item, {
       title: match.score.title,

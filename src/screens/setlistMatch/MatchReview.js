@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { ThemedText } from '../../components/ThemedText';
 import { MAX_SETLIST_NAME_LENGTH } from '../../constants/limits';
 import { SIZE, SPACE } from '../../constants/theme';
-import { formatEventDate, toEventDate } from '../../lib/setlists/eventDates';
+import { formatEventDate, createEventDate } from '../../lib/setlists/eventDates';
 import {
   confirmRow,
   countReviewRows,
@@ -30,7 +30,7 @@ const SAVE_MODES = [
 
 function getInitialName({ name }) {
   const today = new Date();
-  const fallbackName = `Setlist ${formatEventDate(toEventDate(today), today)}`;
+  const fallbackName = `Setlist ${formatEventDate(createEventDate(today), today)}`;
   return name.slice(0, MAX_SETLIST_NAME_LENGTH) || fallbackName;
 }
 
@@ -111,9 +111,9 @@ export function MatchReview({
 
   const footer = (
     <>
-      {counts.doubtfulCount > 0 && (
+      {counts.uncertainCount > 0 && (
         <ThemedText variant="detail" color="secondaryTextColor" style={styles.footnote}>
-          {`${formatCount(counts.doubtfulCount, 'song')} to check will be saved as suggested.`}
+          {`${formatCount(counts.uncertainCount, 'song')} to check will be saved as suggested.`}
         </ThemedText>
       )}
       <ActionButton

@@ -56,7 +56,7 @@ function SongTexts({ row }) {
   );
 }
 
-function DoubtButtons({ row, onChange, onOpenOptions, onPickScore }) {
+function UncertainMatchButtons({ row, onChange, onOpenOptions, onPickScore }) {
   const styles = useStyles(createStyles);
   const tiedCount = row.tiedScoreIds.length;
   return (
@@ -115,7 +115,7 @@ export const MatchRow = memo(function MatchRow({ row, isFirst, isLast, ...callba
         {pill && <StatusPill {...pill} />}
         <Icon name="chevron-forward" size={18} color="tertiaryTextColor" />
       </PressableArea>
-      {pill === PILLS.medium && <DoubtButtons row={row} {...callbacks} />}
+      {pill === PILLS.medium && <UncertainMatchButtons row={row} {...callbacks} />}
     </View>
   );
 });

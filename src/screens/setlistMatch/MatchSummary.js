@@ -6,15 +6,15 @@ import { useColors } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';
 
 /** How many songs were found, as words and as a bar. `counts` comes from `countReviewRows`. */
-export function MatchSummary({ counts: { songCount, foundCount, doubtfulCount, missingCount } }) {
+export function MatchSummary({ counts: { songCount, foundCount, uncertainCount, missingCount } }) {
   const colors = useColors();
   const remarks = [
-    doubtfulCount > 0 && `${doubtfulCount} to check`,
+    uncertainCount > 0 && `${uncertainCount} to check`,
     missingCount > 0 && `${missingCount} missing`,
   ];
   const segments = [
-    { count: foundCount - doubtfulCount, color: 'successColor' },
-    { count: doubtfulCount, color: 'warningColor' },
+    { count: foundCount - uncertainCount, color: 'successColor' },
+    { count: uncertainCount, color: 'warningColor' },
     { count: missingCount, color: 'trackColor' },
   ].filter(({ count }) => count > 0);
 

@@ -3,7 +3,7 @@ import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
 import { ActionButton } from '../../components/ActionButton';
 import { BottomSheet } from '../../components/BottomSheet';
-import { parseEventDate, toEventDate } from '../../lib/setlists/eventDates';
+import { parseEventDate, createEventDate } from '../../lib/setlists/eventDates';
 
 const LOCALE = 'en';
 const FIRST_YEAR = 1970;
@@ -28,7 +28,7 @@ export function EventDateSheet({ eventDate, onChange, onClose }) {
           startYear={FIRST_YEAR}
           endYear={LAST_YEAR}
           date={eventDate ? parseEventDate(eventDate) : undefined}
-          onChange={({ date }) => selectDate(toEventDate(date))}
+          onChange={({ date }) => selectDate(createEventDate(date))}
         />
       </View>
       {eventDate && <ActionButton label="Remove the date" onPress={() => selectDate(null)} />}

@@ -79,9 +79,9 @@ test('draws a chart with the view options of the viewer', async () => {
 test('bookmarks each song of a set', async () => {
   const items = [{ scoreId: 'inC' }, { scoreId: null, title: 'Dinah' }];
   const { pdfDocument } = await exportSet(await createChartStorage(), items);
-  const lookUp = (dictionary, key) => dictionary.lookup(PDFName.of(key));
-  const lastItem = lookUp(lookUp(pdfDocument.catalog, 'Outlines'), 'Last');
-  expect(lookUp(lastItem, 'Title').decodeText()).toBe('2. Dinah');
+  const getEntry = (dictionary, key) => dictionary.lookup(PDFName.of(key));
+  const lastItem = getEntry(getEntry(pdfDocument.catalog, 'Outlines'), 'Last');
+  expect(getEntry(lastItem, 'Title').decodeText()).toBe('2. Dinah');
 });
 
 test('exports the rest of a set when a file is damaged', async () => {

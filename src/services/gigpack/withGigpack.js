@@ -14,7 +14,7 @@ function assertValid(isValid, message) {
   if (!isValid) throw new ImportError('damaged', message);
 }
 
-async function readOrRefuse(read) {
+async function wrapReadErrors(read) {
   try {
     return await read();
   } catch (cause) {
@@ -32,7 +32,7 @@ function getEntry(entriesByName, entryName, maxBytes) {
 
 function readJsonEntry(entriesByName, entryName) {
   const entry = getEntry(entriesByName, entryName, MAX_ARCHIVE_JSON_BYTES);
-  return readOrRefuse(async () => JSON.parse(decodeText(await readEntryBytes(entry))));
+  return wrapReadErrors(async () => JSON.parse(decodeText(await readEntryBytes(entry))));
 }
 
 function assertRecordFiles({ id, fileId, backingTrack, firstPageIndex, pageCount }, filesById) {
@@ -44,7 +44,7 @@ function assertRecordFiles({ id, fileId, backingTrack, firstPageIndex, pageCount
 }
 
 async function readArchive(fileReader) {
-  const entriesByName = await readOrRefuse(() => readZipEntries(fileReader));
+  const entriesByName = await wrapReadErrors(() => readZipEntries(fileReader));
   const manifest = parseManifest(await readJsonEntry(entriesByName, MANIFEST_ENTRY_NAME));
   const filesById = new Map(
     manifest.files.map((file, fileIndex) => {

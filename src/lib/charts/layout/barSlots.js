@@ -43,13 +43,13 @@ function measureRhythm(duration) {
   return measureSymbol(getRhythmHead(duration), RHYTHM_SIZE) + (duration.isDotted ? DOT_WIDTH : 0);
 }
 
-function measureSlot(slot, setChord) {
+function measureSlot(slot, layoutChord) {
   const { kind, duration } = slot;
   switch (kind) {
     case 'chord':
     case 'noChord':
       return Math.max(
-        setChord(slot).run.width * CHORD_SIZE,
+        layoutChord(slot).run.width * CHORD_SIZE,
         duration ? measureRhythm(duration) : 0,
       );
     case 'slash':
@@ -101,13 +101,13 @@ function drawRest(shapes, duration, { x, scale, scaleX }, middleY) {
   }
 }
 
-function drawSlot(shapes, slot, placement, { scale: rowScale, setChord }) {
+function drawSlot(shapes, slot, placement, { scale: rowScale, layoutChord }) {
   const { kind, duration, text } = slot;
   const { x, scale, scaleX, width } = placement;
   const middleY = (BAR_HEIGHT / 2) * rowScale;
   const baseline = CHORD_BASELINE * rowScale;
   if (kind === 'chord' || kind === 'noChord') {
-    drawRun(shapes, setChord(slot).run, { x, y: baseline, size: CHORD_SIZE * scale, scaleX });
+    drawRun(shapes, layoutChord(slot).run, { x, y: baseline, size: CHORD_SIZE * scale, scaleX });
   } else if (kind === 'rest') {
     drawRest(shapes, duration, placement, middleY);
   } else if (kind === 'unknown') {
@@ -153,7 +153,7 @@ export function hasRhythmSlash({ kind, duration }) {
  */
 export function drawBarSlots(shapes, { slots, slotStarts }, span, context) {
   if (slots.length === 0) return [];
-  const naturalWidths = slots.map((slot) => measureSlot(slot, context.setChord));
+  const naturalWidths = slots.map((slot) => measureSlot(slot, context.layoutChord));
   const naturalWidth = naturalWidths.reduce((sum, width) => sum + width + SLOT_GAP, -SLOT_GAP);
   const fit = Math.min(1, (span.right - span.left) / (naturalWidth * context.scale));
   const scaleX = fit === 1 ? 1 : Math.max(MIN_CONDENSATION, roundScaleDown(fit));

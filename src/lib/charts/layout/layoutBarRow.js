@@ -56,7 +56,7 @@ function drawBar(shapes, row, index, context) {
 
 /** Lays out one row from `planBarRows` as a block whose y = 0 is the top of the barlines. */
 export function layoutBarRow(row, context) {
-  const { scale, setChord } = context;
+  const { scale, layoutChord } = context;
   const shapes = [];
   const cells = row.map((_, index) => drawBar(shapes, row, index, context));
   const bars = row.map(({ bar }) => bar);
@@ -66,7 +66,7 @@ export function layoutBarRow(row, context) {
     shapes,
     top: drawRowMarks(shapes, cells, context),
     bottom: ((hasRhythm ? RHYTHM_BOTTOM : BAR_HEIGHT) + BOTTOM_PADDING) * scale,
-    description: describeBars(bars, setChord),
+    description: describeBars(bars, layoutChord),
     anchors: cells.map(({ bar: { sourceStart, sourceEnd }, left, right }) => ({
       x: left,
       y: 0,

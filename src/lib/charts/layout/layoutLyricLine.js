@@ -16,9 +16,9 @@ const WRAP_INDENT = 30;
 const MAX_PIECE_WIDTH = CONTENT_WIDTH - WRAP_INDENT;
 
 // Returns `{ width, label, draw }` for a chord or a remark above the words.
-function setMark(mark, { textScale, setChord }) {
+function layoutMark(mark, { textScale, layoutChord }) {
   if (mark.kind !== 'text' && mark.kind !== 'unknown') {
-    const { run, label } = setChord(mark);
+    const { run, label } = layoutChord(mark);
     const size = Math.min(CHORD_SIZE * textScale, MAX_PIECE_WIDTH / run.width);
     const draw = (shapes, x, y) => drawRun(shapes, run, { x, y, size, color: 'accent' });
     return { label, width: run.width * size, draw };
@@ -65,7 +65,7 @@ function splitPieces({ text, marks }, context) {
   const leadingText = text.slice(0, marks[0]?.offset).trimStart();
   if (leadingText !== '') addSegment(leadingText, null);
   marks.forEach((mark, index) => {
-    addSegment(text.slice(mark.offset, marks[index + 1]?.offset), setMark(mark, context));
+    addSegment(text.slice(mark.offset, marks[index + 1]?.offset), layoutMark(mark, context));
   });
   return pieces;
 }

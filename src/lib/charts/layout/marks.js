@@ -60,7 +60,7 @@ function createSignMark(name, scale) {
 }
 
 /** Returns the marks for a token that takes no beats. */
-export function createTokenMarks(token, { scale, setChord }) {
+export function createTokenMarks(token, { scale, layoutChord }) {
   switch (token.kind) {
     case 'section':
       return [createSectionMark(token.label, scale)];
@@ -74,7 +74,7 @@ export function createTokenMarks(token, { scale, setChord }) {
         ...(token.sign ? [createSignMark(token.sign, scale)] : []),
       ];
     case 'alternate': {
-      const { run } = setChord(token);
+      const { run } = layoutChord(token);
       const shapes = [];
       drawRun(shapes, run, { x: 0, y: -2 * scale, size: ALTERNATE_SIZE * scale });
       return [{ shapes, width: run.width * ALTERNATE_SIZE * scale }];

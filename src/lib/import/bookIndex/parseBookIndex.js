@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
+import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { parseKey } from '../../chords/keys';
 import { foldText } from '../../text/foldText';
-import { restoreLeadingArticle, toTitle } from '../draftFields';
+import { restoreLeadingArticle, normalizeTitle } from '../draftFields';
 
 const DELIMITERS = [',', ';', '\t'];
 // About 10,000 songs. Longer text is not the index of one book.
-const MAX_TEXT_LENGTH = 1_000_000;
 const MAX_HEADER_ROW_INDEX = 20;
 const MIN_ENTRY_FRACTION = 0.5;
 
@@ -51,7 +51,7 @@ function readEntry(row, columns) {
   // NFKC turns full-width digits and letters into ASCII.
   const getValue = (field) => (row[columns[field]] ?? '').normalize('NFKC');
   const [, firstPage, rangeEnd] = PAGE_PATTERN.exec(getValue('firstPage')) ?? [];
-  const fullTitle = toTitle(row[columns.title] ?? '');
+  const fullTitle = normalizeTitle(row[columns.title] ?? '');
   if (!firstPage || !fullTitle) return null;
 
   const [, title = fullTitle, titleKey] = KEY_SUFFIX_PATTERN.exec(fullTitle) ?? [];
@@ -60,7 +60,7 @@ function readEntry(row, columns) {
   const lastPage = rangeEnd ?? PAGE_PATTERN.exec(getValue('lastPage'))?.[1] ?? countedLastPage;
   return {
     title: restoreLeadingArticle(title),
-    composer: toTitle(row[columns.composer] ?? ''),
+    composer: normalizeTitle(row[columns.composer] ?? ''),
     key: parseKey(getValue('key') || titleKey),
     firstPage: Number(firstPage),
     lastPage: lastPage ? Math.max(Number(lastPage), Number(firstPage)) : null,

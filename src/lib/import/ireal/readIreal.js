@@ -2,7 +2,7 @@ import { MAX_SETLIST_NAME_LENGTH } from '../../../constants/limits';
 import { parseKey } from '../../chords/keys';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { formatCount } from '../../text/formatValues';
-import { parseTempoBpm, restoreLeadingArticle, toTitle } from '../draftFields';
+import { parseTempoBpm, restoreLeadingArticle, normalizeTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 import { convertIrealMusic } from './convertIrealMusic';
 import { readIrealLinks } from './readIrealLinks';
@@ -21,7 +21,7 @@ function restoreNameOrder(composer) {
 function createChartDraft({ title, composer = '', style = '', key = '', tempo = '', music }) {
   return {
     type: 'chart',
-    title: restoreLeadingArticle(toTitle(title)) || 'Untitled',
+    title: restoreLeadingArticle(normalizeTitle(title)) || 'Untitled',
     composer: restoreNameOrder(composer),
     styleLabel: style.trim(),
     key: parseKey(key.replace('-', 'm')),

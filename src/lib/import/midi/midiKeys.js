@@ -1,9 +1,7 @@
+import { MAX_KEY_FIFTHS } from '../../chords/keys';
 import { getModulo, transposeNote } from '../../chords/notes';
-import { getMidiNumber } from '../../notation/pitches';
+import { getMidiNumber, MAJOR_SCALE_SEMITONES } from '../../notation/pitches';
 import { sumValues } from '../../numbers';
-
-const MAX_KEY_FIFTHS = 7;
-const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
 
 // How often each semitone above the tonic occurs in tonal music (Temperley's profiles).
 const MAJOR_PROFILE = [0.75, 0.06, 0.49, 0.08, 0.67, 0.46, 0.1, 0.72, 0.1, 0.37, 0.06, 0.4];
@@ -21,7 +19,7 @@ function countPitchClasses(notes) {
   return counts;
 }
 
-function scoreKey(counts, { keyFifths, isMinor }) {
+function rateKey(counts, { keyFifths, isMinor }) {
   const tonic = keyFifths * 7 + (isMinor ? 9 : 0);
   return (isMinor ? MINOR_PROFILE : MAJOR_PROFILE).reduce(
     (sum, weight, interval) => sum + weight * counts[getModulo(tonic + interval, 12)],
@@ -30,13 +28,13 @@ function scoreKey(counts, { keyFifths, isMinor }) {
 }
 
 function findBestKey(counts, keys) {
-  return keys.reduce((best, key) => (scoreKey(counts, key) > scoreKey(counts, best) ? key : best));
+  return keys.reduce((best, key) => (rateKey(counts, key) > rateKey(counts, best) ? key : best));
 }
 
 function countAccidentals(counts, keyFifths) {
   return sumValues(
     counts.filter(
-      (_, pitchClass) => !MAJOR_SCALE.includes(getModulo(pitchClass - keyFifths * 7, 12)),
+      (_, pitchClass) => !MAJOR_SCALE_SEMITONES.includes(getModulo(pitchClass - keyFifths * 7, 12)),
     ),
   );
 }

@@ -28,11 +28,11 @@ export function readSyllables(events) {
 function findSinger(sources, syllables) {
   const ownSources = sources.filter(({ trackIndex }) => trackIndex === syllables[0].trackIndex);
   if (ownSources.length === 1) return ownSources[0];
-  const toSlot = (tick) => Math.round(tick / LYRIC_TOLERANCE_TICKS);
-  const syllableSlots = new Set(syllables.map(({ tick }) => toSlot(tick)));
+  const getSlotIndex = (tick) => Math.round(tick / LYRIC_TOLERANCE_TICKS);
+  const syllableSlots = new Set(syllables.map(({ tick }) => getSlotIndex(tick)));
   const scores = sources.map(({ notes, isDrums, programNumber }) => {
     if (isDrums || getProgramName(programNumber) === 'Bass') return 0;
-    const slots = [...new Set(notes.map(({ start }) => toSlot(start)))];
+    const slots = [...new Set(notes.map(({ start }) => getSlotIndex(start)))];
     const matchCount = slots.filter((slot) => syllableSlots.has(slot)).length;
     return matchCount / (slots.length + syllableSlots.size);
   });

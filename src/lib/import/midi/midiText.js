@@ -1,5 +1,5 @@
 import { decodeText } from '../../text/decodeText';
-import { toTitle } from '../draftFields';
+import { normalizeTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 import { getProgramName } from './generalMidi';
 import { readSyllables } from './midiLyrics';
@@ -45,17 +45,20 @@ export function readMidiText({ meta, sources }) {
 
   const trackNames = new Map();
   for (const { trackIndex, text } of names) {
-    const name = toTitle(text ?? '');
+    const name = normalizeTitle(text ?? '');
     if (!name || DEFAULT_NAME_PATTERN.test(name)) continue;
     // A second name is that of the movement.
     const earlierName = trackNames.get(trackIndex);
     const isNew = earlierName && !earlierName.includes(name);
-    trackNames.set(trackIndex, isNew ? toTitle(`${earlierName}: ${name}`) : (earlierName ?? name));
+    trackNames.set(
+      trackIndex,
+      isNew ? normalizeTitle(`${earlierName}: ${name}`) : (earlierName ?? name),
+    );
   }
   const hasNotes = (trackIndex) => sources.some((source) => source.trackIndex === trackIndex);
   const hasLostName = names.some(({ text, trackIndex }) => text === null && hasNotes(trackIndex));
   const hasLostLyrics = lyricEvents.some(({ text }) => text === null);
-  const [headerTitle, composer = ''] = headers.map(({ text }) => toTitle(text.slice(2)));
+  const [headerTitle, composer = ''] = headers.map(({ text }) => normalizeTitle(text.slice(2)));
   return {
     // The name of a first track without notes is the name of the piece.
     title: headerTitle || (hasNotes(0) ? '' : (trackNames.get(0) ?? '')),

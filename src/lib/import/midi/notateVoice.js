@@ -1,8 +1,7 @@
-import { getNoteTicks, splitIntoValues, toPrintedValue } from '../../manuscripts/rhythm';
-import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
+import { getNoteTicks, getPrintedValue, splitIntoValues } from '../../manuscripts/rhythm';
+import { THIRTY_SECOND_TICKS, TICKS_PER_QUARTER } from '../../notation/notationModel';
 import { findMeasureIndex } from './measureGrid';
 
-const THIRTY_SECOND_TICKS = getValueTicks(32);
 // A triplet beat is printed like a bar of 3/8.
 const TRIPLET_METER = '3/8';
 const TRIPLET_SCALE = 3 / 2;
@@ -63,7 +62,7 @@ function notateSpan(span, region, { timeSig, createHeads, getLyric }) {
   });
   let tick = start;
   return values.map((value) => {
-    const note = { tick, ...toPrintedValue(value) };
+    const note = { tick, ...getPrintedValue(value) };
     const lyric = span.isStruck && tick === span.start && getLyric(span.chord);
     tick += getNoteTicks(value) / scale;
     if (span.chord) note.heads = createHeads(span.chord, tick < span.end || span.isTied);

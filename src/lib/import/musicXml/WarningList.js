@@ -1,4 +1,4 @@
-import { lookUp } from './elements';
+import { getOwnValue } from './elements';
 
 // Musicians' words for elements whose own name would not do.
 const OMISSION_LABELS = {
@@ -36,7 +36,7 @@ export class WarningList {
     const label = elementName.startsWith('other-')
       ? 'custom signs'
       : elementName.replaceAll('-', ' ');
-    this.omissions.add(lookUp(OMISSION_LABELS, elementName) ?? label);
+    this.omissions.add(getOwnValue(OMISSION_LABELS, elementName) ?? label);
   }
 
   /** Records a kind of SUBSTITUTIONS. */

@@ -33,7 +33,7 @@ export function readIsBelow({ attributes }) {
 }
 
 /** Returns text without the private-use characters of music fonts, which the text fonts lack. */
-export function cleanText(text) {
+export function normalizeText(text) {
   return text
     .replace(/[\uE000-\uF8FF]/g, '')
     .replace(/[^\S\n]+/g, ' ')
@@ -42,7 +42,7 @@ export function cleanText(text) {
 }
 
 /** Returns a table's own entry for a name read from a file, which may be 'constructor'. */
-export function lookUp(table, name) {
+export function getOwnValue(table, name) {
   return Object.hasOwn(table, name) ? table[name] : undefined;
 }
 

@@ -97,8 +97,8 @@ function isPrintedItem({ note, graceItems }) {
   return !note.isHidden || note.lyrics || graceItems.length > 0;
 }
 
-function toVoice(items, homeIndex, voiceLocation) {
-  const toNote = (item, location) => {
+function createVoice(items, homeIndex, voiceLocation) {
+  const locateNote = (item, location) => {
     if (item.staffIndex !== homeIndex) item.note.staffOffset = item.staffIndex - homeIndex;
     Object.assign(item.location, voiceLocation, location);
     return item.note;
@@ -107,10 +107,10 @@ function toVoice(items, homeIndex, voiceLocation) {
     const { tick, graceItems } = item;
     if (graceItems.length > 0) {
       item.note.graceNotes = graceItems.map((graceItem, graceIndex) =>
-        toNote(graceItem, { tick, graceIndex }),
+        locateNote(graceItem, { tick, graceIndex }),
       );
     }
-    return toNote(item, { tick });
+    return locateNote(item, { tick });
   });
 }
 
@@ -130,7 +130,7 @@ export function finishVoices(state, meterTicks) {
     const voices = voicesByStaff[homeIndex];
     const staffIndex = state.firstStaffIndex + homeIndex;
     voices.push(
-      toVoice(items, homeIndex, {
+      createVoice(items, homeIndex, {
         measureIndex: state.measureIndex,
         staffIndex,
         voiceIndex: voices.length,

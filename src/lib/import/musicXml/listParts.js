@@ -1,5 +1,5 @@
 import { ImportError } from '../ImportError';
-import { cleanText, findChild, getChildNumber, getChildText, listChildren } from './elements';
+import { normalizeText, findChild, getChildNumber, getChildText, listChildren } from './elements';
 
 export const MAX_PART_COUNT = 200;
 export const MAX_PART_MEASURE_COUNT = 200_000;
@@ -46,7 +46,7 @@ function listTimewiseBodies(root) {
 }
 
 function readName(scorePart, name) {
-  const text = cleanText(getChildText(scorePart, name) ?? '').replaceAll('\n', ' ');
+  const text = normalizeText(getChildText(scorePart, name) ?? '').replaceAll('\n', ' ');
   return text === PLACEHOLDER_NAME ? '' : text;
 }
 

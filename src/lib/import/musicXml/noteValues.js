@@ -1,5 +1,5 @@
 import { getValueTicks } from '../../notation/notationModel';
-import { lookUp } from './elements';
+import { getOwnValue } from './elements';
 
 const VALUES_BY_TYPE = {
   maxima: 0.125,
@@ -20,7 +20,7 @@ const VALUES_BY_TYPE = {
 
 /** Returns the model value of a `type` or `beat-unit`. */
 export function getTypeValue(type) {
-  return lookUp(VALUES_BY_TYPE, type);
+  return getOwnValue(VALUES_BY_TYPE, type);
 }
 
 /** Returns the longest value, with up to two dots, that a note without a `type` can fill. */

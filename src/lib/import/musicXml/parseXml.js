@@ -22,12 +22,12 @@ const parser = new XMLParser({
   jPath: false,
 });
 
-function toElement(name, nodes, attributes = NO_ATTRIBUTES) {
+function createElement(name, nodes, attributes = NO_ATTRIBUTES) {
   const element = { name, attributes, children: [], text: '' };
   for (const node of nodes) {
     const childName = Object.keys(node)[0];
     if (childName === '#text') element.text += node[childName];
-    else element.children.push(toElement(childName, node[childName], node[':@']));
+    else element.children.push(createElement(childName, node[childName], node[':@']));
   }
   return element;
 }
@@ -85,7 +85,7 @@ export function assertWellFormed(text) {
 export function parseXml(text) {
   try {
     // The parser would collect indentation character by character, only to trim it.
-    return toElement('', parser.parse(text.replace(/>\s+</g, '><')));
+    return createElement('', parser.parse(text.replace(/>\s+</g, '><')));
   } catch (cause) {
     const code = /nested/i.test(cause.message) ? 'tooLarge' : 'damaged';
     throw new ImportError(code, `XML does not parse: ${cause.message}`, { cause });

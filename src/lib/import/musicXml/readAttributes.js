@@ -1,3 +1,4 @@
+import { MAX_KEY_FIFTHS } from '../../chords/keys';
 import { ImportError } from '../ImportError';
 import {
   findChild,
@@ -5,10 +6,9 @@ import {
   getChildText,
   isPrinted,
   listChildren,
-  lookUp,
+  getOwnValue,
 } from './elements';
 
-const MAX_KEY_FIFTHS = 7;
 const CLEFS_BY_SIGN_AND_LINE = {
   G: 'treble',
   G1: 'french',
@@ -28,8 +28,8 @@ function readClef(element, warnings) {
   const sign = getChildText(element, 'sign');
   if (sign === 'TAB') warnings.addSubstitution('tablature');
   const clef =
-    lookUp(CLEFS_BY_SIGN_AND_LINE, `${sign}${getChildText(element, 'line')}`) ??
-    lookUp(CLEFS_BY_SIGN_AND_LINE, sign) ??
+    getOwnValue(CLEFS_BY_SIGN_AND_LINE, `${sign}${getChildText(element, 'line')}`) ??
+    getOwnValue(CLEFS_BY_SIGN_AND_LINE, sign) ??
     'treble';
   const octaveChange = getChildNumber(element, 'clef-octave-change');
   if (!octaveChange || (clef !== 'treble' && clef !== 'bass')) return clef;
@@ -59,8 +59,10 @@ function readTimeSig(element) {
   );
   const timeSig = `${beatCounts.join('+')}/${beatValue}`;
   return (
-    lookUp({ 'common 4/4': 'C', 'cut 2/2': 'C|' }, `${element.attributes.symbol} ${timeSig}`) ??
-    timeSig
+    getOwnValue(
+      { 'common 4/4': 'C', 'cut 2/2': 'C|' },
+      `${element.attributes.symbol} ${timeSig}`,
+    ) ?? timeSig
   );
 }
 
@@ -120,5 +122,5 @@ const ATTRIBUTE_READERS = {
 
 /** Applies an `attributes` element to a PartState. */
 export function readAttributes(element, state) {
-  for (const child of element.children) lookUp(ATTRIBUTE_READERS, child.name)?.(child, state);
+  for (const child of element.children) getOwnValue(ATTRIBUTE_READERS, child.name)?.(child, state);
 }

@@ -1,4 +1,4 @@
-import { cleanText, findChild, getChildText, isPrinted, lookUp } from './elements';
+import { normalizeText, findChild, getChildText, isPrinted, getOwnValue } from './elements';
 
 const BARLINES_BY_STYLE = {
   'light-light': 'double',
@@ -16,7 +16,7 @@ function readEnding(element, state) {
   const { measure } = state;
   if (type === 'start' && isPrinted(element)) {
     const numbers = number.match(/\d+/g)?.map((digits) => `${digits}.`);
-    const text = cleanText(element.text);
+    const text = normalizeText(element.text);
     measure.ending = { label: (/^\d*$/.test(text) && numbers?.join(' ')) || text || ' ' };
   } else if (type === 'stop' && measure.ending) {
     measure.ending.isClosed = true;
@@ -39,7 +39,7 @@ function readRepeat({ attributes }, { measure }) {
 export function readBarline(element, state) {
   const { measure } = state;
   const location = element.attributes.location ?? 'right';
-  const barline = lookUp(BARLINES_BY_STYLE, getChildText(element, 'bar-style'));
+  const barline = getOwnValue(BARLINES_BY_STYLE, getChildText(element, 'bar-style'));
   const repeat = findChild(element, 'repeat');
   const ending = findChild(element, 'ending');
   if (location === 'middle') state.warnings.addOmission('barlines inside a bar');

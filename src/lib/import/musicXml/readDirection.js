@@ -1,10 +1,10 @@
 import {
-  cleanText,
+  normalizeText,
   findChild,
   getChildText,
   isPrinted,
   listChildren,
-  lookUp,
+  getOwnValue,
   readIsBelow,
 } from './elements';
 import { getTypeValue } from './noteValues';
@@ -18,7 +18,7 @@ const OCTAVES_BY_SIZE = { 15: 2, 22: 2 };
 
 /** Returns the letters of a `dynamics` element. */
 export function readDynamicText({ children }) {
-  return cleanText(
+  return normalizeText(
     children.map(({ name, text }) => (name === 'other-dynamics' ? text : name)).join(' '),
   );
 }
@@ -30,7 +30,7 @@ function readSide(direction, element) {
 
 function readMetronome(element, warnings) {
   const beatValue = getTypeValue(getChildText(element, 'beat-unit'));
-  const bpm = cleanText(getChildText(element, 'per-minute') ?? '');
+  const bpm = normalizeText(getChildText(element, 'per-minute') ?? '');
   if (beatValue && bpm)
     return { beatValue, beatDots: listChildren(element, 'beat-unit-dot').length, bpm };
   warnings.addOmission('tempo equations');
@@ -40,7 +40,7 @@ function readMetronome(element, warnings) {
 /** The words and metronome mark of one direction make one mark. */
 function addWords(direction, elements, { tick, staff }, state) {
   const wordElements = elements.filter(({ name }) => name === 'words');
-  const text = cleanText(wordElements.map((element) => element.text).join(' '));
+  const text = normalizeText(wordElements.map((element) => element.text).join(' '));
   const metronomeElement = elements.find(({ name }) => name === 'metronome');
   const metronome = metronomeElement && readMetronome(metronomeElement, state.warnings);
   if (!text && !metronome) return;
@@ -82,7 +82,7 @@ const DIRECTION_READERS = {
   segno: readSign,
   coda: readSign,
   rehearsal(element, { tick }, state) {
-    const text = cleanText(element.text).replaceAll('\n', ' ');
+    const text = normalizeText(element.text).replaceAll('\n', ' ');
     if (text) state.measure.marks.push({ type: 'rehearsal', tick, text });
   },
   dynamics(element, { tick, staff, isBelow }) {
@@ -107,7 +107,7 @@ const DIRECTION_READERS = {
   'octave-shift'(element, position, state) {
     const { type, size } = element.attributes;
     // "down" moves the printed notes down, which is an 8va. A printing offset must not move notes.
-    const octaves = (type === 'down' ? 1 : -1) * (lookUp(OCTAVES_BY_SIZE, size) ?? 1);
+    const octaves = (type === 'down' ? 1 : -1) * (getOwnValue(OCTAVES_BY_SIZE, size) ?? 1);
     const action = type === 'up' || type === 'down' ? 'start' : type;
     const event = { kind: 'octave', action, fields: { type: 'octave', octaves } };
     addSpanEvent(event, element, { ...position, tick: state.getTick() }, state);
@@ -124,7 +124,7 @@ export function readDirection(direction, state) {
     .filter(isPrinted);
   addWords(direction, elements, position, state);
   for (const element of elements) {
-    const readElement = lookUp(DIRECTION_READERS, element.name);
+    const readElement = getOwnValue(DIRECTION_READERS, element.name);
     if (readElement)
       readElement(element, { ...position, isBelow: readSide(direction, element) }, state);
     else state.warnings.addOmission(element.name);

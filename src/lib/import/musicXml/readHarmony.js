@@ -1,12 +1,12 @@
 import { formatChord, parseChord } from '../../chords/parseChord';
 import {
-  cleanText,
+  normalizeText,
   findChild,
   getChildNumber,
   getChildText,
   isPrinted,
   listChildren,
-  lookUp,
+  getOwnValue,
 } from './elements';
 
 const QUALITIES_BY_KIND = {
@@ -73,7 +73,7 @@ function applyDegree(quality, element) {
 function readQuality(harmony, root) {
   const kind = findChild(harmony, 'kind');
   const displayText = (kind?.attributes.text ?? '').replace(/\s/g, '');
-  const baseQuality = lookUp(QUALITIES_BY_KIND, kind?.text);
+  const baseQuality = getOwnValue(QUALITIES_BY_KIND, kind?.text);
   // No kind describes an altered dominant, so programs put that in the display text.
   const isDisplayTextBetter =
     baseQuality === undefined || (/alt/.test(displayText) && parseChord(root + displayText));
@@ -85,7 +85,7 @@ function readQuality(harmony, root) {
 
 function readSymbol(harmony) {
   const kind = findChild(harmony, 'kind');
-  if (kind?.text === 'none') return cleanText(kind.attributes.text ?? '') || 'N.C.';
+  if (kind?.text === 'none') return normalizeText(kind.attributes.text ?? '') || 'N.C.';
   const root = readNoteName(findChild(harmony, 'root'), 'root');
   const bass = readNoteName(findChild(harmony, 'bass'), 'bass');
   return root && formatChord({ root, quality: readQuality(harmony, root), bass });

@@ -1,9 +1,9 @@
 import { getKeyFromFifths, transposeKey } from '../../chords/keys';
 import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
 import { getTitleFromFileName } from '../../text/fileNames';
-import { parseTempoBpm, toTitle } from '../draftFields';
+import { parseTempoBpm, normalizeTitle } from '../draftFields';
 import { convertToChart, formatPlainMeter, hasOnlyChords } from './convertToChart';
-import { cleanText, findChild, getChildText, listChildren } from './elements';
+import { normalizeText, findChild, getChildText, listChildren } from './elements';
 import { parseMusicXml } from './parseMusicXml';
 import { readNotation } from './readNotation';
 import { WarningList } from './WarningList';
@@ -13,7 +13,7 @@ const PLACEHOLDER_PATTERN =
   /^(?:untitled(?: score)?|title|composer(?: \/ arranger)?)$|\.(?:mxl|xml|musicxml)$/i;
 
 function findText(candidates) {
-  const texts = candidates.map((text) => toTitle(cleanText(text ?? '')));
+  const texts = candidates.map((text) => normalizeTitle(normalizeText(text ?? '')));
   return texts.find((text) => text && !PLACEHOLDER_PATTERN.test(text)) ?? '';
 }
 
@@ -88,7 +88,7 @@ export function readMusicXml({ fileName, bytes }) {
   const { notation, isMinor, tempoBpm } = readNotation(root, warnings);
   const { timeSig } = notation.measures[0];
   const draft = {
-    title: readTitle(root) || toTitle(getTitleFromFileName(fileName)),
+    title: readTitle(root) || normalizeTitle(getTitleFromFileName(fileName)),
     composer: findText([findCreator(root, 'composer'), findCredit(root, 'composer')]),
     styleLabel: readStyleLabel(root),
     key: getKey(notation, isMinor),

@@ -1,12 +1,12 @@
 import { getDiatonicIndex, getMidiNumber, getPitchAtDiatonicIndex } from '../../notation/pitches';
 import { clamp } from '../../numbers';
 import {
-  cleanText,
+  normalizeText,
   findChild,
   getChildNumber,
   isPrinted,
   listChildren,
-  lookUp,
+  getOwnValue,
   readIsBelow,
 } from './elements';
 import { readDynamicText } from './readDirection';
@@ -69,7 +69,7 @@ function readTuplet(element, item) {
 }
 
 function readFingering({ text }, { note }) {
-  if (cleanText(text)) note.fingerings = [...(note.fingerings ?? []), cleanText(text)];
+  if (normalizeText(text)) note.fingerings = [...(note.fingerings ?? []), normalizeText(text)];
 }
 
 /** Where a file does not say, a turn's accidental is the lower note's if it makes a leading note. */
@@ -108,7 +108,7 @@ const NOTATION_READERS = {
     if (mark.text) state.staves[item.staffIndex].marks.push(mark);
   },
   'accidental-mark'(element, { note }, { warnings }) {
-    const alter = lookUp(ALTERS_BY_ACCIDENTAL, element.text);
+    const alter = getOwnValue(ALTERS_BY_ACCIDENTAL, element.text);
     if (alter === undefined || !note.heads) {
       warnings.addOmission(element.name);
       return;
@@ -125,8 +125,8 @@ export function readNotations(noteElement, item, state) {
     .flatMap(({ children }) => children)
     .flatMap((child) => (GROUP_NAMES.includes(child.name) ? child.children : [child]));
   for (const element of elements) {
-    const symbols = lookUp(SYMBOLS_BY_ELEMENT, element.name);
-    const readNotation = lookUp(NOTATION_READERS, element.name);
+    const symbols = getOwnValue(SYMBOLS_BY_ELEMENT, element.name);
+    const readNotation = getOwnValue(NOTATION_READERS, element.name);
     if (symbols) addSymbols(item.note, symbols);
     else if (readNotation) readNotation(element, item, state);
     else state.warnings.addOmission(element.name);
@@ -144,7 +144,7 @@ function getVerseIndex(name, state) {
 export function readLyrics(noteElement, note, state) {
   for (const element of listChildren(noteElement, 'lyric').filter(isPrinted)) {
     const separator = findChild(element, 'elision') ? '‿' : ' ';
-    const syllables = listChildren(element, 'text').map(({ text }) => cleanText(text));
+    const syllables = listChildren(element, 'text').map(({ text }) => normalizeText(text));
     const text = syllables.filter(Boolean).join(separator).replaceAll('\n', ' ');
     if (!text) continue;
     const lyric = { verseIndex: getVerseIndex(element.attributes.number ?? '1', state), text };

@@ -6,7 +6,7 @@ import {
   getChildText,
   isPrinted,
   listChildren,
-  lookUp,
+  getOwnValue,
   omitUndefined,
 } from './elements';
 import { getTypeValue, inferValue } from './noteValues';
@@ -61,7 +61,7 @@ function readAccidental(element, warnings) {
 
 function readShape(element, warnings) {
   if (!element) return undefined;
-  const shape = lookUp(SHAPES_BY_NOTEHEAD, element.text);
+  const shape = getOwnValue(SHAPES_BY_NOTEHEAD, element.text);
   if ((!shape && element.text !== 'normal') || element.attributes.parentheses === 'yes') {
     warnings.addSubstitution('notehead');
   }

@@ -1,6 +1,6 @@
 import { getMeterTicks, TICKS_PER_WHOLE } from '../../notation/notationModel';
 import { ImportError } from '../ImportError';
-import { findChild, lookUp, omitUndefined } from './elements';
+import { findChild, getOwnValue, omitUndefined } from './elements';
 import { finishVoices } from './finishVoices';
 import { PartState } from './PartState';
 import { readAttributes } from './readAttributes';
@@ -63,7 +63,7 @@ function readMeasure({ attributes, children }, state) {
     throw new ImportError('tooLarge', message);
   }
   state.startMeasure();
-  for (const child of children) lookUp(ELEMENT_READERS, child.name)?.(child, state);
+  for (const child of children) getOwnValue(ELEMENT_READERS, child.name)?.(child, state);
   const { timeSig, measure } = state;
   const voicesByStaff = finishVoices(state, timeSig ? getMeterTicks(timeSig) : TICKS_PER_WHOLE);
   const staves = state.staves.map((staff, index) =>

@@ -1,6 +1,6 @@
 import { parseHeading } from '../../setlists/parseHeading';
 import { assertItemCountLimit } from '../../setlists/parseSetlistText';
-import { toTitle } from '../draftFields';
+import { normalizeTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 
 async function readEmbeddedPdf(title, bytes) {
@@ -19,7 +19,7 @@ export async function convertForScoreEntries(name, entries) {
   const scoreIndexByPath = new Map();
 
   for (const { path = '', isPlaceholder, pdfBytes, ...entry } of entries) {
-    const title = toTitle(entry.title || (isPlaceholder ? '' : path.replace(/\.pdf$/i, '')));
+    const title = normalizeTitle(entry.title || (isPlaceholder ? '' : path.replace(/\.pdf$/i, '')));
     if (title === '') continue;
     const scorePath = path || title;
     if (pdfBytes && !scoreIndexByPath.has(scorePath)) {

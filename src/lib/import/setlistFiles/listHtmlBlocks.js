@@ -104,15 +104,15 @@ function alignRows(cellRows, lineRows) {
 
 function listElementBlocks(element) {
   const { name, attribs } = element;
-  const toBlock = (type) => ({ type, text: splitLines(getText(element)).join('\t') });
+  const createBlock = (type) => ({ type, text: splitLines(getText(element)).join('\t') });
 
   if (/^h[1-6]$/.test(name) || /\b(?:Mso)?title\b/i.test(name === 'p' ? attribs.class : '')) {
-    return [toBlock('heading')];
+    return [createBlock('heading')];
   }
   if (name === 'li' || WORD_ITEM_PATTERN.test(`${attribs.class} ${attribs.style}`)) {
     const isMenuLike = element.parent.name === 'ul' && isLink(element);
     const nestedLists = element.children.filter(isList);
-    return [{ ...toBlock('item'), isMenuLike }, ...listHtmlBlocks({ children: nestedLists })];
+    return [{ ...createBlock('item'), isMenuLike }, ...listHtmlBlocks({ children: nestedLists })];
   }
   if (name === 'pre') {
     return splitLines(getText(element)).map((text) => ({ type: 'paragraph', text }));

@@ -9,7 +9,7 @@ import { convertForScoreEntries } from './forScoreEntries';
 const CHUNK_BYTE_COUNT = 16_384;
 const SIZE_FIELD_BYTE_COUNT = 4;
 
-function decompress(bytes) {
+function decompressGzip(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const declaredByteCount = view.getUint32(bytes.length - SIZE_FIELD_BYTE_COUNT, true);
   // In a truncated file the last bytes are not a size, and mostly give an impossible one.
@@ -38,17 +38,17 @@ function isPdf(value) {
 
 /** An NSKeyedArchiver graph is a flat array of objects that refer to each other by index. */
 function listEntries({ $objects: objects, $top: top }) {
-  const resolve = (reference) => objects[reference.CF$UID];
+  const resolveReference = (reference) => objects[reference.CF$UID];
   const getString = (value) => {
     const text = value?.['NS.string'] ?? value;
     return typeof text === 'string' && text !== '$null' ? text : undefined;
   };
 
-  return resolve(top.setlist)['NS.objects'].map((reference) => {
-    const dictionary = resolve(reference);
-    const values = dictionary['NS.objects'].map(resolve);
+  return resolveReference(top.setlist)['NS.objects'].map((reference) => {
+    const dictionary = resolveReference(reference);
+    const values = dictionary['NS.objects'].map(resolveReference);
     const fields = new Map(
-      dictionary['NS.keys'].map((key, index) => [resolve(key), values[index]]),
+      dictionary['NS.keys'].map((key, index) => [resolveReference(key), values[index]]),
     );
     return {
       title: getString(fields.get('Title')),
@@ -69,7 +69,7 @@ function listEntries({ $objects: objects, $top: top }) {
 export async function readNativeForScore(bytes) {
   let entries;
   try {
-    entries = listEntries(parseBinary(decompress(bytes)));
+    entries = listEntries(parseBinary(decompressGzip(bytes)));
   } catch (cause) {
     if (cause instanceof ImportError) throw cause;
     throw new ImportError('damaged', `native setlist is invalid: ${cause.message}`, { cause });

@@ -6,7 +6,7 @@ import {
 } from '../../setlists/parseSetlistText';
 import { getTitleFromFileName } from '../../text/fileNames';
 import { decodeDeclaredText } from '../decodeDeclaredText';
-import { toTitle } from '../draftFields';
+import { normalizeTitle } from '../draftFields';
 import { assertByteLimit, ImportError } from '../ImportError';
 import { readHtmlSetlist } from './readHtmlSetlist';
 import { readJsonSetlist } from './readJsonSetlist';
@@ -41,12 +41,12 @@ function finishDraft(draft, fileName) {
   assertItemCountLimit(draft.items.length);
   return {
     ...draft,
-    name: toTitle(draft.name.trim() || getTitleFromFileName(fileName)).slice(
+    name: normalizeTitle(draft.name.trim() || getTitleFromFileName(fileName)).slice(
       0,
       MAX_SETLIST_NAME_LENGTH,
     ),
     items: draft.items
-      .map((item) => ({ ...item, title: toTitle(item.title) }))
+      .map((item) => ({ ...item, title: normalizeTitle(item.title) }))
       .filter(({ title }) => title !== ''),
   };
 }

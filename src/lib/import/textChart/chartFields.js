@@ -1,7 +1,7 @@
 import { MAX_CAPO_FRET, MAX_TRANSPOSE_SEMITONES } from '../../../constants/limits';
 import { inferChartKey } from '../../charts/inferChartKey';
 import { getKeyFifths, parseKey, transposeKey } from '../../chords/keys';
-import { parseTempoBpm, toTitle } from '../draftFields';
+import { parseTempoBpm, normalizeTitle } from '../draftFields';
 
 // The names that ChordPro, OnSong and typed headers use for each field, best first.
 const NAMES_BY_FIELD = {
@@ -93,7 +93,8 @@ function isStoredInFields({ name, value }, values, fields) {
     NAMES_BY_FIELD[key].includes(normalizeName(name)),
   );
   if (!field) return false;
-  if (field === 'composer' || field === 'subtitle') return toTitle(value) === fields.composer;
+  if (field === 'composer' || field === 'subtitle')
+    return normalizeTitle(value) === fields.composer;
   if (field === 'ignored') return true;
   const isParsed =
     !(field in PARSED_FIELDS) || Boolean(fields[PARSED_FIELDS[field]]) || value === '0';
@@ -115,18 +116,18 @@ function formatNotes(tags, values, fields) {
  */
 export function readChartFields(tags, source) {
   const values = findValues(tags);
-  const composer = toTitle(values.composer || values.subtitle);
+  const composer = normalizeTitle(values.composer || values.subtitle);
   const capoFret = parseCapoFret(values.capo);
   const namedKey = parseKey(values.key.replace(/[[\]]|\(.*/g, ''));
   const semitones = capoFret + (parseInt(values.transpose, 10) || 0);
   const fields = {
-    title: toTitle(values.title),
+    title: normalizeTitle(values.title),
     composer,
     key: getShapeKey(namedKey, capoFret, source),
     tempoBpm: parseTempoBpm(values.tempo),
     timeSig: parseTimeSig(values.timeSig),
     durationSeconds: parseDurationSeconds(values.duration),
-    styleLabel: toTitle(values.style),
+    styleLabel: normalizeTitle(values.style),
     capoFret,
     transposeSemitones: semitones % (MAX_TRANSPOSE_SEMITONES + 1),
   };

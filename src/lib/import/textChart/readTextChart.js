@@ -1,7 +1,8 @@
+import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { classifyLine } from '../../charts/classifyLine';
 import { sumValues } from '../../numbers';
 import { getTitleFromFileName } from '../../text/fileNames';
-import { toTitle } from '../draftFields';
+import { normalizeTitle } from '../draftFields';
 import { ImportError } from '../ImportError';
 import { readChartFields } from './chartFields';
 import { convertBodyLine, isBarLine } from './convertBodyLine';
@@ -11,7 +12,6 @@ import { isUnderline, readHeader } from './readHeader';
 import { countChords, hasInlineChords, listWords, readSectionLabel, splitLines } from './textLines';
 
 // A songbook of several hundred songs fits.
-const MAX_TEXT_LENGTH = 1_000_000;
 const MAX_LINE_LENGTH = 2_000;
 const MAX_LINE_COUNT = 20_000;
 // A chart shows what it is within its first lines.
@@ -52,7 +52,7 @@ function createChartDraft({ tags, lines, warnings }, fileName) {
     .replace(/^\n+/, '')
     .trimEnd();
   const fields = readChartFields(tags, source);
-  const title = fields.title || toTitle(getTitleFromFileName(fileName));
+  const title = fields.title || normalizeTitle(getTitleFromFileName(fileName));
   return { type: 'chart', ...fields, title, source, warnings };
 }
 

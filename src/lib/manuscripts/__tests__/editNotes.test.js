@@ -2,7 +2,7 @@ import {
   canTieNote,
   deleteNote,
   moveNote,
-  nudgeNote,
+  shiftNotePitch,
   placeNote,
   setChordSymbol,
   setNoteValue,
@@ -121,14 +121,14 @@ describe('pitch edits', () => {
     expect(formatBars(moved)).toEqual(['B4/1~', 'B4/2 C4/2']);
   });
 
-  test('a nudge moves one step of the key', () => {
-    const nudged = nudgeNote(parseBars(['E4/4'], { keyFifths: 1 }), FIRST, 1);
-    expect(formatBars(nudged)).toEqual(['F#4/4']);
+  test('a pitch shift moves one step of the key', () => {
+    const shiftedManuscript = shiftNotePitch(parseBars(['E4/4'], { keyFifths: 1 }), FIRST, 1);
+    expect(formatBars(shiftedManuscript)).toEqual(['F#4/4']);
   });
 
-  test('a nudge stops above the third ledger line', () => {
+  test('a pitch shift stops above the third ledger line', () => {
     const manuscript = parseBars(['F6/4']);
-    expect(nudgeNote(manuscript, FIRST, 1)).toBe(manuscript);
+    expect(shiftNotePitch(manuscript, FIRST, 1)).toBe(manuscript);
   });
 
   test('a sharp raises the note', () => {

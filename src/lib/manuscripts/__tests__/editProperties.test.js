@@ -5,7 +5,7 @@ import { deleteMeasure, insertMeasure } from '../editMeasures';
 import { setPickup, setTimeSignature } from '../editMeter';
 import {
   deleteNote,
-  nudgeNote,
+  shiftNotePitch,
   placeNote,
   setChordSymbol,
   setNoteValue,
@@ -39,7 +39,7 @@ const NOTE_EDITS = [
   toggleRest,
   (manuscript, position, { duration, dotted }) =>
     setNoteValue(manuscript, position, { duration, dotted }),
-  (manuscript, position, { direction }) => nudgeNote(manuscript, position, direction),
+  (manuscript, position, { direction }) => shiftNotePitch(manuscript, position, direction),
   (manuscript, position, { direction }) => toggleAccidental(manuscript, position, direction),
   (manuscript, position, input) => toggleTie(manuscript, position, input).manuscript,
   (manuscript, position) => setChordSymbol(manuscript, position, 'G7'),

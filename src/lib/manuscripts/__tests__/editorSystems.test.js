@@ -57,7 +57,7 @@ describe('systems', () => {
 });
 
 describe('findTapTarget', () => {
-  function tap(bar, getPoint, noteTicks = TICKS_PER_QUARTER) {
+  function findTargetInBar(bar, getPoint, noteTicks = TICKS_PER_QUARTER) {
     const manuscript = parseBars([bar]);
     const system = engraveFirstSystem(manuscript);
     const centers = system.measures[0].noteBoxes.map(getCenter);
@@ -67,7 +67,7 @@ describe('findTapTarget', () => {
   const getMidpoint = ([first, second]) => ({ x: (first.x + second.x) / 2, y: first.y });
 
   test('a tap on a notehead finds the note and its staff position', () => {
-    expect(tap('C5/4 E4/4', (centers) => centers[1])).toEqual({
+    expect(findTargetInBar('C5/4 E4/4', (centers) => centers[1])).toEqual({
       kind: 'note',
       position: createPosition(0, 1),
       staffPosition: -4,
@@ -75,25 +75,32 @@ describe('findTapTarget', () => {
   });
 
   test('a tap after the last note is a gap at the end of the bar', () => {
-    const target = tap('C5/4', ([center], { width }) => ({ x: width - 30, y: center.y }));
+    const target = findTargetInBar('C5/4', ([center], { width }) => ({
+      x: width - 30,
+      y: center.y,
+    }));
     expect(target).toEqual({ kind: 'gap', position: createPosition(0, 1), staffPosition: 1 });
   });
 
   test('a tap between two notes is a gap when the new note fits', () => {
-    expect(tap('C5/2 E4/4', getMidpoint).kind).toBe('gap');
+    expect(findTargetInBar('C5/2 E4/4', getMidpoint).kind).toBe('gap');
   });
 
   test('a tap between two notes selects one when the new note would overwrite it', () => {
-    expect(tap('C5/2 E4/4', getMidpoint, 2 * TICKS_PER_QUARTER).kind).toBe('note');
+    expect(findTargetInBar('C5/2 E4/4', getMidpoint, 2 * TICKS_PER_QUARTER).kind).toBe('note');
   });
 
   test('the last sixteenth of a crowded bar is placed by tapping its grey rest', () => {
-    const target = tap('C5/16 '.repeat(15), (_, { measures }) => getCenter(measures[0].fillerBox));
+    const target = findTargetInBar('C5/16 '.repeat(15), (_, { measures }) =>
+      getCenter(measures[0].fillerBox),
+    );
     expect(target).toMatchObject({ kind: 'gap', position: createPosition(0, 15) });
   });
 
   test('a tap on the clef selects the bar', () => {
-    expect(tap('', (_, { middleLineY }) => ({ x: 20, y: middleLineY })).kind).toBe('measure');
+    expect(findTargetInBar('', (_, { middleLineY }) => ({ x: 20, y: middleLineY })).kind).toBe(
+      'measure',
+    );
   });
 });
 

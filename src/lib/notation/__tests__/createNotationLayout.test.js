@@ -17,7 +17,7 @@ const song = readMusicXml({
 
 function listPages(notation, options) {
   const layout = createNotationLayout(notation, options);
-  while (layout.layOutNextSystem());
+  while (layout.layoutNextSystem());
   return Array.from({ length: layout.getPageCount() }, (_, pageIndex) => layout.getPage(pageIndex));
 }
 

@@ -12,7 +12,7 @@ import { createNotation, TICKS_PER_QUARTER } from '../notationModel';
 const SIGNS = { '\uE260': 'b', '\uE261': 'n', '\uE262': '#' };
 const FLAG_PATTERN = /[\uE240-\uE24F]/;
 
-function engrave(notation, options) {
+function engraveAllMeasures(notation, options) {
   const measureCount = notation.measures.length;
   return engraveSystem(notation, {
     firstMeasureIndex: 0,
@@ -63,46 +63,58 @@ describe('staff positions', () => {
     ['alto', 'C4'],
     ['treble8vb', 'B3'],
   ])('puts the middle line of the %s clef at %s', (clef, pitch) => {
-    const [{ y, height }] = engrave(createMelody([`1:${pitch}`], { clef }), { y: 100 }).noteheads;
+    const [{ y, height }] = engraveAllMeasures(createMelody([`1:${pitch}`], { clef }), {
+      y: 100,
+    }).noteheads;
     expect(y + height / 2).toBeCloseTo(120, 0);
   });
 
   it('follows a clef change inside a bar', () => {
     const clefChanges = [{ tick: 2 * TICKS_PER_QUARTER, clef: 'bass' }];
-    const [first, second] = engrave(createMelody(['2:B4 2:D3'], { clefChanges })).noteheads;
+    const [first, second] = engraveAllMeasures(
+      createMelody(['2:B4 2:D3'], { clefChanges }),
+    ).noteheads;
     expect(second.y).toBe(first.y);
   });
 
   it('reports ink above the staff without moving the staff', () => {
-    const { top, staves } = engrave(createMelody(['1:C7']), { y: 100 });
+    const { top, staves } = engraveAllMeasures(createMelody(['1:C7']), { y: 100 });
     expect([staves[0].topY, top < 50]).toEqual([100, true]);
   });
 });
 
 describe('accidentals', () => {
   it('omits those of the key signature', () => {
-    expect(listAccidentals(engrave(createMelody(['2:F#4 2:F4'], { keyFifths: 1 })))).toEqual(['n']);
+    expect(
+      listAccidentals(engraveAllMeasures(createMelody(['2:F#4 2:F4'], { keyFifths: 1 }))),
+    ).toEqual(['n']);
   });
 
   it('holds one until the barline', () => {
-    expect(listAccidentals(engrave(createMelody(['2:F#4 2:F#4', '1:F#4'])))).toEqual(['#', '#']);
+    expect(listAccidentals(engraveAllMeasures(createMelody(['2:F#4 2:F#4', '1:F#4'])))).toEqual([
+      '#',
+      '#',
+    ]);
   });
 
   it('holds one for its own octave only', () => {
-    expect(listAccidentals(engrave(createMelody(['2:F#4 2:F#5'])))).toEqual(['#', '#']);
+    expect(listAccidentals(engraveAllMeasures(createMelody(['2:F#4 2:F#5'])))).toEqual(['#', '#']);
   });
 
   it('does not repeat one on a note tied over the barline', () => {
-    expect(listAccidentals(engrave(createMelody(['1:Bb4~', '1:Bb4'])))).toEqual(['b']);
+    expect(listAccidentals(engraveAllMeasures(createMelody(['1:Bb4~', '1:Bb4'])))).toEqual(['b']);
   });
 
   it('cancels one that was tied over the barline', () => {
-    expect(listAccidentals(engrave(createMelody(['1:Bb4~', '2:Bb4 2:B4'])))).toEqual(['b', 'n']);
+    expect(listAccidentals(engraveAllMeasures(createMelody(['1:Bb4~', '2:Bb4 2:B4'])))).toEqual([
+      'b',
+      'n',
+    ]);
   });
 
   it('prints a courtesy accidental', () => {
     const voice = createVoice('1:F4', { 0: { heads: [{ pitch: 'F4', accidental: 'shown' }] } });
-    expect(listAccidentals(engrave(createMelody([voice])))).toEqual(['n']);
+    expect(listAccidentals(engraveAllMeasures(createMelody([voice])))).toEqual(['n']);
   });
 });
 
@@ -111,11 +123,15 @@ describe('stems and beams', () => {
     ['A4', '\uE240'],
     ['B4', '\uE241'],
   ])('turns the stem of %s toward the middle of the staff', (pitch, flag) => {
-    expect(listGlyphs(engrave(createMelody([`8:${pitch}`])), FLAG_PATTERN)[0].character).toBe(flag);
+    expect(
+      listGlyphs(engraveAllMeasures(createMelody([`8:${pitch}`])), FLAG_PATTERN)[0].character,
+    ).toBe(flag);
   });
 
   it('turns two voices away from each other', () => {
-    const system = engrave(createTestNotation([createMeasure([createStaff(['8:G5', '8:D4'])])]));
+    const system = engraveAllMeasures(
+      createTestNotation([createMeasure([createStaff(['8:G5', '8:D4'])])]),
+    );
     const flagsFromTop = listGlyphs(system, FLAG_PATTERN).sort(
       (first, second) => first.y - second.y,
     );
@@ -129,16 +145,16 @@ describe('stems and beams', () => {
     ['7/8', 7, 3],
   ])('beams a bar of %s with %i eighths in %i groups', (timeSig, noteCount, beamCount) => {
     const voice = Array(noteCount).fill('8:G4').join(' ');
-    expect(countBeams(engrave(createMelody([voice], {}, { timeSig })))).toBe(beamCount);
+    expect(countBeams(engraveAllMeasures(createMelody([voice], {}, { timeSig })))).toBe(beamCount);
   });
 
   it('does not beam across the middle of a 4/4 bar', () => {
-    expect(countBeams(engrave(createMelody(['4.:G4 8:G4 8:G4 4.:G4'])))).toBe(0);
+    expect(countBeams(engraveAllMeasures(createMelody(['4.:G4 8:G4 8:G4 4.:G4'])))).toBe(0);
   });
 
   it('counts the beats of a pickup back from the barline', () => {
     const notation = createMelody(['8:G4 8:G4 8:G4'], {}, { duration: 1.5 * TICKS_PER_QUARTER });
-    const system = engrave(notation);
+    const system = engraveAllMeasures(notation);
     expect(listGlyphs(system, FLAG_PATTERN)[0].x).toBeLessThan(system.noteheads[1].x);
   });
 
@@ -149,7 +165,9 @@ describe('stems and beams', () => {
     ];
     expect(
       countBeams(
-        engrave(createNotation({ parts: [{ id: 'P1', name: '', staffCount: 2 }], measures })),
+        engraveAllMeasures(
+          createNotation({ parts: [{ id: 'P1', name: '', staffCount: 2 }], measures }),
+        ),
       ),
     ).toBe(1);
   });
@@ -157,7 +175,7 @@ describe('stems and beams', () => {
 
 describe('ties and slurs', () => {
   it('ties each head of a chord', () => {
-    expect(countCurves(engrave(createMelody(['2:C4+E4+G4~ 2:C4+E4+G4'])))).toBe(3);
+    expect(countCurves(engraveAllMeasures(createMelody(['2:C4+E4+G4~ 2:C4+E4+G4'])))).toBe(3);
   });
 
   it.each([0, 1])(
@@ -165,7 +183,10 @@ describe('ties and slurs', () => {
     (firstMeasureIndex) => {
       expect(
         countCurves(
-          engrave(createMelody(['1:C5~', '1:C5']), { firstMeasureIndex, measureCount: 1 }),
+          engraveAllMeasures(createMelody(['1:C5~', '1:C5']), {
+            firstMeasureIndex,
+            measureCount: 1,
+          }),
         ),
       ).toBe(1);
     },
@@ -184,7 +205,10 @@ describe('ties and slurs', () => {
         ...createMelody(['2:D5 2:E5', '2:E4 2:F4']),
         spans: [{ type: 'slur', start: getLocation(0), end: getLocation(1) }],
       };
-      const { shapes, noteheads } = engrave(notation, { firstMeasureIndex, measureCount: 1 });
+      const { shapes, noteheads } = engraveAllMeasures(notation, {
+        firstMeasureIndex,
+        measureCount: 1,
+      });
       const [, startY] = shapes.find(({ d }) => d?.includes('C')).d.match(/-?[\d.]+/g);
       expect(Number(startY)).toBeLessThan(noteheads[0].y);
     },
@@ -196,7 +220,9 @@ describe('ties and slurs', () => {
       ...createMelody(['1:C5', '1:D5', '1:E5']),
       spans: [{ type: 'slur', start: getLocation(0), end: getLocation(2) }],
     };
-    expect(countCurves(engrave(notation, { firstMeasureIndex: 1, measureCount: 1 }))).toBe(1);
+    expect(
+      countCurves(engraveAllMeasures(notation, { firstMeasureIndex: 1, measureCount: 1 })),
+    ).toBe(1);
   });
 });
 
@@ -205,26 +231,26 @@ describe('spacing', () => {
     const notation = createTestNotation([
       createMeasure([createStaff(['4:C5 4:C#5 2:C5']), createStaff(['2:C5 2:C5'])]),
     ]);
-    const notes = engrave(notation).measures[0].notes.filter(
+    const notes = engraveAllMeasures(notation).measures[0].notes.filter(
       ({ tick }) => tick === 2 * TICKS_PER_QUARTER,
     );
     expect(notes[0].x).toBe(notes[1].x);
   });
 
   it('gives a longer note more room', () => {
-    const [half, quarter, last] = engrave(createMelody(['2:C5 4:C5 4:C5'])).noteheads;
+    const [half, quarter, last] = engraveAllMeasures(createMelody(['2:C5 4:C5 4:C5'])).noteheads;
     expect(quarter.x - half.x).toBeGreaterThan(last.x - quarter.x);
   });
 
   it('puts two voices a second apart side by side', () => {
-    const [upper, lower] = engrave(
+    const [upper, lower] = engraveAllMeasures(
       createTestNotation([createMeasure([createStaff(['2:D5', '2:C5'])])]),
     ).noteheads;
     expect(lower.x).toBeGreaterThanOrEqual(upper.x + upper.width);
   });
 
   it('leaves room for an accidental left of a displaced notehead', () => {
-    const system = engrave(createMelody(['16:D5 16:D5+Eb5']), { isJustified: false });
+    const system = engraveAllMeasures(createMelody(['16:D5 16:D5+Eb5']), { isJustified: false });
     const [flat] = listGlyphs(system, /\uE260/);
     expect(flat.x).toBeGreaterThan(system.noteheads[0].x + system.noteheads[0].width);
   });
@@ -234,14 +260,17 @@ describe('spacing', () => {
     const marks = [{ type: 'dynamic', tick: 0, text: 'p' }];
     const staves = [createStaff([voice], { marks }), createStaff(['1:C2'], { clef: 'bass' })];
     const parts = [{ id: 'P1', name: '', staffCount: 2 }];
-    const system = engrave(createNotation({ parts, measures: [createMeasure(staves)] }), {
-      y: 100,
-    });
+    const system = engraveAllMeasures(
+      createNotation({ parts, measures: [createMeasure(staves)] }),
+      {
+        y: 100,
+      },
+    );
     expect(listGlyphs(system, /\uE520/)[0].y).toBeLessThan(100);
   });
 
   it('keeps long words apart on short notes', () => {
-    const system = engrave(
+    const system = engraveAllMeasures(
       createMelody([createSungVoice('16:C5 16:C5', ['strength', 'through'])]),
       { isJustified: false },
     );
@@ -252,26 +281,28 @@ describe('spacing', () => {
   });
 
   it('puts lyrics under the lowest note', () => {
-    const system = engrave(createMelody([createSungVoice('1:C3', ['low'])]));
+    const system = engraveAllMeasures(createMelody([createSungVoice('1:C3', ['low'])]));
     const { y, size } = findText(system, 'low');
     expect(y - size * 0.75).toBeGreaterThan(system.noteheads[0].y + system.noteheads[0].height);
   });
 
   it('moves staves apart for notes that reach toward each other', () => {
-    const [low, high] = engrave(
+    const [low, high] = engraveAllMeasures(
       createTestNotation([createMeasure([createStaff(['1:C3']), createStaff(['1:C7'])])]),
     ).noteheads;
     expect(high.y).toBeGreaterThan(low.y + low.height);
   });
 
   it('shrinks a bar that cannot fit the width', () => {
-    const { measures } = engrave(createMelody([Array(16).fill('16:C5').join(' ')]), { width: 200 });
+    const { measures } = engraveAllMeasures(createMelody([Array(16).fill('16:C5').join(' ')]), {
+      width: 200,
+    });
     expect(measures[0].x + measures[0].width).toBeCloseTo(200, 0);
   });
 
   it('gives equal bars equal widths on request', () => {
     const notation = createMelody(['1:C5', '4:C5 4:C5 4:C5 4:C5', '1:C5']);
-    const [, busy, plain] = engrave(notation, { hasEqualMeasureWidths: true }).measures;
+    const [, busy, plain] = engraveAllMeasures(notation, { hasEqualMeasureWidths: true }).measures;
     expect(busy.width).toBeCloseTo(plain.width, 0);
   });
 });
@@ -280,7 +311,7 @@ describe('signatures', () => {
   const TIME_DIGIT_PATTERN = /[\uE080-\uE089]/;
 
   it('does not repeat an unchanged meter on a later system', () => {
-    const system = engrave(createMelody(['1:C5', '1:C5']), {
+    const system = engraveAllMeasures(createMelody(['1:C5', '1:C5']), {
       firstMeasureIndex: 1,
       measureCount: 1,
     });
@@ -292,9 +323,8 @@ describe('signatures', () => {
       createMeasure([createStaff(['1:C5'])]),
       createMeasure([createStaff(['1:D5'], { keyFifths: 2 })]),
     ];
-    expect(listAccidentals(engrave(createTestNotation(measures), { measureCount: 1 }))).toEqual([
-      '#',
-      '#',
-    ]);
+    expect(
+      listAccidentals(engraveAllMeasures(createTestNotation(measures), { measureCount: 1 })),
+    ).toEqual(['#', '#']);
   });
 });

@@ -99,18 +99,18 @@ export function drawOuterSymbols(entry, drawing, isLowerStaff) {
   const { symbols = [], auxiliaries = [], fingerings } = entry.note;
   const side = entry.voiceSide ?? UP;
   if (fingerings) drawFingerings(entry, entry.voiceSide ?? (isLowerStaff ? DOWN : UP), drawing);
-  const stack = (character, size) =>
+  const stackSymbol = (character, size) =>
     stackGlyphs(drawing, character, entry.x + entry.width / 2, side, size);
   const stackAuxiliaries = (isLower) =>
     auxiliaries
       .filter(({ isBelow = false }) => isBelow === isLower)
-      .forEach(({ alter }) => stack(AUXILIARY_GLYPHS[alter], ORNAMENT_ACCIDENTAL_SIZE));
+      .forEach(({ alter }) => stackSymbol(AUXILIARY_GLYPHS[alter], ORNAMENT_ACCIDENTAL_SIZE));
   const sideIndex = side === UP ? 0 : 1;
   stackAuxiliaries(side === UP);
   for (const name of listSymbolNames(OUTER_SYMBOL_GLYPHS, symbols))
-    stack(OUTER_SYMBOL_GLYPHS[name][sideIndex]);
+    stackSymbol(OUTER_SYMBOL_GLYPHS[name][sideIndex]);
   stackAuxiliaries(side === DOWN);
-  if (symbols.includes('fermata')) stack(FERMATA_GLYPHS[sideIndex]);
+  if (symbols.includes('fermata')) stackSymbol(FERMATA_GLYPHS[sideIndex]);
   for (const name of listSymbolNames(PAUSE_GLYPHS, symbols)) {
     stackGlyphs(drawing, PAUSE_GLYPHS[name], entry.x + entry.width + STAFF_SPACE, UP);
   }

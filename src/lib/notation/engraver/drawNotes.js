@@ -26,7 +26,7 @@ function getBeamSlope(group) {
   return -direction * Math.sign(last - first) * Math.min(rise / width, MAX_BEAM_SLOPE);
 }
 
-function fixBeamSlope(vexBeam, slope) {
+function setBeamSlope(vexBeam, slope) {
   Object.assign(vexBeam.renderOptions, { minSlope: slope, maxSlope: slope, contourSlope: true });
 }
 
@@ -87,7 +87,7 @@ export function drawNotes(bar, drawings) {
     }
   }
   for (const { group, vexBeam } of bar.beams.filter((beam) => !isCrossStaff(beam.group))) {
-    fixBeamSlope(vexBeam, getBeamSlope(group));
+    setBeamSlope(vexBeam, getBeamSlope(group));
     drawElement(vexBeam, drawings[group[0].rowIndex]);
   }
   for (const entry of bar.entries) {
@@ -116,7 +116,7 @@ export function drawCrossStaffBeams(bar, rowYs, drawing) {
       const headY = stem.getExtents().topY + stemDirection * Stem.HEIGHT;
       stem.setExtension((headY - beamY) * stemDirection - Stem.HEIGHT);
     }
-    fixBeamSlope(vexBeam, 0);
+    setBeamSlope(vexBeam, 0);
     vexBeam.renderOptions.contourSlope = false;
     drawElement(vexBeam, drawing);
   }

@@ -67,7 +67,7 @@ function drawMarkings(view, bars, spans, drawings, staffWidth) {
 }
 
 /** Keeps room between two staves for the stems and beam that will join them. */
-function reserveCrossStaffRoom(bars, drawings) {
+function reserveCrossStaffSpace(bars, drawings) {
   for (const { group } of bars
     .flatMap(({ beams }) => beams)
     .filter((beam) => isCrossStaff(beam.group))) {
@@ -118,7 +118,7 @@ export function drawSystem(view, bars, { width, staffSpace, justification, shows
   const spans = listSystemSpans(view, bars);
 
   drawBars(view, bars, drawings);
-  reserveCrossStaffRoom(bars, drawings);
+  reserveCrossStaffSpace(bars, drawings);
   const slurs = listSlurs(view, bars, spans);
   const originYs = drawings.map(() => 0);
   for (const { slur, entries, usesStoredDirections } of slurs.filter(

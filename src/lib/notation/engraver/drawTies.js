@@ -4,7 +4,7 @@ import { drawCurve } from './drawCurve';
 import { DOWN, getPositionY, UP } from './metrics';
 
 const HALF_TIE_LENGTH = 18;
-const SLUR_ROOM = 3;
+const SLUR_CLEARANCE = 3;
 
 /** A tie curves away from the stem. In a chord the upper ties curve up and the lower ones down. */
 function getTieSide({ positions, stemDirection, voiceSide }, headIndex) {
@@ -43,8 +43,8 @@ function drawTie(drawing, from, to, edgeX) {
 
   // A slur on the same note must start outside the tie.
   for (const [entry] of [from, to].filter(Boolean)) {
-    if (side === UP) entry.top = Math.min(entry.top, start[1] - SLUR_ROOM);
-    else entry.bottom = Math.max(entry.bottom, start[1] + SLUR_ROOM);
+    if (side === UP) entry.top = Math.min(entry.top, start[1] - SLUR_CLEARANCE);
+    else entry.bottom = Math.max(entry.bottom, start[1] + SLUR_CLEARANCE);
   }
 }
 

@@ -65,13 +65,13 @@ test('restores the replaced songs on Undo', async () => {
   await waitForStoredItems([{ scoreId: 'avalon' }]);
 });
 
-test('confirms a doubtful match', async () => {
+test('confirms an uncertain match', async () => {
   await matchList('Donah');
   await pressButton('Confirm');
   expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
 });
 
-test('keeps a doubtful line as a placeholder with its own title', async () => {
+test('keeps an uncertain line as a placeholder with its own title', async () => {
   await matchList('1. Donah');
   await pressButton(/Donah/);
   await pressButton(/Keep as placeholder/);

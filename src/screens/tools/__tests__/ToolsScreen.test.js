@@ -6,21 +6,21 @@ import { createFakeMicrophone } from '../../../../testing/fakeAudio';
 import { renderApp } from '../../../../testing/renderApp';
 import * as toolsLayout from '../getToolsLayout';
 
-function press(role, name) {
+function pressByRole(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
 async function openTools(microphoneOptions) {
   const microphone = createFakeMicrophone(microphoneOptions);
   const { adapters } = await renderApp({ adapters: { microphone } });
-  await act(async () => press('tab', 'Tools'));
+  await act(async () => pressByRole('tab', 'Tools'));
   return adapters;
 }
 
 async function startMetronome() {
   const adapters = await openTools();
-  press('radio', 'Metronome');
-  press('button', 'Start');
+  pressByRole('radio', 'Metronome');
+  pressByRole('button', 'Start');
   await waitFor(() => expect(adapters.audio.getPlayingPlayers()).toHaveLength(1));
   return adapters;
 }
@@ -55,7 +55,7 @@ describe('tuner', () => {
   test('measures from a changed A4 reference', async () => {
     const { microphone } = await openTools();
 
-    await act(async () => press('button', 'Increase A4 reference'));
+    await act(async () => pressByRole('button', 'Increase A4 reference'));
     act(() => microphone.sendTone(441));
 
     expect(screen.getByLabelText('0 cents')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe('tuner', () => {
     expect(getToolsLayout).not.toHaveBeenCalled();
 
     // The spy does see a render of the screen.
-    await act(async () => press('radio', 'Metronome'));
+    await act(async () => pressByRole('radio', 'Metronome'));
     expect(getToolsLayout).toHaveBeenCalled();
   });
 
@@ -77,7 +77,7 @@ describe('tuner', () => {
     const { microphone } = await openTools({ permission: 'undetermined' });
     expect(microphone.requestPermission).not.toHaveBeenCalled();
 
-    press('button', 'Start listening');
+    pressByRole('button', 'Start listening');
 
     expect(await screen.findByText('Play a note')).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('tuner', () => {
     const { microphone } = await openTools({ permission: 'denied' });
     expect(screen.getByText('Microphone needed for tuning')).toBeOnTheScreen();
 
-    press('button', 'Open settings');
+    pressByRole('button', 'Open settings');
 
     expect(microphone.openSettings).toHaveBeenCalled();
   });
@@ -113,27 +113,27 @@ describe('tuner', () => {
   test('releases the microphone on another tab', async () => {
     const { microphone } = await openTools();
 
-    await act(async () => press('tab', 'Library'));
+    await act(async () => pressByRole('tab', 'Library'));
 
     expect(microphone.isRecording()).toBe(false);
   });
 
   test('plays the reference tone at the chosen note and octave', async () => {
     await openTools();
-    await act(async () => press('button', 'Play reference tone'));
+    await act(async () => pressByRole('button', 'Play reference tone'));
 
-    await act(async () => press('radio', 'E4'));
-    await act(async () => press('button', 'Decrease octave'));
+    await act(async () => pressByRole('radio', 'E4'));
+    await act(async () => pressByRole('button', 'Decrease octave'));
 
     expect(screen.getByText('E3 · 164.8 Hz')).toBeOnTheScreen();
   });
 
   test('stops the reference tone on another tab', async () => {
     const { audio } = await openTools();
-    press('button', 'Play reference tone');
+    pressByRole('button', 'Play reference tone');
     await waitFor(() => expect(audio.getPlayingPlayers()).toHaveLength(1));
 
-    await act(async () => press('tab', 'Library'));
+    await act(async () => pressByRole('tab', 'Library'));
 
     expect(audio.getPlayers()).toEqual([]);
   });
@@ -142,13 +142,13 @@ describe('tuner', () => {
 describe('metronome', () => {
   test('takes its tempo from taps', async () => {
     await openTools();
-    await act(async () => press('radio', 'Metronome'));
+    await act(async () => pressByRole('radio', 'Metronome'));
     const startMs = Date.now();
     const getTime = jest.spyOn(Date, 'now');
 
     for (const offsetMs of [0, 600, 1200]) {
       getTime.mockReturnValue(startMs + offsetMs);
-      press('button', 'Tap tempo');
+      pressByRole('button', 'Tap tempo');
     }
     getTime.mockRestore();
 
@@ -157,9 +157,9 @@ describe('metronome', () => {
 
   test('is stopped from another tab by the floating control', async () => {
     const { audio } = await startMetronome();
-    await act(async () => press('tab', 'Library'));
+    await act(async () => pressByRole('tab', 'Library'));
 
-    press('button', 'Stop metronome');
+    pressByRole('button', 'Stop metronome');
 
     expect(audio.getPlayers()).toEqual([]);
     expect(screen.queryByRole('button', { name: 'Stop metronome' })).toBeNull();
@@ -167,18 +167,18 @@ describe('metronome', () => {
 
   test('is stopped from Settings by the floating control', async () => {
     const { audio } = await startMetronome();
-    await act(async () => press('button', 'Settings'));
+    await act(async () => pressByRole('button', 'Settings'));
 
-    press('button', 'Stop metronome');
+    pressByRole('button', 'Stop metronome');
 
     expect(audio.getPlayers()).toEqual([]);
   });
 
   test('keeps running when the floating control opens it', async () => {
     const { audio } = await startMetronome();
-    await act(async () => press('tab', 'Library'));
+    await act(async () => pressByRole('tab', 'Library'));
 
-    await act(async () => press('button', 'Open metronome, 120 BPM'));
+    await act(async () => pressByRole('button', 'Open metronome, 120 BPM'));
 
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
     expect(audio.getPlayingPlayers()).toHaveLength(1);
@@ -187,9 +187,9 @@ describe('metronome', () => {
   test('says so when the click cannot start', async () => {
     const { audio } = await openTools();
     audio.loadStatus = { errorMessage: 'Source error' };
-    press('radio', 'Metronome');
+    pressByRole('radio', 'Metronome');
 
-    press('button', 'Start');
+    pressByRole('button', 'Start');
 
     expect(await screen.findByText(/The sound could not start/)).toBeOnTheScreen();
   });

@@ -21,13 +21,13 @@ export function createMetaEvent(type, fields, start = 0) {
   return { type, meta: true, start, ...fields };
 }
 
-function toTrack(events) {
-  const ticks = ({ start }) => Math.round(start * FILE_TICKS_PER_QUARTER);
-  const sortedEvents = [...events].sort((a, b) => ticks(a) - ticks(b));
+function createTrackEvents(events) {
+  const getStartTick = ({ start }) => Math.round(start * FILE_TICKS_PER_QUARTER);
+  const sortedEvents = [...events].sort((a, b) => getStartTick(a) - getStartTick(b));
   return [
     ...sortedEvents.map((event, index) => ({
       ...event,
-      deltaTime: ticks(event) - ticks(sortedEvents[index - 1] ?? { start: 0 }),
+      deltaTime: getStartTick(event) - getStartTick(sortedEvents[index - 1] ?? { start: 0 }),
     })),
     { type: 'endOfTrack', meta: true, deltaTime: 0 },
   ];
@@ -35,7 +35,7 @@ function toTrack(events) {
 
 export function createMidiBytes(tracks, format = 1) {
   const header = { format, numTracks: tracks.length, ticksPerBeat: FILE_TICKS_PER_QUARTER };
-  return Uint8Array.from(writeMidi({ header, tracks: tracks.map(toTrack) }));
+  return Uint8Array.from(writeMidi({ header, tracks: tracks.map(createTrackEvents) }));
 }
 
 export function readTracks(tracks, format) {

@@ -75,7 +75,7 @@ const measureXml = fc
   .map((elements) => elements.join(''));
 
 /** Returns the draft, or null after an ImportError. Any other error fails the test. */
-function readOrRefuse(bytes) {
+function readDraftOrNull(bytes) {
   try {
     return readMusicXml({ fileName: 'fuzz.xml', bytes });
   } catch (error) {
@@ -134,7 +134,7 @@ describe('readMusicXml on generated input', () => {
         edits.forEach(
           ([index, text]) => (pieces[1 + 2 * (index % Math.floor(pieces.length / 2))] = text),
         );
-        engraveDraft(readOrRefuse(strToU8(pieces.join(''))));
+        engraveDraft(readDraftOrNull(strToU8(pieces.join(''))));
       }),
       FUZZ_OPTIONS,
     );
@@ -150,7 +150,7 @@ describe('readMusicXml on generated input', () => {
         (edits) => {
           const corruptedBytes = bytes.slice();
           edits.forEach(([index, byte]) => (corruptedBytes[index] = byte));
-          engraveDraft(readOrRefuse(corruptedBytes));
+          engraveDraft(readDraftOrNull(corruptedBytes));
         },
       ),
       FUZZ_OPTIONS,

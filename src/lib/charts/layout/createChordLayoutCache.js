@@ -7,11 +7,11 @@ import { createChordRun, createNoChordRun } from './chordRun';
  * Returns a function that gives `{ run, label }` for a `chord`, `alternate` or `noChord` token as
  * the view options show it. A song repeats few chords, so each is transposed and set once.
  */
-export function createChordSetter(key, options) {
+export function createChordLayoutCache(key, options) {
   const { displaySemitones: semitones, accidentalPref, showsNashvilleNumbers } = options;
-  const settingsByText = new Map();
+  const layoutsByText = new Map();
 
-  function createSetting({ kind, chord }) {
+  function createLayout({ kind, chord }) {
     if (kind === 'noChord') return { run: createNoChordRun(), label: 'N.C.' };
     const shownChord = showsNashvilleNumbers
       ? convertToNashville(chord, key ?? 'C')
@@ -24,12 +24,12 @@ export function createChordSetter(key, options) {
     };
   }
 
-  return function setChord(token) {
-    let setting = settingsByText.get(token.text);
-    if (!setting) {
-      setting = createSetting(token);
-      settingsByText.set(token.text, setting);
+  return function layoutChord(token) {
+    let layout = layoutsByText.get(token.text);
+    if (!layout) {
+      layout = createLayout(token);
+      layoutsByText.set(token.text, layout);
     }
-    return setting;
+    return layout;
   };
 }

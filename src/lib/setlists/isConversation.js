@@ -1,6 +1,6 @@
 const REPLY = String.raw`(?:ok(?:ay)?|ye[sp]|no|nope|sure|cool|great|nice|perfect|lol|(?:ha){2,}|sounds good|looks good|thanks?(?: you)?|thx|cheers|danke|gracias|merci|forwarded(?: message)?)`;
 const AUDIENCE = '(?:all|everyone|everybody|guys|folks|gang|team|band)';
-const CHATTER_PATTERN = new RegExp(
+const CONVERSATION_PATTERN = new RegExp(
   [
     `^${REPLY}(?:,? ${AUDIENCE})?[.!]*$`,
     String.raw`^(?:hi|hey|hello|morning|evening|ok),? ${AUDIENCE}(?:[,.!]|$)`,
@@ -18,8 +18,8 @@ const QUESTION_PATTERN =
 /**
  * Tells whether a line reads as conversation. Only for a line that matches no score.
  *
- * @example isChatter('See you at 7!') // true
+ * @example isConversation('See you at 7!') // true
  */
-export function isChatter(text) {
-  return CHATTER_PATTERN.test(text) || QUESTION_PATTERN.test(text);
+export function isConversation(text) {
+  return CONVERSATION_PATTERN.test(text) || QUESTION_PATTERN.test(text);
 }
