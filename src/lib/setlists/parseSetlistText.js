@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
 import { ImportError } from '../import/ImportError';
 import { sumValues } from '../numbers';
@@ -8,18 +6,17 @@ import { respellGermanB } from './keyNames';
 import { parseHeading } from './parseHeading';
 import { removeMarkup } from './removeMarkup';
 import { getItemDetails, parseSongDetails, startsWithSongDetail } from './songDetails';
-import { joinCells, parseHeaderRow, readTableRow, stackColumnBlocks } from './tableRows';
+import { convertRowsToLines, findTableDelimiter, parseRows } from './tableLines';
+import { joinCells, parseHeaderRow } from './tableRows';
 import { removeListMarker, splitSongLine } from './titleCandidates';
 
 const MAX_LINE_LENGTH = 1000;
 const MAX_TOTAL_LENGTH = 100 * MAX_SETLIST_ITEM_COUNT;
 const MAX_PREAMBLE_LINE_COUNT = 5;
-const CELL_DELIMITERS = ['\t', ';', ',', '|'];
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
 const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:(?:st|nd|rd|th)? (?!set\b)(?=[^-–—])|-(?=\p{L}))/iu;
-const TOTAL_ROW_PATTERN = /^(?:sub|grand )?total(?: time)?$/i;
 const LIST_NAME_PATTERN = /^set ?list\b|\bset ?list:?$/i;
 
 /** Throws an `ImportError` for more items than a setlist holds. */
@@ -50,66 +47,6 @@ function splitLines(text) {
   return lines
     .filter((line, index) => line !== '' || lines[index - 1] !== '')
     .map((line) => line.slice(0, MAX_LINE_LENGTH));
-}
-
-function parseRows(text, delimiter) {
-  const options = { delimiter, newline: '\n' };
-  const result = Papa.parse(text, options);
-  // A stray quotation mark would swallow the rows below it. Fast mode reads quotes as text.
-  const { data } =
-    result.errors.length > 0 ? Papa.parse(text, { ...options, fastMode: true }) : result;
-  return data.map((cells) => cells.map((cell) => cell.replace(/\s+/g, ' ').trim()));
-}
-
-/** Returns the cell delimiter of a header row, or of a row of set names, among the first lines, or null. */
-function findTableDelimiter(lines) {
-  for (const { text } of lines.slice(0, MAX_PREAMBLE_LINE_COUNT + 1)) {
-    for (const delimiter of CELL_DELIMITERS.filter((character) => text.includes(character))) {
-      const [cells] = parseRows(text, delimiter);
-      const setCount = cells.filter((cell) => parseHeading(cell)?.hasSetLabel).length;
-      if (parseHeaderRow(cells) || (delimiter === '\t' && setCount > 1)) return delimiter;
-    }
-  }
-  return null;
-}
-
-function hasSameColumns(firstKinds, secondKinds) {
-  return String(firstKinds.filter(Boolean)) === String(secondKinds.filter(Boolean));
-}
-
-/**
- * Turns table rows into lines. Below a header row each column has its meaning; without one the
- * cells are joined by tabs, and the library decides which is the title.
- *
- * @example convertRowsToLines([['Band', 'Song'], ['Toto', 'Africa']])[0].text // 'Africa'
- */
-export function convertRowsToLines(rows) {
-  const lines = [];
-  let columnKinds = null;
-  let currentSetName = '';
-  for (const cells of stackColumnBlocks(rows)) {
-    const headerKinds = parseHeaderRow(cells);
-    // Below the header, a row is a header again only when it repeats the columns.
-    if (headerKinds && (!columnKinds || hasSameColumns(headerKinds, columnKinds))) {
-      if (!columnKinds) lines.forEach((line) => Object.assign(line, { isAboveHeader: true }));
-      columnKinds = headerKinds;
-    } else if (!columnKinds) {
-      lines.push({ text: joinCells(cells) });
-    } else {
-      const { text, hasTitle, setName, fields } = readTableRow(cells, columnKinds);
-      if (hasTitle && setName && setName !== currentSetName) {
-        lines.push({ text: setName, isHeading: true });
-        currentSetName = setName;
-      }
-      lines.push({
-        text,
-        fields,
-        isHeadingOnly: !hasTitle,
-        requiresMatch: TOTAL_ROW_PATTERN.test(text),
-      });
-    }
-  }
-  return lines;
 }
 
 /** "1 Blue Moon" has a list number only beside "2 Avalon". Alone it is like "500 Miles High". */
@@ -224,7 +161,7 @@ export function parseSetlistLines(rawLines) {
  */
 export function parseSetlistText(text) {
   const lines = readChatLines(respellGermanB(splitLines(text)));
-  const delimiter = findTableDelimiter(lines);
+  const delimiter = findTableDelimiter(lines.slice(0, MAX_PREAMBLE_LINE_COUNT + 1));
   if (delimiter) {
     const tableText = lines.map((line) => line.text).join('\n');
     return parseSetlistLines(convertRowsToLines(parseRows(tableText, delimiter)));

@@ -1,7 +1,8 @@
 import { DomUtils } from 'htmlparser2';
 
 import { parseHeading } from '../../setlists/parseHeading';
-import { convertRowsToLines, parseSetlistLines } from '../../setlists/parseSetlistText';
+import { parseSetlistLines } from '../../setlists/parseSetlistText';
+import { convertRowsToLines } from '../../setlists/tableLines';
 import { parseHeaderRow } from '../../setlists/tableRows';
 import { listHtmlBlocks } from './listHtmlBlocks';
 import { parseMarkup } from './parseMarkup';

@@ -1,11 +1,7 @@
 import { matchSetlistText } from '../matchSetlistText';
+import { createScores } from './matchFixtures';
 
-const SCORES = ['Avalon', 'Dinah', 'Tiger Rag', 'Whispering', 'Margie', 'B.T.A.'].map((title) => ({
-  id: title,
-  title,
-  composer: '',
-  key: null,
-}));
+const SCORES = createScores(['Avalon', 'Dinah', 'Tiger Rag', 'Whispering', 'Margie', 'B.T.A.']);
 
 function matchLine(line) {
   const results = matchSetlistText(line, SCORES);

@@ -1,0 +1,36 @@
+import { listTitles, matchLine } from './matchFixtures';
+
+describe('spreadsheets', () => {
+  test.each(['\t', ';', ','])('reads columns by their header, delimited by %j', (delimiter) => {
+    const text = '#|Artist|Song|Key|Capo|Singer\n1|Waller|Dinah|Ab|1|Tom'.replaceAll(
+      '|',
+      delimiter,
+    );
+    expect(matchLine(text)).toMatchObject({
+      title: 'Dinah',
+      performanceKey: 'Ab',
+      capoFret: 1,
+      performanceNote: 'Tom',
+    });
+  });
+
+  test('finds the title in a later column without a header', () => {
+    expect(matchLine('1\tWaller\t1919\tF')).toMatchObject({ title: '1919', performanceKey: 'F' });
+  });
+
+  test('drops the remarks above the header and a total below the songs', () => {
+    expect(listTitles('# Exported today\nTitle,Length\nAvalon,3:10\nTotal,3:10')).toEqual([
+      'Avalon',
+    ]);
+  });
+
+  test('turns a set column into headings', () => {
+    expect(listTitles('Set\tTitle\n1\tAvalon\n1\tDinah\n2\t1919')).toEqual([
+      '# Set 1',
+      'Avalon',
+      'Dinah',
+      '# Set 2',
+      '1919',
+    ]);
+  });
+});
