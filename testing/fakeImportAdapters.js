@@ -1,3 +1,4 @@
+import { createEmitter } from '../src/lib/createEmitter';
 import { createPickedFile } from './createMemoryFiles';
 import { LANDSCAPE_JPEG_BYTES } from './sampleImages';
 
@@ -19,18 +20,15 @@ export function createFakeCamera() {
 
 /** `initialFile` starts the app, and `openFile(pickedFile)` arrives while it runs. */
 export function createFakeIncomingFiles(initialFile) {
-  const subscribers = new Set();
+  const { emit, subscribe } = createEmitter();
   const filesByUrl = new Map([[initialFile?.uri, initialFile]]);
   return {
     getInitialUrl: async () => initialFile?.uri ?? null,
     copyFile: async (url) => filesByUrl.get(url),
-    subscribe(onUrl) {
-      subscribers.add(onUrl);
-      return () => subscribers.delete(onUrl);
-    },
+    subscribe,
     openFile(pickedFile) {
       filesByUrl.set(pickedFile.uri, pickedFile);
-      subscribers.forEach((onUrl) => onUrl(pickedFile.uri));
+      emit(pickedFile.uri);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressEnabledButton } from '../../../testing/pressEnabledButton';
+import { pressEnabledButton } from '../../../testing/pressButton';
 import { renderApp } from '../../../testing/renderApp';
 
 const WAIT = { timeout: 20_000 };

@@ -89,15 +89,22 @@ test('shows a failed save and keeps the text', async () => {
   expect(getSource()).toHaveDisplayValue('| C |');
 });
 
-test('keeps no tempo that is out of range, and says why', async () => {
+test('says that a tempo is out of range', async () => {
+  await openNewChart();
+
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '900');
+
+  expect(screen.getByText('Tempo can be 20 to 300.')).toBeOnTheScreen();
+});
+
+test('saves no tempo when it is out of range', async () => {
   const storage = await openNewChart();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Avalon');
 
   fireEvent.changeText(screen.getByLabelText('Tempo'), '90');
   fireEvent.changeText(screen.getByLabelText('Tempo'), '900');
-
-  expect(screen.getByText('Tempo can be 20 to 300.')).toBeOnTheScreen();
   await leaveEditor();
+
   expect(await listScores(storage)).toMatchObject([{ tempoBpm: null }]);
 });
 

@@ -11,7 +11,7 @@ import {
   createPhoto,
 } from '../../../../testing/fakeImportAdapters';
 import { backUpStorage } from '../../../../testing/gigpacks';
-import { pressEnabledButton } from '../../../../testing/pressEnabledButton';
+import { pressEnabledButton } from '../../../../testing/pressButton';
 import { createFakeAdapters, renderApp } from '../../../../testing/renderApp';
 import { scoreTable } from '../../../storage/tables';
 

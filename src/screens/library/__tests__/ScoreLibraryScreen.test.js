@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../testing/pressButton';
 import { renderApp } from '../../../../testing/renderApp';
 import { getScore } from '../../../storage/scores';
 
@@ -10,10 +11,6 @@ const LIBRARY = {
     { title: 'Shenandoah', key: 'D' },
   ],
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openDetails() {
   const rendered = await renderApp({ library: LIBRARY });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { pressButton } from '../../../../testing/pressButton';
 import { renderApp } from '../../../../testing/renderApp';
 import { getSetlist } from '../../../storage/setlists';
 
@@ -17,10 +18,6 @@ const LIBRARY = {
 };
 
 let database;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPasteField(clipboardText) {
   getStringAsync.mockResolvedValue(clipboardText);

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { pressButton } from '../../../../testing/pressButton';
 import { renderApp } from '../../../../testing/renderApp';
 import { getSetlist } from '../../../storage/setlists';
 
@@ -14,10 +15,6 @@ const LIBRARY = {
   ],
   setlists: [{ id: 'friday', name: 'Friday', items: ['Avalon', 'Dinah', 'New Tune'] }],
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSetlist() {
   const rendered = await renderApp({ library: LIBRARY });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
 import { createPickedPdf } from '../../../../testing/createPickedPdf';
-import { pressEnabledButton } from '../../../../testing/pressEnabledButton';
+import { pressEnabledButton } from '../../../../testing/pressButton';
 import { renderApp } from '../../../../testing/renderApp';
 import { scoreTable } from '../../../storage/tables';
 

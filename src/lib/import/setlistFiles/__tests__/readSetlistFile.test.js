@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PDFDocument } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import { gzipSync } from 'fflate';
 import { buildBinary } from 'plist';
 
+import { createBlankPdfBytes } from '../../../../../testing/createPickedPdf';
 import { MAX_SETLIST_ITEM_COUNT, MAX_TEXT_BYTES } from '../../../../constants/limits';
 import { matchSetlistItems } from '../../../setlists/matchSetlistItems';
 import { readSetlistFile } from '../readSetlistFile';
@@ -21,12 +21,6 @@ async function readTitles(content, scores = []) {
   return matchSetlistItems(setlists[0].items, scores).map(({ kind, title }) =>
     kind === 'heading' ? `# ${title}` : title,
   );
-}
-
-async function createPdfBytes() {
-  const pdfDocument = await PDFDocument.create();
-  pdfDocument.addPage();
-  return pdfDocument.save();
 }
 
 function createForScoreXml(elements) {
@@ -89,7 +83,7 @@ describe('.4ss', () => {
   });
 
   test('imports an embedded PDF once for all its items', async () => {
-    const data = Buffer.from(await createPdfBytes()).toString('base64');
+    const data = Buffer.from(await createBlankPdfBytes(1)).toString('base64');
     const xml = createForScoreXml(`<score path="Avalon.pdf" data="${data}"/>`.repeat(2));
     expect(await readFile(xml)).toMatchObject({
       scores: [{ type: 'pdf', title: 'Avalon', pageCount: 1, fileBytes: expect.any(Uint8Array) }],
@@ -119,7 +113,7 @@ describe('.4ss', () => {
   });
 
   test('imports PDF data that a native entry holds', async () => {
-    const bytes = createNativeSetlist([{ Title: 'Avalon', Data: await createPdfBytes() }]);
+    const bytes = createNativeSetlist([{ Title: 'Avalon', Data: await createBlankPdfBytes(1) }]);
     expect((await readFile(bytes)).scores).toMatchObject([{ type: 'pdf', title: 'Avalon' }]);
   });
 
