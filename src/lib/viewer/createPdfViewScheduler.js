@@ -132,8 +132,9 @@ export function createPdfViewScheduler() {
       reconcile();
     },
 
+    /** A view that loads after its timeout recovers, as when the app was in the background. */
     reportLoad(key) {
-      if (findView(key)?.status === 'loading') {
+      if (['loading', 'failed'].includes(findView(key)?.status)) {
         setStatus(key, 'loaded');
       }
     },

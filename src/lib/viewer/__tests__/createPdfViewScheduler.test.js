@@ -75,6 +75,14 @@ test('fails a view that reports nothing for 10 s, and goes on to the next', () =
   expect(scheduler.getViews().map((view) => view.status)).toEqual(['failed', 'loading']);
 });
 
+test('shows a view that loads after its timeout', () => {
+  requestKeys('current');
+  jest.advanceTimersByTime(LOAD_TIMEOUT_MS);
+  scheduler.reportLoad('current');
+  jest.advanceTimersByTime(PAINT_DELAY_MS);
+  expect(isPainted(scheduler.getViews()[0])).toBe(true);
+});
+
 test('mounts a failed view again on a retry', () => {
   requestKeys('current');
   scheduler.reportError('current');
