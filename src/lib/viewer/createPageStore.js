@@ -14,6 +14,19 @@ function getPageCount({ pages, failedPageIndex }) {
   return pages.getPageCount() ?? (failedPageIndex === undefined ? null : failedPageIndex + 1);
 }
 
+/** Returns whether two entries of one page differ only in annotations that are on other pages. */
+function isDrawnAlike(first, second) {
+  const firstPlacements = first?.composedPage?.placedAnnotations;
+  const secondPlacements = second.composedPage?.placedAnnotations;
+  return (
+    Boolean(firstPlacements && secondPlacements) &&
+    first.song.layoutKey === second.song.layoutKey &&
+    first.song.marks.insertions === second.song.marks.insertions &&
+    firstPlacements.length === secondPlacements.length &&
+    firstPlacements.every((placement, index) => placement === secondPlacements[index])
+  );
+}
+
 /**
  * Returns a store that lays out and composes the pages that the viewer keeps rendered.
  * `createSource(score, viewOptions)` returns a page source, as `createPageSource` does.
@@ -88,8 +101,14 @@ export function createPageStore(createSource) {
         other.pageIndex === pageIndex &&
         isSameVersion(other.song, song),
     );
-    if (isStillRequested && !isLoaded(request)) {
-      publish(song, source, [[getPageKey(song, pageIndex), entry]]);
+    if (!isStillRequested || isLoaded(request)) return;
+    const key = getPageKey(song, pageIndex);
+    const oldEntry = snapshot.entries.get(key);
+    if (!request.isVisible && isDrawnAlike(oldEntry, entry)) {
+      // Otherwise each stroke would render the viewer again for every hidden page of its song.
+      oldEntry.song = song;
+    } else {
+      publish(song, source, [[key, entry]]);
     }
   }
 

@@ -1,3 +1,4 @@
+import { drawStroke } from '../../../../testing/markFixtures';
 import { EMPTY_MARKS } from '../../annotations/marks';
 import { createPageStore } from '../createPageStore';
 
@@ -66,6 +67,20 @@ test('does not lay the song out again when only its marks change', async () => {
   await loadPages(SONG, 0);
   await loadPages({ ...SONG, marks: { ...EMPTY_MARKS } }, 0);
   expect(createSource).toHaveBeenCalledTimes(1);
+});
+
+test('reports no change of a hidden page after a stroke on another page', async () => {
+  await loadPages(SONG, 0, 1, 2);
+  const listener = jest.fn();
+  store.subscribe(listener);
+  await loadPages({ ...SONG, marks: await drawStroke([[100, 100]]) }, 0, 1, 2);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('updates a hidden page whose own marks change', async () => {
+  await loadPages(SONG, 1, 0);
+  await loadPages({ ...SONG, marks: await drawStroke([[100, 100]]) }, 1, 0);
+  expect(store.getSnapshot().entries.get('song:0').composedPage.shapes).toHaveLength(1);
 });
 
 test('counts the pages of a long song in the background', async () => {
