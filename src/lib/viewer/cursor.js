@@ -56,6 +56,32 @@ export function startRequest(cursor, entry, { songCount, scrollOffset }) {
 }
 
 /**
+ * Returns `cursor` for a set that now has `songCount` songs, since the viewer can add a song to the
+ * end of the set and undo that. It is the same object when it still fits.
+ *
+ * @example fitCursor(createCursor(5, 0), 5).position.songIndex // 4
+ */
+export function fitCursor(cursor, songCount) {
+  const { position, request } = cursor;
+  const lastPosition = createPosition(songCount - 1);
+  if (!request) {
+    return position.songIndex < songCount ? cursor : moveCursor(cursor, lastPosition);
+  }
+  if (position.songIndex === songCount) {
+    return cursor;
+  }
+  const { returnPosition } = request;
+  return {
+    ...cursor,
+    position: { ...position, songIndex: songCount },
+    request: {
+      ...request,
+      returnPosition: returnPosition.songIndex < songCount ? returnPosition : lastPosition,
+    },
+  };
+}
+
+/**
  * Returns the indexes of the songs that one or two turns can reach, whose content must be loaded.
  *
  * @example listNearSongIndexes(createCursor(4)) // [4, 5, 3, 6]

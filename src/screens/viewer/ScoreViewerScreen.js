@@ -58,8 +58,6 @@ function SetPerformance({ setlistId, itemId, pageIndex, onBack }) {
   );
   return (
     <PerformanceView
-      // Positions are indexes, so a set that another screen has changed starts again.
-      key={entries.length}
       setlist={setlist}
       entries={entries}
       startIndex={startIndex}

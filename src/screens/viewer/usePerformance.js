@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useSettings } from '../../contexts/SettingsContext';
 import {
   createCursor,
+  fitCursor,
   listNearSongIndexes,
   moveCursor,
   startRequest,
@@ -28,8 +29,10 @@ import { useViewTransform } from './useViewTransform';
  */
 export function usePerformance({ setEntries, startIndex, startPageIndex, viewport, bottomInset }) {
   const { settings } = useSettings();
-  const [cursor, setCursor] = useState(() => createCursor(startIndex, startPageIndex));
+  const [storedCursor, setCursor] = useState(() => createCursor(startIndex, startPageIndex));
   const songCount = setEntries.length;
+  const cursor = fitCursor(storedCursor, songCount);
+  if (cursor !== storedCursor) setCursor(cursor);
   const requestEntry = cursor.request?.entry;
   const entries = useMemo(
     () => (requestEntry ? [...setEntries, requestEntry] : setEntries),

@@ -1,4 +1,4 @@
-import { createCursor, moveCursor, startRequest } from '../cursor';
+import { createCursor, fitCursor, moveCursor, startRequest } from '../cursor';
 import { createPosition } from '../positions';
 
 const REQUEST_OPTIONS = { songCount: 5, scrollOffset: 240 };
@@ -24,4 +24,12 @@ test('a turn inside the requested song keeps the request', () => {
 test('a second request returns to the set and not to the first request', () => {
   const { request } = startRequest(requestCursor, { key: 'second' }, REQUEST_OPTIONS);
   expect(request.returnPosition).toEqual(createPosition(2, 3));
+});
+
+test('a request stays after the last song when the set grows', () => {
+  expect(fitCursor(requestCursor, 6).position.songIndex).toBe(6);
+});
+
+test('removing the shown song from the end of the set shows the one before', () => {
+  expect(fitCursor(createCursor(5, 1), 5).position).toEqual(createPosition(4));
 });
