@@ -4,6 +4,8 @@
  */
 
 const MAX_ZOOM = 4;
+// A smaller zoom is hard to see, yet it would stop swipes and spend a pedal press on a scroll.
+const MIN_SETTLED_ZOOM = 1.1;
 // A turn scrolls by this fraction of the viewport, so the last system read stays in sight.
 const TURN_SCROLL_FRACTION = 0.85;
 // A remainder of fewer points is only margin, and is not worth a press of the pedal.
@@ -47,6 +49,16 @@ export function zoomTransform(transform, factor, focalPoint) {
     x: focalPoint.x - (focalPoint.x - transform.x) * ratio,
     y: focalPoint.y - (focalPoint.y - transform.y) * ratio,
   };
+}
+
+/**
+ * Returns the transform that a finished pinch leaves: unzoomed when it is nearly so.
+ *
+ * @example settlePinch({ zoom: 1.04, x: 0, y: 0 }, { x: 0, y: 0 }).zoom // 1
+ */
+export function settlePinch(transform, focalPoint) {
+  'worklet';
+  return transform.zoom < MIN_SETTLED_ZOOM ? zoomTransform(transform, 0, focalPoint) : transform;
 }
 
 /**

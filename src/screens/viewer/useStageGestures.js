@@ -5,7 +5,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { getSwipeDirection } from '../../lib/viewer/turnInput';
-import { clampTransform, getOffsetLimits, zoomTransform } from '../../lib/viewer/viewTransform';
+import {
+  clampTransform,
+  getOffsetLimits,
+  settlePinch,
+  zoomTransform,
+} from '../../lib/viewer/viewTransform';
 
 // A hurried hand slides and lingers, and it must still count as a tap.
 const MAX_TAP_DISTANCE = 16;
@@ -47,7 +52,11 @@ export function useStageGestures({ values, isAnnotating, onTap, onSwipe, onZoomE
         .onChange(({ scaleChange, focalX, focalY }) => {
           moveTo(values, zoomTransform(values.read(), scaleChange, { x: focalX, y: focalY }));
         })
-        .onEnd(() => scheduleOnRN(reportZoomEnd, values.zoom.get())),
+        .onEnd(({ focalX, focalY }) => {
+          const transform = settlePinch(values.read(), { x: focalX, y: focalY });
+          moveTo(values, transform);
+          scheduleOnRN(reportZoomEnd, transform.zoom);
+        }),
       Gesture.Pan()
         .minPointers(2)
         .averageTouches(true)
