@@ -8,8 +8,9 @@ import { useBackingTrack } from './useBackingTrack';
 /**
  * Ties the audio to the song in the viewer; `score` is null while none is shown. Its track is
  * loaded, and stops when the song changes or the viewer is left. A running click follows its tempo.
+ * `songKey` tells apart two songs of a set that have the same score.
  */
-export function useSongPlayback(score) {
+export function useSongPlayback(score, songKey) {
   const { trackPlayer } = usePlayback();
   const isFocused = useIsFocused();
   const track = useBackingTrack(score?.id).data;
@@ -23,5 +24,5 @@ export function useSongPlayback(score) {
     if (!trackId || !isFocused) return undefined;
     openTrack();
     return trackPlayer.close;
-  }, [trackPlayer, trackId, isFocused]);
+  }, [trackPlayer, trackId, songKey, isFocused]);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +36,7 @@ function getPositionText({ song, position, songCount, pageRange, isRequest }) {
 export function PerformanceView({ setlist, entries, startIndex, startPageIndex }) {
   const styles = useStyles(createStyles);
   const { settings } = useSettings();
+  const isFocused = useIsFocused();
   const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
   const frame = useViewerFrame(setlist !== null);
   const { scheduler, isLeaving, runWhenSettled } = usePdfScheduler();
@@ -46,8 +48,9 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
     bottomInset: overlays.isAnnotating ? TOOLBAR_CLEARANCE : 0,
   });
   const { song, songs, positionInSet } = performance;
-  const { isAnnotating, areControlsShown, sheetName } = overlays;
-  const isAutoScrolling = overlays.autoScrollSongKey === song.key && settings.viewMode === 'scroll';
+  const { isAnnotating, areControlsShown, sheetName, autoScrollSongKey } = overlays;
+  const isAutoScrolling = autoScrollSongKey === song.key && settings.viewMode === 'scroll';
+  if (autoScrollSongKey && !isAutoScrolling) setOverlays({ ...overlays, autoScrollSongKey: null });
 
   const markup = useMarkup({
     score: song.score ?? undefined,
@@ -59,9 +62,11 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
   const actions = useViewerActions({ performance, markup, overlays, setOverlays, runWhenSettled });
 
   usePedal(actions.turnPage, sheetName === null && !markup.isSheetOpen && !isLeaving);
+  // On Android a page-turning swipe that starts at the edge of the screen is the back gesture.
+  useBackButton(actions.confirmLeavingSet, setlist !== null && isFocused && !isLeaving);
   useBackButton(actions.stopAnnotating, isAnnotating);
   // The backing track is queried after the song is on screen.
-  useSongPlayback(useDeferredValue(song.score));
+  useSongPlayback(useDeferredValue(song.score), useDeferredValue(song.key));
   useOpenedRecord(song.score?.id);
   useResumeRecord(
     setlist && {

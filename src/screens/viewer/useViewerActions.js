@@ -26,7 +26,7 @@ export const INITIAL_OVERLAYS = {
 export function useViewerActions({ performance, markup, overlays, setOverlays, runWhenSettled }) {
   const navigation = useNavigation();
   const database = useDatabase();
-  const { runAction, showMessage } = useFeedback();
+  const { runAction, showMessage, requestConfirmation } = useFeedback();
   const { song, moves, forgetChanges } = performance;
 
   const updateOverlays = (changes) => setOverlays((current) => ({ ...current, ...changes }));
@@ -50,6 +50,14 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
 
   return useStableCallbacks({
     goBack: () => navigation.goBack(),
+    async confirmLeavingSet() {
+      const isConfirmed = await requestConfirmation({
+        title: 'Leave the set?',
+        confirmLabel: 'Leave',
+        cancelLabel: 'Keep playing',
+      });
+      if (isConfirmed) navigation.goBack();
+    },
     toggleControls,
     turnPage: hideControlsBefore(moves.turnPage),
     goToSong: hideControlsBefore(moves.goToSong),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -9,6 +10,7 @@ import {
   pressControl,
   waitForPage,
 } from '../../../../testing/renderViewer';
+import { saveSettings } from '../../../services/settings';
 import { scoreTable, setlistItemTable } from '../../../storage/tables';
 
 const AVALON = { title: 'Avalon', key: 'C', source: '| C | G7 |' };
@@ -16,6 +18,11 @@ const SONATA = { title: 'Sonata', key: 'C', pageCount: 3 };
 
 function fireGesture(testId, event) {
   return act(async () => fireGestureHandler(getByGestureTestId(testId), [event]));
+}
+
+function pinchTo(scale) {
+  const events = [{ scale: 1 }, { scale: 1 }, { scale }, { scale }];
+  return act(async () => fireGestureHandler(getByGestureTestId('stage-pinch'), events));
 }
 
 describe('touch', () => {
@@ -29,10 +36,16 @@ describe('touch', () => {
   test('a pinch mounts a sharper view of the shown page', async () => {
     const { adapters } = await performSet({ scores: [{ ...SONATA, pageCount: 1 }] });
     await waitForPage('Sonata, page 1');
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('stage-pinch'), [{}, { scale: 1 }, { scale: 2 }, {}]),
-    );
+    await pinchTo(2);
     await waitFor(() => expect(adapters.pdf.mountedPageIndexes).toEqual([0, 0]));
+  });
+
+  test('a swipe still turns after a slight pinch', async () => {
+    await performSet({ scores: [SONATA] });
+    await waitForPage('Sonata, page 1');
+    await pinchTo(1.04);
+    await fireGesture('stage-drag', { translationX: -150, translationY: 0 });
+    await waitForPage('Sonata, page 2');
   });
 });
 
@@ -94,6 +107,53 @@ test('the song list jumps to any song', async () => {
   await pressButton('Song list');
   await pressButton('5. Five');
   await waitForPage('Five, page 1');
+});
+
+test('adding a song to the set that is playing keeps the position', async () => {
+  const { pressKey } = await performSet({ scores: [AVALON, SONATA] });
+  await waitForPage('Avalon, page 1');
+  await pressKey('PageDown');
+  await waitForPage('Sonata, page 1');
+  await pressControl('Song menu');
+  await pressButton('Add to setlist');
+  await pressButton(/^Friday/);
+  await screen.findByText('2/3');
+});
+
+test('auto-scroll stays stopped on a return to its song', async () => {
+  await saveSettings({ viewMode: 'scroll' });
+  await performSet({ scores: [SONATA, AVALON] });
+  await pressControl('Auto-scroll');
+  await pressButton('Next song');
+  await waitForPage('Avalon, page 1');
+  await pressButton('Previous song');
+  await pressButton('Show controls');
+  expect(await screen.findByRole('button', { name: 'Auto-scroll' })).toBeOnTheScreen();
+});
+
+describe("Android's back gesture in a set", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function swipeBack() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await performSet({ scores: [AVALON] });
+    await waitForPage('Avalon, page 1');
+    const [, latestListener] = addListener.mock.lastCall;
+    await act(async () => latestListener());
+  }
+
+  test('asks before leaving', async () => {
+    await swipeBack();
+    await pressButton('Keep playing');
+    await waitForPage('Avalon, page 1');
+  });
+
+  test('leaves when that is confirmed', async () => {
+    await swipeBack();
+    await pressButton('Leave');
+    await waitFor(() => expect(screen.queryByTestId('viewer')).toBeNull());
+  });
 });
 
 describe('leaving while a PDF view is still drawing, where that can crash', () => {
