@@ -24,7 +24,11 @@ async function countTaps(page, task) {
 }
 
 async function searchLibrary(page, title) {
-  await page.getByRole('searchbox').click();
+  const field = page.getByRole('searchbox');
+  const previousQuery = await field.inputValue();
+  await field.click();
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await expect(field).toHaveJSProperty('selectionEnd', previousQuery.length);
   await page.keyboard.type(title);
   await expect(
     page.getByTestId('score-row').first().getByText(title, { exact: true }),

@@ -14,6 +14,7 @@ export function SearchField({ style, ...props }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
   const [isNarrow, setIsNarrow] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={style}
@@ -34,8 +35,11 @@ export function SearchField({ style, ...props }) {
         right={props.value ? undefined : () => null}
         autoCapitalize="none"
         autoCorrect={false}
-        // The next search replaces the last one without a tap on Clear.
-        selectTextOnFocus
+        // The next search replaces the last one without a tap on Clear. It is off while focused,
+        // because Android also selects at the next layout, which would take the first letter typed.
+        selectTextOnFocus={Boolean(props.value) && !isFocused}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.field}
         inputStyle={styles.input}
