@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 /** A crop box holds its edges as fractions of the page. */
 export const WHOLE_PAGE_BOX = { left: 0, top: 0, right: 1, bottom: 1 };
 
@@ -5,18 +7,18 @@ export const WHOLE_PAGE_BOX = { left: 0, top: 0, right: 1, bottom: 1 };
 const MIN_CROP_SIZE = 0.2;
 
 /**
- * Returns `box` with `edge` at `value`, kept inside the page and away from the opposite edge.
+ * Returns `box` with `edge` at `value`, kept inside the page and `minSize` from the opposite edge.
  *
  * @example moveCropEdge(WHOLE_PAGE_BOX, 'left', 0.95).left // 0.8
  */
-export function moveCropEdge(box, edge, value) {
+export function moveCropEdge(box, edge, value, minSize = MIN_CROP_SIZE) {
   const [min, max] = {
-    left: [0, box.right - MIN_CROP_SIZE],
-    top: [0, box.bottom - MIN_CROP_SIZE],
-    right: [box.left + MIN_CROP_SIZE, 1],
-    bottom: [box.top + MIN_CROP_SIZE, 1],
+    left: [0, box.right - minSize],
+    top: [0, box.bottom - minSize],
+    right: [box.left + minSize, 1],
+    bottom: [box.top + minSize, 1],
   }[edge];
-  return { ...box, [edge]: Math.max(0, Math.min(1, Math.max(min, Math.min(max, value)))) };
+  return { ...box, [edge]: clamp(clamp(value, min, max), 0, 1) };
 }
 
 /**

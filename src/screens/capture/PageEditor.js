@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FULL_BOX } from '../../lib/import/images/imageEdits';
+import { WHOLE_PAGE_BOX } from '../../lib/viewer/cropBoxes';
 import { CropOverlay, HANDLE_OVERHANG } from './CropOverlay';
 import { fitPageSize, PageImage } from './PageImage';
 
@@ -18,7 +18,7 @@ export function PageEditor({ page, onCrop }) {
     <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       <View style={styles.frame}>
         <PageImage page={page} size={size} />
-        <CropOverlay box={page.cropBox ?? FULL_BOX} size={size} onChange={onCrop} />
+        <CropOverlay box={page.cropBox ?? WHOLE_PAGE_BOX} size={size} onChange={onCrop} />
       </View>
     </View>
   );

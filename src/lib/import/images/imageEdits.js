@@ -1,8 +1,6 @@
-import { clamp } from '../../numbers';
+import { moveCropEdge, WHOLE_PAGE_BOX } from '../../viewer/cropBoxes';
 
-/** A box is `{ left, top, right, bottom }`, as fractions of the rotated image. */
-export const FULL_BOX = { left: 0, top: 0, right: 1, bottom: 1 };
-
+// Crop boxes here are fractions of the rotated image.
 const MIN_BOX_FRACTION = 0.1;
 const PNG_COLOR_TYPE_INDEX = 25;
 const PNG_ALPHA_FLAG = 4;
@@ -34,20 +32,11 @@ export function rotatePage({ rotationDegrees, cropBox }) {
  * Moves the corner where `xEdge` and `yEdge` meet. The box stays inside the image and keeps a
  * minimum size.
  *
- * @example moveCorner(FULL_BOX, { xEdge: 'left', yEdge: 'top' }, { x: 0.2, y: -1 }).left // 0.2
+ * @example moveCorner(WHOLE_PAGE_BOX, { xEdge: 'left', yEdge: 'top' }, { x: 0.2, y: -1 }).left // 0.2
  */
 export function moveCorner(box, { xEdge, yEdge }, offset) {
-  const ranges = {
-    left: [0, box.right - MIN_BOX_FRACTION],
-    top: [0, box.bottom - MIN_BOX_FRACTION],
-    right: [box.left + MIN_BOX_FRACTION, 1],
-    bottom: [box.top + MIN_BOX_FRACTION, 1],
-  };
-  return {
-    ...box,
-    [xEdge]: clamp(box[xEdge] + offset.x, ...ranges[xEdge]),
-    [yEdge]: clamp(box[yEdge] + offset.y, ...ranges[yEdge]),
-  };
+  const movedBox = moveCropEdge(box, xEdge, box[xEdge] + offset.x, MIN_BOX_FRACTION);
+  return moveCropEdge(movedBox, yEdge, box[yEdge] + offset.y, MIN_BOX_FRACTION);
 }
 
 /**
@@ -57,7 +46,7 @@ export function moveCorner(box, { xEdge, yEdge }, offset) {
  * @example planImageEdit({ width: 80, height: 40 }, { maxSidePixels: 20 }).outputSize // { width: 20, height: 10 }
  */
 export function planImageEdit({ width, height }, { cropBox, maxSidePixels }) {
-  const box = cropBox ?? FULL_BOX;
+  const box = cropBox ?? WHOLE_PAGE_BOX;
   const originX = Math.floor(box.left * width);
   const originY = Math.floor(box.top * height);
   const crop = {

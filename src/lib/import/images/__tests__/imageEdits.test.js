@@ -1,5 +1,6 @@
 import { LANDSCAPE_JPEG_BYTES, PORTRAIT_PNG_BYTES } from '../../../../../testing/sampleImages';
-import { chooseImageFormat, FULL_BOX, moveCorner, planImageEdit, rotatePage } from '../imageEdits';
+import { WHOLE_PAGE_BOX } from '../../../viewer/cropBoxes';
+import { chooseImageFormat, moveCorner, planImageEdit, rotatePage } from '../imageEdits';
 
 const TOP_LEFT_CORNER = { xEdge: 'left', yEdge: 'top' };
 
@@ -12,11 +13,11 @@ test('moves a crop of the top left quarter to the top right with a clockwise tur
 });
 
 test('keeps a corner inside the image', () => {
-  expect(moveCorner(FULL_BOX, TOP_LEFT_CORNER, { x: -1, y: -1 })).toEqual(FULL_BOX);
+  expect(moveCorner(WHOLE_PAGE_BOX, TOP_LEFT_CORNER, { x: -1, y: -1 })).toEqual(WHOLE_PAGE_BOX);
 });
 
 test('keeps a corner from crossing the opposite one', () => {
-  expect(moveCorner(FULL_BOX, TOP_LEFT_CORNER, { x: 2, y: 2 })).toMatchObject({
+  expect(moveCorner(WHOLE_PAGE_BOX, TOP_LEFT_CORNER, { x: 2, y: 2 })).toMatchObject({
     left: 0.9,
     top: 0.9,
   });
