@@ -79,7 +79,7 @@ test('several selected scores get a new category', async ({ page }) => {
   await pressButton(page, 'New category');
   await page.getByLabel('Name').fill('Busking');
   await pressButton(page, 'Save');
-  await expect(page.getByRole('checkbox', { name: 'Busking' })).toBeChecked();
+  await expect(page.getByRole('dialog').getByRole('checkbox', { name: 'Busking' })).toBeChecked();
   await pressButton(page.getByRole('dialog'), 'Done');
   await pressButton(page, 'Category');
   await page.getByRole('dialog').getByText('Busking').click();
