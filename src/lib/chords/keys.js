@@ -1,4 +1,5 @@
 import {
+  formatAccidentals,
   getModulo,
   getNoteFifths,
   getNoteFromFifths,
@@ -129,5 +130,5 @@ export function resolveCalledKey(songKey, calledKey) {
  * @example formatKey('Bbm') // 'B♭m'
  */
 export function formatKey(key) {
-  return key.replace('b', '♭').replace('#', '♯');
+  return formatAccidentals(key);
 }

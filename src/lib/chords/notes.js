@@ -66,3 +66,12 @@ export function transposeNote(note, semitones, lowestFifths) {
 export function normalizeAccidentals(text) {
   return text.replace(/♭/g, 'b').replace(/♯/g, '#');
 }
+
+/**
+ * Replaces the letters b and # with the signs ♭ and ♯.
+ *
+ * @example formatAccidentals('Bb7#9') // 'B♭7♯9'
+ */
+export function formatAccidentals(text) {
+  return text.replace(/b/g, '♭').replace(/#/g, '♯');
+}

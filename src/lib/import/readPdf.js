@@ -3,6 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { MAX_PDF_BYTES } from '../../constants/limits';
 import { getVisibleBox } from '../pdf/getVisibleBox';
 import { getTitleFromFileName } from '../text/fileNames';
+import { getRotatedSize } from './images/imageEdits';
 import { assertByteLimit, ImportError } from './ImportError';
 
 // Some writers pad the file after the end marker.
@@ -24,8 +25,8 @@ export async function loadPdfDocument(bytes) {
 }
 
 function getDisplayedSize(page) {
-  const { width, height, rotationDegrees } = getVisibleBox(page);
-  return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
+  const box = getVisibleBox(page);
+  return getRotatedSize(box, box.rotationDegrees);
 }
 
 function readPageSizes(pdfDocument) {

@@ -1,12 +1,12 @@
 import { measureText } from '../glyphs/measureText';
-import { wrapText } from './engraver/stackText';
+import { wrapParagraphs } from './engraver/stackText';
 
 const TITLE_SIZE = 32;
 const CREDIT_SIZE = 15;
 const LINE_SPACING = 1.25;
 
 function layoutLines(text, { x, top, maxWidth, size, font, align }) {
-  const lines = wrapText(text, font, size, maxWidth);
+  const lines = wrapParagraphs(text, font, size, maxWidth);
   const width = Math.max(0, ...lines.map((line) => measureText(line, font, size)));
   const fittedSize = size * Math.min(1, maxWidth / width);
   const shapes = lines.map((line, index) => {

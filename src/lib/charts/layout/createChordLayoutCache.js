@@ -1,11 +1,12 @@
 import { convertToNashville } from '../../chords/nashvilleNumbers';
+import { formatAccidentals } from '../../chords/notes';
 import { formatChord } from '../../chords/parseChord';
 import { transposeChord } from '../../chords/transposeChordSymbol';
 import { createChordRun, createNoChordRun } from './chordRun';
 
 /**
  * Returns a function that gives `{ run, label }` for a `chord`, `alternate` or `noChord` token as
- * the view options show it. A song repeats few chords, so each is transposed and set once.
+ * the view options show it. A song repeats few chords, so each is transposed and laid out once.
  */
 export function createChordLayoutCache(key, options) {
   const { displaySemitones: semitones, accidentalPref, showsNashvilleNumbers } = options;
@@ -17,7 +18,7 @@ export function createChordLayoutCache(key, options) {
       ? convertToNashville(chord, key ?? 'C')
       : transposeChord(chord, { key, semitones, accidentalPref });
     const isParenthesized = kind === 'alternate';
-    const symbol = formatChord(shownChord).replace(/b/g, '♭').replace(/#/g, '♯');
+    const symbol = formatAccidentals(formatChord(shownChord));
     return {
       run: createChordRun(shownChord, { isParenthesized }),
       label: isParenthesized ? `(${symbol})` : symbol,

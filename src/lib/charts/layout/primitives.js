@@ -1,5 +1,6 @@
 import { getGlyph } from '../../glyphs/getGlyph';
 import { measureText } from '../../glyphs/measureText';
+import { wrapWords } from '../../glyphs/wrapWords';
 import { SYMBOLS } from './symbols';
 
 const WAVE_SIZE = 56;
@@ -55,16 +56,8 @@ export function splitLongWord(word, { font, size, maxWidth }) {
 
 /** Wraps `text` at spaces into lines no wider than `style.maxWidth`. */
 export function wrapText(text, style) {
-  const lines = [];
-  for (const word of text.split(/\s+/).flatMap((longWord) => splitLongWord(longWord, style))) {
-    const joinedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && measureText(joinedLine, style.font, style.size) <= style.maxWidth) {
-      lines[lines.length - 1] = joinedLine;
-    } else {
-      lines.push(word);
-    }
-  }
-  return lines;
+  const words = text.split(/\s+/).flatMap((word) => splitLongWord(word, style));
+  return wrapWords(words, style);
 }
 
 /** Returns `size`, reduced if `text` would be wider than `maxWidth`. */

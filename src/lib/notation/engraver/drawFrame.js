@@ -3,7 +3,7 @@ import { measureText } from '../../glyphs/measureText';
 import { measureGlyphs } from './Drawing';
 import { GLYPHS } from './glyphs';
 import { STAFF_HEIGHT, STAFF_LINE_THICKNESS, STAFF_SPACE } from './metrics';
-import { wrapText } from './stackText';
+import { wrapParagraphs } from './stackText';
 
 const THIN = 1.6;
 const THICK = 5;
@@ -132,7 +132,7 @@ function layoutPartName(view, part, isFirstSystem) {
     part.abbreviation?.length <= MAX_ABBREVIATION_LENGTH ? part.abbreviation : '';
   const shownName = isFirstSystem ? part.name : abbreviation;
   const name = view.parts.length > 1 ? shownName : '';
-  const lines = wrapText(name, 'regular', PART_NAME_SIZE, MAX_PART_NAME_WIDTH).slice(0, 3);
+  const lines = wrapParagraphs(name, 'regular', PART_NAME_SIZE, MAX_PART_NAME_WIDTH).slice(0, 3);
   const width = Math.max(0, ...lines.map((line) => measureText(line, 'regular', PART_NAME_SIZE)));
   const size = PART_NAME_SIZE * Math.min(1, MAX_PART_NAME_WIDTH / width);
   return { lines, size, width: Math.min(width, MAX_PART_NAME_WIDTH) };

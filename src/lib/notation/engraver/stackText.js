@@ -1,4 +1,5 @@
 import { measureText } from '../../glyphs/measureText';
+import { wrapWords } from '../../glyphs/wrapWords';
 import { TEXT_ASCENT, TEXT_DESCENT } from './Drawing';
 import { UP } from './metrics';
 
@@ -6,17 +7,12 @@ const TEXT_GAP = 6;
 const SIDE_MARGIN = 4;
 
 /** Breaks text at its newlines, and at spaces wherever a line would exceed `maxWidth`. */
-export function wrapText(text, font, size, maxWidth) {
-  return text.split('\n').flatMap((paragraph) => {
-    const lines = [];
-    for (const word of paragraph.split(' ').filter(Boolean)) {
-      const joinedLine = `${lines.at(-1)} ${word}`;
-      if (lines.length > 0 && measureText(joinedLine, font, size) <= maxWidth)
-        lines[lines.length - 1] = joinedLine;
-      else lines.push(word);
-    }
-    return lines;
-  });
+export function wrapParagraphs(text, font, size, maxWidth) {
+  return text
+    .split('\n')
+    .flatMap((paragraph) =>
+      wrapWords(paragraph.split(' ').filter(Boolean), { font, size, maxWidth }),
+    );
 }
 
 /** Returns the baseline at which a box of this ascent and descent clears the ink on `side`. */
@@ -27,7 +23,7 @@ export function findBaseline(drawing, side, { left, right, ascent, descent }) {
 
 /** Draws text outside the ink on `side`, from `x` or as far left as it takes to end by `maxX`. */
 export function stackText(drawing, text, { x, maxX, side, size, font }) {
-  const lines = wrapText(text, font, size, maxX);
+  const lines = wrapParagraphs(text, font, size, maxX);
   const widestLine = Math.max(0, ...lines.map((line) => measureText(line, font, size)));
   const fittedSize = Math.min(size, (size * maxX) / widestLine);
   const width = Math.min(widestLine, maxX);

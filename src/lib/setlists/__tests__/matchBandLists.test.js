@@ -1,13 +1,7 @@
 import { matchSetlistText } from '../matchSetlistText';
-import { createScores } from './matchFixtures';
+import { createScores, matchLine } from './matchFixtures';
 
 const SCORES = createScores(['Avalon', 'Dinah', 'Tiger Rag', 'Whispering', 'Margie', 'B.T.A.']);
-
-function matchLine(line) {
-  const results = matchSetlistText(line, SCORES);
-  expect(results).toHaveLength(1);
-  return results[0];
-}
 
 function listValues(text, field) {
   return matchSetlistText(text, SCORES).map((result) => result[field]);
@@ -32,13 +26,16 @@ describe('details', () => {
     ['Dinah\nKey: Eb', 'Eb'],
     ['1. Dinah\n   Eb, Sam sings', 'Eb'],
   ])('reads the key of %j', (line, performanceKey) => {
-    expect(matchLine(line)).toMatchObject({ confidence: 'high', performanceKey });
+    expect(matchLine(line, SCORES)).toMatchObject({ confidence: 'high', performanceKey });
   });
 
   test.each(['(cp 2)', '(2nd fret capo)', '- capo two', 'capo #2', '(Kapo 2. Bund)', '\n(капо 2)'])(
     'reads %j as capo 2',
     (text) => {
-      expect(matchLine(`Dinah ${text}`)).toMatchObject({ capoFret: 2, performanceNote: null });
+      expect(matchLine(`Dinah ${text}`, SCORES)).toMatchObject({
+        capoFret: 2,
+        performanceNote: null,
+      });
     },
   );
 
@@ -47,7 +44,7 @@ describe('details', () => {
   });
 
   test('does not take capo shapes for the key', () => {
-    expect(matchLine('Dinah (Em shapes, capo 2)').performanceKey).toBeNull();
+    expect(matchLine('Dinah (Em shapes, capo 2)', SCORES).performanceKey).toBeNull();
   });
 
   test.each([
@@ -59,11 +56,11 @@ describe('details', () => {
     ['Waller "Dinah"', 'Waller'],
     ['Dinah - straight into Avalon', 'straight into Avalon'],
   ])('keeps the note of %s', (line, performanceNote) => {
-    expect(matchLine(line)).toMatchObject({ title: 'Dinah', performanceNote });
+    expect(matchLine(line, SCORES)).toMatchObject({ title: 'Dinah', performanceNote });
   });
 
   test('leaves no "in" on a placeholder whose key is removed', () => {
-    expect(matchLine('New Tune in Bb').title).toBe('New Tune');
+    expect(matchLine('New Tune in Bb', SCORES).title).toBe('New Tune');
   });
 });
 
@@ -76,13 +73,13 @@ test.each([
   '一、Dinah',
   '01_Dinah.pdf',
 ])('reads %s as the title alone', (line) => {
-  expect(matchLine(line)).toMatchObject({ title: 'Dinah', performanceNote: null });
+  expect(matchLine(line, SCORES)).toMatchObject({ title: 'Dinah', performanceNote: null });
 });
 
 test.each(['8pm Set 1', '(break)', '1ère partie', 'Spares', '第1部'])(
   'reads %s as a heading',
   (line) => {
-    expect(matchLine(line).kind).toBe('heading');
+    expect(matchLine(line, SCORES).kind).toBe('heading');
   },
 );
 
@@ -104,7 +101,7 @@ describe('a singer who is named like a song', () => {
   });
 
   test('is not a high match after a key', () => {
-    expect(matchLine('New Tune (Eb) - Margie').confidence).toBe('medium');
+    expect(matchLine('New Tune (Eb) - Margie', SCORES).confidence).toBe('medium');
   });
 
   test('is not a song above a Slack timestamp', () => {
@@ -124,13 +121,13 @@ describe('lines that start as left out', () => {
     'can we do this one slower?',
     'Sent from my phone',
   ])('drops %j', (line) => {
-    expect(matchLine(line).isDropped).toBe(true);
+    expect(matchLine(line, SCORES).isDropped).toBe(true);
   });
 
   test.each(['Thanks for the Ride', 'Hello, Molly!', 'Shall We Dance?', '3. OK'])(
     'keeps %s',
     (line) => {
-      expect(matchLine(line).isDropped).toBe(false);
+      expect(matchLine(line, SCORES).isDropped).toBe(false);
     },
   );
 
@@ -159,14 +156,14 @@ describe('spreadsheets', () => {
   });
 
   test('reads a capo in the key column', () => {
-    expect(matchLine('Song\tKey\nDinah\tG (capo 3)')).toMatchObject({
+    expect(matchLine('Song\tKey\nDinah\tG (capo 3)', SCORES)).toMatchObject({
       performanceKey: 'G',
       capoFret: 3,
     });
   });
 
   test('takes the title, not the track number', () => {
-    expect(matchLine('Track\tTitle\n1\tDinah').title).toBe('Dinah');
+    expect(matchLine('Track\tTitle\n1\tDinah', SCORES).title).toBe('Dinah');
   });
 });
 
