@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_TITLE_LENGTH } from '../constants/limits';
 import { SPACE } from '../constants/theme';
-import { TIME_SIGNATURES } from '../constants/timeSignatures';
+import { TIME_SIGNATURE_OPTIONS } from '../constants/timeSignatures';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useDatabase } from '../contexts/StorageContext';
 import { formatKey } from '../lib/chords/keys';
@@ -17,7 +17,6 @@ import { OptionSheet } from './OptionSheet';
 
 // Notation has its key and time signature in the music itself.
 const TYPES_WITH_TYPED_KEY = ['chart', 'pdf', 'image'];
-const TIME_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
 
 function createFormValues({ title, composer, styleLabel, notes, key, timeSig, ...score }) {
   return {
@@ -127,7 +126,11 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
       />
       {openPicker === 'key' && <KeyPickerSheet {...bindPicker('key')} />}
       {openPicker === 'timeSig' && (
-        <OptionSheet title="Time signature" options={TIME_OPTIONS} {...bindPicker('timeSig')} />
+        <OptionSheet
+          title="Time signature"
+          options={TIME_SIGNATURE_OPTIONS}
+          {...bindPicker('timeSig')}
+        />
       )}
     </>
   );

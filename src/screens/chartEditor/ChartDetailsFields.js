@@ -6,11 +6,9 @@ import { LabeledField, PickerField } from '../../components/LabeledField';
 import { OptionSheet } from '../../components/OptionSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
-import { TIME_SIGNATURES } from '../../constants/timeSignatures';
+import { TIME_SIGNATURE_OPTIONS } from '../../constants/timeSignatures';
 import { formatKey, transposeKey } from '../../lib/chords/keys';
 import { parseTempoText } from '../../lib/scores/parseDetails';
-
-const TIME_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
 
 // While its text is not a valid tempo, the chart keeps the tempo that it had before the edit.
 function useTempoText(tempoBpm, onType) {
@@ -99,7 +97,7 @@ function ChartDetailsFieldsView({ soundingKey, isWide, onChange, onType, ...deta
       {openPicker === 'timeSig' && (
         <OptionSheet
           title="Time signature"
-          options={TIME_OPTIONS}
+          options={TIME_SIGNATURE_OPTIONS}
           value={details.timeSig}
           onChange={(timeSig) => onChange('timeSig', timeSig)}
           onClose={closePicker}
