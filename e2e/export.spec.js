@@ -13,19 +13,16 @@ import {
 import { importFiles } from './support/import';
 import {
   drawCircle,
+  expectCircleOnNote,
   findColorCenter,
   importAndOpen,
-  selectOption,
-  startAnnotating,
+  NOTE_CHANNELS,
+  startAnnotatingNote,
 } from './support/markup';
 import { readPdfPages } from './support/readPdfPages';
 import { getSongTitles, openSetlist } from './support/setlists';
 import { expect, test } from './support/test';
 import { getShownPage, pressControl } from './support/viewer';
-
-const RED_CHANNELS = [210, 47, 47];
-const NOTE_CHANNELS = [0, 255, 0];
-const MAX_OFFSET_PIXELS = 2.5;
 
 const LIBRARY = {
   scores: [
@@ -67,12 +64,6 @@ async function createRotatedFile() {
   return { name: 'Rotated.pdf', buffer: Buffer.from(await pdfDocument.save()) };
 }
 
-async function getCircleOffset(page) {
-  const note = await findColorCenter(page, NOTE_CHANNELS);
-  const circle = await findColorCenter(page, RED_CHANNELS);
-  return note && circle ? Math.hypot(note.x - circle.x, note.y - circle.y) : Infinity;
-}
-
 test('a score’s PDF has its words as text, and a line in another script as an image', async ({
   page,
 }) => {
@@ -90,12 +81,7 @@ test('a circle drawn on a rotated PDF is on the same note in the shared PDF', as
   page,
   secondPage,
 }) => {
-  await launchApp(page);
-  await importAndOpen(page, await createRotatedFile(), 'Rotated');
-  await expect.poll(() => findColorCenter(page, NOTE_CHANNELS)).not.toBeNull();
-  await startAnnotating(page);
-  await selectOption(page, 'Red');
-  await page.getByLabel(/^(Thick|Width: Medium)$/).click();
+  await startAnnotatingNote(page, await createRotatedFile());
   await drawCircle(page, await findColorCenter(page, NOTE_CHANNELS), 14);
   await pressButton(page, 'Done');
   await pressControl(page, 'Song menu');
@@ -105,7 +91,7 @@ test('a circle drawn on a rotated PDF is on the same note in the shared PDF', as
   await launchApp(secondPage);
   await importAndOpen(secondPage, file, 'Rotated');
 
-  await expect.poll(() => getCircleOffset(secondPage)).toBeLessThan(MAX_OFFSET_PIXELS);
+  await expectCircleOnNote(secondPage);
 });
 
 test('printing a PDF score sends each of its pages', async ({ page }) => {

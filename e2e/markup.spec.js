@@ -6,23 +6,23 @@ import { createPdfFile, getButton, launchApp, pressButton, restartApp } from './
 import {
   dragThrough,
   drawCircle,
+  expectCircleOnNote,
   findColorCenter,
   getInk,
   getPositionIn,
   importAndOpen,
   listStoredPdfHashes,
   moveFingers,
+  NOTE_CHANNELS,
   selectOption,
   startAnnotating,
+  startAnnotatingNote,
 } from './support/markup';
 import { getStaff, tapStaff } from './support/staffEditor';
 import { expect, test } from './support/test';
 import { getShownPage, openScore, pressControl } from './support/viewer';
 
 const BLUE = '#1C5FD4';
-const RED_CHANNELS = [210, 47, 47];
-const NOTE_CHANNELS = [0, 255, 0];
-const MAX_OFFSET_PIXELS = 2.5;
 
 /** Returns a PDF whose page has Rotate 90 and one green note, off centre. */
 async function createRotatedFile() {
@@ -35,22 +35,7 @@ async function createRotatedFile() {
 }
 
 async function openNotePage(page) {
-  await launchApp(page);
-  await importAndOpen(page, await createRotatedFile(), 'Rotated');
-  await expect.poll(() => findColorCenter(page, NOTE_CHANNELS)).not.toBeNull();
-  await startAnnotating(page);
-  await selectOption(page, 'Red');
-  await page.getByLabel(/^(Thick|Width: Medium)$/).click();
-}
-
-/** The toolbar has a red swatch, so this needs annotate mode to be over. */
-async function expectCircleOnNote(page) {
-  const getOffset = async () => {
-    const note = await findColorCenter(page, NOTE_CHANNELS);
-    const circle = await findColorCenter(page, RED_CHANNELS);
-    return note && circle ? Math.hypot(note.x - circle.x, note.y - circle.y) : Infinity;
-  };
-  await expect.poll(getOffset).toBeLessThan(MAX_OFFSET_PIXELS);
+  await startAnnotatingNote(page, await createRotatedFile());
 }
 
 /** Taps just inside the second staff of `createPdfFile`, which snaps to the gap above it. */
@@ -202,4 +187,26 @@ test('a cue on a chart stays in place when the chart is transposed', async ({ pa
 
   await expect(getShownPage(page, 'Tune')).toHaveAccessibleName(/B♭m|Bbm/);
   expect(await cue.boundingBox()).toEqual(cueBox);
+});
+
+test('notes on a stave inserted in a chart are transposed with it', async ({ page }) => {
+  const source = '| C | Am | F | G |\n| Dm | G7 | C | C |';
+  await launchApp(page, { library: { scores: [{ title: 'Tune', source }] } });
+  await openScore(page, 'Tune');
+  await insertStaveAfterFirstSystem(page);
+  await pressButton(page, 'Write notes');
+  await tapStaff(page, getStaff(page, 1), { staffPosition: 4, xFraction: 0.93 });
+  await pressButton(page.getByRole('dialog'), 'Done');
+  await pressButton(page, 'Done');
+  const marksCanvas = page.getByTestId('visible-page').locator('svg').last();
+  const writtenEngraving = await marksCanvas.innerHTML();
+
+  await pressControl(page, 'Transpose down');
+
+  await expect.poll(() => marksCanvas.innerHTML()).not.toBe(writtenEngraving);
+  await page.screenshot({ path: '/tmp/review23/t.png' });
+  await startAnnotating(page);
+  await pressButton(page, 'Adjust stave');
+  await pressButton(page, 'Edit notes');
+  await expect(getStaff(page, 1)).toHaveAccessibleName(/E5 quarter/);
 });

@@ -1,10 +1,16 @@
-import { chooseFiles, pressButton } from './app';
+import { launchApp, pressButton } from './app';
+import { importFiles } from './import';
+import { expect } from './test';
 import { openScore, pressControl } from './viewer';
+
+/** The colour of the one note in a test PDF, as `[red, green, blue]`. */
+export const NOTE_CHANNELS = [0, 255, 0];
+const RED_PEN_CHANNELS = [210, 47, 47];
+const MAX_CIRCLE_OFFSET_PIXELS = 2.5;
 
 /** Imports a file into an empty library and opens it. */
 export async function importAndOpen(page, file, title) {
-  await pressButton(page, 'Import');
-  await chooseFiles(page, () => pressButton(page, 'Choose files'), [file]);
+  await importFiles(page, [file]);
   await pressButton(page, 'Done');
   await openScore(page, title);
 }
@@ -68,6 +74,26 @@ export async function findColorCenter(page, color) {
     },
     { bytes: screenshotBytes, channels: color },
   );
+}
+
+/** Expects a red circle around the note. The toolbar has a red swatch, so annotate mode must be over. */
+export async function expectCircleOnNote(page) {
+  const getOffset = async () => {
+    const note = await findColorCenter(page, NOTE_CHANNELS);
+    const circle = await findColorCenter(page, RED_PEN_CHANNELS);
+    return note && circle ? Math.hypot(note.x - circle.x, note.y - circle.y) : Infinity;
+  };
+  await expect.poll(getOffset).toBeLessThan(MAX_CIRCLE_OFFSET_PIXELS);
+}
+
+/** Imports `file`, titled "Rotated", and starts annotating its note with a thick red pen. */
+export async function startAnnotatingNote(page, file) {
+  await launchApp(page);
+  await importAndOpen(page, file, 'Rotated');
+  await expect.poll(() => findColorCenter(page, NOTE_CHANNELS)).not.toBeNull();
+  await startAnnotating(page);
+  await selectOption(page, 'Red');
+  await page.getByLabel(/^(Thick|Width: Medium)$/).click();
 }
 
 /** Resolves to the SHA-256 of each PDF in the preview's document storage, in hexadecimal. */
