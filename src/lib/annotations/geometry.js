@@ -1,14 +1,6 @@
-const BISECTION_STEP_COUNT = 12;
+import { clamp } from '../numbers';
 
-/**
- * Limits `value` to the range from `min` to `max`.
- *
- * @example clamp(900, 40, 800) // 800
- */
-export function clamp(value, min, max) {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
+const BISECTION_STEP_COUNT = 12;
 
 /**
  * Returns the bounding box of `[x, y]` points.

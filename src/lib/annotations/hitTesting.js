@@ -1,4 +1,5 @@
-import { clamp, findNearest, getBounds, getDistanceToBox } from './geometry';
+import { clamp } from '../numbers';
+import { findNearest, getBounds, getDistanceToBox } from './geometry';
 
 function getDistanceToLine([x, y], start, end) {
   const lineX = end[0] - start[0];

@@ -8,11 +8,11 @@ import { getKeyFifths, isMinorKey } from '../chords/keys';
 import { createManuscript } from '../manuscripts/manuscriptModel';
 import { transposeManuscript } from '../manuscripts/transposeManuscript';
 import { getPartSemitones } from '../notation/createScoreView';
+import { clamp } from '../numbers';
 import { INSERTED_STAVE } from '../pages/insertedStaves';
 import { hasPdfPages } from '../pages/pdfPages';
 import { createSplitFields } from '../pages/splitLines';
 import { getSourceKey } from '../scores/scoreKeys';
-import { clamp } from './geometry';
 import { listInsertionAnnotations } from './marks';
 
 export const INSERTION_HEIGHT_STEP = 20;

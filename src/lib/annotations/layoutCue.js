@@ -1,7 +1,7 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
 import { measureText } from '../glyphs/measureText';
+import { clamp } from '../numbers';
 import { createCueSymbolShapes, findCueSymbol, measureCueSymbol } from './cueSymbols';
-import { clamp } from './geometry';
 
 // Lengths are multiples of the cue's text size.
 const STAMP_EM = 2.6;

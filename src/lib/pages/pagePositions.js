@@ -1,5 +1,5 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
-import { clamp } from '../annotations/geometry';
+import { clamp } from '../numbers';
 
 const WHOLE_PAGE = { left: 0, top: 0, right: 1, bottom: 1 };
 // A split line closer than this to the previous one, in source page units, joins it.

@@ -1,3 +1,4 @@
+import { createEmitter } from '../createEmitter';
 import { composePage } from '../pages/composePage';
 import { yieldToEventLoop } from '../eventLoop';
 
@@ -40,7 +41,7 @@ function isDrawnAlike(first, second) {
  * a new stroke never blanks the page.
  */
 export function createPageStore(createSource) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   const sources = new Map();
   let snapshot = { entries: new Map(), pageCounts: new Map() };
   let requests = [];
@@ -69,14 +70,14 @@ export function createPageStore(createSource) {
     return isSameVersion(snapshot.entries.get(getPageKey(song, pageIndex))?.song, song);
   }
 
-  function publish(song, source, newEntries) {
+  function publishEntries(song, source, newEntries) {
     const requestedKeys = requests.map((request) => getPageKey(request.song, request.pageIndex));
     const entries = [...snapshot.entries, ...newEntries].filter(([key]) =>
       requestedKeys.includes(key),
     );
     const pageCounts = new Map(snapshot.pageCounts).set(song.key, getPageCount(source));
     snapshot = { entries: new Map(entries), pageCounts };
-    listeners.forEach((listener) => listener());
+    emit();
   }
 
   async function createEntry(source, { song, pageIndex, isVisible }) {
@@ -108,7 +109,7 @@ export function createPageStore(createSource) {
       // Otherwise each stroke would render the viewer again for every hidden page of its song.
       oldEntry.song = song;
     } else {
-      publish(song, source, [[key, entry]]);
+      publishEntries(song, source, [[key, entry]]);
     }
   }
 
@@ -122,7 +123,7 @@ export function createPageStore(createSource) {
     await createEntry(source, { song, pageIndex: source.countedPageCount });
     source.countedPageCount += 1;
     if (sources.get(song.key) === source && getPageCount(source) !== null) {
-      publish(song, source, []);
+      publishEntries(song, source, []);
     }
   }
 
@@ -154,11 +155,7 @@ export function createPageStore(createSource) {
 
   return {
     getSnapshot: () => snapshot,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     setRequests,
 

@@ -1,3 +1,5 @@
+import { createEmitter } from '../createEmitter';
+
 /**
  * Decides when native PDF views mount and unmount.
  *
@@ -32,7 +34,7 @@ export function isPainted(view) {
  * scheduler.getViews()[0].status; // 'loading'
  */
 export function createPdfViewScheduler() {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   const timers = new Map();
   let requests = [];
   let views = [];
@@ -43,7 +45,7 @@ export function createPdfViewScheduler() {
 
   function setViews(nextViews) {
     views = nextViews;
-    listeners.forEach((listener) => listener());
+    emit();
   }
 
   function scheduleStatus(key, status, delayMs) {
@@ -62,10 +64,10 @@ export function createPdfViewScheduler() {
       scheduleStatus(key, 'settled', SETTLE_DELAY_MS - PAINT_DELAY_MS);
     }
     setViews(views.map((view) => (view.key === key ? { ...view, status } : view)));
-    reconcile();
+    reconcileViews();
   }
 
-  function reconcile() {
+  function reconcileViews() {
     // A visible page with many insertions needs all of its views, whatever the limit.
     const visibleCount = requests.filter((request) => request.isVisible).length;
     const maxViewCount = Math.max(MAX_VIEW_COUNT, visibleCount);
@@ -96,7 +98,7 @@ export function createPdfViewScheduler() {
     rapidTurnTimer = setTimeout(() => {
       rapidTurnTimer = null;
       isTurningRapidly = false;
-      reconcile();
+      reconcileViews();
     }, RAPID_TURN_MS);
   }
 
@@ -104,24 +106,19 @@ export function createPdfViewScheduler() {
 
   function waitUntil(predicate) {
     return new Promise((resolve) => {
-      const check = () => {
-        if (predicate()) {
-          listeners.delete(check);
-          resolve();
-        }
-      };
-      listeners.add(check);
-      check();
+      const unsubscribe = subscribe(resolveIfMet);
+      function resolveIfMet() {
+        if (!predicate()) return;
+        unsubscribe();
+        resolve();
+      }
+      resolveIfMet();
     });
   }
 
   return {
     getViews: () => views,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     setRequests(nextRequests) {
       const hasTurned = requests.length > 0 && nextRequests[0]?.key !== requests[0].key;
@@ -129,7 +126,7 @@ export function createPdfViewScheduler() {
       if (hasTurned) {
         trackTurn();
       }
-      reconcile();
+      reconcileViews();
     },
 
     /** A view that loads after its timeout recovers, as when the app was in the background. */
@@ -150,13 +147,13 @@ export function createPdfViewScheduler() {
     /** While paused, no view mounts, so the mounted ones can all settle. */
     setPaused(nextIsPaused) {
       isPaused = nextIsPaused;
-      reconcile();
+      reconcileViews();
     },
 
     /** Replaces every view. Android shows page 1 in a view that was detached from its window. */
     retireViews() {
       setViews(views.map((view) => ({ ...view, isRetired: true })));
-      reconcile();
+      reconcileViews();
     },
 
     waitUntilSettled: () => waitUntil(() => views.every(isSettled)),
@@ -174,7 +171,7 @@ export function createPdfViewScheduler() {
     /** Drops the failed views, so that those still requested mount again. */
     retryFailedViews() {
       setViews(views.filter((view) => view.status !== 'failed'));
-      reconcile();
+      reconcileViews();
     },
 
     /** Forgets every view and stops the timers. The owner calls it when it unmounts. */

@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 /**
  * Zoom and scroll. A `transform` is `{ zoom, x, y }`: a point of an arranged screen shows at
  * `point * zoom + (x, y)`. Gestures call the functions marked as worklets on the UI thread.
@@ -10,11 +12,6 @@ const MIN_SETTLED_ZOOM = 1.1;
 const TURN_SCROLL_FRACTION = 0.85;
 // A remainder of fewer points is only margin, and is not worth a press of the pedal.
 const MIN_TURN_SCROLL = 12;
-
-function clamp(value, min, max) {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /**
  * Returns the lowest and highest `x` and `y` that keep the viewport inside `bounds` at `zoom`.

@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { ShapeCanvas } from '../../../components/ShapeCanvas';
 import { PAGE_WIDTH } from '../../../constants/pageColors';
-import { clamp } from '../../../lib/annotations/geometry';
 import { findCueAt } from '../../../lib/annotations/hitTesting';
+import { clamp } from '../../../lib/numbers';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 import { PageHint } from './PageHint';
 import { PointerSurface, TAP_MAX_DISTANCE } from './PointerSurface';

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableArea } from '../../../components/PressableArea';
 import { RADIUS, SIZE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { clamp } from '../../../lib/annotations/geometry';
+import { clamp } from '../../../lib/numbers';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

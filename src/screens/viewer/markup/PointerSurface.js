@@ -3,8 +3,8 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import { useSharedValue } from 'react-native-reanimated';
 
 import { PAGE_WIDTH } from '../../../constants/pageColors';
-import { clamp } from '../../../lib/annotations/geometry';
 import { DEFAULT_PRESSURE } from '../../../lib/annotations/strokeShapes';
+import { clamp } from '../../../lib/numbers';
 import { mapViewToComposed } from '../../../lib/pages/viewPositions';
 import { ScreenScaleLayer } from './ScreenScaleLayer';
 

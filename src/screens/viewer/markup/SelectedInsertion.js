@@ -6,12 +6,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_INSERTION_HEIGHT } from '../../../constants/limits';
 import { getTint, SPACE } from '../../../constants/theme';
-import { clamp } from '../../../lib/annotations/geometry';
 import {
   getMinInsertionHeight,
   INSERTION_HEIGHT_STEP,
   resizeInsertion,
 } from '../../../lib/annotations/insertions';
+import { clamp } from '../../../lib/numbers';
 import { mapComposedToSource } from '../../../lib/pages/pagePositions';
 import { snapToGap } from '../../../lib/pages/splitLines';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
