@@ -68,7 +68,7 @@ export async function renderMarkup({ settings, capturedImage = null } = {}) {
 }
 
 /** Runs `interact`, then waits for the renders and saves that it starts. */
-function settle(interact) {
+function runInteraction(interact) {
   return act(async () => {
     interact();
     await new Promise((resolve) => setTimeout(resolve, 0));
@@ -77,7 +77,9 @@ function settle(interact) {
 
 /** Presses the named controls in order, with no render between the presses. */
 export function pressControl(...names) {
-  return settle(() => names.forEach((name) => fireEvent.press(screen.getByLabelText(name))));
+  return runInteraction(() =>
+    names.forEach((name) => fireEvent.press(screen.getByLabelText(name))),
+  );
 }
 
 /** Drags through `[x, y]` points. `fields` go on every event, and the drag ends in `endState`. */
@@ -92,7 +94,7 @@ export function dragPointer(
     pointerType: PointerType.TOUCH,
     ...fields,
   }));
-  return settle(() =>
+  return runInteraction(() =>
     fireGestureHandler(getByGestureTestId(testId), [
       { ...events[0], state: State.BEGAN },
       ...events.map((event) => ({ ...event, state: State.ACTIVE })),

@@ -1,5 +1,5 @@
-import { getScore, insertScores, listScoreRows } from '../storage/scores';
 import { createId } from '../storage/createId';
+import { getScore, insertScores, listScoreRows } from '../storage/scores';
 import { backingTrackTable, scoreCategoryTable } from '../storage/tables';
 import { copyMarks } from './marks';
 

@@ -1,8 +1,8 @@
 import { createYielder } from '../lib/eventLoop';
 import { assertByteLimit } from '../lib/import/ImportError';
 
-export // File handles are synchronous on the phone, so a long transfer yields between chunks.
-const CHUNK_BYTES = 256 * 1024;
+// File handles are synchronous on the phone, so a long transfer yields between chunks.
+export const CHUNK_BYTES = 256 * 1024;
 
 /** Reads a whole file into one array and closes `reader`. A file over `maxBytes` is not read. */
 export async function readAllBytes(reader, maxBytes = Infinity) {

@@ -30,7 +30,7 @@ function createCellGrid({ ink, width, height }) {
 }
 
 /** Clears the mark that contains a cell from the grid, and returns its box and size in cells. */
-function takeMark({ cells, columnCount, rowCount }, startIndex) {
+function extractMark({ cells, columnCount, rowCount }, startIndex) {
   const mark = { left: Infinity, top: Infinity, right: 0, bottom: 0, cellCount: 0 };
   const pendingIndexes = [startIndex];
   cells[startIndex] = 0;
@@ -81,7 +81,7 @@ export function findContentBox(greyImage) {
   const marks = [];
   for (let index = 0; index < grid.cells.length; index++) {
     if (!grid.cells[index]) continue;
-    const mark = takeMark(grid, index);
+    const mark = extractMark(grid, index);
     if (mark.cellCount >= MIN_MARK_CELL_COUNT && !isEdgeShadow(mark, grid)) marks.push(mark);
   }
   if (marks.length === 0) return null;

@@ -4,8 +4,9 @@ import { findSplitLines, findSystemGaps } from '../findSystemGaps';
 const TWO_STAVES = [...listStaffBoxes(100), ...listStaffBoxes(200)];
 const TEXT_LINES = [100, 140].flatMap((y) => [60, 70, 80, 90].map((x) => [x, y, 6, 12]));
 
-const toRows = (fractions) => fractions.map((fraction) => Math.floor(fraction * 800));
-const findGapRows = (boxes, getPaper) => toRows(findSystemGaps(createGreyImage(boxes, getPaper)));
+const convertToRows = (fractions) => fractions.map((fraction) => Math.floor(fraction * 800));
+const findGapRows = (boxes, getPaper) =>
+  convertToRows(findSystemGaps(createGreyImage(boxes, getPaper)));
 
 test('finds the middle of the gap between two systems', () => {
   expect(findGapRows(TWO_STAVES)).toEqual([160]);
@@ -41,9 +42,9 @@ test('finds no gaps on a page without staves', () => {
 });
 
 test('offers split lines above, between and below the systems', () => {
-  expect(toRows(findSplitLines(createGreyImage(TWO_STAVES)))).toEqual([78, 160, 241]);
+  expect(convertToRows(findSplitLines(createGreyImage(TWO_STAVES)))).toEqual([78, 160, 241]);
 });
 
 test('offers split lines under the lines of a lyric sheet', () => {
-  expect(toRows(findSplitLines(createGreyImage(TEXT_LINES)))).toEqual([125, 173]);
+  expect(convertToRows(findSplitLines(createGreyImage(TEXT_LINES)))).toEqual([125, 173]);
 });

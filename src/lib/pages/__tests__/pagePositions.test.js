@@ -8,24 +8,30 @@ import { mapComposedToView, mapViewToComposed } from '../viewPositions';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 500 };
 
-const between = (min, max) =>
+const createRangeArbitrary = (min, max) =>
   fc.integer({ min: 0, max: 9973 }).map((step) => min + ((max - min) * step) / 9973);
 const scenes = fc.record({
-  height: between(500, 2000),
+  height: createRangeArbitrary(500, 2000),
   cropBox: fc.option(
     fc.record({
-      left: between(0, 0.4),
-      top: between(0, 0.4),
-      right: between(0.6, 1),
-      bottom: between(0.6, 1),
+      left: createRangeArbitrary(0, 0.4),
+      top: createRangeArbitrary(0, 0.4),
+      right: createRangeArbitrary(0.6, 1),
+      bottom: createRangeArbitrary(0.6, 1),
     }),
   ),
-  insertions: fc.array(fc.record({ yOffset: between(0, 1), height: between(40, 800) }), {
-    maxLength: 6,
+  insertions: fc.array(
+    fc.record({ yOffset: createRangeArbitrary(0, 1), height: createRangeArbitrary(40, 800) }),
+    {
+      maxLength: 6,
+    },
+  ),
+  view: fc.record({
+    top: createRangeArbitrary(0, 1000),
+    pointsPerUnit: createRangeArbitrary(0.2, 6),
   }),
-  view: fc.record({ top: between(0, 1000), pointsPerUnit: between(0.2, 6) }),
-  xFraction: between(0.001, 0.999),
-  yFraction: between(0.001, 0.999),
+  xFraction: createRangeArbitrary(0.001, 0.999),
+  yFraction: createRangeArbitrary(0.001, 0.999),
 });
 
 async function composeScene({ height, cropBox, insertions }) {
