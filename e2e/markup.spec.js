@@ -204,7 +204,6 @@ test('notes on a stave inserted in a chart are transposed with it', async ({ pag
   await pressControl(page, 'Transpose down');
 
   await expect.poll(() => marksCanvas.innerHTML()).not.toBe(writtenEngraving);
-  await page.screenshot({ path: '/tmp/review23/t.png' });
   await startAnnotating(page);
   await pressButton(page, 'Adjust stave');
   await pressButton(page, 'Edit notes');
