@@ -98,7 +98,8 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
     closeSheet: () => updateOverlays({ sheetName: null }),
     openAddToSetlist: createOpener('addToSetlist'),
     openBackingTrack: createOpener('backingTrack'),
-    openCrop: createOpener('crop'),
+    // The controls would cover the result of the crop.
+    openCrop: () => setOverlays({ ...INITIAL_OVERLAYS, sheetName: 'crop' }),
     openDetails: createOpener('details'),
     openDisplay: createOpener('display'),
     openInsert: createOpener('insert'),
