@@ -100,7 +100,7 @@ const createStyles = (colors) =>
       borderWidth: SIZE.hairline,
       padding: SPACE.sm,
     },
-    currentRow: { backgroundColor: colors.accentTint, borderColor: colors.accentColor },
+    currentRow: { backgroundColor: colors.screenBackground, borderColor: colors.accentColor },
     number: { minWidth: SPACE.lg, textAlign: 'center' },
     texts: { flex: 1 },
   });
