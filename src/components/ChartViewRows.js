@@ -4,7 +4,7 @@ import { INSTRUMENTS } from '../lib/chords/instruments';
 import { formatKey, transposeKey } from '../lib/chords/keys';
 import { ListRow } from './ListRow';
 import { SegmentedControl } from './SegmentedControl';
-import { Stepper } from './Stepper';
+import { NumberStepper } from './NumberStepper';
 import { SwitchRow } from './SwitchRow';
 
 const MIN_TEXT_PERCENT = 80;
@@ -19,7 +19,7 @@ export function CapoRow({ capoFret, soundingKey, onChange }) {
       label="Capo"
       detail={shapeKey && `${formatKey(shapeKey)} shapes, sounding in ${formatKey(soundingKey)}`}
     >
-      <Stepper
+      <NumberStepper
         label="capo"
         value={capoFret}
         valueText={capoFret || 'None'}
@@ -66,7 +66,7 @@ export function TextSizeRow() {
   const percent = Math.round(settings.textScale * 100);
   return (
     <ListRow label="Text size">
-      <Stepper
+      <NumberStepper
         label="text size"
         value={percent}
         valueText={`${percent}%`}

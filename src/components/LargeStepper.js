@@ -6,7 +6,7 @@ import { ThemedText } from './ThemedText';
 
 const VALUE_FONT_SIZE = 84;
 
-/** A `Stepper` to read at arm's length, with a caption. It takes only whole steps. */
+/** A `NumberStepper` to read at arm's length, with a caption. It takes only whole steps. */
 export function LargeStepper({
   label,
   value,

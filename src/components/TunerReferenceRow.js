@@ -1,12 +1,12 @@
 import { MAX_A4_HZ, MIN_A4_HZ } from '../constants/limits';
 import { ListRow } from './ListRow';
-import { Stepper } from './Stepper';
+import { NumberStepper } from './NumberStepper';
 
 /** The row that sets the frequency of A4. */
 export function TunerReferenceRow({ label, a4Hz, onChange }) {
   return (
     <ListRow label={label} detail={`${MIN_A4_HZ}–${MAX_A4_HZ} Hz`}>
-      <Stepper
+      <NumberStepper
         label={label}
         value={a4Hz}
         valueText={`${a4Hz} Hz`}

@@ -14,3 +14,6 @@ export const ROUTES = {
   settings: 'Settings',
   archiveImport: 'ArchiveImport',
 };
+
+/** The editor of each score type that has one. */
+export const EDITOR_ROUTES = { chart: ROUTES.chartEditor, manuscript: ROUTES.manuscriptEditor };

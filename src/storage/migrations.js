@@ -83,6 +83,7 @@ CREATE TABLE Insertion (
   isMinor TEXT,
   timeSig TEXT,
   pickupTicks INTEGER,
+  writtenSemitones INTEGER,
   measures TEXT,
   createdAt INTEGER NOT NULL
 );
@@ -166,12 +167,8 @@ CREATE TABLE CapturePage (
 );
 `;
 
-const VERSION_2 = `
-ALTER TABLE Insertion ADD COLUMN writtenSemitones INTEGER;
-`;
-
 /**
  * The script at index N upgrades a database from `user_version` N to N + 1. A released script is
  * never edited: append a new one.
  */
-export const MIGRATIONS = [VERSION_1, VERSION_2];
+export const MIGRATIONS = [VERSION_1];

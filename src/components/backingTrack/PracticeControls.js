@@ -9,7 +9,7 @@ import { formatDuration } from '../../lib/text/formatValues';
 import { saveBackingTrackVolume } from '../../services/backingTracks';
 import { Icon } from '../Icon';
 import { PressableArea } from '../PressableArea';
-import { Stepper } from '../Stepper';
+import { NumberStepper } from '../NumberStepper';
 import { ThemedText } from '../ThemedText';
 import { VolumeSlider } from '../VolumeSlider';
 import { useTrackValue } from './useTrackValue';
@@ -76,7 +76,7 @@ export function PracticeControls({ trackId }) {
         style={styles.volume}
       />
       <View style={styles.buttons}>
-        <Stepper
+        <NumberStepper
           label="speed"
           value={speedPercent}
           valueText={`${speedPercent}%`}

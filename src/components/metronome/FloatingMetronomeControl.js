@@ -15,7 +15,7 @@ import { useMetronomeValue } from './useMetronomeOptions';
 // These screens show the metronome themselves.
 const ROUTES_WITH_METRONOME = [ROUTES.tools, ROUTES.viewer];
 // These screens have keys or tools along the bottom edge.
-const EDITOR_ROUTES = [ROUTES.chartEditor, ROUTES.manuscriptEditor, ROUTES.capture];
+const EDITING_ROUTE_NAMES = [ROUTES.chartEditor, ROUTES.manuscriptEditor, ROUTES.capture];
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
@@ -39,7 +39,7 @@ export function FloatingMetronomeControl({ state, navigation }) {
 
   if (!isRunning || ROUTES_WITH_METRONOME.includes(routeName)) return null;
 
-  const position = EDITOR_ROUTES.includes(routeName)
+  const position = EDITING_ROUTE_NAMES.includes(routeName)
     ? { top: '40%', right: insets.right + SPACE.sm }
     : { bottom: insets.bottom + BOTTOM_OFFSET, left: insets.left + SPACE.md };
   const summary = (

@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/theme';
 import { MAX_BEATS_PER_MEASURE } from '../../lib/audio/tempo';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { Stepper } from '../Stepper';
+import { NumberStepper } from '../NumberStepper';
 import { SwitchRow } from '../SwitchRow';
 import { VolumeSlider } from '../VolumeSlider';
 import { useMetronomeOption } from './useMetronomeOptions';
@@ -18,7 +18,7 @@ export function MetronomeOptions() {
   return (
     <RowGroup>
       <ListRow label="Beats per bar">
-        <Stepper
+        <NumberStepper
           label="beats per bar"
           value={beatCount.value}
           min={1}

@@ -6,7 +6,7 @@ import { describeMeasure } from '../../lib/manuscripts/selection';
 import { BottomSheet } from '../BottomSheet';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { Stepper } from '../Stepper';
+import { NumberStepper } from '../NumberStepper';
 import { listBarlineKeys } from './paletteGroups';
 import { PaletteKey } from './PaletteKey';
 
@@ -22,7 +22,7 @@ export function MeasureSheet({ editor, onClose }) {
 
   return (
     <BottomSheet title="Edit bar" onClose={onClose}>
-      <Stepper
+      <NumberStepper
         label="bar number"
         value={measureIndex}
         valueText={describeMeasure(manuscript, measureIndex)}

@@ -9,7 +9,7 @@ import { formatCount } from '../../lib/text/formatValues';
 import { BottomSheet } from '../BottomSheet';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { Stepper } from '../Stepper';
+import { NumberStepper } from '../NumberStepper';
 import { ThemedText } from '../ThemedText';
 import { PaletteKey } from './PaletteKey';
 
@@ -54,7 +54,7 @@ export function TimeSheet({ editor, onClose }) {
       </ThemedText>
       <RowGroup isRaised>
         <ListRow label="Pickup bar">
-          <Stepper
+          <NumberStepper
             label="pickup"
             value={pickupTicks / EIGHTH_TICKS}
             valueText={describePickup(pickupTicks / EIGHTH_TICKS, timeSig)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
 import { OPACITY, RADIUS, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { clamp } from '../../lib/numbers';
 import { INDEX_LETTERS } from '../../lib/scores/sortKeys';
 
 export const INDEX_WIDTH = 28;
@@ -21,7 +22,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJum
   const hasScores = (letter) => letter in offsetByLetter;
 
   function jumpToLetter(requestedIndex) {
-    const letterIndex = Math.min(Math.max(requestedIndex, 0), LAST_LETTER_INDEX);
+    const letterIndex = clamp(requestedIndex, 0, LAST_LETTER_INDEX);
     if (isTouched && letterIndex === activeIndex) return;
     const letter =
       INDEX_LETTERS.slice(letterIndex).find(hasScores) ?? INDEX_LETTERS.findLast(hasScores);

@@ -9,15 +9,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { ScoreDetailsSheet } from '../../components/ScoreDetailsSheet';
 import { ScoreSummary } from '../../components/ScoreSummary';
 import { ShareScoreSheet } from '../../components/ShareScoreSheet';
-import { ROUTES } from '../../constants/routes';
+import { EDITOR_ROUTES, ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
 import { duplicateScore } from '../../services/duplicateScore';
 import { AssignCategoriesSheet } from './AssignCategoriesSheet';
 import { useDeleteScores } from './useDeleteScores';
-
-const EDITOR_ROUTES = { chart: ROUTES.chartEditor, manuscript: ROUTES.manuscriptEditor };
 
 /** The long-press menu of a score, and the sheets that it leads to. */
 export function ScoreActionSheet({ score, categories, onSelect, onClose }) {

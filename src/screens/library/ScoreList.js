@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { clamp } from '../../lib/numbers';
 import { listLibraryRows } from '../../lib/scores/listLibraryRows';
 import { AlphabetIndex, INDEX_WIDTH } from './AlphabetIndex';
 import { RecyclingList } from './RecyclingList';
@@ -12,7 +13,7 @@ import { ScoreRow } from './ScoreRow';
 
 // Known heights let the A–Z index jump to an exact offset without rendering the rows between.
 function getRowHeights(fontScale) {
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
   return { score: 22 + Math.ceil(40 * textScale), letter: 18 + Math.ceil(15 * textScale) };
 }
 

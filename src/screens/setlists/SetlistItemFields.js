@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KeyPickerSheet } from '../../components/KeyPickerSheet';
 import { LabeledField, PickerField } from '../../components/LabeledField';
-import { Stepper } from '../../components/Stepper';
+import { NumberStepper } from '../../components/NumberStepper';
 import {
   MAX_CAPO_FRET,
   MAX_PERFORMANCE_NOTE_LENGTH,
@@ -45,7 +45,7 @@ function KeyAndCapoFields({ item, onChange }) {
           onPress={() => setIsPickingKey(true)}
           style={styles.field}
         />
-        <Stepper
+        <NumberStepper
           label="capo"
           value={capoFret}
           valueText={describeCapo(capoFret, itemKey)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Stepper } from '../../components/Stepper';
+import { NumberStepper } from '../../components/NumberStepper';
 import { ThemedText } from '../../components/ThemedText';
 import { SPACE } from '../../constants/theme';
 import { formatCount } from '../../lib/text/formatValues';
@@ -24,7 +24,7 @@ function OffsetControl({ split }) {
             : 'Tap a song to check its page'
         }
       >
-        <Stepper
+        <NumberStepper
           label="page offset"
           value={pageOffset}
           valueText={pageOffset > 0 ? `+${pageOffset}` : pageOffset}

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ROUTES } from '../../constants/routes';
+import { EDITOR_ROUTES, ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
 import { useStableCallbacks } from '../../hooks/useStableCallback';
 import { updateSetlistItem } from '../../services/setlists';
-
-const EDITOR_ROUTES = { chart: ROUTES.chartEditor, manuscript: ROUTES.manuscriptEditor };
 
 /**
  * What lies over the page. `autoScrollSongKey` names the song that scrolls by itself, so that a

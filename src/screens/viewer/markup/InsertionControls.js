@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { Stepper } from '../../../components/Stepper';
+import { NumberStepper } from '../../../components/NumberStepper';
 import { MAX_INSERTION_HEIGHT, MAX_INSERTION_STAVE_COUNT } from '../../../constants/limits';
 import { SPACE } from '../../../constants/theme';
 import {
@@ -24,7 +24,7 @@ export function InsertionControls({ markup }) {
   return (
     <View style={styles.controls}>
       {isStave && (
-        <Stepper
+        <NumberStepper
           label="staves"
           value={insertion.staveCount}
           valueText={formatCount(insertion.staveCount, 'stave')}
@@ -35,7 +35,7 @@ export function InsertionControls({ markup }) {
           style={styles.stepper}
         />
       )}
-      <Stepper
+      <NumberStepper
         label="height"
         value={insertion.height}
         valueText={`${insertion.height} tall`}

@@ -8,6 +8,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { ThemedText } from '../../../components/ThemedText';
+import { TurnZonesRow } from '../../../components/TurnZonesRow';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';
@@ -38,10 +39,6 @@ const MODES_WITH_FIT = ['page', 'scroll'];
 const FIT_OPTIONS = [
   { value: 'page', label: 'Page', accessibilityLabel: 'Fit page' },
   { value: 'width', label: 'Width', accessibilityLabel: 'Fit width' },
-];
-const TURN_ZONE_OPTIONS = [
-  { value: 'thirds', label: 'Thirds' },
-  { value: 'halves', label: 'Halves' },
 ];
 
 function ViewModePicker({ value, onChange }) {
@@ -77,7 +74,7 @@ function ViewModePicker({ value, onChange }) {
 /** How every score is shown and turned. The choices are settings, so they apply to each song. */
 export function DisplaySheet({ viewport, onClose }) {
   const { settings, updateSettings } = useSettings();
-  const { viewMode, pageFit, isNightMode, turnZones } = settings;
+  const { viewMode, pageFit, isNightMode } = settings;
   const createSetter = (key) => (value) => updateSettings({ [key]: value });
 
   return (
@@ -97,18 +94,7 @@ export function DisplaySheet({ viewport, onClose }) {
             />
           </ListRow>
         )}
-        <ListRow
-          icon="hand-left-outline"
-          label="Turn zones"
-          detail={turnZones === 'halves' ? 'Tap the title for controls' : undefined}
-        >
-          <SegmentedControl
-            label="Turn zones"
-            options={TURN_ZONE_OPTIONS}
-            value={turnZones}
-            onChange={createSetter('turnZones')}
-          />
-        </ListRow>
+        <TurnZonesRow icon="hand-left-outline" />
         <SwitchRow
           icon="moon-outline"
           label="Night mode"

@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
 /** A number with buttons named "Decrease <label>" and "Increase <label>". */
-export function Stepper({
+export function NumberStepper({
   label,
   value,
   min,
