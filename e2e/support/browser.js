@@ -13,7 +13,8 @@ function findChromium() {
   return executablePath;
 }
 
-const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };
+// Without a graphics card, Chromium's emulated one is much slower than plain software drawing.
+const launchOptions = { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },

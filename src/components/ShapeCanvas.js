@@ -6,6 +6,8 @@ import { mergeShapes } from '../lib/glyphs/mergeShapes';
 
 const TEXT_ANCHORS = { left: 'start', center: 'middle', right: 'end' };
 const NO_BREAK_SPACE = '\u00A0';
+// Text is measured without ligatures.
+const TEXT_STYLE = { fontVariantLigatures: 'none' };
 
 function getPaintProps({ color, opacity, strokeWidth }, colors) {
   if (strokeWidth === undefined) return { fill: colors[color], fillOpacity: opacity };
@@ -27,7 +29,7 @@ function ShapeText({ text, x, y, size, font, align, fill }) {
       fill={fill}
       fontFamily={FONTS[font]}
       fontSize={size}
-      fontVariantLigatures="none"
+      style={TEXT_STYLE}
       textAnchor={TEXT_ANCHORS[align]}
     >
       {/* SVG collapses runs of ordinary spaces, which would misalign tablature. */}

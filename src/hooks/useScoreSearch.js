@@ -7,6 +7,8 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 
 // More than the tallest screen shows.
 const FIRST_SCREEN_SCORE_COUNT = 30;
+// Long enough that deleting a letter returns to earlier results without a query.
+const RESULT_CACHE_MS = 30_000;
 
 async function loadScoresById(database, scoreIds) {
   const summaries = await listScoreSummaries(database, scoreIds);
@@ -53,7 +55,12 @@ export function useScoreSearch(filter) {
   const matchQuery = useDatabaseQuery(
     ['scoreIds', filter],
     (database) => loadMatches(database, filter),
-    { enabled, placeholderData: keepPreviousData, structuralSharing: false, gcTime: 0 },
+    {
+      enabled,
+      placeholderData: keepPreviousData,
+      structuralSharing: false,
+      gcTime: RESULT_CACHE_MS,
+    },
   );
 
   const scoresById = summaryQuery.data;

@@ -1,6 +1,8 @@
+const COUNT_FORMAT = new Intl.NumberFormat('en');
+
 /** @example formatCount(1, 'song') // '1 song' */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** @example formatDuration(220) // '3:40' */

@@ -13,6 +13,22 @@ const MIN_LETTER_HEIGHT = 13;
 const LAST_LETTER_INDEX = INDEX_LETTERS.length - 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+const IndexLetters = memo(function IndexLetters({ offsetByLetter, letterStep }) {
+  const styles = useStyles(createStyles);
+  return INDEX_LETTERS.filter((_, letterIndex) => letterIndex % letterStep === 0).map((letter) => (
+    <ThemedText
+      key={letter}
+      aria-disabled={!(letter in offsetByLetter)}
+      variant="caption"
+      color="secondaryTextColor"
+      allowFontScaling={false}
+      style={[styles.letter, !(letter in offsetByLetter) && styles.unusedLetter]}
+    >
+      {letter}
+    </ThemedText>
+  ));
+});
+
 /** The A–Z strip. A tap or a drag jumps to a letter, or to the nearest one that has scores. */
 export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJump }) {
   const styles = useStyles(createStyles);
@@ -61,20 +77,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJum
       onResponderTerminate={() => setIsTouched(false)}
       style={styles.strip}
     >
-      {INDEX_LETTERS.filter((_, letterIndex) => letterIndex % (letterStep || 1) === 0).map(
-        (letter) => (
-          <View key={letter} aria-disabled={!hasScores(letter)} style={styles.letterCell}>
-            <ThemedText
-              variant="caption"
-              color="secondaryTextColor"
-              allowFontScaling={false}
-              style={[styles.letter, !hasScores(letter) && styles.unusedLetter]}
-            >
-              {letter}
-            </ThemedText>
-          </View>
-        ),
-      )}
+      <IndexLetters offsetByLetter={offsetByLetter} letterStep={letterStep || 1} />
       {isTouched && (
         <View style={[styles.bubble, { top: `${(activeIndex / INDEX_LETTERS.length) * 100}%` }]}>
           <ThemedText variant="pageTitle" color="onAccentColor" allowFontScaling={false}>
@@ -94,11 +97,12 @@ const createStyles = (colors) =>
       bottom: SPACE.sm,
       right: 0,
       width: INDEX_WIDTH,
+      alignItems: 'center',
+      justifyContent: 'space-around',
       // Keeps locationY relative to the strip.
       pointerEvents: 'box-only',
       userSelect: 'none',
     },
-    letterCell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT },
     unusedLetter: { opacity: OPACITY.disabled },
     bubble: {
