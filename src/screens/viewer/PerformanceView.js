@@ -76,31 +76,6 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
     },
   );
 
-  // A turn shows its page first, and the bars follow one render later.
-  const header = useDeferredValue(
-    <ViewerHeader
-      title={song.title}
-      notice={describeSong(song)}
-      musicKey={getSongKey(song)}
-      tempoBpm={song.score?.tempoBpm}
-      timeSig={song.score?.timeSig}
-      setName={song.setName}
-      positionText={getPositionText(performance)}
-      isWide={frame.isWide}
-      areControlsShown={areControlsShown}
-      actions={actions}
-    />,
-  );
-  const bottomBar = useDeferredValue(
-    <BottomBar
-      performance={performance}
-      frame={frame}
-      areControlsShown={areControlsShown}
-      isAutoScrolling={isAutoScrolling}
-      actions={actions}
-    />,
-  );
-
   // A failing control or sheet closes. The page and the pedal go on.
   const boundaryProps = {
     fallback: null,
@@ -115,7 +90,18 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
       onLayout={frame.onLayout}
       style={[styles.screen, isLeaving && styles.leaving]}
     >
-      {header}
+      <ViewerHeader
+        title={song.title}
+        notice={describeSong(song)}
+        musicKey={getSongKey(song)}
+        tempoBpm={song.score?.tempoBpm}
+        timeSig={song.score?.timeSig}
+        setName={song.setName}
+        positionText={getPositionText(performance)}
+        isWide={frame.isWide}
+        areControlsShown={areControlsShown}
+        actions={actions}
+      />
       <View collapsable={false} style={styles.body}>
         <PageArea
           performance={performance}
@@ -126,7 +112,15 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
           style={frame.margins}
         />
         <ErrorBoundary {...boundaryProps}>
-          {!isAnnotating && bottomBar}
+          {!isAnnotating && (
+            <BottomBar
+              performance={performance}
+              frame={frame}
+              areControlsShown={areControlsShown}
+              isAutoScrolling={isAutoScrolling}
+              actions={actions}
+            />
+          )}
           <MarkupControls
             markup={markup}
             onPreviousPage={() => actions.turnPage(-1)}
