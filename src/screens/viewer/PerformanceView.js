@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +10,10 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { usePdfScheduler } from '../../hooks/usePdfScheduler';
 import { usePedal } from '../../hooks/usePedal';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { formatPageRange } from '../../lib/viewer/formatPageRange';
 import { describeSong, getSongKey } from '../../lib/viewer/songs';
+import { AfterPaint } from './AfterPaint';
 import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
 import { MarkupControls } from './markup/MarkupControls';
@@ -66,7 +68,7 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
   useBackButton(actions.confirmLeavingSet, setlist !== null && isFocused && !isLeaving);
   useBackButton(actions.stopAnnotating, isAnnotating);
   // The backing track is queried after the song is on screen.
-  useSongPlayback(useDeferredValue(song.score), useDeferredValue(song.key));
+  useSongPlayback(useValueAfterPaint(song.score), useValueAfterPaint(song.key));
   useOpenedRecord(song.score?.id);
   useResumeRecord(
     setlist && {
@@ -90,18 +92,20 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
       onLayout={frame.onLayout}
       style={[styles.screen, isLeaving && styles.leaving]}
     >
-      <ViewerHeader
-        title={song.title}
-        notice={describeSong(song)}
-        musicKey={getSongKey(song)}
-        tempoBpm={song.score?.tempoBpm}
-        timeSig={song.score?.timeSig}
-        setName={song.setName}
-        positionText={getPositionText(performance)}
-        isWide={frame.isWide}
-        areControlsShown={areControlsShown}
-        actions={actions}
-      />
+      <AfterPaint>
+        <ViewerHeader
+          title={song.title}
+          notice={describeSong(song)}
+          musicKey={getSongKey(song)}
+          tempoBpm={song.score?.tempoBpm}
+          timeSig={song.score?.timeSig}
+          setName={song.setName}
+          positionText={getPositionText(performance)}
+          isWide={frame.isWide}
+          areControlsShown={areControlsShown}
+          actions={actions}
+        />
+      </AfterPaint>
       <View collapsable={false} style={styles.body}>
         <PageArea
           performance={performance}

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useSettings } from '../../contexts/SettingsContext';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import {
   createCursor,
   fitCursor,
@@ -40,7 +41,7 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
   );
 
   // The songs beyond a turn start to load only after the turn is on screen.
-  const deferredCursor = useDeferredValue(cursor);
+  const deferredCursor = useValueAfterPaint(cursor);
   const loadedIndexes = [cursor.position.songIndex, ...listNearSongIndexes(deferredCursor)];
   const { songs, ...songActions } = useSongs(entries, loadedIndexes);
 

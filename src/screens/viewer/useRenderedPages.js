@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { usePdfViews } from '../../hooks/usePdfViews';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { isPainted } from '../../lib/viewer/createPdfViewScheduler';
 import { listPdfTiles } from '../../lib/viewer/pdfTiles';
 
@@ -29,11 +30,11 @@ function listTiles(slices, rasterZoom) {
  * Returns the `slices` to render in a constant order, each with `isCovered` and `hasPdfFailed`,
  * and the PDF views of those slices (`usePdfViews`).
  *
- * The hidden slices follow the plan one render late. So the commit of a turn only swaps opacities,
+ * The hidden slices follow the plan one frame late. So the commit of a turn only swaps opacities,
  * and the pages around the new position mount and unmount after it is on screen.
  */
 export function useRenderedPages(scheduler, plannedSlices, rasterZoom) {
-  const deferredSlices = useDeferredValue(plannedSlices);
+  const deferredSlices = useValueAfterPaint(plannedSlices);
 
   const slices = useMemo(() => {
     const visibleSlices = plannedSlices.filter((slice) => slice.isVisible);

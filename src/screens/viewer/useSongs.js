@@ -49,7 +49,10 @@ export function useSongs(entries, loadedIndexes) {
   const [changes, setChanges] = useState(NO_CHANGES);
   const [marksByScoreId, setMarksByScoreId] = useState({});
 
-  const scoreIds = [...new Set(loadedIndexes.flatMap((index) => entries[index]?.scoreId ?? []))];
+  // Sorted, so that a turn to a loaded song leaves the queries as they are.
+  const scoreIds = [
+    ...new Set(loadedIndexes.flatMap((index) => entries[index]?.scoreId ?? [])),
+  ].sort();
   const loadStates = useLoadStates(scoreIds);
   const scoreIdsKey = scoreIds.join();
 

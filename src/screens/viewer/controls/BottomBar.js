@@ -7,6 +7,7 @@ import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 import { describeSong } from '../../../lib/viewer/songs';
+import { AfterPaint } from '../AfterPaint';
 import { ControlPanel } from './ControlPanel';
 import { SetFooter } from './SetFooter';
 
@@ -60,12 +61,14 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
           />
         )}
         {hasFooter && (
-          <SetFooter
-            performance={performance}
-            pageText={getPageText(pageRange, isWide)}
-            isWide={isWide}
-            actions={actions}
-          />
+          <AfterPaint>
+            <SetFooter
+              performance={performance}
+              pageText={getPageText(pageRange, isWide)}
+              isWide={isWide}
+              actions={actions}
+            />
+          </AfterPaint>
         )}
       </View>
     </View>
