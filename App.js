@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FeedbackProvider } from './src/components/FeedbackProvider';
+import { FeedbackProvider } from './src/components/feedback/FeedbackProvider';
 import { AdaptersContext } from './src/contexts/AdaptersContext';
 import { PedalProvider } from './src/contexts/PedalContext';
 import { PlaybackProvider } from './src/contexts/PlaybackContext';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView, PointerType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { FeedbackProvider } from '../src/components/FeedbackProvider';
+import { FeedbackProvider } from '../src/components/feedback/FeedbackProvider';
 import { SettingsProvider } from '../src/contexts/SettingsContext';
 import { StorageProvider } from '../src/contexts/StorageContext';
 import { EMPTY_MARKS } from '../src/lib/annotations/marks';

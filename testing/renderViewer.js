@@ -3,8 +3,8 @@ import { Profiler } from 'react';
 
 import { App } from '../App';
 import { seedLibrary } from '../dev/demo/seedLibrary';
-import { writeAllBytes } from '../src/services/fileBytes';
-import { saveResumePosition } from '../src/services/resumePosition';
+import { writeAllBytes } from '../src/services/files/fileBytes';
+import { saveResumePosition } from '../src/services/viewer/resumePosition';
 import { setlistItemTable, storedFileTable } from '../src/storage/tables';
 import { createTestStorage } from './createTestStorage';
 import { createFakeAdapters } from './renderApp';

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState, useSyncExternalStore } 
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { createPlayback } from '../services/audio/createPlayback';
-import { isStorageFullError } from '../services/storageErrors';
+import { isStorageFullError } from '../services/files/storageErrors';
 import { useAdapters } from './AdaptersContext';
 import { useFeedback } from './FeedbackContext';
 import { useSettings } from './SettingsContext';

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { useFeedback } from '../contexts/FeedbackContext';
 import { createTaskQueue } from '../lib/createTaskQueue';
-import { describeSaveError } from '../services/storageErrors';
+import { describeSaveError } from '../services/files/storageErrors';
 
 const AUTOSAVE_DELAY_MS = 1000;
 

@@ -4,7 +4,7 @@ import { useAdapters } from '../contexts/AdaptersContext';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useStorage } from '../contexts/StorageContext';
 import { describeImportError } from '../lib/import/ImportError';
-import { addCapturePage } from '../services/capturePages';
+import { addCapturePage } from '../services/import/capturePages';
 
 /**
  * Adds pages to the camera draft. `takePhoto(replacedPageId?)` and `pickPhotos()` resolve to the id

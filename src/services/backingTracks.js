@@ -4,10 +4,10 @@ import { deleteBackingTrack, replaceBackingTrack } from '../storage/backingTrack
 import { createId } from '../storage/createId';
 import { commitStagedFile } from '../storage/storedFiles';
 import { backingTrackTable } from '../storage/tables';
-import { copyWithProgress } from './fileBytes';
-import { inspectPickedFile } from './importFile';
+import { copyWithProgress } from './files/fileBytes';
+import { runReleasingTransaction, withStagedFiles } from './files/storedFiles';
+import { inspectPickedFile } from './import/importFile';
 import { createProgressReporter } from './progress';
-import { runReleasingTransaction, withStagedFiles } from './storedFiles';
 
 /** Only the device's player can tell whether it decodes a file. */
 async function measureDuration(session, uri) {

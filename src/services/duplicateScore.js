@@ -1,7 +1,7 @@
 import { createId } from '../storage/createId';
 import { getScore, insertScores, listScoreRows } from '../storage/scores';
 import { backingTrackTable, scoreCategoryTable } from '../storage/tables';
-import { copyMarks } from './marks';
+import { copyMarks } from './viewer/marks';
 
 /** Copies a score with its marks, categories and backing track. The copy shares its files. */
 export function duplicateScore(database, scoreId) {

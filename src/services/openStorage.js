@@ -1,5 +1,5 @@
 import { createDatabase } from '../storage/createDatabase';
-import { deletePendingFiles } from './storedFiles';
+import { deletePendingFiles } from './files/storedFiles';
 
 /** Opens the library and finishes the file deletions that an earlier run left pending. */
 export async function openStorage({ openDatabase, files, cacheFiles }) {

@@ -1,6 +1,6 @@
 import { insertScores, updateScoreRow } from '../storage/scores';
 import { scoreTable } from '../storage/tables';
-import { runReleasingTransaction } from './storedFiles';
+import { runReleasingTransaction } from './files/storedFiles';
 
 /** Stores a draft that has no file, and resolves to the score. */
 export async function createScore(database, draft) {

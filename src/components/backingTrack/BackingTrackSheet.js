@@ -5,13 +5,13 @@ import { useAttachBackingTrack } from '../../hooks/useAttachBackingTrack';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { formatByteCount, formatDuration } from '../../lib/text/formatValues';
 import { removeBackingTrack } from '../../services/backingTracks';
-import { ActionButton } from '../ActionButton';
-import { BottomSheet } from '../BottomSheet';
-import { EmptyListMessage } from '../EmptyListMessage';
-import { ListRow } from '../ListRow';
-import { ProgressFooter } from '../ProgressFooter';
-import { QueryContent } from '../QueryContent';
-import { RowGroup } from '../RowGroup';
+import { ActionButton } from '../controls/ActionButton';
+import { EmptyListMessage } from '../feedback/EmptyListMessage';
+import { ProgressFooter } from '../feedback/ProgressFooter';
+import { QueryContent } from '../feedback/QueryContent';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
+import { BottomSheet } from '../sheets/BottomSheet';
 import { useBackingTrack } from './useBackingTrack';
 
 function TrackSummary({ track }) {

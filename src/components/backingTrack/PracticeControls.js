@@ -7,11 +7,11 @@ import { useDatabase } from '../../contexts/StorageContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatDuration } from '../../lib/text/formatValues';
 import { saveBackingTrackVolume } from '../../services/backingTracks';
-import { Icon } from '../Icon';
-import { PressableArea } from '../PressableArea';
-import { NumberStepper } from '../NumberStepper';
-import { ThemedText } from '../ThemedText';
-import { VolumeSlider } from '../VolumeSlider';
+import { NumberStepper } from '../controls/NumberStepper';
+import { PressableArea } from '../controls/PressableArea';
+import { VolumeSlider } from '../controls/VolumeSlider';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 import { useTrackValue } from './useTrackValue';
 
 const MIN_SPEED_PERCENT = 50;

@@ -5,8 +5,8 @@ import { getTint, RADIUS, SPACE } from '../../constants/theme';
 import { usePlayback } from '../../contexts/PlaybackContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatDuration } from '../../lib/text/formatValues';
-import { ThemedText } from '../ThemedText';
-import { ValueSlider } from '../ValueSlider';
+import { ValueSlider } from '../controls/ValueSlider';
+import { ThemedText } from '../theme/ThemedText';
 import { useTrackValue } from './useTrackValue';
 
 // About half a thumb, which is how far the slider's track is inset at each end.

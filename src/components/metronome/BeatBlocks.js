@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { ThemedText } from '../theme/ThemedText';
 import { useActiveBeatIndex } from './useActiveBeatIndex';
 import { useMetronomeOption, useMetronomeValue } from './useMetronomeOptions';
 

@@ -5,10 +5,10 @@ import { ROUTES } from '../../constants/routes';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { usePlayback } from '../../contexts/PlaybackContext';
 import { useStyles } from '../../contexts/ThemeContext';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { IconButton } from '../controls/IconButton';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 import { BeatDots } from './BeatDots';
 import { useMetronomeValue } from './useMetronomeOptions';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { usePlayback } from '../../contexts/PlaybackContext';
 import { addTap, getTapTempo } from '../../lib/audio/tempo';
-import { ActionButton } from '../ActionButton';
+import { ActionButton } from '../controls/ActionButton';
 import { useMetronomeOption, useMetronomeValue } from './useMetronomeOptions';
 
 /** Tap tempo, and Start or Stop. */

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { MAX_BEATS_PER_MEASURE } from '../../lib/audio/tempo';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { NumberStepper } from '../NumberStepper';
-import { SwitchRow } from '../SwitchRow';
-import { VolumeSlider } from '../VolumeSlider';
+import { NumberStepper } from '../controls/NumberStepper';
+import { SwitchRow } from '../controls/SwitchRow';
+import { VolumeSlider } from '../controls/VolumeSlider';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
 import { useMetronomeOption } from './useMetronomeOptions';
 
 export function MetronomeOptions() {

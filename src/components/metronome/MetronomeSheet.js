@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { BottomSheet } from '../BottomSheet';
+import { BottomSheet } from '../sheets/BottomSheet';
 import { MetronomeButtons } from './MetronomeButtons';
 import { MetronomeOptions } from './MetronomeOptions';
 import { TempoCard } from './TempoCard';

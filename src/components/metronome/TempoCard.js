@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
 import { getTempoMarking } from '../../lib/audio/tempo';
-import { LargeStepper } from '../LargeStepper';
-import { ThemedText } from '../ThemedText';
-import { ToolCard } from '../ToolCard';
-import { ValueSlider } from '../ValueSlider';
+import { LargeStepper } from '../controls/LargeStepper';
+import { ValueSlider } from '../controls/ValueSlider';
+import { ToolCard } from '../layout/ToolCard';
+import { ThemedText } from '../theme/ThemedText';
 import { BeatBlocks } from './BeatBlocks';
 import { useMetronomeOption } from './useMetronomeOptions';
 

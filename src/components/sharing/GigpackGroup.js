@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { sumValues } from '../../lib/numbers';
 import { formatByteCount } from '../../lib/text/formatValues';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../controls/SwitchRow';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
 import { useBackingTracks } from './useBackingTracks';
 
 /**

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
-import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
+import { IconButton } from '../controls/IconButton';
+import { ListRow } from '../layout/ListRow';
 
 /** A row that shares a PDF, beside a button that prints it. */
 export function PdfRow({ printLabel, disabled, onShare, onPrint, ...rowProps }) {

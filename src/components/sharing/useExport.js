@@ -4,8 +4,8 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { formatCount } from '../../lib/text/formatValues';
-import { isStorageFullError } from '../../services/storageErrors';
-import { ProgressFooter } from '../ProgressFooter';
+import { isStorageFullError } from '../../services/files/storageErrors';
+import { ProgressFooter } from '../feedback/ProgressFooter';
 import { useTypesetter } from './useTypesetter';
 
 function describeExportError(error) {
@@ -61,7 +61,7 @@ export function useExport(onClose) {
 
   // The writers are large, so they load on first use and not at start-up.
   const createPdfTask = (options) => async (reportProgress) => {
-    const { exportPdf } = await import('../../services/pdfExport');
+    const { exportPdf } = await import('../../services/export/pdfExport');
     return exportPdf(storage, { ...options, settings, typesetter }, reportProgress);
   };
   const createGigpackTask = (options) => async (reportProgress) => {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
-import { setChordSymbol } from '../../lib/manuscripts/editNotes';
 import { listChordSuggestions, readChordInput } from '../../lib/manuscripts/chordInput';
+import { setChordSymbol } from '../../lib/manuscripts/editNotes';
 import { describeSelection } from '../../lib/manuscripts/selection';
-import { ActionButton } from '../ActionButton';
-import { BottomSheet } from '../BottomSheet';
-import { FilterChip } from '../FilterChip';
-import { LabeledField } from '../LabeledField';
+import { ActionButton } from '../controls/ActionButton';
+import { FilterChip } from '../controls/FilterChip';
+import { LabeledField } from '../controls/LabeledField';
+import { BottomSheet } from '../sheets/BottomSheet';
 
 const MAX_SYMBOL_LENGTH = 24;
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { deleteMeasure, insertMeasure } from '../../lib/manuscripts/editMeasures';
 import { isPickupMeasure } from '../../lib/manuscripts/manuscriptModel';
 import { describeMeasure } from '../../lib/manuscripts/selection';
-import { BottomSheet } from '../BottomSheet';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { NumberStepper } from '../NumberStepper';
+import { NumberStepper } from '../controls/NumberStepper';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
+import { BottomSheet } from '../sheets/BottomSheet';
 import { listBarlineKeys } from './paletteGroups';
 import { PaletteKey } from './PaletteKey';
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
-import { ThemedText } from '../ThemedText';
+import { ThemedText } from '../theme/ThemedText';
 import { createPaletteGroups } from './paletteGroups';
 import { KEY_PADDING, PaletteKey } from './PaletteKey';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
-import { Icon } from '../Icon';
-import { PressableArea } from '../PressableArea';
-import { ShapeCanvas } from '../ShapeCanvas';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { ShapeCanvas } from '../pages/ShapeCanvas';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 import { KEY_ICON_SIZE } from './keyIcons';
 
 const VIEW_BOX = { x: 0, y: 0, width: KEY_ICON_SIZE, height: KEY_ICON_SIZE };

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { getTint, RADIUS, SPACE } from '../../constants/theme';
-import { Icon } from '../Icon';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 
 const ACCENT_COLOR = PAGE_COLORS.day.accent;
 const LABEL_AREA_WIDTH = 270;

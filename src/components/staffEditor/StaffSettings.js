@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatKey, getKeyFromFifths, getTonic } from '../../lib/chords/keys';
-import { Icon } from '../Icon';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 

@@ -15,9 +15,9 @@ import {
 } from '../../lib/manuscripts/editorSystems';
 import { getFreeTicks } from '../../lib/manuscripts/manuscriptModel';
 import { describeSelection, stepSelection } from '../../lib/manuscripts/selection';
-import { Icon } from '../Icon';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 import { SystemRow } from './SystemRow';
 
 const HEADING_HEIGHT = 64;

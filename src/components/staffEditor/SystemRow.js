@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
-import { ShapeCanvas } from '../ShapeCanvas';
+import { ShapeCanvas } from '../pages/ShapeCanvas';
 import { SelectionMarker } from './SelectionMarker';
 
 const ACCESSIBILITY_ACTIONS = [

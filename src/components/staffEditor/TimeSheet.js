@@ -6,11 +6,11 @@ import { setPickup, setTimeSignature } from '../../lib/manuscripts/editMeter';
 import { sumNoteTicks } from '../../lib/manuscripts/rhythm';
 import { getMeterTicks, getValueTicks } from '../../lib/notation/notationModel';
 import { formatCount } from '../../lib/text/formatValues';
-import { BottomSheet } from '../BottomSheet';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { NumberStepper } from '../NumberStepper';
-import { ThemedText } from '../ThemedText';
+import { NumberStepper } from '../controls/NumberStepper';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
+import { BottomSheet } from '../sheets/BottomSheet';
+import { ThemedText } from '../theme/ThemedText';
 import { PaletteKey } from './PaletteKey';
 
 const EIGHTH_TICKS = getValueTicks(8);

@@ -1,7 +1,7 @@
 import { useColors } from '../../contexts/ThemeContext';
 import { SYMBOLS } from '../../lib/charts/layout/symbols';
 import { getGlyph } from '../../lib/glyphs/getGlyph';
-import { ShapeCanvas } from '../ShapeCanvas';
+import { ShapeCanvas } from '../pages/ShapeCanvas';
 
 const CHARACTERS = { '♭': SYMBOLS.flat, '♯': SYMBOLS.sharp };
 const GLYPH_SIZE = 1000;

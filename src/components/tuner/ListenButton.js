@@ -1,5 +1,5 @@
 import { usePlayback } from '../../contexts/PlaybackContext';
-import { ActionButton } from '../ActionButton';
+import { ActionButton } from '../controls/ActionButton';
 import { useMicrophoneStatus } from './useTunerReading';
 
 export function ListenButton() {

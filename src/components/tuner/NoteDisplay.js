@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { formatNote, spellNote } from '../../lib/audio/notes';
-import { Icon } from '../Icon';
-import { ThemedText } from '../ThemedText';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
 import { AccidentalSign } from './AccidentalSign';
 import { INTONATION_COLORS, useIntonation, useTunerReading } from './useTunerReading';
 

@@ -1,6 +1,6 @@
 import { HIGHEST_NOTE, LOWEST_NOTE } from '../../lib/audio/notes';
-import { LargeStepper } from '../LargeStepper';
-import { ToolCard } from '../ToolCard';
+import { LargeStepper } from '../controls/LargeStepper';
+import { ToolCard } from '../layout/ToolCard';
 import { ToneKeyboard } from './ToneKeyboard';
 import { useReferenceTone } from './useReferenceTone';
 

@@ -5,8 +5,8 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatNote, HIGHEST_NOTE, LOWEST_NOTE, spellNote } from '../../lib/audio/notes';
 import { MAJOR_SCALE_SEMITONES } from '../../lib/notation/pitches';
-import { PressableArea } from '../PressableArea';
-import { ThemedText } from '../ThemedText';
+import { PressableArea } from '../controls/PressableArea';
+import { ThemedText } from '../theme/ThemedText';
 
 // Semitones above C. A null is the gap between two groups of black keys.
 const BLACK_KEY_STEPS = [1, 3, null, 6, 8, 10];

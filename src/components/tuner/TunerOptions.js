@@ -1,9 +1,9 @@
 import { useSettings } from '../../contexts/SettingsContext';
 import { INSTRUMENTS } from '../../lib/chords/instruments';
-import { IconButton } from '../IconButton';
-import { ListRow } from '../ListRow';
-import { RowGroup } from '../RowGroup';
-import { TunerReferenceRow } from '../TunerReferenceRow';
+import { IconButton } from '../controls/IconButton';
+import { ListRow } from '../layout/ListRow';
+import { RowGroup } from '../layout/RowGroup';
+import { TunerReferenceRow } from './TunerReferenceRow';
 import { useReferenceTone } from './useReferenceTone';
 
 /** The A4 reference, the switch of the reference tone, and a transposing instrument's key. */

@@ -1,5 +1,5 @@
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
-import { BottomSheet } from '../BottomSheet';
+import { BottomSheet } from '../sheets/BottomSheet';
 import { ListenButton } from './ListenButton';
 import { TunerCard } from './TunerCard';
 import { TunerOptions } from './TunerOptions';

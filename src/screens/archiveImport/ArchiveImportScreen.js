@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
-import { ProgressFooter } from '../../components/ProgressFooter';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
+import { ProgressFooter } from '../../components/feedback/ProgressFooter';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useStorage } from '../../contexts/StorageContext';
 import { describeImportError } from '../../lib/import/ImportError';
 import { ArchiveResult } from './ArchiveResult';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
 import { ROUTES } from '../../constants/routes';
 import { formatCount } from '../../lib/text/formatValues';
 

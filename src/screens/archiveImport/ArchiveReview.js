@@ -1,9 +1,9 @@
-import { FormScroll } from '../../components/FormScroll';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
-import { ThemedText } from '../../components/ThemedText';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { FormScroll } from '../../components/layout/FormScroll';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { formatDate } from '../../lib/text/formatValues';
 
 const CONFLICT_OPTIONS = [

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { CameraDeniedNotice } from '../../components/CameraDeniedNotice';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
-import { ProgressFooter } from '../../components/ProgressFooter';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { TextPromptSheet } from '../../components/TextPromptSheet';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { CameraDeniedNotice } from '../../components/feedback/CameraDeniedNotice';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
+import { ProgressFooter } from '../../components/feedback/ProgressFooter';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { TextPromptSheet } from '../../components/sheets/TextPromptSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useCapturePages } from '../../hooks/useCapturePages';

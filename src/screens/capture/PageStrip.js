@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { fitPageSize, PageImage } from './PageImage';

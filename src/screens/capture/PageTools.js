@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 

@@ -9,7 +9,7 @@ import {
   deleteCapturePages,
   swapCapturePages,
   updateCapturePage,
-} from '../../services/capturePages';
+} from '../../services/import/capturePages';
 
 /** Returns the draft's `pages`, the selected `page`, and the edits. Each edit is stored at once. */
 export function useCaptureDraft(storedPages, initialPageId) {

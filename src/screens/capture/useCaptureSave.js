@@ -6,7 +6,7 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { describeImportError } from '../../lib/import/ImportError';
-import { saveCapturedScore } from '../../services/capturePages';
+import { saveCapturedScore } from '../../services/import/capturePages';
 
 /** Saves the draft as a score and leaves the screen. `fraction` is null unless it is saving. */
 export function useCaptureSave() {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { CategoryNameSheet } from '../../components/CategoryNameSheet';
-import { FormScroll } from '../../components/FormScroll';
-import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
-import { RowGroup } from '../../components/RowGroup';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { FormScroll } from '../../components/layout/FormScroll';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { CategoryNameSheet } from '../../components/scores/CategoryNameSheet';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
 import { useCategories } from '../../hooks/useCategories';
 import { CategoryRow } from './CategoryRow';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { ScorePickerSheet } from '../../components/ScorePickerSheet';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListRow } from '../../components/layout/ListRow';
+import { ScorePickerSheet } from '../../components/scores/ScorePickerSheet';
 import { SPACE } from '../../constants/theme';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';

@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KeyPickerSheet } from '../../components/KeyPickerSheet';
-import { LabeledField, PickerField } from '../../components/LabeledField';
-import { OptionSheet } from '../../components/OptionSheet';
+import { LabeledField, PickerField } from '../../components/controls/LabeledField';
+import { KeyPickerSheet } from '../../components/keys/KeyPickerSheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
 import { TIME_SIGNATURE_OPTIONS } from '../../constants/timeSignatures';

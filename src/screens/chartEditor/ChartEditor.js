@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStyles } from '../../contexts/ThemeContext';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EditorHeader } from '../../components/EditorHeader';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { PressableArea } from '../../components/PressableArea';
-import { SaveStatus } from '../../components/SaveStatus';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SaveStatus } from '../../components/feedback/SaveStatus';
+import { EditorHeader } from '../../components/layout/EditorHeader';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { formatKey } from '../../lib/chords/keys';
 

@@ -1,8 +1,8 @@
-import { ActionButton } from '../../components/ActionButton';
-import { EditorHeader } from '../../components/EditorHeader';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { EditorHeader } from '../../components/layout/EditorHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useScore } from '../../hooks/useScore';
 import { ChartEditor } from './ChartEditor';
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { PAGE_COLORS, PAGE_WIDTH } from '../../constants/pageColors';
 import { SPACE } from '../../constants/theme';
 import { useScrollIntoView } from '../../hooks/useScrollIntoView';

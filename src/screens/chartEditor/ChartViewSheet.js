@@ -1,6 +1,11 @@
-import { BottomSheet } from '../../components/BottomSheet';
-import { CapoRow, InstrumentRow, NashvilleRow, TextSizeRow } from '../../components/ChartViewRows';
-import { RowGroup } from '../../components/RowGroup';
+import {
+  CapoRow,
+  InstrumentRow,
+  NashvilleRow,
+  TextSizeRow,
+} from '../../components/keys/ChartViewRows';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 
 /** The options that change what the page shows, and never the sounding key or the source. */
 export function ChartViewSheet({ capoFret, soundingKey, onChangeCapo, onClose }) {

@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ShapeCanvas } from '../../components/ShapeCanvas';
+import { ShapeCanvas } from '../../components/pages/ShapeCanvas';
 import { PAGE_COLORS, PAGE_WIDTH } from '../../constants/pageColors';
 import { getTint, RADIUS } from '../../constants/theme';
 import { describePlacements } from '../../lib/charts/layoutChartBlocks';

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../components/ThemedText';
+import { MAX_FONT_SCALE } from '../../components/theme/ThemedText';
 import { FONTS, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { PressableArea } from '../../components/PressableArea';
-import { SaveStatus } from '../../components/SaveStatus';
-import { ThemedText } from '../../components/ThemedText';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SaveStatus } from '../../components/feedback/SaveStatus';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';

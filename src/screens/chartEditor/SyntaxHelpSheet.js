@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { RowGroup } from '../../components/RowGroup';
-import { ShapeCanvas } from '../../components/ShapeCanvas';
-import { ThemedText } from '../../components/ThemedText';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ShapeCanvas } from '../../components/pages/ShapeCanvas';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { PAGE_COLORS, PAGE_WIDTH } from '../../constants/pageColors';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { layoutChartBlocks } from '../../lib/charts/layoutChartBlocks';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccidentalControl } from '../../components/AccidentalControl';
-import { TransposeControl } from '../../components/TransposeControl';
+import { AccidentalControl } from '../../components/keys/AccidentalControl';
+import { TransposeControl } from '../../components/keys/TransposeControl';
 import { SPACE } from '../../constants/theme';
 
 function TransposeToolsView({ sourceKey, semitones, accidentalPref, isInHeader, onChange }) {

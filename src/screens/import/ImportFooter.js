@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { ProgressFooter } from '../../components/ProgressFooter';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ProgressFooter } from '../../components/feedback/ProgressFooter';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { sumValues } from '../../lib/numbers';
 import { formatCount } from '../../lib/text/formatValues';
 import { summarizeEntries } from './describeEntry';

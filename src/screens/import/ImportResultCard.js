@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { StatusPill } from '../../components/StatusPill';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { StatusPill } from '../../components/feedback/StatusPill';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { describeEntry, getSwitchableKind } from './describeEntry';

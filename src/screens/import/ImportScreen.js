@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
-import { CameraDeniedNotice } from '../../components/CameraDeniedNotice';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { CameraDeniedNotice } from '../../components/feedback/CameraDeniedNotice';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
 import { SPACE } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';

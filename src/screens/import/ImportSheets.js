@@ -1,4 +1,4 @@
-import { ScorePickerSheet } from '../../components/ScorePickerSheet';
+import { ScorePickerSheet } from '../../components/scores/ScorePickerSheet';
 import { PasteLinkSheet } from './PasteLinkSheet';
 
 /** Shows the Import screen's open `sheet`, which is `{ name, entry? }` or null. */

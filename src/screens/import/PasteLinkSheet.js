@@ -1,10 +1,10 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { LabeledField } from '../../components/LabeledField';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { LabeledField } from '../../components/controls/LabeledField';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { containsIrealLink } from '../../lib/import/detectFileKind';
 

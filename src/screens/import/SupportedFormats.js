@@ -1,5 +1,5 @@
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
 
 const FORMATS = [
   { icon: 'document-text-outline', label: 'Sheet music', detail: 'PDF, scans and photos' },

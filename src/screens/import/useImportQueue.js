@@ -5,7 +5,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { formatCount } from '../../lib/text/formatValues';
-import { createImportQueue, isActiveEntry } from '../../services/importQueue';
+import { createImportQueue, isActiveEntry } from '../../services/import/importQueue';
 import { isUnsavedChart } from './describeEntry';
 
 /** Owns the screen's import queue, and asks before leaving discards unfinished work. */

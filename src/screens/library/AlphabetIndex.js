@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { OPACITY, RADIUS, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { clamp } from '../../lib/numbers';

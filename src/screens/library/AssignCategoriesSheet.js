@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { CategoryNameSheet } from '../../components/CategoryNameSheet';
-import { CheckMark } from '../../components/CheckMark';
-import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
-import { RowGroup } from '../../components/RowGroup';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { CheckMark } from '../../components/controls/CheckMark';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { CategoryNameSheet } from '../../components/scores/CategoryNameSheet';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';

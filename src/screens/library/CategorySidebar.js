@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '../../components/ActionButton';
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
 import { ROUTES } from '../../constants/routes';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { PrivacyNote } from '../../components/PrivacyNote';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SettingsButton } from '../../components/SettingsButton';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { PrivacyNote } from '../../components/feedback/PrivacyNote';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SettingsButton } from '../../components/settings/SettingsButton';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { ROUTES } from '../../constants/routes';
 import { SPACE } from '../../constants/theme';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { formatCount } from '../../lib/text/formatValues';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { FilterChip } from '../../components/FilterChip';
-import { OptionSheet } from '../../components/OptionSheet';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { FilterChip } from '../../components/controls/FilterChip';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
 import { ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';

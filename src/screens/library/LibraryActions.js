@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SettingsButton } from '../../components/SettingsButton';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { SettingsButton } from '../../components/settings/SettingsButton';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { ROUTES } from '../../constants/routes';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/controls/SearchField';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { LibraryActions } from './LibraryActions';

@@ -1,5 +1,5 @@
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
 
 export function NoResultsMessage({ query, onClear }) {
   const searchText = query.trim();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { AddToSetlistSheet } from '../../components/AddToSetlistSheet';
 import { BackingTrackSheet } from '../../components/backingTrack/BackingTrackSheet';
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { ScoreDetailsSheet } from '../../components/ScoreDetailsSheet';
-import { ScoreSummary } from '../../components/ScoreSummary';
-import { ShareScoreSheet } from '../../components/ShareScoreSheet';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ScoreDetailsSheet } from '../../components/scores/ScoreDetailsSheet';
+import { ScoreSummary } from '../../components/scores/ScoreSummary';
+import { AddToSetlistSheet } from '../../components/setlists/AddToSetlistSheet';
+import { ShareScoreSheet } from '../../components/sharing/ShareScoreSheet';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { EDITOR_ROUTES, ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { useFeedback } from '../../contexts/FeedbackContext';

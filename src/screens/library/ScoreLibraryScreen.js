@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { CategorySidebar } from './CategorySidebar';

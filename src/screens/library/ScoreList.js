@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
+import { MAX_FONT_SCALE, ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckMark } from '../../components/CheckMark';
-import { IconButton } from '../../components/IconButton';
-import { PressableArea } from '../../components/PressableArea';
-import { ScoreSummary } from '../../components/ScoreSummary';
-import { StatusPill } from '../../components/StatusPill';
+import { CheckMark } from '../../components/controls/CheckMark';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { StatusPill } from '../../components/feedback/StatusPill';
+import { ScoreSummary } from '../../components/scores/ScoreSummary';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 

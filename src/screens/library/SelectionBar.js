@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { AddToSetlistSheet } from '../../components/AddToSetlistSheet';
-import { IconButton } from '../../components/IconButton';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { IconButton } from '../../components/controls/IconButton';
+import { AddToSetlistSheet } from '../../components/setlists/AddToSetlistSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';

@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 
-import { FilterChip } from '../../components/FilterChip';
-import { IconButton } from '../../components/IconButton';
-import { OptionSheet } from '../../components/OptionSheet';
+import { FilterChip } from '../../components/controls/FilterChip';
+import { IconButton } from '../../components/controls/IconButton';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSettings } from '../../contexts/SettingsContext';
 
 const SORT_OPTIONS = [

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { LabeledField } from '../../components/LabeledField';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { LabeledField } from '../../components/controls/LabeledField';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
 import { parseTempoText } from '../../lib/scores/parseDetails';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { SaveStatus } from '../../components/SaveStatus';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SaveStatus } from '../../components/feedback/SaveStatus';
 import { StaffEditor } from '../../components/staffEditor/StaffEditor';
-import { ThemedText } from '../../components/ThemedText';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { ManuscriptDetailsSheet } from './ManuscriptDetailsSheet';

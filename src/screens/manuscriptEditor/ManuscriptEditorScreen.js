@@ -1,10 +1,10 @@
 import { lazy, Suspense } from 'react';
 
-import { EditorHeader } from '../../components/EditorHeader';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { EditorHeader } from '../../components/layout/EditorHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useScore } from '../../hooks/useScore';
 
 // The editor imports the engraver, which is too large to load at start-up.

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { SPACE } from '../../constants/theme';
 

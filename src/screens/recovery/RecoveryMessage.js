@@ -1,7 +1,7 @@
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { PaperThemeProvider } from '../../components/PaperThemeProvider';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { PaperThemeProvider } from '../../components/theme/PaperThemeProvider';
 
 /** A whole-screen failure. It needs none of the app's providers. */
 export function RecoveryMessage({ title, message, actionLabel, onAction }) {

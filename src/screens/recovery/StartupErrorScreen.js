@@ -1,4 +1,4 @@
-import { isStorageFullError } from '../../services/storageErrors';
+import { isStorageFullError } from '../../services/files/storageErrors';
 import { NewerDatabaseError } from '../../storage/createDatabase';
 import { RecoveryMessage } from './RecoveryMessage';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { EditorHeader } from '../../components/EditorHeader';
-import { ThemedText } from '../../components/ThemedText';
+import { EditorHeader } from '../../components/layout/EditorHeader';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 
 export function MatchHeader({ title, onBack }) {

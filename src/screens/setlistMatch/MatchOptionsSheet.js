@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { PressableArea } from '../../components/PressableArea';
-import { RowGroup } from '../../components/RowGroup';
-import { ScoreSummary } from '../../components/ScoreSummary';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ScoreSummary } from '../../components/scores/ScoreSummary';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { SPACE } from '../../constants/theme';
 import { confirmRow, unlinkRow } from '../../lib/setlists/matchReview';
 

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { LabeledField } from '../../components/LabeledField';
-import { ScorePickerSheet } from '../../components/ScorePickerSheet';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { LabeledField } from '../../components/controls/LabeledField';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ScorePickerSheet } from '../../components/scores/ScorePickerSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { MAX_SETLIST_NAME_LENGTH } from '../../constants/limits';
 import { SIZE, SPACE } from '../../constants/theme';
 import { formatEventDate, createEventDate } from '../../lib/setlists/eventDates';

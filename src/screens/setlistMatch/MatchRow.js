@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { StatusPill } from '../../components/StatusPill';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { StatusPill } from '../../components/feedback/StatusPill';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatKey } from '../../lib/chords/keys';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';

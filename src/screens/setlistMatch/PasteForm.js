@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { MAX_FONT_SCALE, ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { MAX_FONT_SCALE, ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE, TEXT_STYLES } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { MatchHeader } from './MatchHeader';

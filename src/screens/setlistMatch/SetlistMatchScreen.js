@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';

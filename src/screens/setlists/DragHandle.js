@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { Icon } from '../../components/theme/Icon';
 import { SIZE } from '../../constants/theme';
 
 // Long enough for a flick over the handles to scroll, and too short to feel like a wait.

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { parseEventDate, createEventDate } from '../../lib/setlists/eventDates';
 
 const LOCALE = 'en';

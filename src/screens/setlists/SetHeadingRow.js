@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatRunningTime } from '../../lib/setlists/setlistItems';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { QueryContent } from '../../components/QueryContent';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { QueryContent } from '../../components/feedback/QueryContent';
 import { ROUTES } from '../../constants/routes';
 import { useSetlist } from '../../hooks/useSetlists';
 import { SetlistHeader } from './SetlistHeader';

@@ -1,16 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
 import { GigpackGroup } from '../../components/sharing/GigpackGroup';
 import { PdfRow } from '../../components/sharing/PdfRow';
 import { useExport } from '../../components/sharing/useExport';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { describePdfView } from '../../lib/export/describePdfView';
 import { formatSetlistText } from '../../lib/setlists/formatSetlistText';
-import { exportGigset, exportSetlistText } from '../../services/setlistExports';
+import { exportGigset, exportSetlistText } from '../../services/export/setlistExports';
 
 /** Every way to send a setlist: to another Gigstave, as a PDF, on paper or as text. */
 export function SetlistExportSheet({ setlist, onClose }) {

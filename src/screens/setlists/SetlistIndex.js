@@ -1,9 +1,9 @@
 import { SectionList, StyleSheet } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { SetlistSummary } from '../../components/SetlistSummary';
-import { ThemedText } from '../../components/ThemedText';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SetlistSummary } from '../../components/setlists/SetlistSummary';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KeyPickerSheet } from '../../components/KeyPickerSheet';
-import { LabeledField, PickerField } from '../../components/LabeledField';
-import { NumberStepper } from '../../components/NumberStepper';
+import { LabeledField, PickerField } from '../../components/controls/LabeledField';
+import { NumberStepper } from '../../components/controls/NumberStepper';
+import { KeyPickerSheet } from '../../components/keys/KeyPickerSheet';
 import {
   MAX_CAPO_FRET,
   MAX_PERFORMANCE_NOTE_LENGTH,

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { ROUTES } from '../../constants/routes';
 import { SPACE } from '../../constants/theme';
 import { useAutosave } from '../../hooks/useAutosave';

@@ -1,6 +1,6 @@
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
 import { deleteSetlist, duplicateSetlist } from '../../services/setlists';

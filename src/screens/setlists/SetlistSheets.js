@@ -1,6 +1,6 @@
-import { ScorePickerSheet } from '../../components/ScorePickerSheet';
-import { SetlistNameSheet } from '../../components/SetlistNameSheet';
-import { TextPromptSheet } from '../../components/TextPromptSheet';
+import { ScorePickerSheet } from '../../components/scores/ScorePickerSheet';
+import { SetlistNameSheet } from '../../components/setlists/SetlistNameSheet';
+import { TextPromptSheet } from '../../components/sheets/TextPromptSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import packageJson from '../../../package.json';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
 import { LicencesSheet } from './LicencesSheet';
 
 export function AboutGroup() {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { PressableArea } from '../../components/PressableArea';
-import { RowGroup } from '../../components/RowGroup';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { Icon } from '../../components/theme/Icon';
 import { ACCENTS, APPEARANCES, createColors, RADIUS, SIZE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 

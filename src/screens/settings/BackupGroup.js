@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { ProgressFooter } from '../../components/ProgressFooter';
-import { RowGroup } from '../../components/RowGroup';
-import { ThemedText } from '../../components/ThemedText';
+import { ProgressFooter } from '../../components/feedback/ProgressFooter';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { ROUTES } from '../../constants/routes';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
-import { RowGroup } from '../../components/RowGroup';
-import { ThemedText } from '../../components/ThemedText';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 
 async function loadLicences() {
   return (await import('../../../assets/licenses.generated.json')).default;

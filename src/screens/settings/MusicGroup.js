@@ -1,8 +1,8 @@
-import { AccidentalControl } from '../../components/AccidentalControl';
-import { InstrumentRow, NashvilleRow } from '../../components/ChartViewRows';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { TunerReferenceRow } from '../../components/TunerReferenceRow';
+import { AccidentalControl } from '../../components/keys/AccidentalControl';
+import { InstrumentRow, NashvilleRow } from '../../components/keys/ChartViewRows';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { TunerReferenceRow } from '../../components/tuner/TunerReferenceRow';
 import { useSettings } from '../../contexts/SettingsContext';
 
 export function MusicGroup() {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Icon } from '../../components/Icon';
-import { ThemedText } from '../../components/ThemedText';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { usePedal } from '../../hooks/usePedal';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TurnZonesRow } from '../../components/TurnZonesRow';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { TurnZonesRow } from '../../components/settings/TurnZonesRow';
 import { useSettings } from '../../contexts/SettingsContext';
 import { PedalTestSheet } from './PedalTestSheet';
 

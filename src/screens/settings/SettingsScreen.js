@@ -1,7 +1,7 @@
-import { FormScroll } from '../../components/FormScroll';
-import { PrivacyNote } from '../../components/PrivacyNote';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { PrivacyNote } from '../../components/feedback/PrivacyNote';
+import { FormScroll } from '../../components/layout/FormScroll';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { AboutGroup } from './AboutGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 import { BackupGroup } from './BackupGroup';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { RowGroup } from '../../components/RowGroup';
-import { ThemedText } from '../../components/ThemedText';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useStorage } from '../../contexts/StorageContext';
 import { useColors } from '../../contexts/ThemeContext';

@@ -4,8 +4,8 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { formatCount } from '../../lib/text/formatValues';
-import { deleteExports } from '../../services/exportFiles';
-import { isStorageFullError } from '../../services/storageErrors';
+import { deleteExports } from '../../services/files/exportFiles';
+import { isStorageFullError } from '../../services/files/storageErrors';
 
 function describeSavedBackup({ missingFileCount }) {
   if (missingFileCount === 0) return 'Backup saved. Keep a copy away from this device.';

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { PdfPagePreview } from '../../components/PdfPagePreview';
-import { ThemedText } from '../../components/ThemedText';
-import { ValueSlider } from '../../components/ValueSlider';
+import { IconButton } from '../../components/controls/IconButton';
+import { ValueSlider } from '../../components/controls/ValueSlider';
+import { PdfPagePreview } from '../../components/pages/PdfPagePreview';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SPACE } from '../../constants/theme';
 import { createPdfPage } from '../../lib/pages/pdfPages';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
-import { BottomSheet } from '../../components/BottomSheet';
-import { RowGroup } from '../../components/RowGroup';
-import { SwitchRow } from '../../components/SwitchRow';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { formatCount } from '../../lib/text/formatValues';
 
 /** Asks whether the book stays in the library, then awaits `onConfirm(keepsBook)`. */

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { ListRow } from '../../components/ListRow';
-import { RowGroup } from '../../components/RowGroup';
-import { NumberStepper } from '../../components/NumberStepper';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { NumberStepper } from '../../components/controls/NumberStepper';
+import { ListRow } from '../../components/layout/ListRow';
+import { RowGroup } from '../../components/layout/RowGroup';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SPACE } from '../../constants/theme';
 import { formatCount } from '../../lib/text/formatValues';
 import { SongRow } from './SongRow';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { PressableArea } from '../../components/PressableArea';
-import { ThemedText } from '../../components/ThemedText';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatKey } from '../../lib/chords/keys';

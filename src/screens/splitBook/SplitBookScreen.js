@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EditorHeader } from '../../components/EditorHeader';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { EditorHeader } from '../../components/layout/EditorHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SPACE } from '../../constants/theme';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { formatCount } from '../../lib/text/formatValues';

@@ -7,7 +7,7 @@ import { useStorage } from '../../contexts/StorageContext';
 import { useImportStep } from '../../hooks/useImportStep';
 import { describeImportError } from '../../lib/import/ImportError';
 import { formatCount } from '../../lib/text/formatValues';
-import { readBookIndex, splitBook } from '../../services/splitBook';
+import { readBookIndex, splitBook } from '../../services/import/splitBook';
 
 const NOT_AN_INDEX_TEXT = 'No songs found in file. An index needs a title and a page on each row.';
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../components/ThemedText';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SPACE } from '../../constants/theme';
 
 const GAP = SPACE.sm + SPACE.xs;

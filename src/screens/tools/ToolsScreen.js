@@ -2,13 +2,13 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { MetronomeButtons } from '../../components/metronome/MetronomeButtons';
 import { MetronomeOptions } from '../../components/metronome/MetronomeOptions';
 import { TempoCard } from '../../components/metronome/TempoCard';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SettingsButton } from '../../components/SettingsButton';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 import { ListenButton } from '../../components/tuner/ListenButton';
 import { TunerCard } from '../../components/tuner/TunerCard';
 import { TunerOptions } from '../../components/tuner/TunerOptions';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { ShapeCanvas } from '../../components/ShapeCanvas';
+import { ShapeCanvas } from '../../components/pages/ShapeCanvas';
 import { PAGE_WIDTH } from '../../constants/pageColors';
 import { getRasterPixelWidth } from '../../lib/viewer/pdfTiles';
 

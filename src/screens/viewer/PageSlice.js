@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
+import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
 import { PAGE_WIDTH } from '../../constants/pageColors';
 
 // A screen reader takes the taps, so it turns pages through these.

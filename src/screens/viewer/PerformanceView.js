@@ -4,7 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { useSongPlayback } from '../../components/backingTrack/useSongPlayback';
-import { HIDDEN_OPACITY } from '../../components/PdfTileLayer';
+import { HIDDEN_OPACITY } from '../../components/pages/PdfTileLayer';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useBackButton } from '../../hooks/useBackButton';

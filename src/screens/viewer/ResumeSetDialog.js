@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { ConfirmationDialog } from '../../components/ConfirmationDialog';
+import { ConfirmationDialog } from '../../components/sheets/ConfirmationDialog';
 import { ROUTES } from '../../constants/routes';
 import { useDatabase } from '../../contexts/StorageContext';
-import { clearResumePosition, loadInterruptedSet } from '../../services/resumePosition';
+import { clearResumePosition, loadInterruptedSet } from '../../services/viewer/resumePosition';
 
 /** Offers to resume a set that was on screen when the app was killed. Mount it once, at launch. */
 export function ResumeSetDialog() {

@@ -5,10 +5,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { ActionButton } from '../../components/ActionButton';
-import { EmptyListMessage } from '../../components/EmptyListMessage';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenLayout } from '../../components/ScreenLayout';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { createColors } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useDatabase } from '../../contexts/StorageContext';

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
-import { LoadingPlaceholder } from '../../components/LoadingPlaceholder';
-import { ThemedText } from '../../components/ThemedText';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { FONTS } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
@@ -12,7 +12,7 @@ import { formatKey } from '../../lib/chords/keys';
 import { describeImportError } from '../../lib/import/ImportError';
 import { formatCount } from '../../lib/text/formatValues';
 import { getSongKey } from '../../lib/viewer/songs';
-import { reattachFile } from '../../services/reattachFile';
+import { reattachFile } from '../../services/files/reattachFile';
 import { StageMessage } from './StageMessage';
 
 function TitleCard({ song, onLinkScore, onCreateChart }) {

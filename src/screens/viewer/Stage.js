@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { ActionButton } from '../../components/ActionButton';
-import { PDF_PAPER_COLOR, PdfTileLayer } from '../../components/PdfTileLayer';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { PDF_PAPER_COLOR, PdfTileLayer } from '../../components/pages/PdfTileLayer';
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { useColors } from '../../contexts/ThemeContext';
 import { hasPdfPages } from '../../lib/pages/pdfPages';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { ThemedText } from '../../components/ThemedText';
+import { Icon } from '../../components/theme/Icon';
+import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 

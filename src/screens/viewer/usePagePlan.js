@@ -5,7 +5,7 @@ import { BLANK_PAGE, requiresFitWidth, resolveViewMode } from '../../lib/viewer/
 import { createPageStore, getPageKey } from '../../lib/viewer/createPageStore';
 import { planPages } from '../../lib/viewer/planPages';
 import { clampPosition } from '../../lib/viewer/positions';
-import { createCachedPageSource } from '../../services/cachedPageSource';
+import { createCachedPageSource } from '../../services/viewer/cachedPageSource';
 
 function getPageCount(song, pageCounts) {
   if (song.status === 'ready') return pageCounts.get(song.key) ?? null;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useDatabase } from '../../contexts/StorageContext';
-import { clearResumePosition, saveResumePosition } from '../../services/resumePosition';
-import { markScoresOpened } from '../../services/songData';
+import { clearResumePosition, saveResumePosition } from '../../services/viewer/resumePosition';
+import { markScoresOpened } from '../../services/viewer/songData';
 
 /**
  * Records the position in a set until the user leaves the viewer. `position` is null outside a set.

@@ -8,7 +8,7 @@ import { useStorage } from '../../contexts/StorageContext';
 import { createSong, splitSongChanges } from '../../lib/viewer/songs';
 import { updateScore } from '../../services/scores';
 import { updateSetlistItem } from '../../services/setlists';
-import { loadSongData } from '../../services/songData';
+import { loadSongData } from '../../services/viewer/songData';
 
 // A song that the set has moved away from stays in memory this long.
 const SONG_CACHE_MS = 30_000;

@@ -12,9 +12,9 @@ import { findScoreIds } from '../../storage/scoreSearch';
 import { getStorageUsage } from '../../storage/storedFiles';
 import { setlistItemTable } from '../../storage/tables';
 import { duplicateScore } from '../duplicateScore';
-import { writeAllBytes } from '../fileBytes';
+import { writeAllBytes } from '../files/fileBytes';
+import { reattachFile } from '../files/reattachFile';
 import { openStorage } from '../openStorage';
-import { reattachFile } from '../reattachFile';
 import { deleteScores, updateScore } from '../scores';
 
 let storage;

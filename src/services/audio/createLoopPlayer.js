@@ -1,7 +1,7 @@
 import { encodeWav } from '../../lib/audio/encodeWav';
 import { createTaskQueue } from '../../lib/createTaskQueue';
 import { createId } from '../../storage/createId';
-import { writeAllBytes } from '../fileBytes';
+import { writeAllBytes } from '../files/fileBytes';
 
 /**
  * Loops generated audio from a file in `directory` of the cache. `onPlayingChange(isPlaying)` also

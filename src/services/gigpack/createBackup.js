@@ -2,7 +2,7 @@ import { listScoreIdentities } from '../../storage/scores';
 import { getSetlist } from '../../storage/setlists';
 import { listLibraryFiles } from '../../storage/storedFiles';
 import { categoryTable, setlistTable } from '../../storage/tables';
-import { prepareExportPath } from '../exportFiles';
+import { prepareExportPath } from '../files/exportFiles';
 import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
 
 function createBackupName(now) {

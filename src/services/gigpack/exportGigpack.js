@@ -4,8 +4,8 @@ import { extractPdfPages } from '../../lib/pdf/extractPdfPages';
 import { createGigset } from '../../lib/setlists/gigset';
 import { createFileName } from '../../lib/text/fileNames';
 import { storedFileTable } from '../../storage/tables';
-import { prepareExportPath } from '../exportFiles';
-import { readAllBytes, writeAllBytes } from '../fileBytes';
+import { prepareExportPath } from '../files/exportFiles';
+import { readAllBytes, writeAllBytes } from '../files/fileBytes';
 import { scaleProgress } from '../progress';
 import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
 

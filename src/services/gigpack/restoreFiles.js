@@ -3,7 +3,7 @@ import { sumValues } from '../../lib/numbers';
 import { createId } from '../../storage/createId';
 import { commitStagedFile, listLibraryFiles } from '../../storage/storedFiles';
 import { pendingFileTable, storedFileTable } from '../../storage/tables';
-import { assertFreeSpace } from '../storedFiles';
+import { assertFreeSpace } from '../files/storedFiles';
 import { copyEntry } from './zipStreams';
 
 async function stageArchiveFile({ files }, staging, file, onBytesWritten) {

@@ -9,9 +9,9 @@ import { sumValues } from '../../lib/numbers';
 import { getBackingTrack } from '../../storage/backingTracks';
 import { listCategoryLinks } from '../../storage/categories';
 import { getScore } from '../../storage/scores';
-import { loadScoreMarks } from '../marks';
+import { assertFreeSpace } from '../files/storedFiles';
 import { scaleProgress } from '../progress';
-import { assertFreeSpace } from '../storedFiles';
+import { loadScoreMarks } from '../viewer/marks';
 import { createZipWriter } from './zipStreams';
 
 // Scores share entries of about this length, which bounds memory without an entry for each chart.

@@ -9,7 +9,7 @@ import {
 
 import { MAX_ARCHIVE_ENTRY_COUNT } from '../../constants/limits';
 import { ImportError } from '../../lib/import/ImportError';
-import { CHUNK_BYTES } from '../fileBytes';
+import { CHUNK_BYTES } from '../files/fileBytes';
 
 // Hermes has no workers and no native compression, and PDFs and audio are compressed already.
 const ZIP_OPTIONS = { useWebWorkers: false, level: 0 };

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../../../components/Icon';
-import { ThemedText } from '../../../components/ThemedText';
+import { Icon } from '../../../components/theme/Icon';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatPageRange } from '../../../lib/viewer/formatPageRange';

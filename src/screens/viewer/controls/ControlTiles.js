@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { PressableArea } from '../../../components/PressableArea';
-import { ThemedText } from '../../../components/ThemedText';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/theme/Icon';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { FONTS, RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useIsNarrowWindow } from '../useViewerFrame';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../../components/ThemedText';
-import { ValueSlider } from '../../../components/ValueSlider';
+import { ValueSlider } from '../../../components/controls/ValueSlider';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { SPACE } from '../../../constants/theme';
 import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 

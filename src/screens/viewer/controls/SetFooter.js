@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { KeyBadge } from '../../../components/KeyBadge';
-import { PressableArea } from '../../../components/PressableArea';
-import { ThemedText } from '../../../components/ThemedText';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { KeyBadge } from '../../../components/keys/KeyBadge';
+import { Icon } from '../../../components/theme/Icon';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { getSongKey } from '../../../lib/viewer/songs';

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../../components/IconButton';
-import { KeyBadge } from '../../../components/KeyBadge';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { KeyBadge } from '../../../components/keys/KeyBadge';
 import { MetronomeToggle } from '../../../components/metronome/MetronomeToggle';
-import { PressableArea } from '../../../components/PressableArea';
-import { ThemedText } from '../../../components/ThemedText';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatKey } from '../../../lib/chords/keys';

@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { IconButton } from '../../../components/IconButton';
-import { PdfPagePreview } from '../../../components/PdfPagePreview';
-import { HIDDEN_OPACITY } from '../../../components/PdfTileLayer';
-import { ThemedText } from '../../../components/ThemedText';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PdfPagePreview } from '../../../components/pages/PdfPagePreview';
+import { HIDDEN_OPACITY } from '../../../components/pages/PdfTileLayer';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useSettings } from '../../../contexts/SettingsContext';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { ThemedText } from '../../../components/ThemedText';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { ProgressBar } from '../../../components/feedback/ProgressBar';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { WHOLE_PAGE_BOX } from '../../../lib/viewer/cropBoxes';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ShapeCanvas } from '../../../components/ShapeCanvas';
+import { ShapeCanvas } from '../../../components/pages/ShapeCanvas';
 import { PAGE_WIDTH } from '../../../constants/pageColors';
 import { findCueAt } from '../../../lib/annotations/hitTesting';
 import { clamp } from '../../../lib/numbers';

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { LabeledField } from '../../../components/LabeledField';
-import { PressableArea } from '../../../components/PressableArea';
-import { ShapeCanvas } from '../../../components/ShapeCanvas';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { LabeledField } from '../../../components/controls/LabeledField';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { ShapeCanvas } from '../../../components/pages/ShapeCanvas';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useColors, useStyles } from '../../../contexts/ThemeContext';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { NumberStepper } from '../../../components/NumberStepper';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { NumberStepper } from '../../../components/controls/NumberStepper';
 import { MAX_INSERTION_HEIGHT, MAX_INSERTION_STAVE_COUNT } from '../../../constants/limits';
 import { SPACE } from '../../../constants/theme';
 import {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { Icon } from '../../../components/Icon';
-import { PressableArea } from '../../../components/PressableArea';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/theme/Icon';
 import { RADIUS, SIZE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { clamp } from '../../../lib/numbers';

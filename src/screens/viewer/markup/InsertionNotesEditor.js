@@ -2,10 +2,10 @@ import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { LoadingPlaceholder } from '../../../components/LoadingPlaceholder';
-import { ScreenLayout } from '../../../components/ScreenLayout';
-import { ThemedText } from '../../../components/ThemedText';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { LoadingPlaceholder } from '../../../components/feedback/LoadingPlaceholder';
+import { ScreenLayout } from '../../../components/layout/ScreenLayout';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import {

@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { Icon } from '../../../components/Icon';
-import { ThemedText } from '../../../components/ThemedText';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { Icon } from '../../../components/theme/Icon';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { isStorageFullError } from '../../../services/storageErrors';
+import { isStorageFullError } from '../../../services/files/storageErrors';
 import { CueSheet } from './CueSheet';
 import { InsertionNotesEditor } from './InsertionNotesEditor';
 import { CompactToolbar, WideToolbar } from './MarkupToolbar';

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ActionButton } from '../../../components/ActionButton';
+import { ActionButton } from '../../../components/controls/ActionButton';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '../../../components/ThemedText';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useColors, useStyles } from '../../../contexts/ThemeContext';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon } from '../../../components/Icon';
-import { PressableArea } from '../../../components/PressableArea';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { Icon } from '../../../components/theme/Icon';
 import { RADIUS, SIZE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { mapComposedToSource } from '../../../lib/pages/pagePositions';

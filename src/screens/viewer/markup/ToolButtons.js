@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
-import { PressableArea } from '../../../components/PressableArea';
+import { IconButton } from '../../../components/controls/IconButton';
+import { PressableArea } from '../../../components/controls/PressableArea';
 import { PAGE_COLORS } from '../../../constants/pageColors';
 import { RADIUS, SIZE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';

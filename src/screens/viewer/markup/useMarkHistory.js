@@ -8,7 +8,7 @@ import {
   invertMarkChange,
 } from '../../../lib/annotations/marks';
 import { getCurrentRevision } from '../../../lib/annotations/revisions';
-import { getMarkSaveQueue } from '../../../services/markSaveQueue';
+import { getMarkSaveQueue } from '../../../services/viewer/markSaveQueue';
 import { createId } from '../../../storage/createId';
 
 const MAX_STEP_COUNT = 100;

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '../../../components/BottomSheet';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { PressableArea } from '../../../components/PressableArea';
-import { RowGroup } from '../../../components/RowGroup';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { ThemedText } from '../../../components/ThemedText';
-import { TurnZonesRow } from '../../../components/TurnZonesRow';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl';
+import { SwitchRow } from '../../../components/controls/SwitchRow';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { TurnZonesRow } from '../../../components/settings/TurnZonesRow';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
+import { Icon } from '../../../components/theme/Icon';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet } from '../../../components/BottomSheet';
+import { CheckMark } from '../../../components/controls/CheckMark';
 import {
   CapoRow,
   InstrumentRow,
   NashvilleRow,
   TextSizeRow,
-} from '../../../components/ChartViewRows';
-import { CheckMark } from '../../../components/CheckMark';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { TransposeControl } from '../../../components/TransposeControl';
+} from '../../../components/keys/ChartViewRows';
+import { TransposeControl } from '../../../components/keys/TransposeControl';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { getSourceKey } from '../../../lib/scores/scoreKeys';
 import { getSongKey, togglePart } from '../../../lib/viewer/songs';
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomSheet } from '../../../components/BottomSheet';
-import { LabeledField } from '../../../components/LabeledField';
-import { ThemedText } from '../../../components/ThemedText';
+import { ActionButton } from '../../../components/controls/ActionButton';
+import { LabeledField } from '../../../components/controls/LabeledField';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { useDatabase } from '../../../contexts/StorageContext';
 import { formatCount } from '../../../lib/text/formatValues';
 import { formatPageOrder, parsePageOrder } from '../../../lib/viewer/pageOrder';
+import { describeSaveError } from '../../../services/files/storageErrors';
 import { updateScore } from '../../../services/scores';
-import { describeSaveError } from '../../../services/storageErrors';
 
 function PageOrderForm({ score, onClose }) {
   const database = useDatabase();

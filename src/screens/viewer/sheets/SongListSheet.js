@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '../../../components/BottomSheet';
-import { KeyBadge } from '../../../components/KeyBadge';
-import { PressableArea } from '../../../components/PressableArea';
-import { ThemedText } from '../../../components/ThemedText';
+import { PressableArea } from '../../../components/controls/PressableArea';
+import { KeyBadge } from '../../../components/keys/KeyBadge';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
+import { ThemedText } from '../../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { describeSong, getSongKey } from '../../../lib/viewer/songs';

@@ -1,7 +1,7 @@
-import { BottomSheet } from '../../../components/BottomSheet';
-import { ListRow } from '../../../components/ListRow';
-import { RowGroup } from '../../../components/RowGroup';
-import { ThemedText } from '../../../components/ThemedText';
+import { ListRow } from '../../../components/layout/ListRow';
+import { RowGroup } from '../../../components/layout/RowGroup';
+import { BottomSheet } from '../../../components/sheets/BottomSheet';
+import { ThemedText } from '../../../components/theme/ThemedText';
 
 const EDIT_LABELS = { chart: 'Edit chart', manuscript: 'Edit manuscript' };
 

@@ -1,3 +1,4 @@
+import { createGeneratedLibrary } from '../../../../dev/demo/createGeneratedLibrary';
 import { createToneWav } from '../../../../testing/audioSignals';
 import { addMarks, createFullStorage, createStroke } from '../../../../testing/createFullStorage';
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
@@ -14,14 +15,13 @@ import {
   injectWriteFailures,
   readStorageState,
 } from '../../../../testing/injectWriteFailures';
-import { createGeneratedLibrary } from '../../../../dev/demo/createGeneratedLibrary';
 import { selectMarks } from '../../../storage/marks';
 import { getScore, insertScores } from '../../../storage/scores';
 import { listSetlists } from '../../../storage/setlists';
 import { categoryTable, scoreTable } from '../../../storage/tables';
 import { attachBackingTrack } from '../../backingTracks';
 import { duplicateScore } from '../../duplicateScore';
-import { writeAllBytes } from '../../fileBytes';
+import { writeAllBytes } from '../../files/fileBytes';
 import { deleteScores, updateScore } from '../../scores';
 import { createBackup } from '../createBackup';
 import { planRestore } from '../planRestore';

@@ -4,7 +4,7 @@ import { createFullStorage } from '../../../../testing/createFullStorage';
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
 import { createTestStorage } from '../../../../testing/createTestStorage';
 import { backUpStorage, restoreUri } from '../../../../testing/gigpacks';
-import { readAllBytes } from '../../fileBytes';
+import { readAllBytes } from '../../files/fileBytes';
 
 let backupBytes;
 beforeAll(async () => {

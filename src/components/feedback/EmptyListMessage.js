@@ -1,0 +1,67 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useColors } from '../../contexts/ThemeContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { Icon } from '../theme/Icon';
+import { ThemedText } from '../theme/ThemedText';
+
+// In a shorter window, the icon would push the buttons out of view.
+const ICON_MIN_WINDOW_HEIGHT = 640;
+const MAX_WIDTH = 340;
+
+/** An empty, no-results, denied or error state. `children` are the buttons for the next step. */
+export function EmptyListMessage({ icon, title, message, isError = false, children }) {
+  const colors = useColors();
+  const isShort = useIsShortLayout();
+  const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
+  const color = isError ? colors.warningColor : colors.accentColor;
+  const widthStyle = { maxWidth: isShort ? SIZE.formWidth : MAX_WIDTH };
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !hasIcon && styles.compactContent]}
+    >
+      {hasIcon && (
+        <View style={[styles.ring, { backgroundColor: getTint(color), borderColor: `${color}55` }]}>
+          <Icon name={icon ?? 'alert-circle-outline'} size={36} color={color} />
+        </View>
+      )}
+      <ThemedText role="heading" variant="heading" style={[styles.title, widthStyle]}>
+        {title}
+      </ThemedText>
+      {Boolean(message) && (
+        <ThemedText color="secondaryTextColor" style={[styles.message, widthStyle]}>
+          {message}
+        </ThemedText>
+      )}
+      {Boolean(children) && (
+        <View style={[styles.actions, widthStyle, isShort && styles.actionRow]}>{children}</View>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
+  compactContent: { padding: SPACE.md },
+  ring: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    marginBottom: SPACE.lg,
+  },
+  title: { fontSize: 20, textAlign: 'center' },
+  message: { marginTop: SPACE.sm, textAlign: 'center' },
+  actions: { width: '100%', gap: SPACE.sm, marginTop: SPACE.lg },
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: SPACE.md,
+  },
+});

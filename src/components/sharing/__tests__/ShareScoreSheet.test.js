@@ -1,0 +1,32 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressEnabledButton } from '../../../../testing/pressButton';
+import { renderApp } from '../../../../testing/renderApp';
+
+const WAIT = { timeout: 20_000 };
+
+async function openShareSheet(title) {
+  const app = await renderApp({ library: { scores: [{ title }] } });
+  fireEvent.press(await screen.findByRole('button', { name: `More for ${title}` }));
+  fireEvent.press(await screen.findByText('Share'));
+  await screen.findByText(`Share ${title}`);
+  return app;
+}
+
+test('shares a PDF whose title needs a system font', async () => {
+  const { adapters } = await openShareSheet('さくら');
+  await pressEnabledButton(/Share as PDF/);
+  const expectedFile = expect.objectContaining({
+    fileName: 'さくら.pdf',
+    mimeType: 'application/pdf',
+  });
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalledWith(expectedFile), WAIT);
+});
+
+test('says when there is no space for the file, and stays open', async () => {
+  const { storage } = await openShareSheet('Avalon');
+  jest.spyOn(storage.cacheFiles, 'openWriter').mockRejectedValue(new Error('ENOSPC'));
+  await pressEnabledButton(/Share as PDF/);
+  await screen.findByText(/Not enough space for the file/, {}, WAIT);
+  expect(screen.getByText('Share Avalon')).toBeTruthy();
+});
