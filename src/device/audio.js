@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { AppState } from 'react-native';
 
 const STATUS_INTERVAL_MS = 200;
 
@@ -23,16 +24,38 @@ function createPlayer({ uri, isLooping, onStatus }) {
     // Otherwise iOS deactivates the audio session 100 ms after a pause, even under the tuner.
     keepAudioSessionActive: true,
   });
-  // A load error is reported once, so the listener precedes the source.
-  const subscription = player.addListener('playbackStatusUpdate', (status) =>
-    onStatus(translateStatus(status)),
-  );
+
+  // Once unplugged headphones have paused a player, iOS starts it on the next return from the
+  // background, however much later. So one that leaves the foreground paused is kept paused, and
+  // is muted until that start can be undone.
+  let mustStayPaused = false;
+
+  function handleAppState(appState) {
+    if (appState !== 'inactive' || !player.paused) return;
+    mustStayPaused = true;
+    player.muted = true;
+  }
+
+  function handleStatus(status) {
+    if (mustStayPaused && status.playing) player.pause();
+    else onStatus(translateStatus(status));
+  }
+
+  const subscriptions = [
+    AppState.addEventListener('change', handleAppState),
+    // A load error is reported once, so the listener precedes the source.
+    player.addListener('playbackStatusUpdate', handleStatus),
+  ];
   player.shouldCorrectPitch = true;
   player.replace({ uri });
   player.loop = isLooping;
 
   return {
-    play: () => player.play(),
+    play() {
+      if (mustStayPaused) player.muted = false;
+      mustStayPaused = false;
+      player.play();
+    },
     pause: () => player.pause(),
     // The iOS tolerances default to infinity.
     seekTo: (seconds) => player.seekTo(seconds, 0, 0),
@@ -41,7 +64,7 @@ function createPlayer({ uri, isLooping, onStatus }) {
       player.volume = volume;
     },
     release() {
-      subscription.remove();
+      subscriptions.forEach((subscription) => subscription.remove());
       // remove() only unregisters the player, and release() frees it later on Android.
       player.pause();
       player.remove();

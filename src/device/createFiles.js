@@ -1,5 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+// Expo leaves these unencoded in a path, and on Android `java.net.URI` then throws.
+const UNENCODED_CHARACTER_PATTERN = /[[\]|]/g;
+
 function createParentDirectory(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
@@ -35,7 +38,10 @@ function openFileWriter(file) {
  * `file://` address of a temporary copy from the picker, the camera or another app.
  */
 export function createFiles(rootDirectory) {
-  const getFile = (relativePath) => new File(rootDirectory, relativePath);
+  function getFile(relativePath) {
+    const uri = Paths.join(rootDirectory, relativePath);
+    return new File(uri.replace(UNENCODED_CHARACTER_PATTERN, encodeURIComponent));
+  }
 
   return {
     getUri: async (relativePath) => getFile(relativePath).uri,

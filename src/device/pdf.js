@@ -53,8 +53,8 @@ function rejectAfterTimeout(promise) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
-async function captureImage(view, options) {
-  const path = await rejectAfterTimeout(captureRef(view, { format: 'png', ...options }));
+async function captureImage(view, size) {
+  const path = await rejectAfterTimeout(captureRef(view, { format: 'png', ...size }));
   try {
     // iOS returns a path, and Android a URI.
     const bytes = await new File(path.startsWith('file://') ? path : `file://${path}`).bytes();
@@ -73,14 +73,11 @@ async function captureImage(view, options) {
 async function capturePixels(view, pixelSize) {
   // iOS takes the size in points, and Android in pixels.
   const pixelRatio = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-  const options = {
+  // `useRenderInContext` is no fallback for a blank capture: it crops to this size, without scaling.
+  const image = await captureImage(view, {
     width: Math.round(pixelSize.width / pixelRatio),
     height: Math.round(pixelSize.height / pixelRatio),
-  };
-  let image = await captureImage(view, options);
-  if (isUniformImage(image) && Platform.OS === 'ios') {
-    image = await captureImage(view, { ...options, useRenderInContext: true });
-  }
+  });
   return isUniformImage(image) ? null : image;
 }
 

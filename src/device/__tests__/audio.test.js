@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { AppState } from 'react-native';
 
 import { audio } from '../audio';
 
@@ -120,4 +121,41 @@ test('pauses before it releases', () => {
   player.release();
 
   expect(calls.slice(2)).toEqual(['removeListener', 'pause', 'remove', 'release']);
+});
+
+describe('when the system starts a player on a return from the background', () => {
+  function leaveForeground({ paused }) {
+    const created = createPlayer();
+    created.nativePlayer.paused = paused;
+    const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+    handleAppState('inactive');
+    return created;
+  }
+
+  test('pauses one that was paused, without a sound', () => {
+    const { nativePlayer } = leaveForeground({ paused: true });
+
+    nativePlayer.emitStatus({ playing: true });
+
+    expect(nativePlayer.muted).toBe(true);
+    expect(nativePlayer.pause).toHaveBeenCalled();
+  });
+
+  test('plays that one aloud when the user starts it', () => {
+    const { player, nativePlayer } = leaveForeground({ paused: true });
+
+    player.play();
+    nativePlayer.emitStatus({ playing: true });
+
+    expect(nativePlayer.muted).toBe(false);
+    expect(nativePlayer.pause).not.toHaveBeenCalled();
+  });
+
+  test('lets one that was playing resume', () => {
+    const { nativePlayer, onStatus } = leaveForeground({ paused: false });
+
+    nativePlayer.emitStatus({ playing: true });
+
+    expect(onStatus).toHaveBeenCalledWith(expect.objectContaining({ isPlaying: true }));
+  });
 });

@@ -6,7 +6,7 @@ jest.mock('expo-file-system', () => ({
   Directory: jest.fn(),
   File: jest.fn(),
   FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
-  Paths: { availableDiskSpace: 42 },
+  Paths: { availableDiskSpace: 42, join: (...segments) => segments.join('') },
 }));
 
 const files = createFiles('file:///documents/');
@@ -32,7 +32,12 @@ beforeEach(() => {
 
 test('resolves a path against the root directory', async () => {
   await files.getSize('files/a.pdf');
-  expect(File).toHaveBeenCalledWith('file:///documents/', 'files/a.pdf');
+  expect(File).toHaveBeenCalledWith('file:///documents/files/a.pdf');
+});
+
+test('encodes the brackets of a file name', async () => {
+  await files.getSize('Avalon[live].pdf');
+  expect(File).toHaveBeenCalledWith('file:///documents/Avalon%5Blive%5D.pdf');
 });
 
 test('gives a missing file the size null', async () => {
