@@ -32,7 +32,8 @@ export function createStoredAnchor(page, pageAnchor, revision) {
 }
 
 /**
- * Moves points that were drawn against `oldBox` to the same music in `newBox`.
+ * Moves points that were drawn against `oldBox` to the same music in `newBox`. The box of a
+ * chart's bar has `scalesVertically`: its rows grow with it, so the points do too.
  *
  * @example followAnchor([[10, 10, 0.5]], box, { ...box, y: box.y + 100 }) // [[10, 110, 0.5]]
  */
@@ -42,10 +43,11 @@ export function followAnchor(points, oldBox, newBox) {
   const strokeScale = bounds.width > oldBox.width * MIN_STRETCHED_WIDTH_RATIO ? boxScale : 1;
   const oldCenterX = getCenter(bounds).x;
   const newCenterX = newBox.x + (oldCenterX - oldBox.x) * boxScale;
-  const offsetY = getCenter(newBox).y - getCenter(oldBox).y;
+  const scaleY = newBox.scalesVertically ? newBox.height / oldBox.height : 1;
+  const offsetY = getCenter(newBox).y - getCenter(oldBox).y * scaleY;
   return points.map(([x, y, pressure]) => [
     newCenterX + (x - oldCenterX) * strokeScale,
-    y + offsetY,
+    y * scaleY + offsetY,
     pressure,
   ]);
 }

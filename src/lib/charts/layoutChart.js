@@ -26,6 +26,7 @@ function createPage({ placements, height }, firstAnchorIndex) {
         y: box.y + y,
         width: box.width,
         height: box.height,
+        scalesVertically: block.kind === 'bars',
       });
     }
   }

@@ -1,5 +1,6 @@
 // A block is a row of bars, a lyric line, tablature, a section label or a header:
 // `{ kind, shapes, anchors, description, top, bottom, gapBefore }`, in its own y coordinates.
+import { PAGE_HEIGHT } from '../../constants/pageColors';
 import { resolveViewOptions } from '../chords/instruments';
 import { inferParsedChartKey } from './inferChartKey';
 import { createChordLayoutCache } from './layout/createChordLayoutCache';
@@ -7,7 +8,8 @@ import { layoutBarRow } from './layout/layoutBarRow';
 import { layoutHeader, layoutRunningHeader } from './layout/layoutHeader';
 import { layoutLyricLine } from './layout/layoutLyricLine';
 import { layoutSectionLabel, layoutTablature } from './layout/layoutTextBlocks';
-import { CONTENT_BOTTOM, measureBlocks, paginateBlocks } from './layout/paginateBlocks';
+import { BOTTOM_MARGIN } from './layout/pageMetrics';
+import { measureBlocks, paginateBlocks } from './layout/paginateBlocks';
 import { planBarRows } from './layout/planBarRows';
 import { parseChart } from './parseChart';
 
@@ -17,7 +19,10 @@ const LARGE_TEXT_SCALE = 1.5;
 const PARAGRAPH_GAP = 24;
 
 // A chart of bars shrinks this far to avoid a page turn.
-const MIN_FIT_SCALE = 0.7;
+const MIN_FIT_SCALE = 0.6;
+const FIT_STEP_COUNT = 50;
+// A chart of bars grows this far to fill a tall page. Two usual chords then still fit in a bar.
+const MAX_PAGE_SCALE = 1.4;
 
 function listTablatureLines(lines, firstIndex) {
   let endIndex = firstIndex;
@@ -62,10 +67,23 @@ function layoutLines(lines, context) {
   return blocks;
 }
 
-function getFitScale(blocks, header, textScale) {
-  if (textScale !== 1 || blocks.some(({ kind }) => kind !== 'bars')) return textScale;
-  const fitScale = Math.floor((50 * (CONTENT_BOTTOM - header.bottom)) / measureBlocks(blocks)) / 50;
-  return fitScale >= MIN_FIT_SCALE && fitScale < 1 ? fitScale : 1;
+function roundFitScale(scale) {
+  return Math.floor(scale * FIT_STEP_COUNT) / FIT_STEP_COUNT;
+}
+
+// Returns the blocks at the largest scale up to `maxScale` that fits `availableHeight`, or at
+// `maxScale` when they need several pages anyway. Marks wrap and stack differently at each scale,
+// so a smaller layout is measured again.
+function fitLines(lines, context, maxScale, availableHeight) {
+  const layoutAtScale = (scale) => ({ scale, blocks: layoutLines(lines, { ...context, scale }) });
+  const largestLayout = layoutAtScale(maxScale);
+  let layout = largestLayout;
+  while (measureBlocks(layout.blocks) > availableHeight) {
+    const scale = roundFitScale((layout.scale * availableHeight) / measureBlocks(layout.blocks));
+    if (scale < MIN_FIT_SCALE) return largestLayout;
+    layout = layoutAtScale(scale);
+  }
+  return layout;
 }
 
 /**
@@ -77,7 +95,7 @@ function getFitScale(blocks, header, textScale) {
  */
 export function layoutChartBlocks(score, viewOptions) {
   const options = resolveViewOptions(score, viewOptions);
-  const { textScale } = options;
+  const { textScale, pageHeight } = options;
   const chart = parseChart(score.source ?? '', { timeSig: score.timeSig });
   const key = score.key ?? score.inferredKey ?? inferParsedChartKey(chart);
   const barsPerRow = textScale >= LARGE_TEXT_SCALE ? LARGE_TEXT_BARS_PER_ROW : BARS_PER_ROW;
@@ -88,14 +106,17 @@ export function layoutChartBlocks(score, viewOptions) {
     rowsByLine: planBarRows(chart.lines, { barsPerRow, initialTimeSig: score.timeSig }),
   };
 
-  const header = layoutHeader(score, options);
-  const naturalBlocks = layoutLines(chart.lines, { ...context, scale: textScale });
-  const scale = getFitScale(naturalBlocks, header, textScale);
-  const blocks =
-    scale === textScale ? naturalBlocks : layoutLines(chart.lines, { ...context, scale });
+  const pageScale = Math.min(MAX_PAGE_SCALE, pageHeight / PAGE_HEIGHT);
+  const contentBottom = pageHeight - BOTTOM_MARGIN;
+  const header = layoutHeader(score, options, pageScale);
+  // Lyrics keep their size on a tall page, because an annotation cannot follow a word that moves.
+  const hasOnlyBars = chart.lines.every(({ kind }) => kind === 'bars' || kind === 'blank');
+  const maxScale = hasOnlyBars ? textScale * pageScale : textScale;
+  const availableHeight = hasOnlyBars && textScale <= 1 ? contentBottom - header.bottom : Infinity;
+  const { blocks, scale } = fitLines(chart.lines, context, maxScale, availableHeight);
   const getHeader = (pageIndex) =>
-    pageIndex === 0 ? header : layoutRunningHeader(score, pageIndex + 1);
-  return { chart, key, pages: paginateBlocks(blocks, { getHeader, scale }) };
+    pageIndex === 0 ? header : layoutRunningHeader(score, pageIndex + 1, pageScale);
+  return { chart, key, pages: paginateBlocks(blocks, { getHeader, scale, contentBottom }) };
 }
 
 /**

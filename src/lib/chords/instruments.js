@@ -1,3 +1,5 @@
+import { PAGE_HEIGHT } from '../../constants/pageColors';
+
 /** The instrument views. `offset` is how many semitones above concert pitch each one reads. */
 export const INSTRUMENTS = [
   { value: 'C', label: 'C', description: 'Piano, guitar, bass, voice', offset: 0 },
@@ -37,6 +39,7 @@ export function resolveViewOptions(score, viewOptions = {}) {
     accidentalPref: viewOptions.accidentalPref ?? score.accidentalPref ?? 'auto',
     showsNashvilleNumbers: viewOptions.showsNashvilleNumbers ?? false,
     textScale: viewOptions.textScale ?? 1,
+    pageHeight: viewOptions.pageHeight ?? PAGE_HEIGHT,
     displaySemitones: transposeSemitones - capoFret + getInstrumentOffset(instrument),
   };
 }

@@ -108,6 +108,15 @@ export function getSemitonesBetweenKeys(fromKey, toKey) {
 }
 
 /**
+ * Returns a transposition moved by `step`. An octave returns to the written key.
+ *
+ * @example stepSemitones(11, 1) // 0
+ */
+export function stepSemitones(semitones, step) {
+  return Math.abs(semitones + step) >= 12 ? 0 : semitones + step;
+}
+
+/**
  * Returns the key that `calledKey` means for a song in `songKey`. A minor key that is called for a
  * song in major is its relative minor, and so is the song's own relative major for a song in minor.
  * Any other key names the tonic, as when a list leaves out the "m".

@@ -1,3 +1,4 @@
+import { PAGE_HEIGHT } from '../../constants/pageColors';
 import { createPdfWriter } from '../../lib/export/createPdfWriter';
 import { layoutFloorList } from '../../lib/export/layoutFloorList';
 import { layoutSongHeader, layoutTitleCard } from '../../lib/export/songPages';
@@ -119,7 +120,9 @@ async function exportScorePdf(storage, options, reportProgress) {
   const { scoreId, viewOptions, setlistItem = null, settings, typesetter } = options;
   const entry = { ...createScoreEntry({ id: scoreId }), item: setlistItem };
   const song = await loadSong(storage, entry, settings);
-  const songs = [{ ...song, viewOptions: viewOptions ?? song.viewOptions }];
+  // The viewer's pageHeight suits its screen, and paper has the standard one.
+  const paperOptions = { ...(viewOptions ?? song.viewOptions), pageHeight: PAGE_HEIGHT };
+  const songs = [{ ...song, viewOptions: paperOptions }];
   const file = await exportSongs(storage, { title: song.title, songs, typesetter }, reportProgress);
   if (file.missingTitles.length > 0) {
     const error = new Error(`file of scoreId ${scoreId} is missing or damaged`);

@@ -51,6 +51,7 @@ const optionsArbitrary = fc.record({
   transposeSemitones: fc.integer({ min: -11, max: 11 }),
   showsNashvilleNumbers: fc.boolean(),
   textScale: fc.constantFrom(0.8, 1, 1.4, 2),
+  pageHeight: fc.constantFrom(1300, 1600, 2100),
 });
 
 function assertForPages(sourceArbitrary, check) {

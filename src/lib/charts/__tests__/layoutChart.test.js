@@ -90,6 +90,53 @@ describe('rows of bars', () => {
   });
 });
 
+describe('alternate chords', () => {
+  const listAlternateGlyphs = ({ shapes, anchors }) =>
+    shapes.filter(({ font, y }) => font === 'chord' && y < anchors[0].y);
+
+  test.each([
+    ['over a repeat sign', '| % (Bbm7) (Eb7) | C |'],
+    ['that are too many for it', '| C (Fm7) (F#m7) (Gm7) (Abmaj7) (A6) | C |'],
+  ])('keeps chords %s within their bar', (_, source) => {
+    const page = layoutPage(source);
+    expect(getShapeBox(listAlternateGlyphs(page).at(-1)).right).toBeLessThan(page.anchors[1].x);
+  });
+
+  test('puts those of one bar in one pair of parentheses', () => {
+    const glyphs = listAlternateGlyphs(layoutPage('| C (A) F (D) |'));
+    expect(glyphs.map(({ character }) => character).join('')).toBe('(AD)');
+  });
+
+  test('puts one over the chord that it follows', () => {
+    const page = layoutPage('| C F (D) |');
+    expect(findGlyph(page, '(').x).toBe(findGlyph(page, 'F').x);
+  });
+});
+
+describe('a tall page', () => {
+  const TALL = { pageHeight: 1900 };
+
+  test('is filled by a 32-bar tune', () => {
+    const { y, height } = layoutPage(repeatLine(FOUR_BARS, 8), TALL).anchors.at(-1);
+    expect((y + height) / TALL.pageHeight).toBeGreaterThan(0.85);
+  });
+
+  test('holds a tune that needs two standard pages', () => {
+    expect(layoutChart({ source: repeatLine('| C | F | G | C |', 26) }, TALL).pages).toHaveLength(
+      1,
+    );
+  });
+
+  test('holds more lines of lyrics', () => {
+    expect(layoutChart({ source: repeatLine('[C]la', 20) }, TALL).pages).toHaveLength(1);
+  });
+
+  test('leaves the words of a lyric at their x', () => {
+    const getWordX = (options) => findText(layoutPage('fare[G]well', options), 'well').x;
+    expect(getWordX(TALL)).toBe(getWordX({}));
+  });
+});
+
 describe('pages', () => {
   test('fits a 32-bar tune with a section on each row on one page', () => {
     expect(layoutChart({ source: repeatLine('[A] | C | F | G | C |', 8) }).pages).toHaveLength(1);
@@ -97,6 +144,16 @@ describe('pages', () => {
 
   test('shrinks a slightly longer tune to one page', () => {
     expect(layoutChart({ source: repeatLine('| C | F | G | C |', 14) }).pages).toHaveLength(1);
+  });
+
+  test('keeps a shrunken tune on one page at a smaller text size', () => {
+    const source = repeatLine('| C | F | G | C |', 18);
+    expect(layoutChart({ source }, { textScale: 0.9 }).pages).toHaveLength(1);
+  });
+
+  test('moves a verse of four lines whole to the next page', () => {
+    const source = `${repeatLine('[C]la', 10)}\n[Verse]\n${repeatLine('[C]la', 4)}`;
+    expect(layoutChart({ source }).pages.map(({ anchors }) => anchors.length)).toEqual([10, 4]);
   });
 
   test('counts anchors through every page', () => {

@@ -1,5 +1,6 @@
 import { measureText } from '../../glyphs/measureText';
 import { drawRun } from './chordRun';
+import { fitWidths, getFittedPositions } from './fitInBar';
 import { BAR_HEIGHT, CHORD_BASELINE, CHORD_SIZE } from './pageMetrics';
 import {
   createDot,
@@ -11,9 +12,6 @@ import {
 import { FLAGS, RESTS, SYMBOLS } from './symbols';
 
 const SLOT_GAP = 12;
-const MIN_CONDENSATION = 0.7;
-// Scales are rounded down to a step, so that crowded bars share cached glyph outlines.
-const SCALE_STEP = 0.02;
 
 const SYMBOL_SIZE = 70;
 const REST_SIZE = 80;
@@ -121,26 +119,6 @@ function drawSlot(shapes, slot, placement, { scale: rowScale, layoutChord }) {
   if (hasRhythmSlash(slot)) drawRhythm(shapes, duration, placement, rowScale);
 }
 
-function roundScaleDown(scale) {
-  return scale < SCALE_STEP ? scale : Math.floor(scale / SCALE_STEP + 1e-9) * SCALE_STEP;
-}
-
-// Each slot goes at its beat, moves right to clear the one before, then left to stay in the bar.
-function getSlotPositions(widths, slotStarts, { left, right }, gap) {
-  let nextFreeX = left;
-  const positions = widths.map((width, index) => {
-    const x = Math.max(nextFreeX, left + slotStarts[index] * (right - left + gap));
-    nextFreeX = x + width + gap;
-    return x;
-  });
-  let limitX = right;
-  for (let index = widths.length - 1; index >= 0; index -= 1) {
-    positions[index] = Math.min(positions[index], limitX - widths[index]);
-    limitX = positions[index] - gap;
-  }
-  return positions;
-}
-
 /** Returns whether a slot has a rhythm slash below the bar. */
 export function hasRhythmSlash({ kind, duration }) {
   return Boolean(duration) && kind !== 'rest';
@@ -148,24 +126,20 @@ export function hasRhythmSlash({ kind, duration }) {
 
 /**
  * Appends the shapes of a bar's slots between `span.left` and `span.right`, and returns each
- * slot's x. Crowded slots are condensed to 70% before they shrink. A lone repeat sign or whole
- * rest is centred on `span.centerX`.
+ * slot's x. A lone repeat sign or whole rest is centred on `span.centerX`.
  */
 export function drawBarSlots(shapes, { slots, slotStarts }, span, context) {
   if (slots.length === 0) return [];
   const naturalWidths = slots.map((slot) => measureSlot(slot, context.layoutChord));
-  const naturalWidth = naturalWidths.reduce((sum, width) => sum + width + SLOT_GAP, -SLOT_GAP);
-  const fit = Math.min(1, (span.right - span.left) / (naturalWidth * context.scale));
-  const scaleX = fit === 1 ? 1 : Math.max(MIN_CONDENSATION, roundScaleDown(fit));
-  const scale = context.scale * (fit >= scaleX ? 1 : roundScaleDown(fit / scaleX));
-
-  const widths = naturalWidths.map((width) => width * scale * scaleX);
+  const fit = fitWidths(naturalWidths, SLOT_GAP, span, context.scale);
+  const { scale, scaleX, widths, gap } = fit;
+  const getBeatX = (start) => span.left + start * (span.right - span.left + gap);
   const [{ kind, duration }] = slots;
   const isCentered =
     slots.length === 1 && (kind === 'barRepeat' || (kind === 'rest' && duration.value === 1));
   const positions = isCentered
     ? [span.centerX - widths[0] / 2]
-    : getSlotPositions(widths, slotStarts, span, SLOT_GAP * scale * scaleX);
+    : getFittedPositions(fit, slotStarts.map(getBeatX), span);
   slots.forEach((slot, index) => {
     drawSlot(shapes, slot, { x: positions[index], width: widths[index], scale, scaleX }, context);
   });

@@ -54,16 +54,24 @@ function formatExtension(extension, isMinor) {
  *
  * @example createChordRun({ root: 'C', quality: '7', bass: null }).glyphs.length // 2
  */
-export function createChordRun({ root, quality, bass }, { isParenthesized = false } = {}) {
+export function createChordRun({ root, quality, bass }) {
   const run = { glyphs: [], width: 0 };
   const isMinor = isMinorQuality(quality);
-  if (isParenthesized) appendText(run, '(', STYLES.root);
   if (root) appendText(run, root, STYLES.root);
   if (isMinor) appendText(run, 'm', STYLES.minor);
   appendText(run, formatExtension(isMinor ? quality.slice(1) : quality, isMinor), STYLES.extension);
   if (bass) appendText(run, `/${bass}`, STYLES.bass);
-  if (isParenthesized) appendText(run, ')', STYLES.root);
   return run;
+}
+
+/** Returns a copy of `run` with an opening parenthesis, a closing one, or both. */
+export function addParentheses(run, { isOpening = true, isClosing = true } = {}) {
+  const result = { glyphs: [], width: 0 };
+  if (isOpening) appendText(result, '(', STYLES.root);
+  result.glyphs.push(...run.glyphs.map((glyph) => ({ ...glyph, x: glyph.x + result.width })));
+  result.width += run.width;
+  if (isClosing) appendText(result, ')', STYLES.root);
+  return result;
 }
 
 /** Sets "N.C." like a chord. */

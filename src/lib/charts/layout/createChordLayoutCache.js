@@ -17,11 +17,10 @@ export function createChordLayoutCache(key, options) {
     const shownChord = showsNashvilleNumbers
       ? convertToNashville(chord, key ?? 'C')
       : transposeChord(chord, { key, semitones, accidentalPref });
-    const isParenthesized = kind === 'alternate';
     const symbol = formatAccidentals(formatChord(shownChord));
     return {
-      run: createChordRun(shownChord, { isParenthesized }),
-      label: isParenthesized ? `(${symbol})` : symbol,
+      run: createChordRun(shownChord),
+      label: kind === 'alternate' ? `(${symbol})` : symbol,
     };
   }
 

@@ -51,7 +51,8 @@ function drawBar(shapes, row, index, context) {
     right: right - RIGHT_PADDING - BARLINE_WIDTHS[bar.endStyle],
     centerX: isSpanning ? right : left + width / 2,
   };
-  return { bar, ending, left, right, slotPositions: drawBarSlots(shapes, bar, span, context) };
+  const slotPositions = drawBarSlots(shapes, bar, span, context);
+  return { bar, ending, left, right, span, slotPositions };
 }
 
 /** Lays out one row from `planBarRows` as a block whose y = 0 is the top of the barlines. */

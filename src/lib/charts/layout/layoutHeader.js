@@ -16,8 +16,8 @@ const CENTER_X = PAGE_WIDTH / 2;
 const TITLE_STYLE = { font: 'bold', size: TITLE_SIZE, maxWidth: 2 * (CENTER_X - CONTENT_LEFT) };
 const INSTRUMENT_NOTES = { Bb: 'B-flat instruments', Eb: 'E-flat instruments', F: 'F instruments' };
 
-function createDetail(text, align, y, maxWidth = CONTENT_WIDTH) {
-  const size = fitTextSize(text, { font: 'regular', size: DETAIL_SIZE, maxWidth });
+function createDetail(text, { align, y, size: maxSize, maxWidth = CONTENT_WIDTH }) {
+  const size = fitTextSize(text, { font: 'regular', size: maxSize, maxWidth });
   const x = align === 'left' ? CONTENT_LEFT : CONTENT_RIGHT;
   return { type: 'text', text, x, y, size, font: 'regular', align, color: 'muted' };
 }
@@ -41,8 +41,13 @@ function describeView({ capoFret, instrument, showsNashvilleNumbers }) {
     .join(' · ');
 }
 
-/** Lays out the first page's title, with the style and composer beside it or, if long, below. */
-export function layoutHeader(score, options) {
+/**
+ * Lays out the first page's title, with the style and composer beside it or, if long, below.
+ * `detailScale` enlarges everything but the title.
+ */
+export function layoutHeader(score, options, detailScale) {
+  const size = DETAIL_SIZE * detailScale;
+  const lineHeight = DETAIL_LINE_HEIGHT * detailScale;
   const styleLabel = score.styleLabel ?? '';
   const composer = score.composer ?? '';
   const titleLines = wrapText((score.title ?? '').trim(), TITLE_STYLE);
@@ -57,39 +62,44 @@ export function layoutHeader(score, options) {
   }));
 
   let { y } = shapes.at(-1);
-  const styleWidth = measureText(styleLabel, 'regular', DETAIL_SIZE);
-  const composerWidth = measureText(composer, 'regular', DETAIL_SIZE);
+  const styleWidth = measureText(styleLabel, 'regular', size);
+  const composerWidth = measureText(composer, 'regular', size);
   const titleReach = measureText(titleLines.at(-1), 'bold', TITLE_SIZE) / 2 + DETAIL_GAP;
   const styleCollides = styleWidth > 0 && CONTENT_LEFT + styleWidth > CENTER_X - titleReach;
   const composerCollides =
     composerWidth > 0 && CONTENT_RIGHT - composerWidth < CENTER_X + titleReach;
-  if (styleCollides || composerCollides) y += DETAIL_LINE_HEIGHT;
+  if (styleCollides || composerCollides) y += lineHeight;
   const maxStyleWidth = Math.min(styleWidth, CONTENT_WIDTH / 2);
+  const maxComposerWidth = CONTENT_WIDTH - maxStyleWidth - DETAIL_GAP;
   shapes.push(
-    createDetail(styleLabel, 'left', y, maxStyleWidth),
-    createDetail(composer, 'right', y, CONTENT_WIDTH - maxStyleWidth - DETAIL_GAP),
+    createDetail(styleLabel, { align: 'left', y, size, maxWidth: maxStyleWidth }),
+    createDetail(composer, { align: 'right', y, size, maxWidth: maxComposerWidth }),
   );
 
   const viewNote = describeView(options);
   if (viewNote) {
-    if (
-      styleLabel ||
-      CONTENT_LEFT + measureText(viewNote, 'bold', DETAIL_SIZE) > CENTER_X - titleReach
-    ) {
-      y += DETAIL_LINE_HEIGHT;
+    if (styleLabel || CONTENT_LEFT + measureText(viewNote, 'bold', size) > CENTER_X - titleReach) {
+      y += lineHeight;
     }
-    shapes.push({ ...createDetail(viewNote, 'left', y), font: 'bold', color: 'foreground' });
+    const detail = createDetail(viewNote, { align: 'left', y, size });
+    shapes.push({ ...detail, font: 'bold', color: 'foreground' });
   }
   return createHeaderBlock(shapes, y);
 }
 
 /** Lays out the title and page number above each later page. */
-export function layoutRunningHeader(score, pageNumber) {
+export function layoutRunningHeader(score, pageNumber, detailScale) {
+  const size = DETAIL_SIZE * detailScale;
   const y = RUNNING_TITLE_BASELINE;
   return createHeaderBlock(
     [
-      createDetail(score.title ?? '', 'left', y, CONTENT_WIDTH - 3 * DETAIL_GAP),
-      createDetail(String(pageNumber), 'right', y),
+      createDetail(score.title ?? '', {
+        align: 'left',
+        y,
+        size,
+        maxWidth: CONTENT_WIDTH - 3 * DETAIL_GAP,
+      }),
+      createDetail(String(pageNumber), { align: 'right', y, size }),
     ],
     y,
   );

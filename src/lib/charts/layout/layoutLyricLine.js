@@ -1,5 +1,5 @@
 import { measureText } from '../../glyphs/measureText';
-import { drawRun } from './chordRun';
+import { addParentheses, drawRun } from './chordRun';
 import { CONTENT_LEFT, CONTENT_RIGHT, CONTENT_WIDTH } from './pageMetrics';
 import { createErrorUnderline, fitTextSize, splitLongWord } from './primitives';
 
@@ -18,7 +18,8 @@ const MAX_PIECE_WIDTH = CONTENT_WIDTH - WRAP_INDENT;
 // Returns `{ width, label, draw }` for a chord or a remark above the words.
 function layoutMark(mark, { textScale, layoutChord }) {
   if (mark.kind !== 'text' && mark.kind !== 'unknown') {
-    const { run, label } = layoutChord(mark);
+    const { run: chordRun, label } = layoutChord(mark);
+    const run = mark.kind === 'alternate' ? addParentheses(chordRun) : chordRun;
     const size = Math.min(CHORD_SIZE * textScale, MAX_PIECE_WIDTH / run.width);
     const draw = (shapes, x, y) => drawRun(shapes, run, { x, y, size, color: 'accent' });
     return { label, width: run.width * size, draw };

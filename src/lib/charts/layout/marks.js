@@ -1,14 +1,12 @@
 // A mark is what stands above a row of bars: `{ shapes, width }`, drawn from x = 0 and upward from
 // y = 0.
 import { measureText } from '../../glyphs/measureText';
-import { drawRun } from './chordRun';
 import { CONTENT_WIDTH } from './pageMetrics';
 import { createRect, createSymbol, fitTextSize, measureSymbol, wrapText } from './primitives';
 import { SYMBOLS } from './symbols';
 
 const TEXT_SIZE = 21;
 const TEXT_RISE = 3;
-const ALTERNATE_SIZE = 36;
 const SECTION_SIZE = 32;
 const SECTION_TEXT_SIZE = 22;
 const SECTION_PADDING = 9;
@@ -59,8 +57,8 @@ function createSignMark(name, scale) {
   };
 }
 
-/** Returns the marks for a token that takes no beats. */
-export function createTokenMarks(token, { scale, layoutChord }) {
+/** Returns the marks for a section, a sign, a fermata, a jump or staff text. */
+export function createTokenMarks(token, scale) {
   switch (token.kind) {
     case 'section':
       return [createSectionMark(token.label, scale)];
@@ -73,12 +71,6 @@ export function createTokenMarks(token, { scale, layoutChord }) {
         ...createTextMarks(token.label, 'bold', scale),
         ...(token.sign ? [createSignMark(token.sign, scale)] : []),
       ];
-    case 'alternate': {
-      const { run } = layoutChord(token);
-      const shapes = [];
-      drawRun(shapes, run, { x: 0, y: -2 * scale, size: ALTERNATE_SIZE * scale });
-      return [{ shapes, width: run.width * ALTERNATE_SIZE * scale }];
-    }
     default:
       return createTextMarks(token.label, 'italic', scale);
   }

@@ -2,11 +2,11 @@ import { PAGE_HEIGHT } from '../../../constants/pageColors';
 import { sumValues } from '../../numbers';
 import { BOTTOM_MARGIN, ROW_PITCH } from './pageMetrics';
 
-/** The y below which nothing is placed. */
-export const CONTENT_BOTTOM = PAGE_HEIGHT - BOTTOM_MARGIN;
-
-// A paragraph moves whole to the next page when the gap that it leaves is no taller than this.
-const MAX_PARAGRAPH_GAP = 300;
+// A paragraph moves whole to the next page when the gap that it leaves is no taller than this,
+// which is a labelled verse of four lines with chords.
+const MAX_PARAGRAPH_GAP = 410;
+// The distance from a header or a lyric to the barlines below, on a page that has room to spare.
+const FIRST_ROW_OFFSET = 40;
 
 /** Returns the height of blocks set one under another with no spare room. */
 export function measureBlocks(blocks) {
@@ -29,15 +29,15 @@ function listKeptBlocks(blocks, index, remainingHeight) {
 }
 
 // Spare height opens the rows of bars toward an even pitch.
-function placeBlocks(blocks, scale) {
+function placeBlocks(blocks, scale, contentBottom) {
   const stretches = blocks.map((block, index) => {
     const previousBlock = blocks[index - 1];
     if (block.kind !== 'bars') return 0;
-    if (previousBlock.kind !== 'bars') return Math.max(0, 40 * scale + block.top);
+    if (previousBlock.kind !== 'bars') return Math.max(0, FIRST_ROW_OFFSET * scale + block.top);
     return Math.max(0, ROW_PITCH * scale - previousBlock.bottom + block.top);
   });
   const totalStretch = sumValues(stretches);
-  const spareHeight = Math.max(0, CONTENT_BOTTOM - measureBlocks(blocks));
+  const spareHeight = Math.max(0, contentBottom - measureBlocks(blocks));
   const stretchRatio = totalStretch > spareHeight ? spareHeight / totalStretch : 1;
 
   let bottom = 0;
@@ -50,14 +50,15 @@ function placeBlocks(blocks, scale) {
 }
 
 /**
- * Distributes blocks over pages, each headed by `getHeader(pageIndex)`. Returns for each page its
- * `height` and its `placements`: `{ block, y }`, where `y` is the page position of the block's 0.
+ * Distributes blocks over pages, each headed by `getHeader(pageIndex)` and filled as far as
+ * `contentBottom`. Returns for each page its `height` and its `placements`: `{ block, y }`, where
+ * `y` is the page position of the block's 0.
  */
-export function paginateBlocks(blocks, { getHeader, scale }) {
+export function paginateBlocks(blocks, { getHeader, scale, contentBottom }) {
   const pages = [[getHeader(0)]];
   let usedHeight = measureBlocks(pages[0]);
   blocks.forEach((block, index) => {
-    const remainingHeight = CONTENT_BOTTOM - usedHeight;
+    const remainingHeight = contentBottom - usedHeight;
     const followsLabel = blocks[index - 1]?.kind === 'section' && block.kind !== 'section';
     const fits = measureBlocks(listKeptBlocks(blocks, index, remainingHeight)) <= remainingHeight;
     if (!fits && !followsLabel && pages.at(-1).length > 1) {
@@ -68,5 +69,5 @@ export function paginateBlocks(blocks, { getHeader, scale }) {
     pages.at(-1).push(pageBlock);
     usedHeight += measureBlocks([pageBlock]);
   });
-  return pages.map((pageBlocks) => placeBlocks(pageBlocks, scale));
+  return pages.map((pageBlocks) => placeBlocks(pageBlocks, scale, contentBottom));
 }

@@ -1,4 +1,5 @@
 // Marks stand in lanes above a row of bars. A lane is a list of the `{ left, right }` spans taken.
+import { layoutAlternateChords } from './alternateChords';
 import { createTextMarks, createTokenMarks } from './marks';
 import { CONTENT_LEFT, CONTENT_RIGHT, CONTENT_WIDTH } from './pageMetrics';
 import { createRect, translateShape } from './primitives';
@@ -13,31 +14,34 @@ const BRACKET_WIDTH = 2;
 const BRACKET_HEIGHT = 30;
 const OPEN_BRACKET_INSET = 36;
 
-// Returns the slot that a mark stands over, or 'start' or 'end' of the bar. An alternate chord
-// follows its slot in the source, while a fermata and staff text precede theirs.
+// Returns the slot that a mark stands over, or 'start' or 'end' of the bar. A fermata and staff
+// text precede their slot in the source.
 function getMarkTarget({ token: { kind }, slotIndex }, slotCount) {
   if (kind === 'jump') return 'end';
   if (kind === 'section' || kind === 'sign' || slotCount === 0) return 'start';
-  if (kind === 'alternate') return Math.max(0, slotIndex - 1);
   if (kind === 'fermata') return Math.min(slotIndex, slotCount - 1);
   if (slotIndex === slotCount) return 'end';
   return slotIndex === 0 ? 'start' : slotIndex;
+}
+
+function isAlternate({ token }) {
+  return token.kind === 'alternate';
 }
 
 function measureMarks(marks) {
   return marks.reduce((width, mark) => width + mark.width + MARK_GAP, -MARK_GAP);
 }
 
-// Returns the bar's marks in groups that are each set side by side from their `x`.
-function listMarkGroups({ bar, left, right, slotPositions }, context) {
+// Returns the bar's marks, except alternate chords, in groups that are each set side by side from their `x`.
+function listMarkGroups({ bar, left, right, slotPositions }, scale) {
   const marksByTarget = new Map();
   const addMarks = (target, marks) =>
     marksByTarget.set(target, [...(marksByTarget.get(target) ?? []), ...marks]);
 
-  for (const mark of bar.marks) {
-    addMarks(getMarkTarget(mark, bar.slots.length), createTokenMarks(mark.token, context));
+  for (const mark of bar.marks.filter((other) => !isAlternate(other))) {
+    addMarks(getMarkTarget(mark, bar.slots.length), createTokenMarks(mark.token, scale));
   }
-  if (bar.playCount) addMarks('end', createTextMarks(`×${bar.playCount}`, 'bold', context.scale));
+  if (bar.playCount) addMarks('end', createTextMarks(`×${bar.playCount}`, 'bold', scale));
 
   // A repeat's wing and an ending's hook need room at the bar's end.
   const endX = right - (bar.endStyle === 'repeat' ? 10 : 0);
@@ -45,6 +49,13 @@ function listMarkGroups({ bar, left, right, slotPositions }, context) {
     if (target === 'start') return { marks, x: left - 1 };
     return { marks, x: target === 'end' ? endX - measureMarks(marks) : slotPositions[target] };
   });
+}
+
+function listAlternateGroups(cell, context) {
+  const alternates = cell.bar.marks.filter(isAlternate);
+  if (alternates.length === 0) return [];
+  const { mark, x } = layoutAlternateChords(alternates, cell, context);
+  return [{ marks: [mark], x }];
 }
 
 function findCollision(lane, left, right) {
@@ -129,7 +140,7 @@ export function drawRowMarks(shapes, cells, context) {
   const lanes = [];
   const groups = cells
     .filter(({ bar }) => bar.marks.length > 0 || bar.playCount)
-    .flatMap((cell) => listMarkGroups(cell, context));
+    .flatMap((cell) => [...listMarkGroups(cell, scale), ...listAlternateGroups(cell, context)]);
   // Staff text is placed last, so that chords and signs get the lane nearest to their bar.
   const hasStaffText = ({ marks }) => marks.some(({ isStaffText }) => isStaffText);
   for (const group of [

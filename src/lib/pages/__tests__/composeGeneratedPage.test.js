@@ -1,4 +1,4 @@
-import { drawStroke, insertAt } from '../../../../testing/markFixtures';
+import { drawStroke, insertAt, listPlacedPieces } from '../../../../testing/markFixtures';
 import { findNearestAnchor } from '../../annotations/anchors';
 import { getCenter } from '../../annotations/geometry';
 import { layoutChart } from '../../charts/layoutChart';
@@ -48,6 +48,14 @@ test('follows its bar onto another page', async () => {
 test('keeps a mark on its bar through transposition and a larger text size', async () => {
   const scene = createChartScene(SOURCE, { transposeSemitones: 3, textScale: 1.5 });
   expect(await listMarkedMeasures(await markMeasures([5]), scene)).toEqual([5]);
+});
+
+test('keeps both ends of a stroke across two rows on their bars on a tall page', async () => {
+  const { score, page } = createChartScene(SOURCE, { pageHeight: 1900 });
+  const composedPage = await composePage(page, { score, marks: await markMeasures([1, 5]) });
+  expect(listPlacedPieces(composedPage)).toEqual([
+    [1, 5].map((index) => getMeasurePoint(page, index).map(Math.round)),
+  ]);
 });
 
 test('shows a mark at the bar before while its own is cut', async () => {

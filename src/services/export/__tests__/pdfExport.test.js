@@ -64,6 +64,12 @@ test('draws annotations in their colour', async () => {
   expect(content).toContain(formatColor('red'));
 });
 
+test('prints the standard page for a chart that the viewer shows on a tall one', async () => {
+  const storage = await createChartStorage();
+  const exported = await exportScore(storage, 'inC', { viewOptions: { pageHeight: 1900 } });
+  expect(listCurves(exported)).toEqual(listCurves(await exportScore(storage, 'inC')));
+});
+
 test('draws a chart in the performance key of its item', async () => {
   const storage = await createChartStorage();
   const transposed = await exportSet(storage, [{ scoreId: 'inC', performanceKey: 'D' }]);
