@@ -23,6 +23,23 @@ export function assertByteLimit(byteCount, maxBytes) {
   }
 }
 
+/** Throws when `text` has more than `maxCount` occurrences of `substrings` in total. */
+export function assertOccurrenceLimit(text, substrings, maxCount) {
+  if (text.length <= maxCount) return;
+  let count = 0;
+  for (const substring of substrings) {
+    let offset = text.indexOf(substring);
+    while (offset !== -1) {
+      count += 1;
+      if (count > maxCount) {
+        const message = `text must have at most ${maxCount} of ${substrings.join(' ')}`;
+        throw new ImportError('tooLarge', message);
+      }
+      offset = text.indexOf(substring, offset + substring.length);
+    }
+  }
+}
+
 /**
  * Returns the text that tells the user why `fileName` was not imported.
  *

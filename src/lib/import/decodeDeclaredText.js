@@ -1,7 +1,9 @@
 import { decodeText } from '../text/decodeText';
 
 const HEAD_BYTE_COUNT = 4096;
-const DECLARED_ENCODING_PATTERN = /<(?:\?xml[^>]+encoding|meta[^>]+charset) ?= ?["']?([\w-]+)/i;
+// A declaration that reads as ASCII is not in UTF-16, whatever it says.
+const DECLARED_ENCODING_PATTERN =
+  /<(?:\?xml[^>]+encoding|meta[^>]+charset)\s*=\s*["']?(?!utf-?16)([\w-]+)/i;
 
 /**
  * Decodes an XML or HTML file in the encoding that it declares, or else as UTF-8.

@@ -21,14 +21,14 @@ async function readImageFile({ fileName, bytes }) {
   return { kind: 'image', scores: [await createImageScore({ title, images: [bytes] })] };
 }
 
-async function readMidiFile(file) {
+async function readMidiFile(file, options) {
   const { readMidi } = await import('./midi/readMidi');
-  return { kind: 'midi', scores: [await readMidi(file)] };
+  return { kind: 'midi', scores: [await readMidi(file, options)] };
 }
 
-async function readMusicXmlFile(file) {
+async function readMusicXmlFile(file, options) {
   const { readMusicXml } = await import('./musicXml/readMusicXml');
-  return { kind: 'musicXml', scores: [await readMusicXml(file)] };
+  return { kind: 'musicXml', scores: [await readMusicXml(file, options)] };
 }
 
 async function readSetlist(file) {
@@ -36,7 +36,7 @@ async function readSetlist(file) {
   return { kind: 'setlist', ...(await readSetlistFile(file)) };
 }
 
-async function readZipFile(file) {
+async function readZipFile(file, options) {
   const { unzipSync } = await import('fflate');
   const entryNames = [];
   const listWithoutExtracting = ({ name }) => {
@@ -49,7 +49,7 @@ async function readZipFile(file) {
     throw new ImportError('damaged', 'ZIP directory is invalid', { cause });
   }
   if (entryNames.includes('gigpack.json')) return { kind: 'archive' };
-  if (!entryNames.includes(SONGBOOK_PRO_ENTRY_NAME)) return readMusicXmlFile(file);
+  if (!entryNames.includes(SONGBOOK_PRO_ENTRY_NAME)) return readMusicXmlFile(file, options);
   const { readSongbookPro } = await import('./readSongbookPro');
   return { kind: 'songbookPro', ...readSongbookPro(file, SONGBOOK_PRO_ENTRY_NAME) };
 }

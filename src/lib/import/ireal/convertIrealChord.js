@@ -3,6 +3,8 @@ import { quoteStaffText } from '../quoteStaffText';
 
 const CHORD_PATTERN = /^([A-GW][b#]?)(?:\*(.*)\*|([^/]*))(\/[A-G][b#]?)?$/;
 const INVISIBLE_ROOT = 'W';
+// A playlist of 1,500 songs has about 1,300 distinct chords.
+const MAX_CACHED_SYMBOL_COUNT = 5000;
 
 // Applied in order. A lone ^ or h stands for the seventh chord.
 const QUALITY_REPLACEMENTS = [
@@ -16,11 +18,24 @@ const QUALITY_REPLACEMENTS = [
   [/69/, '6/9'],
 ];
 
+const symbolCache = new Map();
+
 function convertQuality(quality) {
   return QUALITY_REPLACEMENTS.reduce(
     (converted, [pattern, replacement]) => converted.replace(pattern, replacement),
     quality,
   );
+}
+
+function spellChord(chord) {
+  const match = CHORD_PATTERN.exec(chord);
+  if (!match) return '';
+  const [, root, customQuality, standardQuality, bass = ''] = match;
+  if (root.startsWith(INVISIBLE_ROOT)) return bass;
+
+  const quality = (customQuality ?? standardQuality).trim();
+  const symbol = `${root}${convertQuality(quality)}${bass}`;
+  return parseChord(symbol) ? symbol : `${root}${bass} ${quoteStaffText(quality)}`;
 }
 
 /**
@@ -30,12 +45,9 @@ function convertQuality(quality) {
  * @example convertIrealChord('Bh7/F') // 'Bm7b5/F'
  */
 export function convertIrealChord(chord) {
-  const match = CHORD_PATTERN.exec(chord);
-  if (!match) return '';
-  const [, root, customQuality, standardQuality, bass = ''] = match;
-  if (root.startsWith(INVISIBLE_ROOT)) return bass;
-
-  const quality = (customQuality ?? standardQuality).trim();
-  const symbol = `${root}${convertQuality(quality)}${bass}`;
-  return parseChord(symbol) ? symbol : `${root}${bass} ${quoteStaffText(quality)}`;
+  if (!symbolCache.has(chord)) {
+    if (symbolCache.size >= MAX_CACHED_SYMBOL_COUNT) symbolCache.clear();
+    symbolCache.set(chord, spellChord(chord));
+  }
+  return symbolCache.get(chord);
 }

@@ -1,7 +1,8 @@
 import { DEFAULT_TIME_SIG } from '../../charts/beats';
+import { isEvenlySpaced } from '../isEvenlySpaced';
 import { quoteStaffText } from '../quoteStaffText';
 import { convertIrealChord } from './convertIrealChord';
-import { parseIrealMeasures } from './parseIrealMeasures';
+import { CELL_TYPES, parseIrealMeasures } from './parseIrealMeasures';
 
 const MEASURES_PER_LINE = 4;
 
@@ -37,6 +38,7 @@ function findTokenValue(measure, type) {
 
 function readTimeSig(measure) {
   const value = findTokenValue(measure, 'timeSig');
+  if (!value) return null;
   if (value === 'T12') return '12/8';
   return /^T[1-9][248]$/.test(value) ? `${value[1]}/${value[2]}` : null;
 }
@@ -45,12 +47,10 @@ function readTimeSig(measure) {
 // is possible only where one cell is one beat.
 function needsEmptyBeats(measure, timeSig) {
   if (measure.cellCount !== parseInt(timeSig, 10)) return false;
-  const cells = measure.tokens.filter(({ type }) => ['chord', 'symbol', 'empty'].includes(type));
+  const cells = measure.tokens.filter(({ type }) => CELL_TYPES.has(type));
   if (!cells.some(({ type }) => type === 'chord')) return false;
   if (cells.some(({ value }) => value === 'x' || value === 'r')) return false;
-  const filledIndexes = cells.flatMap(({ type }, index) => (type === 'empty' ? [] : [index]));
-  const evenSpacing = cells.length / filledIndexes.length;
-  return filledIndexes.some((cellIndex, index) => cellIndex !== index * evenSpacing);
+  return !isEvenlySpaced(cells, ({ type }) => type !== 'empty');
 }
 
 function convertAlternate(value) {
@@ -77,26 +77,27 @@ function convertToken(token, { lastCodaToken, writesEmptyBeats }) {
     case 'text':
       return convertText(getText(token));
     case 'empty':
-      return writesEmptyBeats ? 'S' : '';
+      return 'S';
     default:
       return '';
   }
 }
 
+function isRepeatCount(token) {
+  return token.type === 'text' && REPEAT_COUNT_PATTERN.test(getText(token));
+}
+
 function convertMeasure(measure, { timeSig, isTimeSigChange, lastCodaToken }) {
   const section = findTokenValue(measure, 'section')?.[1];
   const endingNumber = Number(findTokenValue(measure, 'ending')?.[1] ?? 0);
-  const repeatCountToken = measure.tokens.find(
-    (token) =>
-      measure.end === '}' && token.type === 'text' && REPEAT_COUNT_PATTERN.test(getText(token)),
-  );
+  const repeatCountToken = measure.end === '}' && measure.tokens.find(isRepeatCount);
   const writesEmptyBeats = needsEmptyBeats(measure, timeSig);
   const words = [
     section && `[${SECTION_NAMES[section] ?? section}]`,
     endingNumber > 0 && `[${endingNumber}.]`,
     isTimeSigChange && timeSig,
     ...measure.tokens
-      .filter((token) => token !== repeatCountToken)
+      .filter((token) => token !== repeatCountToken && (writesEmptyBeats || token.type !== 'empty'))
       .map((token) => convertToken(token, { lastCodaToken, writesEmptyBeats })),
   ].filter(Boolean);
 

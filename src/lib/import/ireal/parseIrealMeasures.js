@@ -1,27 +1,33 @@
 const CELLS_PER_ROW = 16;
 
-// The first pattern that matches decides. Size marks (s, l), commas and the playback end (U) have
-// no equivalent in a chart, so no pattern matches them.
-const TOKEN_PATTERNS = [
-  ['text', /<[^<>]*>/],
+// A token's type, the characters that it can start with, and what follows them. Size marks (s, l),
+// commas and the playback end (U) have no equivalent in a chart, so they are not tokens.
+const TOKEN_FORMS = [
+  ['empty', ' '],
+  ['barline', '|[]{}Z'],
   // iReal Pro never writes maj, min, dim, aug or m, but links that are typed by hand do.
   [
     'chord',
-    /[A-GW][b#]?(?:\*[^*|[\]{}]{1,16}\*|(?:sus|alt|add|maj|min|dim|aug|m|[\d^h+#bo-])*)(?:\/[A-G][b#]?)?/,
+    'ABCDEFGW',
+    /[b#]?(?:\*[^*|[\]{}]{1,16}\*|(?:sus|alt|add|maj|min|dim|aug|m|[\d^h+#bo-])*)(?:\/[A-G][b#]?)?/,
   ],
-  ['alternate', /\([^()|]*\)/],
-  ['section', /\*[A-Za-z]/],
-  ['timeSig', /T\d\d/],
-  ['ending', /N\d/],
-  ['barline', /[|[\]{}Z]/],
-  ['symbol', /[xrpn]/],
-  ['sign', /[SQf]/],
-  ['empty', / /],
-  ['rowGap', /Y/],
+  ['symbol', 'xrpn'],
+  ['sign', 'SQf'],
+  ['rowGap', 'Y'],
+  ['text', '<', /[^<>]*>/],
+  ['alternate', '(', /[^()|]*\)/],
+  ['section', '*', /[A-Za-z]/],
+  ['timeSig', 'T', /\d\d/],
+  ['ending', 'N', /\d/],
 ];
 const TOKEN_PATTERN = new RegExp(
-  TOKEN_PATTERNS.map(([, pattern]) => `(${pattern.source})`).join('|'),
+  TOKEN_FORMS.map(
+    ([, initials, rest]) => `[${initials.replace(']', '\\]')}]${rest?.source ?? ''}`,
+  ).join('|'),
   'g',
+);
+const TOKEN_TYPES_BY_INITIAL = Object.fromEntries(
+  TOKEN_FORMS.flatMap(([type, initials]) => [...initials].map((initial) => [initial, type])),
 );
 
 const BLANK_MUSIC_PATTERN = /^(?:[ |[\]Z]|T\d\d)+$/;
@@ -29,27 +35,22 @@ const OPENING_BARLINES = '|[{';
 const CLOSING_BARLINES = '|]}Z';
 const PLAYED_TYPES = new Set(['chord', 'symbol']);
 const FORWARD_TYPES = new Set(['timeSig', 'section', 'ending']);
-const CELL_TYPES = new Set([...PLAYED_TYPES, 'empty']);
-
-function listTokens(music) {
-  return Array.from(music.matchAll(TOKEN_PATTERN), (match) => ({
-    type: TOKEN_PATTERNS[match.indexOf(match[0], 1) - 1][0],
-    value: match[0],
-  }));
-}
+export const CELL_TYPES = new Set([...PLAYED_TYPES, 'empty']);
 
 /** Splits the music at its barlines. A span is a measure, or padding that aligns the next row. */
 function listSpans(music) {
-  const spans = [{ start: '', end: '', tokens: [], cellCount: 0 }];
-  for (const token of listTokens(music)) {
-    const span = spans.at(-1);
-    if (token.type === 'barline') {
-      if (CLOSING_BARLINES.includes(token.value)) span.end = token.value;
-      const start = OPENING_BARLINES.includes(token.value) ? token.value : '';
-      spans.push({ start, end: '', tokens: [], cellCount: 0 });
+  let span = { start: '', end: '', tokens: [], cellCount: 0 };
+  const spans = [span];
+  for (const value of music.match(TOKEN_PATTERN) ?? []) {
+    const type = TOKEN_TYPES_BY_INITIAL[value[0]];
+    if (type === 'barline') {
+      if (CLOSING_BARLINES.includes(value)) span.end = value;
+      const start = OPENING_BARLINES.includes(value) ? value : '';
+      span = { start, end: '', tokens: [], cellCount: 0 };
+      spans.push(span);
     } else {
-      span.tokens.push(token);
-      if (CELL_TYPES.has(token.type)) span.cellCount += 1;
+      span.tokens.push({ type, value });
+      if (CELL_TYPES.has(type)) span.cellCount += 1;
     }
   }
   return spans;
@@ -58,6 +59,7 @@ function listSpans(music) {
 // A time signature, section mark or ending after a bar's last cell is written for the next bar.
 function splitForwardTokens(tokens) {
   const lastCellIndex = tokens.findLastIndex(({ type }) => CELL_TYPES.has(type));
+  if (lastCellIndex === tokens.length - 1) return { ownTokens: tokens, forwardTokens: [] };
   const isForward = ({ type }, index) => index > lastCellIndex && FORWARD_TYPES.has(type);
   return {
     ownTokens: tokens.filter((token, index) => !isForward(token, index)),

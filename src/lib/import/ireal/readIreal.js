@@ -6,6 +6,7 @@ import { parseTempoBpm, restoreLeadingArticle, normalizeTitle } from '../draftFi
 import { ImportError } from '../ImportError';
 import { convertIrealMusic } from './convertIrealMusic';
 import { readIrealLinks } from './readIrealLinks';
+import { unscrambleMusic } from './unscrambleMusic';
 
 const MAX_SONG_COUNT = 10_000;
 // A real song is one page. Longer music counts as damaged.
@@ -26,7 +27,7 @@ function createChartDraft({ title, composer = '', style = '', key = '', tempo = 
     styleLabel: style.trim(),
     key: parseKey(key.replace('-', 'm')),
     tempoBpm: parseTempoBpm(tempo),
-    ...convertIrealMusic(music.length <= MAX_MUSIC_LENGTH ? music : ''),
+    ...convertIrealMusic(music.length <= MAX_MUSIC_LENGTH ? unscrambleMusic(music) : ''),
   };
 }
 

@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 
 import { ImportError } from '../ImportError';
+import { MUSIC_PREFIX } from './unscrambleMusic';
 
 const LINK_START_PATTERN = /(?=irealb(?:ook)?:\/\/)/i;
 const SCHEME_PATTERN = /^(irealb|irealbook):\/\//i;
@@ -10,8 +11,6 @@ const WRAPPED_LINE_PATTERN = /^[^\s%=]*[%=]\S*$/;
 // Above the fields of the 10,000 songs that `readIreal` accepts, and checked before any is decoded.
 const MAX_FIELD_COUNT = 150_000;
 
-const MUSIC_PREFIX = '1r34LbKcu7';
-const BLOCK_LENGTH = 50;
 // irealb: title=composer==style=key=transpose=music=groove=bpm=repeats, then two empty fields.
 const MUSIC_FIELD_INDEX = 6;
 const IREALB_FIELD_COUNT = 10;
@@ -54,27 +53,6 @@ function decodeField(field) {
   }
 }
 
-function unscrambleBlock(block) {
-  let unscrambled = '';
-  for (let index = 0; index < BLOCK_LENGTH; index += 1) {
-    const mirrorIndex = BLOCK_LENGTH - 1 - index;
-    const edgeDistance = Math.min(index, mirrorIndex);
-    const isSwapped = edgeDistance < 5 || (edgeDistance >= 10 && edgeDistance < 24);
-    unscrambled += block[isSwapped ? mirrorIndex : index];
-  }
-  return unscrambled;
-}
-
-function unscrambleMusic(field) {
-  let music = '';
-  let offset = MUSIC_PREFIX.length;
-  for (; field.length - offset > BLOCK_LENGTH + 1; offset += BLOCK_LENGTH) {
-    music += unscrambleBlock(field.slice(offset, offset + BLOCK_LENGTH));
-  }
-  music += field.slice(offset);
-  return music.replaceAll('XyQ', '   ').replaceAll('LZ', ' |').replaceAll('Kcl', '| x');
-}
-
 // Songs are located by their music field, because `===` also appears where a composer is empty.
 function readIrealbFields(fields) {
   const songs = [];
@@ -91,14 +69,7 @@ function readIrealbFields(fields) {
 
     nextIndex = titleIndex + IREALB_FIELD_COUNT;
     const [title, composer, , style, key, , , , tempo] = fields.slice(titleIndex, nextIndex);
-    songs.push({
-      title,
-      composer,
-      style,
-      key,
-      tempo,
-      music: isBlank ? field : unscrambleMusic(field),
-    });
+    songs.push({ title, composer, style, key, tempo, music: field });
   });
 
   const unreadFields = listUnreadFields(fields.length);
@@ -128,7 +99,7 @@ function readLink(link) {
 
 /**
  * Returns one `{ name, songs }` for each iReal Pro link in an HTML page or in plain text. A song
- * holds the link's fields as text, with `music` unscrambled, or empty when it is damaged.
+ * holds the link's fields as text, and its `music` is empty when it is damaged.
  *
  * @example readIrealLinks('irealbook://Tune=Vale Nora=Waltz=C=n=|C |G7 Z')[0].songs[0].key // 'C'
  */

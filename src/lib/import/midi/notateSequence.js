@@ -110,11 +110,12 @@ function hasNotes({ staves }) {
 }
 
 /**
- * Writes a sequence as notation, with no silent bars at either end. It awaits `yieldWhenDue` often.
+ * Writes a sequence as notation, with no silent bars at either end. It awaits `yieldWhenDue` often,
+ * and `onProgress(fraction)` before each part.
  *
  * @returns {Promise<{ notation, key, isApproximate }>} `key` is the opening `{ keyFifths, isMinor }`.
  */
-export async function notateSequence(sequence, text, yieldWhenDue) {
+export async function notateSequence(sequence, text, { yieldWhenDue, onProgress }) {
   const sources = listAlignedSources(sequence, text);
   await yieldWhenDue();
   const measures = createMeasures(sources, sequence);
@@ -126,8 +127,9 @@ export async function notateSequence(sequence, text, yieldWhenDue) {
 
   const parts = [];
   const staves = [];
-  for (const { name, sources: partSources } of groupHands(sources)) {
-    await yieldWhenDue();
+  const sourceGroups = groupHands(sources);
+  for (const { name, sources: partSources } of sourceGroups) {
+    await onProgress?.(parts.length / sourceGroups.length);
     const [source] = partSources;
     const isOnlyKeyboard = keyboards.length === 1 && keyboards[0] === source;
     const partStaves = arrangeStaves(partSources, { measures, isOnlyKeyboard });

@@ -16,10 +16,11 @@ const APPROXIMATE_WARNING =
 /**
  * Reads a MIDI file (format 0, 1 or 2, karaoke or RMID) into a score draft with notation. Rejects
  * with an ImportError when the file is damaged, has no notes or exceeds a limit.
+ * `onProgress(fraction)` is awaited.
  *
  * @example (await readMidi({ fileName: 'Minuet.mid', bytes })).notation.parts[0].name // 'Piano'
  */
-export async function readMidi({ fileName, bytes }) {
+export async function readMidi({ fileName, bytes }, { onProgress } = {}) {
   assertByteLimit(bytes.length, MAX_MIDI_BYTES);
   const yieldWhenDue = createYielder();
   const midiFile = parseMidiFile(bytes);
@@ -27,7 +28,10 @@ export async function readMidi({ fileName, bytes }) {
   const sequence = readSequence(midiFile);
   await yieldWhenDue();
   const text = readMidiText(sequence);
-  const { notation, key, isApproximate } = await notateSequence(sequence, text, yieldWhenDue);
+  const { notation, key, isApproximate } = await notateSequence(sequence, text, {
+    yieldWhenDue,
+    onProgress,
+  });
   const tempoBpm = Math.round(60e6 / sequence.microsecondsPerBeat);
   const hasPitches = sequence.sources.some(({ isDrums }) => !isDrums);
   return {

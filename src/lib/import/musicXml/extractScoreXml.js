@@ -1,9 +1,10 @@
 import { unzipSync } from 'fflate';
 
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_XML_BYTES } from '../../../constants/limits';
+import { decodeDeclaredText } from '../decodeDeclaredText';
 import { assertByteLimit, ImportError } from '../ImportError';
 import { findChild } from './elements';
-import { decodeXml, parseXml } from './parseXml';
+import { assertXmlLength, parseXml } from './parseXml';
 
 const CONTAINER_PATH = 'META-INF/container.xml';
 
@@ -29,11 +30,17 @@ function extractEntry(bytes, isSelected) {
   }
 }
 
+function readScorePath(bytes) {
+  const containerBytes = extractEntry(bytes, (name) => name === CONTAINER_PATH);
+  if (!containerBytes) return undefined;
+  assertXmlLength(containerBytes.length);
+  const container = parseXml(decodeDeclaredText(containerBytes));
+  return findChild(findChild(container, 'rootfiles'), 'rootfile')?.attributes['full-path'];
+}
+
 /** Returns the bytes of the MusicXML document in an .mxl archive. Throws an `ImportError`. */
 export function extractScoreXml(bytes) {
-  const containerBytes = extractEntry(bytes, (name) => name === CONTAINER_PATH);
-  const container = containerBytes && findChild(parseXml(decodeXml(containerBytes)), 'container');
-  const path = findChild(findChild(container, 'rootfiles'), 'rootfile')?.attributes['full-path'];
+  const path = readScorePath(bytes);
   // An archive may lack the container, or encode a non-ASCII name differently from it.
   const scoreBytes =
     extractEntry(bytes, (name) => name === path) ??

@@ -1,12 +1,10 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser } from 'fast-xml-parser';
 
-import { MAX_XML_BYTES, MAX_XML_DEPTH } from '../../../constants/limits';
-import { decodeText } from '../../text/decodeText';
-import { assertByteLimit, ImportError } from '../ImportError';
+import { MAX_XML_DEPTH } from '../../../constants/limits';
+import { ImportError } from '../ImportError';
 
-const DECLARATION_BYTE_COUNT = 200;
-// 50 MB from a notation program has about 2.5 million tags.
-const MAX_TAG_COUNT = 3_000_000;
+// The parser cannot be interrupted, and takes about a second for this much without a JIT.
+const MAX_XML_LENGTH = 1_000_000;
 const NO_ATTRIBUTES = {};
 
 const parser = new XMLParser({
@@ -32,62 +30,34 @@ function createElement(name, nodes, attributes = NO_ATTRIBUTES) {
   return element;
 }
 
-// A declaration that reads as ASCII is not in UTF-16, whatever it says.
-function getDeclaredEncoding(bytes) {
-  const head = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTE_COUNT));
-  return /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([\w-]+)/i.exec(head)?.[1];
-}
-
-/**
- * Returns how often `substring` occurs in `text`, counting no further than `maxCount`.
- *
- * @example countOccurrences('<a/><a/>', '<a') // 2
- */
-export function countOccurrences(text, substring, maxCount = Infinity) {
-  let count = 0;
-  let index = text.indexOf(substring);
-  while (index >= 0 && count < maxCount) {
-    count += 1;
-    index = text.indexOf(substring, index + substring.length);
-  }
-  return count;
-}
-
-/** Throws an `ImportError` when `text` has `tagStart` more than `maxCount` times. */
-export function assertTagLimit(text, tagStart, maxCount) {
-  if (text.length > maxCount && countOccurrences(text, tagStart, maxCount + 1) > maxCount) {
-    throw new ImportError('tooLarge', `XML has over ${maxCount} tags that start with ${tagStart}`);
+/** Throws an `ImportError` when `length` characters are too many to parse at once. */
+export function assertXmlLength(length) {
+  if (length > MAX_XML_LENGTH) {
+    throw new ImportError(
+      'tooLarge',
+      `length must be at most ${MAX_XML_LENGTH}, received ${length}`,
+    );
   }
 }
 
-/** Returns the text of an XML file. Throws an `ImportError` past the size and tag limits. */
-export function decodeXml(bytes) {
-  assertByteLimit(bytes.length, MAX_XML_BYTES);
-  const text = decodeText(bytes, getDeclaredEncoding(bytes)).trim();
-  assertTagLimit(text, '<', MAX_TAG_COUNT);
-  return text;
-}
-
-/** Throws an `ImportError` unless `text` is well-formed XML. */
-export function assertWellFormed(text) {
-  const { err: validationError } = XMLValidator.validate(text);
-  if (validationError) {
-    throw new ImportError('damaged', `line ${validationError.line}: ${validationError.msg}`);
-  }
-}
-
-/**
- * Returns a document as the element `{ name, attributes, children, text }` that holds its root.
- * The parser accepts unclosed and mismatched tags: `assertWellFormed` refuses them.
- *
- * @example parseXml('<a>b</a>').children[0].text // 'b'
- */
-export function parseXml(text) {
+function parseNodes(text) {
   try {
     // The parser would collect indentation character by character, only to trim it.
-    return createElement('', parser.parse(text.replace(/>\s+</g, '><')));
+    return parser.parse(text.replace(/>\s+</g, '><'));
   } catch (cause) {
     const code = /nested/i.test(cause.message) ? 'tooLarge' : 'damaged';
     throw new ImportError(code, `XML does not parse: ${cause.message}`, { cause });
   }
+}
+
+/**
+ * Returns the root of `text` as `{ name, attributes, children, text }`. Throws an `ImportError`.
+ *
+ * @example parseXml('<a>b</a>').text // 'b'
+ */
+export function parseXml(text) {
+  // The parser accepts a lost or surplus end tag. The sentinel is then not the root's only sibling.
+  const { children } = createElement('', parseNodes(`${text}<sentinel/>`));
+  if (children.length !== 2) throw new ImportError('damaged', 'XML tags are not balanced');
+  return children[0];
 }

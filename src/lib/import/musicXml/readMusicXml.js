@@ -8,6 +8,8 @@ import { parseMusicXml } from './parseMusicXml';
 import { readNotation } from './readNotation';
 import { WarningList } from './WarningList';
 
+// Of the time that a whole read takes.
+const PARSING_FRACTION = 0.7;
 // What notation programs write when the user typed nothing.
 const PLACEHOLDER_PATTERN =
   /^(?:untitled(?: score)?|title|composer(?: \/ arranger)?)$|\.(?:mxl|xml|musicxml)$/i;
@@ -78,14 +80,17 @@ function getTempoBpm({ measures }, playbackBpm) {
 
 /**
  * Reads a MusicXML file, plain or zipped, into a score draft. A file with only chord symbols becomes
- * a chord chart. `warnings` tell the user what is not drawn as written. Throws an `ImportError`.
+ * a chord chart. `warnings` tell the user what is not drawn as written. `onProgress(fraction)` is
+ * awaited. Rejects with an `ImportError`.
  *
- * @example readMusicXml({ fileName: 'air.mxl', bytes }).type // 'musicxml'
+ * @example (await readMusicXml({ fileName: 'air.mxl', bytes })).type // 'musicxml'
  */
-export function readMusicXml({ fileName, bytes }) {
-  const root = parseMusicXml(bytes);
+export async function readMusicXml({ fileName, bytes }, { onProgress } = {}) {
+  const root = await parseMusicXml(bytes, (fraction) => onProgress?.(fraction * PARSING_FRACTION));
   const warnings = new WarningList();
-  const { notation, isMinor, tempoBpm } = readNotation(root, warnings);
+  const { notation, isMinor, tempoBpm } = await readNotation(root, warnings, (fraction) =>
+    onProgress?.(PARSING_FRACTION + fraction * (1 - PARSING_FRACTION)),
+  );
   const { timeSig } = notation.measures[0];
   const draft = {
     title: readTitle(root) || normalizeTitle(getTitleFromFileName(fileName)),

@@ -47,23 +47,28 @@ function mergeMeasure(partResults, measureIndex) {
   });
 }
 
-/** Reads a score's root element. Returns its `notation`, `isMinor` and first `tempoBpm`. */
-export function readNotation(root, warnings) {
-  let staffCount = 0;
-  const partResults = listParts(root).map(({ part, measureElements }) => {
-    const result = readPart(measureElements, {
-      staffCount: part.staffCount,
-      firstStaffIndex: staffCount,
-      warnings,
-    });
-    staffCount += part.staffCount;
-    const { hasExplicitBeams, writtenOffset } = result.state;
+async function readParts(parts, warnings, onProgress) {
+  const partResults = [];
+  let firstStaffIndex = 0;
+  for (const [index, { part, measureElements }] of parts.entries()) {
+    const result = await readPart(
+      measureElements,
+      { staffCount: part.staffCount, firstStaffIndex, warnings },
+      (fraction) => onProgress((index + fraction) / parts.length),
+    );
+    firstStaffIndex += part.staffCount;
     const details = {
-      hasExplicitBeams: hasExplicitBeams || undefined,
-      writtenOffset: writtenOffset || undefined,
+      hasExplicitBeams: result.state.hasExplicitBeams || undefined,
+      writtenOffset: result.state.writtenOffset || undefined,
     };
-    return { ...result, part: omitUndefined({ ...part, ...details }) };
-  });
+    partResults.push({ ...result, part: omitUndefined({ ...part, ...details }) });
+  }
+  return partResults;
+}
+
+/** Reads a score's root element. Resolves to its `notation`, `isMinor` and first `tempoBpm`. */
+export async function readNotation(root, warnings, onProgress) {
+  const partResults = await readParts(listParts(root), warnings, onProgress);
   if (partResults.length === 0) throw new ImportError('damaged', 'score has no measures');
 
   const measureCount = Math.max(...partResults.map(({ measures }) => measures.length));

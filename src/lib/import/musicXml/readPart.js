@@ -73,11 +73,15 @@ function readMeasure({ attributes, children }, state) {
 }
 
 /**
- * Reads the measure elements of one part. Returns its `measures`, which hold only its own staves,
- * its `spans`, and the final PartState.
+ * Reads the measure elements of one part. Resolves to its `measures`, which hold only its own
+ * staves, its `spans`, and the final PartState. `onProgress(fraction)` is awaited.
  */
-export function readPart(measureElements, options) {
+export async function readPart(measureElements, options, onProgress) {
   const state = new PartState(options);
-  const measures = measureElements.map((element) => readMeasure(element, state));
+  const measures = [];
+  for (const [index, element] of measureElements.entries()) {
+    await onProgress(index / measureElements.length);
+    measures.push(readMeasure(element, state));
+  }
   return { measures, spans: resolveSpans(state, measures), state };
 }

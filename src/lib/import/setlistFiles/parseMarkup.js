@@ -1,24 +1,10 @@
 import { DomHandler, Parser } from 'htmlparser2';
 
-import { ImportError } from '../ImportError';
+import { assertOccurrenceLimit, ImportError } from '../ImportError';
 
 const MAX_ELEMENT_COUNT = 50_000;
 // The parser is slow on stray end tags, comments, attributes and entities, which add no element.
 const MAX_TOKEN_COUNT = 300_000;
-
-function assertTokenLimit(text) {
-  let tokenCount = 0;
-  for (const character of '<&=') {
-    let offset = text.indexOf(character);
-    while (offset !== -1) {
-      tokenCount += 1;
-      if (tokenCount > MAX_TOKEN_COUNT) {
-        throw new ImportError('tooLarge', `tokenCount must be at most ${MAX_TOKEN_COUNT}`);
-      }
-      offset = text.indexOf(character, offset + 1);
-    }
-  }
-}
 
 /**
  * Parses HTML or XML into a DOM. Too much markup, or nesting beyond `maxDepth`, throws an
@@ -27,7 +13,7 @@ function assertTokenLimit(text) {
  * @example parseMarkup('<a/>', { isXml: true, maxDepth: 64 }).children[0].name // 'a'
  */
 export function parseMarkup(text, { isXml, maxDepth }) {
-  assertTokenLimit(text);
+  assertOccurrenceLimit(text, ['<', '&', '='], MAX_TOKEN_COUNT);
 
   class LimitedHandler extends DomHandler {
     depth = 0;

@@ -1,3 +1,4 @@
+import { isEvenlySpaced } from '../isEvenlySpaced';
 import { quoteStaffText } from '../quoteStaffText';
 
 const BARLINE_PATTERN = /^(:?\|[|.:]?)(\d)?>?$/;
@@ -5,9 +6,7 @@ const STRUM_ROW_PATTERN = /^\s*\|[sS]\s/;
 
 // A dot holds the chord before it. Dots are written out only where they change the even spacing.
 function convertCells(cells) {
-  const filledIndexes = cells.flatMap((cell, index) => (cell === '.' ? [] : [index]));
-  const evenSpacing = cells.length / filledIndexes.length;
-  const isEven = filledIndexes.every((cellIndex, index) => cellIndex === index * evenSpacing);
+  const isEven = isEvenlySpaced(cells, (cell) => cell !== '.');
   return cells.flatMap((cell) => {
     if (cell === '.') return isEven ? [] : ['S'];
     return cell.split('~');

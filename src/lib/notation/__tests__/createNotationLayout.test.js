@@ -10,10 +10,6 @@ import { createNotationLayout } from '../createNotationLayout';
 
 const MEASURE_COUNT = 40;
 const MULTI_REST_DIGIT_PATTERN = /[\uE080-\uE089]/;
-const song = readMusicXml({
-  fileName: 'song.xml',
-  bytes: new TextEncoder().encode(createSongXml(MEASURE_COUNT)),
-});
 
 function listPages(notation, options) {
   const layout = createNotationLayout(notation, options);
@@ -22,7 +18,14 @@ function listPages(notation, options) {
 }
 
 describe('createNotationLayout', () => {
-  const pages = listPages(song.notation, song);
+  let song;
+  let pages;
+
+  beforeAll(async () => {
+    const bytes = new TextEncoder().encode(createSongXml(MEASURE_COUNT));
+    song = await readMusicXml({ fileName: 'song.xml', bytes });
+    pages = listPages(song.notation, song);
+  });
 
   it('draws every note', () => {
     expect(pages.flatMap(({ noteheads }) => noteheads)).toHaveLength(

@@ -75,9 +75,9 @@ const measureXml = fc
   .map((elements) => elements.join(''));
 
 /** Returns the draft, or null after an ImportError. Any other error fails the test. */
-function readDraftOrNull(bytes) {
+async function readDraftOrNull(bytes) {
   try {
-    return readMusicXml({ fileName: 'fuzz.xml', bytes });
+    return await readMusicXml({ fileName: 'fuzz.xml', bytes });
   } catch (error) {
     if (error.name !== 'ImportError') throw error;
     return null;
@@ -100,21 +100,24 @@ function engraveDraft(draft) {
 }
 
 describe('readMusicXml on generated input', () => {
-  it('draws every note of any well-formed sequence of elements', () => {
-    fc.assert(
-      fc.property(fc.array(measureXml, { minLength: 1, maxLength: 4 }), ([first, ...rest]) => {
-        const xml = createScoreXml([
-          { measures: [createAttributesXml({ staffCount: 2 }) + first, ...rest] },
-        ]);
-        expect(engraveDraft(readMusicXml({ fileName: 'fuzz.xml', bytes: strToU8(xml) }))).toBe(
-          xml.split('<pitch>').length - 1,
-        );
-      }),
+  it('draws every note of any well-formed sequence of elements', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(measureXml, { minLength: 1, maxLength: 4 }),
+        async ([first, ...rest]) => {
+          const xml = createScoreXml([
+            { measures: [createAttributesXml({ staffCount: 2 }) + first, ...rest] },
+          ]);
+          expect(
+            engraveDraft(await readMusicXml({ fileName: 'fuzz.xml', bytes: strToU8(xml) })),
+          ).toBe(xml.split('<pitch>').length - 1);
+        },
+      ),
       FUZZ_OPTIONS,
     );
   });
 
-  it('engraves or refuses a song with wrong values', () => {
+  it('engraves or refuses a song with wrong values', async () => {
     const value = fc.constantFrom(
       '',
       '0',
@@ -127,15 +130,18 @@ describe('readMusicXml on generated input', () => {
       '__proto__',
       'long',
     );
-    fc.assert(
-      fc.property(fc.array(fc.tuple(fc.nat(), value), { minLength: 1, maxLength: 6 }), (edits) => {
-        // The odd pieces are the texts of elements and the values of attributes.
-        const pieces = SONG_XML.split(/((?<=>)[^<\n]+(?=<)|(?<==")[^"]+)/);
-        edits.forEach(
-          ([index, text]) => (pieces[1 + 2 * (index % Math.floor(pieces.length / 2))] = text),
-        );
-        engraveDraft(readDraftOrNull(strToU8(pieces.join(''))));
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.tuple(fc.nat(), value), { minLength: 1, maxLength: 6 }),
+        async (edits) => {
+          // The odd pieces are the texts of elements and the values of attributes.
+          const pieces = SONG_XML.split(/((?<=>)[^<\n]+(?=<)|(?<==")[^"]+)/);
+          edits.forEach(
+            ([index, text]) => (pieces[1 + 2 * (index % Math.floor(pieces.length / 2))] = text),
+          );
+          engraveDraft(await readDraftOrNull(strToU8(pieces.join(''))));
+        },
+      ),
       FUZZ_OPTIONS,
     );
   });
@@ -143,14 +149,14 @@ describe('readMusicXml on generated input', () => {
   it.each([
     ['plain', strToU8(SONG_XML)],
     ['zipped', zipSync({ 'song.xml': strToU8(SONG_XML) }, { mtime: '2020-01-01' })],
-  ])('engraves or refuses a %s song with corrupted bytes', (_, bytes) => {
-    fc.assert(
-      fc.property(
+  ])('engraves or refuses a %s song with corrupted bytes', async (_, bytes) => {
+    await fc.assert(
+      fc.asyncProperty(
         fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)), { minLength: 1, maxLength: 3 }),
-        (edits) => {
+        async (edits) => {
           const corruptedBytes = bytes.slice();
           edits.forEach(([index, byte]) => (corruptedBytes[index] = byte));
-          engraveDraft(readDraftOrNull(corruptedBytes));
+          engraveDraft(await readDraftOrNull(corruptedBytes));
         },
       ),
       FUZZ_OPTIONS,
