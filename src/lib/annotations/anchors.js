@@ -32,8 +32,17 @@ export function createStoredAnchor(page, pageAnchor, revision) {
 }
 
 /**
- * Moves points that were drawn against `oldBox` to the same music in `newBox`. The box of a
- * chart's bar has `scalesVertically`: its rows grow with it, so the points do too.
+ * Returns the factor by which vertical distances from an anchor have changed since `oldBox`. Only
+ * the bar of a chart has `scalesVertically`, because the rows around it grow with it.
+ *
+ * @example getAnchorScaleY({ height: 80 }, { height: 112, scalesVertically: true }) // 1.4
+ */
+export function getAnchorScaleY(oldBox, newBox) {
+  return newBox.scalesVertically ? newBox.height / oldBox.height : 1;
+}
+
+/**
+ * Moves points that were drawn against `oldBox` to the same music in `newBox`.
  *
  * @example followAnchor([[10, 10, 0.5]], box, { ...box, y: box.y + 100 }) // [[10, 110, 0.5]]
  */
@@ -43,7 +52,7 @@ export function followAnchor(points, oldBox, newBox) {
   const strokeScale = bounds.width > oldBox.width * MIN_STRETCHED_WIDTH_RATIO ? boxScale : 1;
   const oldCenterX = getCenter(bounds).x;
   const newCenterX = newBox.x + (oldCenterX - oldBox.x) * boxScale;
-  const scaleY = newBox.scalesVertically ? newBox.height / oldBox.height : 1;
+  const scaleY = getAnchorScaleY(oldBox, newBox);
   const offsetY = getCenter(newBox).y - getCenter(oldBox).y * scaleY;
   return points.map(([x, y, pressure]) => [
     newCenterX + (x - oldCenterX) * strokeScale,

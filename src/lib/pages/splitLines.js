@@ -1,4 +1,9 @@
-import { createStoredAnchor, findNearestAnchor, getMarkPageIndex } from '../annotations/anchors';
+import {
+  createStoredAnchor,
+  findNearestAnchor,
+  getAnchorScaleY,
+  getMarkPageIndex,
+} from '../annotations/anchors';
 import { findNearest, getCenter } from '../annotations/geometry';
 
 // A split line within this many source page units of a gap counts as being in it.
@@ -54,7 +59,9 @@ export function getSplitY({ yOffset, anchor }, page, pageAnchor) {
   if (!pageAnchor) return yOffset * page.height;
   const offsetY = yOffset * anchor.pageHeight - getCenter(anchor.box).y;
   const anchorY = getCenter(pageAnchor).y;
-  if (!anchor.isInGap || offsetY < 0) return anchorY + offsetY;
+  if (!anchor.isInGap || offsetY < 0) {
+    return anchorY + offsetY * getAnchorScaleY(anchor.box, pageAnchor);
+  }
 
   return listGeneratedSplitLines(page).find((lineY) => lineY > anchorY);
 }

@@ -2,6 +2,7 @@
  * An `entry` is one song of what the viewer plays: `{ key, scoreId, title, setName, item }`. `item`
  * is its setlist item, or null outside a set.
  */
+import { PAGE_HEIGHT, PAGE_WIDTH } from '../../constants/pageColors';
 import { resolveViewOptions } from '../chords/instruments';
 import {
   formatKey,
@@ -16,6 +17,11 @@ import { getItemKey } from '../setlists/setlistItems';
 
 const SEMITONES_PER_OCTAVE = 12;
 const ACCIDENTAL_PREFS = { '#': 'sharp', b: 'flat' };
+
+// A small correction of the viewport does not change the page height.
+const PAGE_HEIGHT_STEP = 100;
+// On a phone, two lines of a song's notice cover about this many units at the bottom of the page.
+const NOTICE_HEIGHT = 150;
 
 const ITEM_FIELDS = ['transposeSemitones', 'capoFret', 'performanceKey'];
 
@@ -63,6 +69,16 @@ export function listSetEntries(items) {
   });
 }
 
+/**
+ * Returns the `pageHeight` at which a chart fills `viewport`, when that is taller than the standard.
+ *
+ * @example getChartPageHeight({ width: 390, height: 707 }) // 1800
+ */
+export function getChartPageHeight({ width, height }) {
+  const stepCount = Math.floor((PAGE_WIDTH * height) / width / PAGE_HEIGHT_STEP);
+  return Math.max(PAGE_HEIGHT, stepCount * PAGE_HEIGHT_STEP);
+}
+
 function getItemViewOptions(score, { performanceKey, capoFret, transposeSemitones }) {
   const scoreKey = getSoundingKey(score);
   if (!performanceKey || !scoreKey) {
@@ -80,11 +96,20 @@ function getItemViewOptions(score, { performanceKey, capoFret, transposeSemitone
   return { capoFret, transposeSemitones: semitones, accidentalPref };
 }
 
-function createPlayableFields(score, item, { instrument, showsNashvilleNumbers, textScale }) {
+// Only a chart depends on the viewport, so a rotation lays out no other score again.
+function getSongPageHeight(score, item, chartPageHeight = PAGE_HEIGHT) {
+  if (score.type !== 'chart') return PAGE_HEIGHT;
+  const noticeHeight = describeSong({ score, item }) ? NOTICE_HEIGHT : 0;
+  return Math.max(PAGE_HEIGHT, chartPageHeight - noticeHeight);
+}
+
+function createPlayableFields(score, item, settings, chartPageHeight) {
+  const { instrument, showsNashvilleNumbers, textScale } = settings;
   const viewOptions = resolveViewOptions(score, {
     instrument,
     showsNashvilleNumbers,
     textScale,
+    pageHeight: getSongPageHeight(score, item, chartPageHeight),
     ...(item && getItemViewOptions(score, item)),
   });
   const layoutKey = JSON.stringify([LAYOUT_FIELDS.map((field) => score[field]), viewOptions]);
@@ -108,7 +133,7 @@ function getUnloadedStatus(entry, data, error) {
  */
 export function createSong(
   entry,
-  { data, error, itemChanges, scoreChanges, editedMarks, settings },
+  { data, error, itemChanges, scoreChanges, editedMarks, settings, chartPageHeight },
 ) {
   const item = entry.item && { ...entry.item, ...itemChanges };
   if (!data) {
@@ -118,7 +143,7 @@ export function createSong(
   const song = { ...entry, item, score, title: score.title, marks: editedMarks ?? data.marks };
   return data.isFileMissing
     ? { ...song, status: 'missingFile' }
-    : { ...song, ...createPlayableFields(score, item, settings) };
+    : { ...song, ...createPlayableFields(score, item, settings, chartPageHeight) };
 }
 
 /** Returns the concert key of a song, or null. `score` is null while it loads. */
@@ -177,15 +202,6 @@ export function splitSongChanges({ score, item }, changes) {
 /** Returns whether a song's pages can be shown in another key. */
 export function isTransposable(song) {
   return song.status === 'ready' && !hasPdfPages(song.score);
-}
-
-/**
- * Returns a transposition moved by `step`. An octave returns to the written key.
- *
- * @example stepSemitones(11, 1) // 0
- */
-export function stepSemitones(semitones, step) {
-  return Math.abs(semitones + step) >= SEMITONES_PER_OCTAVE ? 0 : semitones + step;
 }
 
 /**

@@ -18,7 +18,7 @@ import {
   getPreviousSongPosition,
   getScreenPageRange,
 } from '../../lib/viewer/positions';
-import { createScoreEntry } from '../../lib/viewer/songs';
+import { createScoreEntry, getChartPageHeight } from '../../lib/viewer/songs';
 import { getTurnScrollY } from '../../lib/viewer/viewTransform';
 import { usePagePlan } from './usePagePlan';
 import { useSongs } from './useSongs';
@@ -43,7 +43,7 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
   // The songs beyond a turn start to load only after the turn is on screen.
   const deferredCursor = useValueAfterPaint(cursor);
   const loadedIndexes = [cursor.position.songIndex, ...listNearSongIndexes(deferredCursor)];
-  const { songs, ...songActions } = useSongs(entries, loadedIndexes);
+  const { songs, ...songActions } = useSongs(entries, loadedIndexes, getChartPageHeight(viewport));
 
   const pages = usePagePlan({ songs, songCount, cursor, viewport, settings });
   const { scene, position, plan } = pages;

@@ -42,7 +42,7 @@ function useLoadStates(scoreIds) {
  * `changeSong(song, changes)` and `setMarks(scoreId, marks)` show at once and outlast a failed
  * save, so the page never goes back to another key in the middle of a song.
  */
-export function useSongs(entries, loadedIndexes) {
+export function useSongs(entries, loadedIndexes, chartPageHeight) {
   const { database } = useStorage();
   const { runAction } = useFeedback();
   const { settings } = useSettings();
@@ -65,9 +65,10 @@ export function useSongs(entries, loadedIndexes) {
         scoreChanges: changes.scores[entry.scoreId],
         editedMarks: marksByScoreId[entry.scoreId],
         settings,
+        chartPageHeight,
       }),
     );
-  }, [entries, scoreIdsKey, loadStates, changes, marksByScoreId, settings]);
+  }, [entries, scoreIdsKey, loadStates, changes, marksByScoreId, settings, chartPageHeight]);
 
   function changeSong(song, songChanges) {
     const { itemChanges, scoreChanges } = splitSongChanges(song, songChanges);

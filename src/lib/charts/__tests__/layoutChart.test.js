@@ -191,6 +191,10 @@ describe('lyrics', () => {
     expect(getShapeBox(findText(page, 'fare')).right).toBeCloseTo(findText(page, 'well').x);
   });
 
+  test('puts a hyphen in a word that its chords pull slightly apart', () => {
+    expect(findText(layoutPage('[G]re[D]ceive'), '-')).toBeDefined();
+  });
+
   test('scales lyrics by textScale', () => {
     const getSize = (textScale) => findText(layoutPage('[C]la', { textScale }), 'la').size;
     expect(getSize(2)).toBe(2 * getSize(1));

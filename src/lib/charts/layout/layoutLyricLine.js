@@ -10,6 +10,7 @@ const CHORD_SIZE = 40;
 const CHORD_HEIGHT = 42;
 const CHORD_BASELINE = 37;
 const CHORD_GAP = 12;
+const MIN_HYPHEN_GAP = 18;
 const REMARK_SIZE = 24;
 const UNKNOWN_SIZE = 32;
 const WRAP_INDENT = 30;
@@ -71,16 +72,21 @@ function splitPieces({ text, marks }, context) {
   return pieces;
 }
 
-// Sets `x` on each piece. A piece moves right when its mark would touch the one before.
-// Returns how many pieces fit, counting back to the start of a word that does not.
-function placePieces(pieces, firstIndex, left, markGap) {
+// Sets `x` and `hyphenGap` on each piece. A piece moves right when its mark would touch the one
+// before, and inside a word it then leaves room for a hyphen. Returns how many pieces fit, counting
+// back to the start of a word that does not.
+function placePieces(pieces, firstIndex, left, textScale) {
+  const markGap = CHORD_GAP * textScale;
   let textRight = left;
   let markRight = -Infinity;
   let wordStartIndex = firstIndex;
   for (let index = firstIndex; index < pieces.length; index += 1) {
     const piece = pieces[index];
     if (!piece.continuesWord) wordStartIndex = index;
-    piece.x = piece.mark ? Math.max(textRight, markRight + markGap) : textRight;
+    const shift = piece.mark ? Math.max(0, markRight + markGap - textRight) : 0;
+    piece.hyphenGap =
+      piece.continuesWord && shift > 0 ? Math.max(shift, MIN_HYPHEN_GAP * textScale) : 0;
+    piece.x = textRight + Math.max(shift, piece.hyphenGap);
     textRight = piece.x + piece.width;
     if (piece.mark) markRight = piece.x + piece.mark.width;
     if (index > firstIndex && Math.max(textRight, markRight) > CONTENT_RIGHT) {
@@ -97,10 +103,8 @@ function drawWords(shapes, pieces, y, size) {
   const hyphenWidth = measureText('-', 'regular', size);
   let shape = null;
   pieces.forEach((piece, index) => {
-    const previousPiece = pieces[index - 1];
-    const gap = previousPiece ? piece.x - previousPiece.x - previousPiece.width : 0;
-    if (piece.continuesWord && gap > hyphenWidth) {
-      shapes.push(createText('-', piece.x - (gap + hyphenWidth) / 2));
+    if (piece.hyphenGap > 0) {
+      shapes.push(createText('-', piece.x - (piece.hyphenGap + hyphenWidth) / 2));
     }
     if (piece.text.trim() === '') {
       shape = null;
@@ -122,7 +126,7 @@ export function layoutLyricLine(line, context) {
   let firstIndex = 0;
   while (firstIndex < pieces.length) {
     const left = CONTENT_LEFT + (firstIndex > 0 ? WRAP_INDENT : 0);
-    const pieceCount = placePieces(pieces, firstIndex, left, CHORD_GAP * textScale);
+    const pieceCount = placePieces(pieces, firstIndex, left, textScale);
     const row = pieces.slice(firstIndex, firstIndex + pieceCount);
     if (row.some(({ mark }) => mark)) {
       for (const { mark, x } of row) mark?.draw(shapes, x, bottom + CHORD_BASELINE * textScale);

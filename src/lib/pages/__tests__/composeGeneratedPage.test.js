@@ -1,6 +1,13 @@
-import { drawStroke, insertAt, listPlacedPieces } from '../../../../testing/markFixtures';
+import {
+  createMarkContext,
+  drawStroke,
+  insertAt,
+  listPlacedPieces,
+} from '../../../../testing/markFixtures';
 import { findNearestAnchor } from '../../annotations/anchors';
+import { createCue } from '../../annotations/createAnnotations';
 import { getCenter } from '../../annotations/geometry';
+import { EMPTY_MARKS } from '../../annotations/marks';
 import { layoutChart } from '../../charts/layoutChart';
 import { composePage } from '../composePage';
 
@@ -50,14 +57,6 @@ test('keeps a mark on its bar through transposition and a larger text size', asy
   expect(await listMarkedMeasures(await markMeasures([5]), scene)).toEqual([5]);
 });
 
-test('keeps both ends of a stroke across two rows on their bars on a tall page', async () => {
-  const { score, page } = createChartScene(SOURCE, { pageHeight: 1900 });
-  const composedPage = await composePage(page, { score, marks: await markMeasures([1, 5]) });
-  expect(listPlacedPieces(composedPage)).toEqual([
-    [1, 5].map((index) => getMeasurePoint(page, index).map(Math.round)),
-  ]);
-});
-
 test('shows a mark at the bar before while its own is cut', async () => {
   expect(await listMarkedMeasures(await markMeasures([5]), createChartScene(VERSE))).toEqual([3]);
 });
@@ -79,6 +78,44 @@ test('keeps an insertion in the gap after its row when a row is added above', as
   const { score, page } = createChartScene(`| D | E |\n${SOURCE}`);
   const { segments } = await composePage(page, { score, marks });
   expect(segments[1].top).toBe(page.systemGaps[1]);
+});
+
+describe.each([
+  [1300, 1900],
+  [1900, 1300],
+])('made at pageHeight %i and shown at %i', (madeHeight, shownHeight) => {
+  const madeScene = createChartScene(SOURCE, { pageHeight: madeHeight });
+  const { score, page } = createChartScene(SOURCE, { pageHeight: shownHeight });
+
+  test('keeps both ends of a stroke across two rows on their bars', async () => {
+    const listPoints = (anyPage) => [1, 5].map((index) => getMeasurePoint(anyPage, index));
+    const marks = await drawStroke(listPoints(madeScene.page), madeScene);
+    expect(listPlacedPieces(await composePage(page, { score, marks }))).toEqual([
+      listPoints(page).map((point) => point.map(Math.round)),
+    ]);
+  });
+
+  test('keeps a cue on the corner of its bar', async () => {
+    const composedPage = await composePage(madeScene.page, { score, marks: EMPTY_MARKS });
+    const content = { position: madeScene.page.anchors[5], text: 'Watch', color: 'red', width: 20 };
+    const cue = createCue(composedPage, content, createMarkContext(score));
+    const marks = { ...EMPTY_MARKS, annotations: [cue] };
+    const { x, y } = page.anchors[5];
+    expect(listPlacedPieces(await composePage(page, { score, marks }))).toEqual([
+      [[Math.round(x), Math.round(y)]],
+    ]);
+  });
+
+  test('keeps an insertion in the gap after its row', async () => {
+    const marks = await insertAt(madeScene.page.systemGaps[0], madeScene);
+    expect((await composePage(page, { score, marks })).segments[1].top).toBe(page.systemGaps[0]);
+  });
+
+  test('keeps an insertion above the first row clear of its barlines', async () => {
+    const marks = await insertAt(madeScene.page.anchors[0].y - 5, madeScene);
+    const { segments } = await composePage(page, { score, marks });
+    expect(segments[1].top).toBeLessThan(page.anchors[0].y);
+  });
 });
 
 describe('with a hidden part', () => {

@@ -1,4 +1,11 @@
-import { createSong, describeSong, listSetEntries, splitSongChanges, togglePart } from '../songs';
+import {
+  createSong,
+  describeSong,
+  getChartPageHeight,
+  listSetEntries,
+  splitSongChanges,
+  togglePart,
+} from '../songs';
 
 const CHART = {
   type: 'chart',
@@ -15,7 +22,32 @@ function createTestSong(score, itemFields, settings = {}) {
   return createSong(entry, { data: { score }, settings });
 }
 
+test.each([
+  ['a phone', { width: 390, height: 707 }, 1800],
+  ['a phone in landscape', { width: 750, height: 313 }, 1300],
+  ['a tablet', { width: 834, height: 1094 }, 1300],
+])('getChartPageHeight gives %s with %j a page of %i units', (_, viewport, expected) => {
+  expect(getChartPageHeight(viewport)).toBe(expected);
+});
+
 describe('createSong', () => {
+  test.each([
+    ['lays a chart out again', CHART, 2],
+    ['keeps the layout of a PDF', PDF, 1],
+  ])('%s for a new chartPageHeight', (_, score, expectedKeyCount) => {
+    const layoutKeys = [1300, 1800].map(
+      (chartPageHeight) =>
+        createSong({}, { data: { score }, settings: {}, chartPageHeight }).layoutKey,
+    );
+    expect(new Set(layoutKeys).size).toBe(expectedKeyCount);
+  });
+
+  test('ends the tall page of a chart above its notice', () => {
+    const data = { score: { ...CHART, capoFret: 2 } };
+    const song = createSong({}, { data, settings: {}, chartPageHeight: 1800 });
+    expect(song.viewOptions.pageHeight).toBe(1650);
+  });
+
   test('transposes a chart to the key of its setlist item', () => {
     expect(createTestSong(CHART, { performanceKey: 'Bb' }).viewOptions.transposeSemitones).toBe(-2);
   });

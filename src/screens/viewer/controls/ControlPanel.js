@@ -4,8 +4,8 @@ import { BackingTrackBar } from '../../../components/backingTrack/BackingTrackBa
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';
-import { formatKey } from '../../../lib/chords/keys';
-import { getSongKey, isTransposable, stepSemitones } from '../../../lib/viewer/songs';
+import { formatKey, stepSemitones } from '../../../lib/chords/keys';
+import { getSongKey, isTransposable } from '../../../lib/viewer/songs';
 import { ControlTile, StepperTile } from './ControlTiles';
 import { PageScrubber } from './PageScrubber';
 
