@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 export const FeedbackContext = createContext(null);
 
@@ -12,4 +12,17 @@ export const FeedbackContext = createContext(null);
  */
 export function useFeedback() {
   return useContext(FeedbackContext);
+}
+
+/**
+ * While `isActive`, messages and dialogs suit a performance: they are drawn in `colors`, they leave
+ * the focus with the pedal, and a message lies over the header, clear of the music.
+ */
+export function useStageFeedback(colors, isActive) {
+  const { setStageColors } = useFeedback();
+  useEffect(() => {
+    if (!isActive) return undefined;
+    setStageColors(colors);
+    return () => setStageColors(null);
+  }, [colors, isActive, setStageColors]);
 }

@@ -4,7 +4,8 @@ import { createColors } from '../constants/theme';
 
 export const ThemeContext = createContext(createColors('slate', 'blue'));
 
-const styleCache = new WeakMap();
+// In night mode the viewer and the screens under it use two themes at once.
+const styleCachesByColors = new WeakMap();
 
 /** Returns the colour tokens of the current appearance and accent. */
 export function useColors() {
@@ -12,10 +13,10 @@ export function useColors() {
 }
 
 function getStyles(createStyles, colors) {
-  if (styleCache.get(createStyles)?.colors !== colors) {
-    styleCache.set(createStyles, { colors, styles: createStyles(colors) });
-  }
-  return styleCache.get(createStyles).styles;
+  if (!styleCachesByColors.has(colors)) styleCachesByColors.set(colors, new WeakMap());
+  const styleCache = styleCachesByColors.get(colors);
+  if (!styleCache.has(createStyles)) styleCache.set(createStyles, createStyles(colors));
+  return styleCache.get(createStyles);
 }
 
 /** Returns `createStyles(colors)`, computed once for each theme and shared by all instances. */

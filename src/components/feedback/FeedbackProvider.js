@@ -1,17 +1,43 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FeedbackContext } from '../../contexts/FeedbackContext';
 import { useSettings } from '../../contexts/SettingsContext';
+import { ThemeContext, useColors } from '../../contexts/ThemeContext';
 import { describeSaveError } from '../../services/files/storageErrors';
 import { ConfirmationDialog } from '../sheets/ConfirmationDialog';
-import { PaperThemeProvider } from '../theme/PaperThemeProvider';
+import { PaperThemeProvider, ThemedPortalHost } from '../theme/PaperThemeProvider';
 import { MessageBar } from './MessageBar';
 
-/** Provides `useFeedback`, and hosts the portal that messages, dialogs and sheets render in. */
+/** Lies over every screen and sheet. */
+function FeedbackOverlay({ message, confirmation, stageColors, onDismissMessage }) {
+  const appColors = useColors();
+  const isOnStage = stageColors !== null;
+  return (
+    <View style={styles.overlay}>
+      <ThemeContext value={stageColors ?? appColors}>
+        <ThemedPortalHost>
+          {message && (
+            <MessageBar
+              key={message.id}
+              {...message}
+              isOnStage={isOnStage}
+              onDismiss={onDismissMessage}
+            />
+          )}
+          {confirmation && <ConfirmationDialog {...confirmation} isFocusable={!isOnStage} />}
+        </ThemedPortalHost>
+      </ThemeContext>
+    </View>
+  );
+}
+
+/** Provides `useFeedback`, and shows its messages and dialogs. */
 export function FeedbackProvider({ children }) {
   const { saveError: settingsSaveError } = useSettings();
   const [message, setMessage] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
+  const [stageColors, setStageColors] = useState(null);
   const messageCountRef = useRef(0);
 
   const feedback = useMemo(() => {
@@ -40,7 +66,7 @@ export function FeedbackProvider({ children }) {
       }
     }
 
-    return { showMessage, requestConfirmation, runAction };
+    return { showMessage, requestConfirmation, runAction, setStageColors };
   }, []);
 
   useEffect(() => {
@@ -51,11 +77,19 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <PaperThemeProvider>
-        {children}
-        {message && <MessageBar key={message.id} {...message} onDismiss={dismissMessage} />}
-        {confirmation && <ConfirmationDialog {...confirmation} />}
-      </PaperThemeProvider>
+      <PaperThemeProvider>{children}</PaperThemeProvider>
+      {(message || confirmation) && (
+        <FeedbackOverlay
+          message={message}
+          confirmation={confirmation}
+          stageColors={stageColors}
+          onDismissMessage={dismissMessage}
+        />
+      )}
     </FeedbackContext>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -12,8 +11,20 @@ const DISPLAY_DURATION_MS = 6000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 84;
 
-/** A passing message with an optional action. Only the action takes touches. */
-export function MessageBar({ text, actionLabel, onAction, onDismiss }) {
+function getAreaStyle(insets, isOnStage) {
+  const margin = isOnStage ? SPACE.xs : SPACE.md;
+  return {
+    left: insets.left + margin,
+    right: insets.right + margin,
+    ...(isOnStage ? { top: insets.top + SPACE.xs } : { bottom: insets.bottom + BOTTOM_OFFSET }),
+  };
+}
+
+/**
+ * A passing message with an optional action, which alone takes touches. With `isOnStage` it lies
+ * over the viewer's header, and a tap dismisses it and does not reach the Back button under it.
+ */
+export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
@@ -29,45 +40,54 @@ export function MessageBar({ text, actionLabel, onAction, onDismiss }) {
   }
 
   return (
-    <Portal>
-      <View style={[styles.area, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <View role="status" style={styles.bar}>
-          <ThemedText variant="label" style={styles.text}>
-            {text}
-          </ThemedText>
-          {onAction && <ActionButton variant="text" label={actionLabel} onPress={handleAction} />}
+    <View style={[styles.area, getAreaStyle(insets, isOnStage)]}>
+      <View role="status" style={[styles.bar, !isOnStage && styles.floatingBar]}>
+        {isOnStage && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={[styles.textArea, !isOnStage && styles.floatingTextArea]}>
+          <ThemedText variant={isOnStage ? 'detail' : 'label'}>{text}</ThemedText>
         </View>
+        {onAction && (
+          <ActionButton
+            variant="text"
+            label={actionLabel}
+            focusable={!isOnStage}
+            onPress={handleAction}
+          />
+        )}
       </View>
-    </Portal>
+    </View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    area: {
-      position: 'absolute',
-      left: SPACE.md,
-      right: SPACE.md,
-      alignItems: 'center',
-      pointerEvents: 'box-none',
-    },
+    area: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
       width: '100%',
       maxWidth: SIZE.sheetWidth,
+      minHeight: SIZE.stageControl - 2 * SPACE.xs,
       backgroundColor: colors.raisedBackground,
       borderColor: colors.accentColor,
       borderRadius: RADIUS.control,
       borderWidth: SIZE.hairline,
-      boxShadow: `0 6px 20px ${colors.backdropColor}`,
       paddingHorizontal: SPACE.sm,
       pointerEvents: 'box-none',
     },
-    text: {
+    floatingBar: { boxShadow: `0 6px 20px ${colors.backdropColor}` },
+    textArea: {
       flex: 1,
       paddingHorizontal: SPACE.sm,
-      paddingVertical: 14,
+      paddingVertical: SPACE.xs,
       pointerEvents: 'none',
     },
+    floatingTextArea: { paddingVertical: 14 },
   });

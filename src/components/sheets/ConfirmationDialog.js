@@ -6,19 +6,26 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { ActionButton } from '../controls/ActionButton';
 import { ThemedText } from '../theme/ThemedText';
 
+/** Without `isFocusable`, a pedal's keys can neither reach nor press the buttons on Android. */
 export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isFocusable = true,
   onAnswer,
 }) {
   const styles = useStyles(createStyles);
   return (
     <Portal>
       <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          focusable={isFocusable}
+          contentContainerStyle={styles.content}
+        >
           <ThemedText role="heading" variant="heading">
             {title}
           </ThemedText>
@@ -26,10 +33,15 @@ export function ConfirmationDialog({
           <ActionButton
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
+            focusable={isFocusable}
             onPress={() => onAnswer(true)}
             style={styles.firstButton}
           />
-          <ActionButton label={cancelLabel} onPress={() => onAnswer(false)} />
+          <ActionButton
+            label={cancelLabel}
+            focusable={isFocusable}
+            onPress={() => onAnswer(false)}
+          />
         </ScrollView>
       </Dialog>
     </Portal>

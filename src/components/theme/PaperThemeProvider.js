@@ -1,5 +1,12 @@
 import { useMemo } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+  Portal,
+  ThemeProvider,
+} from 'react-native-paper';
 
 import { FONTS } from '../../constants/theme';
 import { useColors } from '../../contexts/ThemeContext';
@@ -50,13 +57,25 @@ function createPaperTheme(colors) {
   };
 }
 
+function usePaperTheme() {
+  const colors = useColors();
+  return useMemo(() => createPaperTheme(colors), [colors]);
+}
+
 /** Themes react-native-paper from the app's tokens. */
 export function PaperThemeProvider({ children }) {
-  const colors = useColors();
-  const theme = useMemo(() => createPaperTheme(colors), [colors]);
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+    <PaperProvider theme={usePaperTheme()} settings={PAPER_SETTINGS}>
       {children}
     </PaperProvider>
+  );
+}
+
+/** Hosts sheets and dialogs in the nearest theme, where that can differ from the app's. */
+export function ThemedPortalHost({ children }) {
+  return (
+    <ThemeProvider theme={usePaperTheme()}>
+      <Portal.Host>{children}</Portal.Host>
+    </ThemeProvider>
   );
 }

@@ -3,13 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ThemedPortalHost } from '../../components/theme/PaperThemeProvider';
 import { createColors } from '../../constants/theme';
+import { useStageFeedback } from '../../contexts/FeedbackContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useDatabase } from '../../contexts/StorageContext';
 import { ThemeContext, useColors } from '../../contexts/ThemeContext';
@@ -72,16 +73,18 @@ export function ScoreViewerScreen({ navigation, route }) {
   const { isNightMode, accent } = useSettings().settings;
   const appColors = useColors();
   const nightColors = useMemo(() => createColors('black', accent), [accent]);
+  const colors = isNightMode ? nightColors : appColors;
   const isFocused = useIsFocused();
 
+  useStageFeedback(colors, isFocused);
   // Android rejects the release when its activity is already gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
-    <ThemeContext value={isNightMode ? nightColors : appColors}>
+    <ThemeContext value={colors}>
       {isNightMode && isFocused && <StatusBar style="light" />}
       {/* Sheets render in this host, so that they are dark in night mode too. */}
-      <Portal.Host>
+      <ThemedPortalHost>
         {setlistId ? (
           <SetPerformance
             key={setlistId}
@@ -93,7 +96,7 @@ export function ScoreViewerScreen({ navigation, route }) {
         ) : (
           <ScorePerformance key={scoreId} scoreId={scoreId} pageIndex={pageIndex} />
         )}
-      </Portal.Host>
+      </ThemedPortalHost>
     </ThemeContext>
   );
 }

@@ -13,31 +13,38 @@ import { useSettings } from '../../../contexts/SettingsContext';
 import { useDatabase } from '../../../contexts/StorageContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import { formatCount } from '../../../lib/text/formatValues';
 import { compactCropBoxes } from '../../../lib/viewer/cropBoxes';
 import { getFitScale } from '../../../lib/viewer/splitPage';
 import { updateScore } from '../../../services/scores';
 import { CropFrame, HANDLE_MARGIN } from './CropFrame';
-import { CropTools } from './CropTools';
+import { CropTools, TOOL_COLUMN_WIDTH } from './CropTools';
 import { useCropDraft } from './useCropDraft';
 
-// The size of the page follows from the window, so that its PDF view mounts once, at that size.
-const BARS_HEIGHT = 2 * SIZE.stageControl + 2 * SPACE.sm;
+/** Returns the room for the page. It follows from the window, so the PDF view mounts at its size. */
+function usePageAreaSize() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
+  const toolsWidth = isShort ? TOOL_COLUMN_WIDTH + 2 * SPACE.sm : 0;
+  const toolsHeight = isShort ? 0 : SIZE.stageControl + 2 * SPACE.sm;
+  const barsHeight = SIZE.stageControl + toolsHeight;
+  return {
+    width: width - insets.left - insets.right - toolsWidth - 2 * HANDLE_MARGIN,
+    height: height - insets.top - insets.bottom - barsHeight - 2 * HANDLE_MARGIN,
+  };
+}
 
-function CropPage({ draft, previewRef }) {
+function CropPage({ draft, previewRef, style }) {
   const styles = useStyles(createStyles);
   const { isNightMode } = useSettings().settings;
-  const windowSize = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const { page } = draft;
-  const scale = getFitScale(page.height, {
-    width: windowSize.width - insets.left - insets.right - 2 * HANDLE_MARGIN,
-    height: windowSize.height - insets.top - insets.bottom - BARS_HEIGHT - 2 * HANDLE_MARGIN,
-  });
+  const scale = getFitScale(page.height, usePageAreaSize());
   const size = { width: page.width * scale, height: page.height * scale };
 
   return (
-    <View collapsable={false} style={styles.pageArea}>
+    <View collapsable={false} style={[styles.pageArea, style]}>
       <View collapsable={false} style={styles.page}>
         <PdfPagePreview ref={previewRef} page={page} width={size.width} isInverted={isNightMode} />
         <CropFrame
@@ -86,6 +93,7 @@ export function CropEditor({ score, startPageIndex, onClose }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const database = useDatabase();
+  const isShort = useIsShortLayout();
   const { runAction, requestConfirmation } = useFeedback();
   const previewRef = useRef(null);
   const draft = useCropDraft({ score, startPageIndex, previewRef });
@@ -117,6 +125,11 @@ export function CropEditor({ score, startPageIndex, onClose }) {
   useBackButton(confirmClose);
 
   const sideInsets = { paddingLeft: insets.left + SPACE.sm, paddingRight: insets.right + SPACE.sm };
+  const toolInsets = {
+    ...sideInsets,
+    paddingTop: SPACE.sm,
+    paddingBottom: insets.bottom + SPACE.sm,
+  };
   return (
     <View
       collapsable={false}
@@ -132,10 +145,14 @@ export function CropEditor({ score, startPageIndex, onClose }) {
           <ActionButton variant="primary" label="Done" onPress={saveAndClose} />
         </View>
       </View>
-      <CropPage draft={draft} previewRef={previewRef} />
-      <View style={[styles.bar, sideInsets, { paddingBottom: insets.bottom }]}>
-        <View style={styles.tools}>
-          <CropTools draft={draft} hasSeveralPages={score.pageCount > 1} />
+      <View collapsable={false} style={[styles.body, isShort && styles.sideBySideBody]}>
+        <CropPage
+          draft={draft}
+          previewRef={previewRef}
+          style={isShort && { marginLeft: insets.left, marginBottom: insets.bottom }}
+        />
+        <View style={[styles.bar, toolInsets, isShort && styles.toolColumn]}>
+          <CropTools draft={draft} hasSeveralPages={score.pageCount > 1} isColumn={isShort} />
         </View>
       </View>
     </View>
@@ -147,6 +164,9 @@ const createStyles = (colors) =>
     screen: { position: 'absolute', inset: 0, backgroundColor: colors.screenBackground },
     closing: { opacity: HIDDEN_OPACITY, pointerEvents: 'none' },
     bar: { backgroundColor: colors.cardBackground },
+    body: { flex: 1 },
+    sideBySideBody: { flexDirection: 'row' },
+    toolColumn: { paddingLeft: SPACE.sm },
     header: { height: SIZE.stageControl, flexDirection: 'row', alignItems: 'center' },
     stepper: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     pageArea: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
@@ -158,11 +178,5 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.badge,
       padding: SPACE.sm,
       pointerEvents: 'none',
-    },
-    tools: {
-      alignSelf: 'center',
-      width: '100%',
-      maxWidth: SIZE.sheetWidth,
-      marginVertical: SPACE.sm,
     },
   });

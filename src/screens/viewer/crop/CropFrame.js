@@ -33,7 +33,7 @@ function EdgeHandle({ edge, box, size, onChange }) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={`Crop ${edge} edge`}
         aria-valuemin={0}
         aria-valuemax={100}

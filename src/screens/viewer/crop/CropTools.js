@@ -4,13 +4,14 @@ import { ActionButton } from '../../../components/controls/ActionButton';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
-import { useFeedback } from '../../../contexts/FeedbackContext';
 import { WHOLE_PAGE_BOX } from '../../../lib/viewer/cropBoxes';
 import { ControlTile } from '../controls/ControlTiles';
 
-function SearchProgress({ draft }) {
+export const TOOL_COLUMN_WIDTH = 128;
+
+function SearchProgress({ draft, style }) {
   return (
-    <View style={styles.row}>
+    <View style={style}>
       <View style={styles.progress}>
         <ThemedText variant="label">{`Finding the margins of page ${draft.pageNumber}`}</ThemedText>
         <ProgressBar label="Finding margins" fraction={draft.searchFraction} />
@@ -21,22 +22,22 @@ function SearchProgress({ draft }) {
 }
 
 /** The automatic and bulk actions of the crop editor, or the progress of one. */
-export function CropTools({ draft, hasSeveralPages }) {
-  const { showMessage } = useFeedback();
-  if (draft.searchFraction !== null) return <SearchProgress draft={draft} />;
-
-  function copyToAllPages() {
-    draft.copyBoxToAllPages();
-    showMessage({ text: 'Every page now has this crop.' });
-  }
+export function CropTools({ draft, hasSeveralPages, isColumn }) {
+  const style = isColumn ? styles.column : styles.row;
+  if (draft.searchFraction !== null) return <SearchProgress draft={draft} style={style} />;
 
   return (
-    <View style={styles.row}>
+    <View style={style}>
       <ControlTile icon="scan-outline" label="Auto" onPress={draft.findPageMargins} />
       {hasSeveralPages && (
         <>
           <ControlTile icon="documents-outline" label="Auto all" onPress={draft.findAllMargins} />
-          <ControlTile icon="copy-outline" label="Copy to all" onPress={copyToAllPages} />
+          <ControlTile
+            icon={draft.isBoxCopied ? 'checkmark' : 'copy-outline'}
+            label={draft.isBoxCopied ? 'Copied' : 'Copy to all'}
+            isActive={draft.isBoxCopied}
+            onPress={draft.copyBoxToAllPages}
+          />
         </>
       )}
       <ControlTile
@@ -49,6 +50,15 @@ export function CropTools({ draft, hasSeveralPages }) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: SIZE.stageControl, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  progress: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.xs },
+  row: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.sheetWidth,
+    height: SIZE.stageControl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  column: { flex: 1, width: TOOL_COLUMN_WIDTH, gap: SPACE.sm },
+  progress: { flex: 1, justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
 });

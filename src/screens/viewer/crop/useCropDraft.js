@@ -14,6 +14,7 @@ export function useCropDraft({ score, startPageIndex, previewRef }) {
   const [cropBoxes, setCropBoxes] = useState(score.cropBoxes ?? {});
   const [search, setSearch] = useState(null);
   const [failedCount, setFailedCount] = useState(0);
+  const [copiedBox, setCopiedBox] = useState(null);
   const page = useMemo(() => createPdfPage(score, filePageIndex), [score, filePageIndex]);
 
   function setBoxes(indexes, box) {
@@ -43,6 +44,13 @@ export function useCropDraft({ score, startPageIndex, previewRef }) {
   }, [page, previewRef, search]);
 
   const box = cropBoxes[filePageIndex] ?? WHOLE_PAGE_BOX;
+
+  function copyBoxToAllPages() {
+    setBoxes(filePageIndexes, box);
+    setCopiedBox(box);
+    setFailedCount(0);
+  }
+
   return {
     page,
     box,
@@ -51,10 +59,12 @@ export function useCropDraft({ score, startPageIndex, previewRef }) {
       search &&
       (filePageIndex - search.firstIndex + 0.5) / (search.lastIndex - search.firstIndex + 1),
     failedCount,
+    isBoxCopied:
+      copiedBox !== null && filePageIndexes.every((index) => cropBoxes[index] === copiedBox),
     pageNumber: filePageIndex - score.firstPageIndex + 1,
     stepPage: (step) => setFilePageIndex(filePageIndex + step),
     setBox: (newBox) => setBoxes([filePageIndex], newBox),
-    copyBoxToAllPages: () => setBoxes(filePageIndexes, box),
+    copyBoxToAllPages,
     findPageMargins: () => startSearch(filePageIndex, filePageIndex),
     findAllMargins: () => startSearch(filePageIndexes[0], filePageIndexes.at(-1)),
     cancelSearch: () => setSearch(null),

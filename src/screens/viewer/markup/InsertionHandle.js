@@ -44,7 +44,7 @@ export function InsertionGrip({ view, y, icon, label, gesture, style, onStep }) 
     <GestureDetector gesture={gesture}>
       <Animated.View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuenow={Math.round(y)}
         accessibilityActions={ADJUST_ACTIONS}

@@ -80,7 +80,7 @@ export function DisplaySheet({ viewport, onClose }) {
   return (
     <BottomSheet title="Display" onClose={onClose}>
       <ViewModePicker value={viewMode} onChange={createSetter('viewMode')} />
-      <ThemedText variant="detail" color="secondaryTextColor" aria-live="polite">
+      <ThemedText variant="detail" color="secondaryTextColor" accessibilityLiveRegion="polite">
         {VIEW_MODES.find((mode) => mode.value === viewMode).detail}
       </ThemedText>
       <RowGroup isRaised>
