@@ -1,12 +1,17 @@
-import { getScore } from '../storage/scores';
+import { getScoreWithoutNotation } from '../storage/scores';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 /**
- * Queries one score with its content. `data` is null when the score does not exist. Nothing is
- * cached between mounts, so an editor that seeds its state from `data` never starts from old text.
+ * Queries one score with its editable content. `data` is null when the score does not exist.
+ * Nothing is cached between mounts, so an editor that seeds its state from `data` never starts from
+ * old text.
  */
 export function useScore(scoreId) {
-  return useDatabaseQuery(['score', scoreId], (database) => getScore(database, scoreId ?? null), {
-    gcTime: 0,
-  });
+  return useDatabaseQuery(
+    ['score', scoreId],
+    (database) => getScoreWithoutNotation(database, scoreId ?? null),
+    {
+      gcTime: 0,
+    },
+  );
 }

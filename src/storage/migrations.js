@@ -167,8 +167,15 @@ CREATE TABLE CapturePage (
 );
 `;
 
+const VERSION_2 = `
+ALTER TABLE Score ADD COLUMN parts TEXT;
+UPDATE Score SET parts = (
+  SELECT json_extract(notation, '$.parts') FROM Notation WHERE scoreId = Score.id
+);
+`;
+
 /**
  * The script at index N upgrades a database from `user_version` N to N + 1. A released script is
  * never edited: append a new one.
  */
-export const MIGRATIONS = [VERSION_1];
+export const MIGRATIONS = [VERSION_1, VERSION_2];

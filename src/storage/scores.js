@@ -11,10 +11,9 @@ import {
 const CONTENT_TABLES = [chordChartTable, manuscriptTable, notationTable];
 const JOINED_TABLES = [scoreTable, storedFileTable, ...CONTENT_TABLES];
 
-/** Returns a score with its content and its file's path and page sizes, or null. */
-export async function getScore(reader, scoreId) {
+async function selectScore(reader, scoreId, contentColumns) {
   const [row] = await reader.getAll(
-    `SELECT Score.*, source, manuscript, notation, relativePath, pageSizes, contentHash
+    `SELECT Score.*, ${contentColumns}, relativePath, pageSizes, contentHash
      FROM Score
      LEFT JOIN ChordChart ON ChordChart.scoreId = Score.id
      LEFT JOIN Manuscript ON Manuscript.scoreId = Score.id
@@ -24,6 +23,21 @@ export async function getScore(reader, scoreId) {
     [scoreId],
   );
   return row ? JOINED_TABLES.reduce((score, table) => table.parseRow(score), row) : null;
+}
+
+/** Returns a score with its content and its file's path and page sizes, or null. */
+export function getScore(reader, scoreId) {
+  return selectScore(reader, scoreId, ['source', 'manuscript', 'notation']);
+}
+
+/** Like `getScore`, but omits `notation`, which can take megabytes. The score keeps its `parts`. */
+export function getScoreWithoutNotation(reader, scoreId) {
+  return selectScore(reader, scoreId, ['source', 'manuscript']);
+}
+
+/** Returns the imported notation of a score, or null. */
+export async function getNotation(reader, scoreId) {
+  return (await notationTable.getRow(reader, scoreId))?.notation ?? null;
 }
 
 /** Stores drafts and returns the scores. A draft keeps its `id` and timestamps if it has them. */
@@ -43,9 +57,9 @@ export async function insertScores(transaction, drafts) {
   return scores;
 }
 
-/** Applies `changes` to a score and its content, and returns the updated score. */
+/** Applies `changes` to a score and its content, and returns the score without its notation. */
 export async function updateScoreRow(transaction, scoreId, changes) {
-  const storedScore = await getScore(transaction, scoreId);
+  const storedScore = await getScoreWithoutNotation(transaction, scoreId);
   if (!storedScore) throw new Error(`scoreId ${scoreId} does not exist`);
   const score = completeScore({ ...storedScore, ...changes, id: scoreId, updatedAt: Date.now() });
   await scoreTable.updateRow(transaction, scoreId, score);

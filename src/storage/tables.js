@@ -33,7 +33,7 @@ export const scoreTable = defineTable('Score', {
     'updatedAt',
     'lastOpenedAt',
   ],
-  jsonColumns: ['visiblePartIds', 'pageOrder', 'cropBoxes'],
+  jsonColumns: ['parts', 'visiblePartIds', 'pageOrder', 'cropBoxes'],
 });
 
 export const chordChartTable = defineTable('ChordChart', { columns: ['scoreId', 'source'] });

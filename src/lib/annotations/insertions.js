@@ -91,7 +91,7 @@ export function setStaveCount(insertion, staveCount, marks) {
  */
 export function getShownSemitones(insertion, score, viewOptions) {
   if (hasPdfPages(score)) return 0;
-  const part = score.notation?.parts.find(({ id }) => id === insertion.anchor?.partId);
+  const part = score.parts?.find(({ id }) => id === insertion.anchor?.partId);
   return getPartSemitones(part ?? {}, resolveViewOptions(score, viewOptions));
 }
 

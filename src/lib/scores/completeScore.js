@@ -25,6 +25,7 @@ export function completeScore(draft) {
     transposeSemitones: draft.transposeSemitones ?? 0,
     accidentalPref: draft.accidentalPref ?? 'auto',
     capoFret: draft.capoFret ?? 0,
+    parts: draft.notation?.parts ?? draft.parts ?? null,
     pageCount: draft.pageCount ?? 1,
     firstPageIndex: draft.firstPageIndex ?? 0,
     sortKey: createSortKey(title),

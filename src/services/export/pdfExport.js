@@ -5,7 +5,6 @@ import { layoutSongHeader, layoutTitleCard } from '../../lib/export/songPages';
 import { ImportError } from '../../lib/import/ImportError';
 import { loadPdfDocument } from '../../lib/import/readPdf';
 import { composePage } from '../../lib/pages/composePage';
-import { createPageSource } from '../../lib/pages/createPageSource';
 import { hasPdfPages, listFilePageIndexes } from '../../lib/pages/pdfPages';
 import { createFileName } from '../../lib/text/fileNames';
 import { createScoreEntry, createSong, listSetEntries } from '../../lib/viewer/songs';
@@ -13,6 +12,7 @@ import { writeExportFile } from '../files/exportFiles';
 import { readAllBytes } from '../files/fileBytes';
 import { scaleProgress } from '../progress';
 import { loadSongData } from '../viewer/songData';
+import { createStoredPageSource } from '../viewer/storedPageSource';
 
 const EMBEDDING_PROGRESS_END = 0.3;
 const DRAWING_PROGRESS_END = 0.9;
@@ -66,9 +66,9 @@ function markUnreadableSong(song, formsByPath) {
   return isUnreadable ? { ...song, status: 'missingFile' } : song;
 }
 
-async function addSongPages(writer, song, formsByPath, reportProgress) {
+async function addSongPages(writer, song, { database, formsByPath }, reportProgress) {
   const { score, marks, viewOptions } = song;
-  const pageSource = createPageSource(score, viewOptions);
+  const pageSource = createStoredPageSource(database, score, viewOptions);
   for (let pageIndex = 0; ; pageIndex += 1) {
     const page = await pageSource.getPage(pageIndex, { isBackground: true });
     if (!page) return;
@@ -95,11 +95,12 @@ async function exportSongs(storage, { title, songs: loadedSongs, typesetter }, r
   const formsByPath = await embedSourceFiles(storage.files, writer, loadedSongs, reportEmbedding);
   const songs = loadedSongs.map((song) => markUnreadableSong(song, formsByPath));
 
+  const sources = { database: storage.database, formsByPath };
   const reportDrawing = scaleProgress(reportProgress, EMBEDDING_PROGRESS_END, DRAWING_PROGRESS_END);
   for (const [songIndex, song] of songs.entries()) {
     const reportSong = (fraction) => reportDrawing((songIndex + fraction) / songs.length);
     const firstPageIndex = writer.getPageCount();
-    if (song.status === 'ready') await addSongPages(writer, song, formsByPath, reportSong);
+    if (song.status === 'ready') await addSongPages(writer, song, sources, reportSong);
     else await writer.addShapePage(layoutTitleCard(song));
     if (songs.length > 1) writer.addBookmark(`${songIndex + 1}. ${song.title}`, firstPageIndex);
     await reportSong(1);

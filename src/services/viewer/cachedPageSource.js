@@ -1,9 +1,9 @@
 import { version as appVersion } from '../../../package.json';
 import { resolveViewOptions } from '../../lib/chords/instruments';
 import { yieldToEventLoop } from '../../lib/eventLoop';
-import { createPageSource } from '../../lib/pages/createPageSource';
 import { getCachedPage } from '../../storage/cachedPages';
 import { cachedPageTable } from '../../storage/tables';
+import { createStoredPageSource } from './storedPageSource';
 
 // Imported notation never changes, so these decide its pages. A release may change the engraver.
 function getCacheKey(score, viewOptions) {
@@ -20,11 +20,11 @@ async function storePage(database, row) {
 
 /**
  * Returns the score's page source. The first page of imported notation is kept in the database, so
- * that the score reopens without loading or running the engraver.
+ * that the score reopens without reading its notation or loading the engraver.
  */
 export function createCachedPageSource(database, score, viewOptions) {
-  const source = createPageSource(score, viewOptions);
-  if (!score.notation) return source;
+  const source = createStoredPageSource(database, score, viewOptions);
+  if (!score.parts) return source;
   const cacheKey = getCacheKey(score, viewOptions);
   let firstPage = null;
 

@@ -1,5 +1,5 @@
 import { hasPdfPages } from '../../lib/pages/pdfPages';
-import { getScore } from '../../storage/scores';
+import { getScoreWithoutNotation } from '../../storage/scores';
 import { scoreTable } from '../../storage/tables';
 import { loadScoreMarks } from './marks';
 
@@ -9,7 +9,8 @@ async function isUnchanged(database, { score, isFileMissing }) {
 }
 
 /**
- * Resolves to `{ score, marks, isFileMissing }`, or to null when the score does not exist.
+ * Resolves to `{ score, marks, isFileMissing }`, or to null when the score does not exist. The
+ * score lacks its notation, which `createStoredPageSource` reads when a page needs it.
  *
  * It runs again after every transaction, each pen stroke included. So it returns `previousData`
  * while the score is unchanged, and keeps its marks, which only the viewer edits.
@@ -17,7 +18,7 @@ async function isUnchanged(database, { score, isFileMissing }) {
 export async function loadSongData({ database, files }, scoreId, previousData) {
   if (previousData && (await isUnchanged(database, previousData))) return previousData;
 
-  const score = await getScore(database, scoreId);
+  const score = await getScoreWithoutNotation(database, scoreId);
   if (!score) return null;
   const [marks, isFileMissing] = await Promise.all([
     previousData?.marks ?? loadScoreMarks(database, score),

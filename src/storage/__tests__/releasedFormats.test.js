@@ -62,6 +62,11 @@ describe.each([
     expect((await composeScorePage(scoreId, 0)).page.noteheads).toHaveLength(noteCount);
   });
 
+  test('lists the parts of imported notation in its score', async () => {
+    const { parts, notation } = await getScore(database, 'musicxml');
+    expect(parts).toEqual(notation.parts);
+  });
+
   test('has a song of a book with its page order', async () => {
     const { pages } = layoutScore(await getScore(database, 'song'));
     expect(pages.map((page) => page.filePageIndex)).toEqual([2, 3, 2]);

@@ -75,7 +75,7 @@ describe('the notes of an inserted stave', () => {
   });
 
   test('stay as written beside a part that is already for the instrument', () => {
-    const score = { type: 'musicxml', notation: { parts: [{ id: 'P1', writtenOffset: 2 }] } };
+    const score = { type: 'musicxml', parts: [{ id: 'P1', writtenOffset: 2 }] };
     const stave = { ...STAVE, anchor: { partId: 'P1' } };
     expect(getFirstNote(stave, score, { instrument: 'Bb' }).pitch).toBe('E4');
   });

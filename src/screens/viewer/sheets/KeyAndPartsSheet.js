@@ -15,7 +15,7 @@ import { getSourceKey } from '../../../lib/scores/scoreKeys';
 import { getSongKey, togglePart } from '../../../lib/viewer/songs';
 
 function PartRows({ song, onChange }) {
-  const { parts } = song.score.notation;
+  const { parts } = song.score;
   const { visiblePartIds } = song.viewOptions;
   return (
     <RowGroup isRaised title={song.score.type === 'midi' ? 'Tracks to show' : 'Parts to show'}>
@@ -41,7 +41,7 @@ function PartRows({ song, onChange }) {
 export function KeyAndPartsSheet({ song, onChange, onClose }) {
   const { score, item, viewOptions } = song;
   const { transposeSemitones, accidentalPref, capoFret } = viewOptions;
-  const hasParts = score.notation?.parts.length > 1;
+  const hasParts = score.parts?.length > 1;
 
   return (
     <BottomSheet title={hasParts ? 'Key and parts' : 'Key and size'} onClose={onClose}>

@@ -1,7 +1,7 @@
 import { createTestStorage } from '../../../../testing/createTestStorage';
 import { createMelody } from '../../../../testing/notationFixtures';
 import { yieldToEventLoop } from '../../../lib/eventLoop';
-import { cachedPageTable } from '../../../storage/tables';
+import { cachedPageTable, notationTable } from '../../../storage/tables';
 import { createScore, deleteScores } from '../../scores';
 import { createCachedPageSource } from '../cachedPageSource';
 
@@ -25,9 +25,10 @@ async function createOpenedScore() {
 describe('createCachedPageSource', () => {
   it('reopens the first page without reading the notation', async () => {
     const { database, score, page } = await createOpenedScore();
-    expect(await createCachedPageSource(database, { ...score, notation: {} }).getPage(0)).toEqual(
-      page,
+    await database.runTransaction((transaction) =>
+      notationTable.deleteRows(transaction, [score.id]),
     );
+    expect(await createCachedPageSource(database, score).getPage(0)).toEqual(page);
   });
 
   it('engraves again in another key', async () => {
