@@ -61,6 +61,7 @@ function readLine(rawLine) {
   return {
     ...line,
     text: message.replace(SENDER_PATTERN, ''),
+    startsMessage: hasSender,
     requiresMatch: hasSender ? MARKED_NOTICE_PATTERN.test(rawLine) : isDated,
   };
 }
@@ -79,10 +80,20 @@ function markSenderAbove(lines, timeLine) {
   }
 }
 
+/** Beside a message that holds a list, a message of one line is usually a reply to it. */
+function markReplies(lines) {
+  const hasList = lines.some((line, index) => index > 0 && !line.startsMessage);
+  if (!hasList) return lines;
+  return lines.map((line, index) => {
+    const endsMessage = index === lines.length - 1 || lines[index + 1].startsMessage;
+    return line.startsMessage && endsMessage ? { ...line, isReply: true } : line;
+  });
+}
+
 /**
  * Removes what chat apps add to copied messages: timestamps, senders, reactions and notices.
  * `requiresMatch` marks a line that is probably such an addition, and is a song only if the library
- * has that title.
+ * has that title. `isReply` marks a message of one line among longer ones.
  *
  * @example readChatLines(['[21:03, 14/03/2025] Mara: Blue Moon'])
  * // [{ text: 'Blue Moon', requiresMatch: false, … }]
@@ -108,5 +119,5 @@ export function readChatLines(rawLines) {
       lines.push({ ...line, requiresMatch: true });
     }
   }
-  return lines.filter(({ text }) => text.trim() !== '');
+  return markReplies(lines.filter(({ text }) => text.trim() !== ''));
 }

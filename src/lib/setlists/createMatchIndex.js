@@ -4,6 +4,8 @@ import { createTitleIndex, findExactEntry } from './titleIndex';
 
 const NAME_SEPARATOR_PATTERN = / [-–—|] |[\t:()[\]]/;
 const MAX_FIELD_COUNT = 4;
+// Enough for hundreds of misspelt or missing songs. A pasted chat export would take minutes.
+const MAX_SEARCH_COUNT = 1500;
 
 /**
  * Returns the normalised library titles that the list uses as names. "Laura" is a singer when it is
@@ -26,11 +28,16 @@ function findSingerNames(index, items) {
 
 /**
  * Returns the title index of `scores` for one run over `items`, with the list's `singerNames` and a
- * `searchCount` of similarity searches.
+ * `searchCount` of the searches for a similar or a partial title.
  *
  * @example findScoreMatch(createMatchIndex(scores, items), 'Avalon').confidence // 'high'
  */
 export function createMatchIndex(scores, items) {
   const titleIndex = createTitleIndex(scores);
   return { ...titleIndex, singerNames: findSingerNames(titleIndex, items), searchCount: 0 };
+}
+
+/** Tells whether the run may still search for similar and partial titles. */
+export function hasSearchesLeft({ searchCount }) {
+  return searchCount < MAX_SEARCH_COUNT;
 }

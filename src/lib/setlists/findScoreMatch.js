@@ -1,4 +1,6 @@
 import { foldText } from '../text/foldText';
+import { hasSearchesLeft } from './createMatchIndex';
+import { listOtherSpellings } from './listOtherSpellings';
 import { normalizeTitle } from './normalizeTitle';
 import { parseSongDetails } from './songDetails';
 import { listTitleCandidates } from './titleCandidates';
@@ -7,8 +9,6 @@ import { findExactEntry, findSimilarEntry } from './titleIndex';
 // A shorter later field is a name, and "Ines" is one edit from "Lines".
 const MIN_SIMILAR_LATER_FIELD_LENGTH = 8;
 const MIN_NAME_LENGTH = 3;
-// Enough for hundreds of misspelt or missing songs. A pasted chat export would take minutes.
-const MAX_SIMILAR_SEARCH_COUNT = 1500;
 
 function listNames(text) {
   return normalizeTitle(text)
@@ -67,6 +67,7 @@ function createMatch(candidate, entry, { isExact, hints }) {
     !hasOtherQualifier;
   return {
     score,
+    typedTitle: candidate.title,
     confidence: isExact && isCertain && scores.length === 1 ? 'high' : 'medium',
     tiedScores: scores.length > 1 ? scores : [],
     details: { ...details, remarks },
@@ -87,6 +88,14 @@ function findExactMatch(index, candidates, hints) {
   return matches.find(({ details }) => details.remarks.length === 0) ?? matches[0] ?? null;
 }
 
+function findRespelledMatch(index, candidates, hints) {
+  if (!hasSearchesLeft(index)) return null;
+  const respelledCandidates = candidates.flatMap((candidate) =>
+    listOtherSpellings(candidate.text).map((text) => ({ ...candidate, text, isCertain: false })),
+  );
+  return findExactMatch(index, respelledCandidates, hints);
+}
+
 function findSimilarMatch(index, candidates, hints) {
   let best = null;
   // The shorter reading is usually the closer one, and its similarity narrows the later searches.
@@ -96,7 +105,7 @@ function findSimilarMatch(index, candidates, hints) {
     )
     .sort((first, second) => first.text.length - second.text.length);
   for (const candidate of shortestFirst) {
-    if (index.searchCount >= MAX_SIMILAR_SEARCH_COUNT) break;
+    if (!hasSearchesLeft(index)) break;
     index.searchCount += 1;
     const result = findSimilarEntry(index, candidate.text, best?.similarity);
     if (result) best = { ...result, candidate };
@@ -109,10 +118,10 @@ function isSinger({ text, detailText }, singerNames) {
 }
 
 /**
- * Finds the score that a line names: the first exact reading, else the most similar one, else an
- * uncertain exact one. `hints` (`composer`, `performanceKey`) choose among scores with one title.
- * `index` comes from `createMatchIndex`.
- * Returns `{ score, confidence, tiedScores, details }`, or null.
+ * Finds the score that a line names: the first exact reading, else one in another spelling ("Take
+ * 5"), else the most similar one, else an uncertain exact one. `hints` (`composer`,
+ * `performanceKey`) choose among scores with one title. `index` comes from `createMatchIndex`.
+ * Returns `{ score, typedTitle, confidence, tiedScores, details }`, or null.
  *
  * @example findScoreMatch(index, 'Valarie (Eb)').confidence // 'medium'
  */
@@ -126,6 +135,7 @@ export function findScoreMatch(index, line, hints = {}) {
   const certainCandidates = candidates.filter(({ isCertain }) => isCertain);
   return (
     findExactMatch(index, certainCandidates, hints) ??
+    findRespelledMatch(index, certainCandidates, hints) ??
     findSimilarMatch(index, certainCandidates, hints) ??
     findExactMatch(index, candidates, hints)
   );

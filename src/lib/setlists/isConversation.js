@@ -12,8 +12,7 @@ const CONVERSATION_PATTERN = new RegExp(
   'i',
 );
 // Case-sensitive: a title has capitals after its first word, or no question mark.
-const QUESTION_PATTERN =
-  /^(?:[Cc]an|[Cc]ould|[Ss]hall|[Ss]hould|[Aa]re|[Dd]o) we(?: [a-z]+){2}.*\?$/;
+const QUESTION_PATTERN = /^(?:[Cc]an|[Cc]ould|[Ss]hall|[Ss]hould|[Aa]re|[Dd]o) we [a-z]+ .+\?/;
 
 /**
  * Tells whether a line reads as conversation. Only for a line that matches no score.

@@ -2,16 +2,21 @@ import { MAX_PERFORMANCE_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../constants/l
 
 /**
  * Turns the results of `matchSetlistItems` into the rows that the user reviews. `confidence` can then
- * also become 'confirmed'.
+ * also become 'confirmed'. `wasDoubtful` marks a song that started without a high match.
  */
 export function createReviewRows(results) {
-  return results.map((result, index) => ({ ...result, id: index }));
+  return results.map((result, index) => ({
+    ...result,
+    id: index,
+    wasDoubtful: result.kind === 'song' && result.confidence !== 'high',
+  }));
 }
 
 /** Returns the row with `score` as the user's choice. */
 export function confirmRow(row, score = { id: row.scoreId, title: row.title }) {
   const { id: scoreId, title } = score;
-  return { ...row, kind: 'song', scoreId, title, confidence: 'confirmed', isDropped: false };
+  const choice = { kind: 'song', scoreId, title, confidence: 'confirmed', isDropped: false };
+  return { ...row, ...row.linkedDetails, ...choice };
 }
 
 /** Returns the row without a score, as a placeholder (`kind` 'song') or a heading. */

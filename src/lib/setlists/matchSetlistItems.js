@@ -1,5 +1,6 @@
-import { createMatchIndex } from './createMatchIndex';
+import { createMatchIndex, hasSearchesLeft } from './createMatchIndex';
 import { findScoreMatch } from './findScoreMatch';
+import { findSuggestion } from './findSuggestion';
 import { isConversation } from './isConversation';
 import { normalizeTitle } from './normalizeTitle';
 import { parseSetlistLines } from './parseSetlistText';
@@ -10,6 +11,8 @@ import { findExactEntry } from './titleIndex';
 // After a dash, "into", "&" and a tight slash are part of a note.
 const SONG_SEPARATOR_PATTERN =
   /(?:[,;、] *| (?:[/+|•→]|-?>+|\d{1,2}[.)]) |(?:\/| & | into )(?<! [-–] .*))(?![^()]*\))/;
+const MIN_REPLY_WORD_COUNT = 4;
+const MIN_SENTENCE_WORD_COUNT = 8;
 
 function createResult(item, overrides) {
   return {
@@ -23,9 +26,14 @@ function createResult(item, overrides) {
     sourceText: item.line?.text ?? item.title,
     placeholderTitle: item.title,
     tiedScoreIds: [],
+    suggestedScores: [],
     isDropped: item.line?.isStruckOut ?? false,
     ...overrides,
   };
+}
+
+function countWords(text) {
+  return text.split(' ').length;
 }
 
 function isLibraryTitle(index, text) {
@@ -56,11 +64,36 @@ function splitReplacement(index, { text, replacementText }) {
 function isConversationItem({ line, performanceKey }) {
   const isListed =
     !line || line.fields || performanceKey || removeListMarker(line.text) !== line.text;
-  return !isListed && isConversation(line.text);
+  if (isListed) return false;
+  const isLongReply = line.isReply && countWords(line.text) >= MIN_REPLY_WORD_COUNT;
+  return isLongReply || isConversation(line.text);
+}
+
+function listUnmatchedResults(index, item) {
+  const { line } = item;
+  if (line?.requiresMatch) return [];
+  const suggestion = hasSearchesLeft(index) && findSuggestion(index, line?.text ?? item.title);
+  return [
+    createResult(item, {
+      isDropped: line?.isStruckOut || isConversationItem(item),
+      ...(suggestion && { suggestedScores: suggestion.scores }),
+      ...(suggestion && line && { linkedDetails: getItemDetails(suggestion.details, line.fields) }),
+    }),
+  ];
+}
+
+/** A text that has used up its searches is mostly prose, and each sentence has many readings. */
+function isSkippedSentence(index, { title }) {
+  return (
+    !hasSearchesLeft(index) &&
+    countWords(title) >= MIN_SENTENCE_WORD_COUNT &&
+    !isLibraryTitle(index, title)
+  );
 }
 
 function matchSong(index, item) {
   const { line } = item;
+  if (isSkippedSentence(index, item)) return listUnmatchedResults(index, item);
   const match = findScoreMatch(index, line?.text ?? item.title, line?.fields ?? item);
   const coversLine =
     match &&
@@ -70,8 +103,9 @@ function matchSong(index, item) {
     line && !coversLine && (splitReplacement(index, line) ?? splitSongs(index, line.text));
   if (songs) return songs.flatMap((song) => matchItem(index, song));
 
-  if (line?.requiresMatch && match?.confidence !== 'high' && !match?.tiedScores.length) return [];
-  if (!match) return [createResult(item, isConversationItem(item) && { isDropped: true })];
+  if (!match) return listUnmatchedResults(index, item);
+  if (line?.requiresMatch && match.confidence !== 'high' && match.tiedScores.length === 0)
+    return [];
   return [
     createResult(item, {
       title: match.score.title,
@@ -79,7 +113,10 @@ function matchSong(index, item) {
       confidence: match.confidence,
       tiedScoreIds: match.tiedScores.map(({ id }) => id),
       // The match shows where the title really ends, so its details replace the first reading.
-      ...(line && getItemDetails(match.details, line.fields)),
+      ...(line && {
+        ...getItemDetails(match.details, line.fields),
+        placeholderTitle: match.typedTitle,
+      }),
       // "Laura:" is a sender, even in a library with that song.
       ...(line?.text.endsWith(':') && { isDropped: true }),
     }),
@@ -111,7 +148,8 @@ function matchItem(index, item) {
  * A result is `{ kind, title, scoreId, confidence, performanceKey, capoFret, performanceNote }`,
  * with the library's title when matched. For the review it also has `sourceText`,
  * `placeholderTitle`, `tiedScoreIds` when several scores fit equally, and `isDropped` for a line that
- * is struck out or reads as conversation.
+ * is struck out or reads as conversation. An unmatched line has the `suggestedScores` whose titles
+ * contain it, and the `linkedDetails` (key, capo and note) that apply once it is given a score.
  *
  * @example matchSetlistItems([{ kind: 'song', title: 'avalon' }], scores)[0].confidence // 'high'
  */

@@ -1,6 +1,7 @@
 import { MAX_SETLIST_ITEM_COUNT } from '../../constants/limits';
 import { ImportError } from '../import/ImportError';
 import { sumValues } from '../numbers';
+import { bracketInlineKeys } from './bracketInlineKeys';
 import { readChatLines } from './chatLines';
 import { respellGermanB } from './keyNames';
 import { parseHeading } from './parseHeading';
@@ -97,14 +98,15 @@ function countPreambleLines(lines) {
   );
 }
 
-function createSongItem({ text, fields, isStruckOut, replacementText, requiresMatch }) {
+function createSongItem(line) {
+  const { text, fields } = line;
   const { title, detailText } = splitSongLine(text);
   return {
     kind: 'song',
     title,
     composer: fields?.composer ?? '',
     ...getItemDetails(parseSongDetails(detailText), fields),
-    line: { text, fields, isStruckOut, replacementText, requiresMatch },
+    line,
   };
 }
 
@@ -135,7 +137,7 @@ export function parseSetlistLines(rawLines) {
   const plainLines = rawLines
     .map((line) => ({ ...line, ...removeMarkup(line.text.slice(0, MAX_LINE_LENGTH)) }))
     .filter(({ text }) => WORD_PATTERN.test(text));
-  const lines = mergeDetailLines(punctuateBareNumbers(plainLines));
+  const lines = bracketInlineKeys(mergeDetailLines(punctuateBareNumbers(plainLines)));
   const hasListName = lines.length > 1 && LIST_NAME_PATTERN.test(lines[0].text);
   const preambleCount = Math.max(countPreambleLines(lines), hasListName ? 1 : 0);
   const nameLine = lines.find(

@@ -5,7 +5,7 @@ import { parseKeyName } from './keyNames';
 const ROMAN_FRETS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi'];
 const WORD_FRETS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 
-const LETTER_KEY = String.raw`[A-G](?:[#b♯♭]|[ -]?(?:flat|sharp))?(?:\s?(?:minor|major|min|maj|m))?`;
+export const LETTER_KEY = String.raw`[A-G](?:[#b♯♭]|[ -]?(?:flat|sharp))?(?:\s?(?:minor|major|min|maj|m))?`;
 const SHORT_KEY = '[A-G][#b♯♭]?m?';
 const FIELD_SEPARATOR_PATTERN = new RegExp(
   String.raw`[()[\]{}（）【】~|\t,;–—•·]|<(?=\w)|(?<=\w)>|\s[-/=:]+(?=\s|$)|^\s*[-/=:：_]+|\s-(?=\S)|/(?<=\b${SHORT_KEY}/)(?=\w{3})`,

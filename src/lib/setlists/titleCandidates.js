@@ -34,6 +34,8 @@ const TITLE_END_PATTERN = new RegExp(
   String.raw`^(?:${FIELD_BREAK}|\s*[(\[{<~（【]|${ARTIST_BREAK})`,
 );
 const BOUNDARY_PATTERN = /\s+|[-–—|,;:：/_([{<~（【]/g;
+// A key that `bracketInlineKeys` leaves, because a title may go on: "Dinah B Joe", "Dinah in F Joe".
+const POSSIBLE_KEY_PATTERN = /^ (?:B|[AE]m|in [B-G]m?) \p{L}/u;
 const PARENTHESISED_WORDS_PATTERN = /\(([^()\s]+ [^()]+)\)/;
 // "Oasis, Wonderwall". One short word after a comma is a singer.
 const AFTER_ARTIST_PATTERN = /^[^,]+, ([^,]{8,})$/;
@@ -52,17 +54,20 @@ export function removeListMarker(line) {
   return line.replace(LIST_MARKER_PATTERN, '') || line;
 }
 
-/** Returns the offsets where a title may end, last first. Punctuation inside titles is uncertain. */
-function listTitleEnds(text) {
+/**
+ * Returns the offsets where a title may end, last first. Punctuation inside titles is uncertain.
+ * Only offsets whose remaining text satisfies `acceptsRemainder` are examined.
+ */
+function listTitleEnds(text, acceptsRemainder = () => true) {
   const ends = [];
   for (const { index } of text.matchAll(BOUNDARY_PATTERN)) {
     if (index > MAX_TITLE_LENGTH) break;
     const remainder = text.slice(index, index + MAX_DETAIL_LENGTH);
-    if (index === 0 || !/[\p{L}\p{N}]/u.test(text.slice(ends[0]?.index ?? 0, index))) continue;
-    if (TITLE_END_PATTERN.test(remainder) || startsWithSongDetail(remainder)) {
-      ends.unshift({ index, isCertain: true });
-    } else if (/^[,;:：]|^ [B-G] \p{Lu}/u.test(remainder)) {
-      ends.unshift({ index, isCertain: false });
+    if (!acceptsRemainder(remainder)) continue;
+    const isCertain = TITLE_END_PATTERN.test(remainder) || startsWithSongDetail(remainder);
+    const isEnd = isCertain || /^[,;:：]/.test(remainder) || POSSIBLE_KEY_PATTERN.test(remainder);
+    if (isEnd && /[\p{L}\p{N}]/u.test(text.slice(ends[0]?.index ?? 0, index))) {
+      ends.unshift({ index, isCertain });
     }
     if (ends.length === MAX_TITLE_END_COUNT) break;
   }
@@ -73,13 +78,15 @@ function createCandidate(title, { detailText = '', isCertain = true, isFirstFiel
   return { title, detailText, isCertain, isFirstField };
 }
 
+/** Removes the separator that ends a title, and parts a bare B from the name that follows it. */
+function cleanDetailText(remainder) {
+  return remainder.replace(/^[-:：/_]/, '').replace(/^ B (?!flat|m[ai])(?=\p{L})/iu, 'B|');
+}
+
 function listShortenedCandidates(text, { prefix = '', isFirstField = true } = {}) {
   return listTitleEnds(text).map(({ index, isCertain }) =>
     createCandidate(text.slice(0, index), {
-      detailText: `${prefix}|${text
-        .slice(index)
-        .replace(/^[-:：/_]/, '')
-        .replace(/^ ([B-G]) /, '$1|')}`,
+      detailText: `${prefix}|${cleanDetailText(text.slice(index))}`,
       isCertain,
       isFirstField,
     }),
@@ -183,9 +190,7 @@ function isUnambiguousDetail(remainder) {
 export function splitSongLine(line) {
   const message = line.replace(FIRST_NAME_SENDER_PATTERN, '');
   const body = removeListMarker(startsWithSongDetail(message) ? line : message);
-  const end = listTitleEnds(body).findLast(
-    ({ index, isCertain }) => isCertain && isUnambiguousDetail(body.slice(index)),
-  );
+  const end = listTitleEnds(body, isUnambiguousDetail).findLast(({ isCertain }) => isCertain);
   const index = end?.index ?? body.length;
   const title = body
     .slice(0, index)

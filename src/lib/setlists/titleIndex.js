@@ -72,6 +72,19 @@ export function findExactEntry(index, text) {
   return index.entryByKey.get(removeSpaces(text));
 }
 
+/** Returns the entries that have the normalised `text` as whole words, shortest first. */
+export function findEntriesContaining(index, text) {
+  const mask = getCharacterMask(text);
+  const paddedText = ` ${text} `;
+  return index.entriesByLength
+    .slice(text.length + 1)
+    .flatMap((entries) =>
+      entries.filter(
+        (entry) => (mask & ~entry.mask) === 0 && ` ${entry.text} `.includes(paddedText),
+      ),
+    );
+}
+
 /**
  * Returns `{ entry, similarity }` for the entry most similar to the normalised `text`, or null when
  * no Levenshtein similarity both reaches 0.8 and exceeds `similarityToBeat`.

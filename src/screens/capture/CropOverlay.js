@@ -45,7 +45,8 @@ function CornerHandle({ corner, box, displayedBox, size, onDrag, onChange }) {
     <GestureDetector gesture={panGesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not give the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={corner.label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -8,10 +8,15 @@ import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { SPACE } from '../../constants/theme';
 import { confirmRow, unlinkRow } from '../../lib/setlists/matchReview';
 
+function listOfferedScores({ scoreId, tiedScoreIds, suggestedScores }, scores) {
+  if (suggestedScores.length > 0) return suggestedScores;
+  const offeredIds = tiedScoreIds.length > 0 ? tiedScoreIds : [scoreId];
+  return scores.filter(({ id }) => offeredIds.includes(id));
+}
+
 /** What can become of one line. `scores` is the library. */
 export function MatchOptionsSheet({ row, scores, onChange, onPickScore, onClose }) {
-  const suggestedIds = row.tiedScoreIds.length > 0 ? row.tiedScoreIds : [row.scoreId];
-  const suggestedScores = scores.filter(({ id }) => suggestedIds.includes(id));
+  const offeredScores = listOfferedScores(row, scores);
   const isPlaceholder = row.kind === 'song' && !row.scoreId && !row.isDropped;
 
   function applyChange(changedRow) {
@@ -21,9 +26,9 @@ export function MatchOptionsSheet({ row, scores, onChange, onPickScore, onClose 
 
   return (
     <BottomSheet title={row.sourceText.replaceAll('\t', ' · ')} onClose={onClose}>
-      {suggestedScores.length > 0 && (
-        <RowGroup isRaised title={suggestedScores.length > 1 ? 'Which one?' : 'Best match'}>
-          {suggestedScores.map((score) => (
+      {offeredScores.length > 0 && (
+        <RowGroup isRaised title={offeredScores.length > 1 ? 'Which one?' : 'Best match'}>
+          {offeredScores.map((score) => (
             <PressableArea
               key={score.id}
               onPress={() => applyChange(confirmRow(row, score))}

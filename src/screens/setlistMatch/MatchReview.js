@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { LabeledField } from '../../components/controls/LabeledField';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScorePickerSheet } from '../../components/scores/ScorePickerSheet';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { MAX_SETLIST_NAME_LENGTH } from '../../constants/limits';
@@ -17,8 +16,7 @@ import {
   listItemDrafts,
 } from '../../lib/setlists/matchReview';
 import { matchSetlistItems } from '../../lib/setlists/matchSetlistItems';
-import { formatCount } from '../../lib/text/formatValues';
-import { MatchHeader } from './MatchHeader';
+import { MatchLayout } from './MatchLayout';
 import { MatchOptionsSheet } from './MatchOptionsSheet';
 import { MatchRow } from './MatchRow';
 import { MatchSummary } from './MatchSummary';
@@ -27,6 +25,8 @@ const SAVE_MODES = [
   { value: 'append', label: 'Add to the end' },
   { value: 'replace', label: 'Replace all' },
 ];
+// A filter that would hide fewer rows saves no scrolling.
+const MIN_FILTERED_ROW_COUNT = 6;
 
 function getInitialName({ name }) {
   const today = new Date();
@@ -69,9 +69,14 @@ export function MatchReview({
   const [rows, setRows] = useState(() => createReviewRows(matchSetlistItems(draft.items, scores)));
   const [name, setName] = useState(() => getInitialName(draft));
   const [mode, setMode] = useState('append');
+  const [filter, setFilter] = useState('all');
   const [sheet, setSheet] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
   const counts = countReviewRows(rows);
+  const doubtfulRows = rows.filter(({ wasDoubtful }) => wasDoubtful);
+  const hasFilter =
+    doubtfulRows.length > 0 && rows.length - doubtfulRows.length >= MIN_FILTERED_ROW_COUNT;
+  const shownRows = filter === 'doubtful' ? doubtfulRows : rows;
   const nameError = name.trim() === '' ? 'Give the setlist a name.' : null;
 
   const changeRow = useCallback(
@@ -106,38 +111,41 @@ export function MatchReview({
         />
       )}
       <MatchSummary counts={counts} />
+      {hasFilter && (
+        <SegmentedControl
+          label="Lines to show"
+          options={[
+            { value: 'all', label: 'All lines' },
+            { value: 'doubtful', label: `Doubtful (${doubtfulRows.length})` },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
     </View>
   );
 
-  const footer = (
-    <>
-      {counts.uncertainCount > 0 && (
-        <ThemedText variant="detail" color="secondaryTextColor" style={styles.footnote}>
-          {`${formatCount(counts.uncertainCount, 'song')} to check will be saved as suggested.`}
-        </ThemedText>
-      )}
-      <ActionButton
-        variant="primary"
-        isLarge
-        label="Save setlist"
-        disabled={isSaving || Boolean(nameError) || counts.songCount === 0}
-        onPress={saveRows}
-      />
-      {onSkip && <ActionButton variant="text" label="Skip this setlist" onPress={onSkip} />}
-    </>
-  );
-
   return (
-    <ScreenLayout edges={['bottom']} footer={footer}>
-      <MatchHeader title={title} onBack={onBack} />
+    <MatchLayout
+      title={title}
+      mainAction={{
+        label: 'Save setlist',
+        disabled: isSaving || Boolean(nameError) || counts.songCount === 0,
+        onPress: saveRows,
+      }}
+      secondaryButtons={
+        onSkip && <ActionButton variant="text" label="Skip this setlist" onPress={onSkip} />
+      }
+      onBack={onBack}
+    >
       <FlatList
-        data={rows}
+        data={shownRows}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item: row, index }) => (
           <MatchRow
             row={row}
             isFirst={index === 0}
-            isLast={index === rows.length - 1}
+            isLast={index === shownRows.length - 1}
             onChange={changeRow}
             onOpenOptions={openOptions}
             onPickScore={openScorePicker}
@@ -164,12 +172,11 @@ export function MatchReview({
           onClose={() => setSheet(null)}
         />
       )}
-    </ScreenLayout>
+    </MatchLayout>
   );
 }
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'center', width: '100%', maxWidth: SIZE.formWidth, padding: SPACE.md },
   header: { gap: SPACE.md, marginBottom: SPACE.md },
-  footnote: { textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/controls/ActionButton';
 import { PressableArea } from '../../components/controls/PressableArea';
 import { StatusPill } from '../../components/feedback/StatusPill';
 import { Icon } from '../../components/theme/Icon';
@@ -9,19 +8,21 @@ import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatKey } from '../../lib/chords/keys';
-import { confirmRow } from '../../lib/setlists/matchReview';
+import { MatchRowButtons } from './MatchRowButtons';
 
 const PILLS = {
   high: { label: 'High', icon: 'checkmark', color: 'successColor' },
   confirmed: { label: 'Confirmed', icon: 'checkmark', color: 'successColor' },
   medium: { label: 'Check', icon: 'help', color: 'warningColor' },
   none: { label: 'Not in library', icon: 'remove' },
+  suggested: { label: 'No match', icon: 'remove' },
   dropped: { label: 'Left out', icon: 'close' },
 };
 
-function getPill({ kind, confidence, isDropped }) {
+function getPill({ kind, confidence, suggestedScores, isDropped }) {
   if (isDropped) return PILLS.dropped;
-  return kind === 'song' ? PILLS[confidence] : null;
+  if (kind === 'heading') return null;
+  return confidence === 'none' && suggestedScores.length > 0 ? PILLS.suggested : PILLS[confidence];
 }
 
 function SongTexts({ row }) {
@@ -33,19 +34,30 @@ function SongTexts({ row }) {
     performanceNote,
   ];
   const detailText = details.filter(Boolean).join(' · ');
-  const isLinked = Boolean(scoreId) && !row.isDropped;
+  const sourceText = row.sourceText.replaceAll('\t', ' · ');
+  if (row.isDropped) {
+    return (
+      <ThemedText
+        variant="detail"
+        color="secondaryTextColor"
+        numberOfLines={2}
+        style={styles.droppedText}
+      >
+        {sourceText}
+      </ThemedText>
+    );
+  }
   return (
     <>
       <ThemedText variant="detail" color="tertiaryTextColor" numberOfLines={2}>
-        {row.sourceText.replaceAll('\t', ' · ')}
+        {sourceText}
       </ThemedText>
       <ThemedText
         variant="rowTitle"
-        color={isLinked ? 'primaryTextColor' : 'secondaryTextColor'}
+        color={scoreId ? 'primaryTextColor' : 'secondaryTextColor'}
         numberOfLines={2}
-        style={row.isDropped && styles.droppedText}
       >
-        {scoreId || row.isDropped ? row.title : 'Keep as placeholder'}
+        {scoreId ? row.title : 'Keep as placeholder'}
       </ThemedText>
       {detailText !== '' && (
         <ThemedText variant="detail" color="noteColor" numberOfLines={1}>
@@ -53,38 +65,6 @@ function SongTexts({ row }) {
         </ThemedText>
       )}
     </>
-  );
-}
-
-function UncertainMatchButtons({ row, onChange, onOpenOptions, onPickScore }) {
-  const styles = useStyles(createStyles);
-  const tiedCount = row.tiedScoreIds.length;
-  return (
-    <View style={styles.buttons}>
-      {tiedCount > 0 ? (
-        <ActionButton
-          icon="albums-outline"
-          label={`${tiedCount} scores fit. Which one?`}
-          onPress={() => onOpenOptions(row)}
-          style={styles.button}
-        />
-      ) : (
-        <>
-          <ActionButton
-            icon="checkmark"
-            label="Confirm"
-            onPress={() => onChange(confirmRow(row))}
-            style={styles.button}
-          />
-          <ActionButton
-            icon="swap-horizontal"
-            label="Change"
-            onPress={() => onPickScore(row)}
-            style={styles.button}
-          />
-        </>
-      )}
-    </View>
   );
 }
 
@@ -115,7 +95,7 @@ export const MatchRow = memo(function MatchRow({ row, isFirst, isLast, ...callba
         {pill && <StatusPill {...pill} />}
         <Icon name="chevron-forward" size={18} color="tertiaryTextColor" />
       </PressableArea>
-      {pill === PILLS.medium && <UncertainMatchButtons row={row} {...callbacks} />}
+      <MatchRowButtons row={row} {...callbacks} />
     </View>
   );
 });
@@ -145,11 +125,4 @@ const createStyles = (colors) =>
     },
     texts: { flex: 1, gap: 2 },
     droppedText: { textDecorationLine: 'line-through' },
-    buttons: {
-      flexDirection: 'row',
-      gap: SPACE.sm,
-      paddingHorizontal: SPACE.md,
-      paddingBottom: SPACE.sm + SPACE.xs,
-    },
-    button: { flex: 1 },
   });

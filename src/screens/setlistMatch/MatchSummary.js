@@ -36,6 +36,11 @@ export function MatchSummary({ counts: { songCount, foundCount, uncertainCount, 
           />
         ))}
       </View>
+      {uncertainCount > 0 && (
+        <ThemedText variant="detail" color="secondaryTextColor">
+          Songs marked Check are saved as suggested.
+        </ThemedText>
+      )}
     </View>
   );
 }
@@ -47,6 +52,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACE.sm,
   },
   bar: { flexDirection: 'row', gap: SPACE.xs, height: 6 },
   segment: { minWidth: 6, borderRadius: RADIUS.round },

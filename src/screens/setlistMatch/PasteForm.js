@@ -1,53 +1,58 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { MAX_FONT_SCALE, ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE, TEXT_STYLES } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
-import { MatchHeader } from './MatchHeader';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
+import { MatchLayout } from './MatchLayout';
 
 const EXAMPLE_TEXT =
   'Set 1\n1. After You’ve Gone (Bb)\n2. Avalon - Maya sings\n3. Careless Love, capo 3';
+const HINT = 'From a chat, your notes or a spreadsheet. Keys, capos and singers are kept.';
 
 /** The editable list. `pastedText` comes from `usePastedText`. */
 export function PasteForm({ pastedText, onSubmit, onBack }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
   const { text, error, setText, appendClipboard } = pastedText;
+  const isShort = useIsShortLayout();
+  // Once there is text, the keyboard may be open and the field needs the height.
+  const message = error ?? (text === '' ? HINT : null);
+
+  const editButtons = (
+    <>
+      {text !== '' && <ActionButton variant="text" label="Clear" onPress={() => setText('')} />}
+      <ActionButton
+        variant="text"
+        icon="clipboard-outline"
+        label="Paste"
+        onPress={appendClipboard}
+      />
+    </>
+  );
 
   return (
-    <ScreenLayout
-      edges={['bottom']}
-      footer={
-        <ActionButton
-          variant="primary"
-          isLarge
-          label="Find the songs"
-          disabled={text.trim() === ''}
-          onPress={onSubmit}
-        />
-      }
+    <MatchLayout
+      title="Paste a list"
+      mainAction={{ label: 'Find the songs', disabled: text.trim() === '', onPress: onSubmit }}
+      secondaryButtons={isShort && editButtons}
+      onBack={onBack}
     >
-      <MatchHeader title="Paste a list" onBack={onBack} />
       <View style={styles.content}>
-        <View style={styles.toolbar}>
-          <ThemedText
-            variant="sectionLabel"
-            color="tertiaryTextColor"
-            aria-hidden
-            style={styles.label}
-          >
-            One song a line
-          </ThemedText>
-          {text !== '' && <ActionButton variant="text" label="Clear" onPress={() => setText('')} />}
-          <ActionButton
-            variant="text"
-            icon="clipboard-outline"
-            label="Paste"
-            onPress={appendClipboard}
-          />
-        </View>
+        {!isShort && (
+          <View style={styles.toolbar}>
+            <ThemedText
+              variant="sectionLabel"
+              color="tertiaryTextColor"
+              aria-hidden
+              style={styles.label}
+            >
+              One song a line
+            </ThemedText>
+            {editButtons}
+          </View>
+        )}
         <TextInput
           aria-label="Song list"
           multiline
@@ -61,15 +66,17 @@ export function PasteForm({ pastedText, onSubmit, onBack }) {
           onChangeText={setText}
           style={[styles.input, error && styles.invalidInput]}
         />
-        <ThemedText
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          color={error ? 'errorColor' : 'secondaryTextColor'}
-        >
-          {error ?? 'From a chat, your notes or a spreadsheet. Keys, capos and singers are kept.'}
-        </ThemedText>
+        {message && (
+          <ThemedText
+            role={error ? 'alert' : undefined}
+            variant="detail"
+            color={error ? 'errorColor' : 'secondaryTextColor'}
+          >
+            {message}
+          </ThemedText>
+        )}
       </View>
-    </ScreenLayout>
+    </MatchLayout>
   );
 }
 

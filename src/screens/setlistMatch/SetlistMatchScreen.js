@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -10,7 +9,7 @@ import { useImportStep } from '../../hooks/useImportStep';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { findScoreIds, listScoreSummaries } from '../../storage/scoreSearch';
 import { getSetlist } from '../../storage/setlists';
-import { MatchHeader } from './MatchHeader';
+import { MatchLayout } from './MatchLayout';
 import { MatchReview } from './MatchReview';
 import { PasteForm } from './PasteForm';
 import { usePastedText } from './usePastedText';
@@ -92,10 +91,9 @@ export function SetlistMatchScreen({ navigation, route }) {
   }
   if (!query.data) {
     return (
-      <ScreenLayout edges={['bottom']}>
-        <MatchHeader title={TITLE} onBack={navigation.goBack} />
+      <MatchLayout title={TITLE} onBack={navigation.goBack}>
         <QueryContent query={query} />
-      </ScreenLayout>
+      </MatchLayout>
     );
   }
   return (

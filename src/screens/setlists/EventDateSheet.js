@@ -1,15 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-
 import { ActionButton } from '../../components/controls/ActionButton';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
-import { parseEventDate, createEventDate } from '../../lib/setlists/eventDates';
-
-const LOCALE = 'en';
-const FIRST_YEAR = 1970;
-const LAST_YEAR = 2100;
-
-registerTranslation(LOCALE, en);
+import { MonthCalendar } from './MonthCalendar';
 
 /** Picks the date of a gig, or null, and closes. */
 export function EventDateSheet({ eventDate, onChange, onClose }) {
@@ -20,23 +11,8 @@ export function EventDateSheet({ eventDate, onChange, onClose }) {
 
   return (
     <BottomSheet title="Date of the gig" onClose={onClose}>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={LOCALE}
-          startWeekOnMonday
-          startYear={FIRST_YEAR}
-          endYear={LAST_YEAR}
-          date={eventDate ? parseEventDate(eventDate) : undefined}
-          onChange={({ date }) => selectDate(createEventDate(date))}
-        />
-      </View>
+      <MonthCalendar selectedDate={eventDate} onSelect={selectDate} />
       {eventDate && <ActionButton label="Remove the date" onPress={() => selectDate(null)} />}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The calendar fills its parent, and a month has up to six weeks.
-  calendar: { height: 424 },
-});

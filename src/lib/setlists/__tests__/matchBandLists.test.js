@@ -22,6 +22,8 @@ describe('details', () => {
     ['Eb: Dinah', 'Eb'],
     ['A - Dinah', 'A'],
     ['Dinah (G > A)', 'G'],
+    ['Dinah B flat', 'Bb'],
+    ['Dinah C minor', 'Cm'],
     ['Dinah ~Eb~ F', 'F'],
     ['Dinah\nKey: Eb', 'Eb'],
     ['1. Dinah\n   Eb, Sam sings', 'Eb'],
@@ -50,6 +52,7 @@ describe('details', () => {
   test.each([
     ['Dinah (-2)', '-2'],
     ['Dinah x2', 'x2'],
+    ['Dinah C - all', 'all'],
     ['1. FIRST DANCE: Dinah - F - Maya', 'FIRST DANCE, Maya'],
     ['Dinah w/ Sam', 'w/ Sam'],
     ['Dinah p.27', 'p.27'],
@@ -61,6 +64,54 @@ describe('details', () => {
 
   test('leaves no "in" on a placeholder whose key is removed', () => {
     expect(matchLine('New Tune in Bb', SCORES).title).toBe('New Tune');
+  });
+});
+
+describe('a key between a title and a singer, with no punctuation', () => {
+  test.each([
+    ['Dinah E Joe', 'E'],
+    ['1. dinah F joe', 'F'],
+    ['Dinah A minor Joe', 'Am'],
+  ])('is read from %s', (line, performanceKey) => {
+    expect(matchLine(line, SCORES)).toMatchObject({ confidence: 'high', performanceKey });
+  });
+
+  test('is kept when the title is misspelt', () => {
+    expect(matchLine('Donah E Joe', SCORES)).toMatchObject({ title: 'Dinah', performanceKey: 'E' });
+  });
+
+  test('is kept on a placeholder', () => {
+    expect(matchLine('New Tune E Joe', SCORES)).toMatchObject({
+      title: 'New Tune',
+      performanceKey: 'E',
+      performanceNote: 'Joe',
+    });
+  });
+
+  test('can be A when the singer follows another key in the list', () => {
+    expect(listValues('Avalon (F) Joe\nNew Tune A Joe', 'performanceKey')).toEqual(['F', 'A']);
+  });
+
+  test.each([
+    ['Dinah B Joe', 'B'],
+    ['Dinah Am Joe', 'Am'],
+    ['Dinah in F Joe', 'F'],
+  ])('is uncertain in %s, where a title could go on', (line, performanceKey) => {
+    expect(matchLine(line, SCORES)).toMatchObject({ confidence: 'medium', performanceKey });
+  });
+
+  test.each(['Like A Stranger', 'Here I Am Again', 'Study in C For You'])(
+    'is not read from the title %s',
+    (line) => {
+      expect(matchLine(line, SCORES)).toMatchObject({ title: line, performanceKey: null });
+    },
+  );
+
+  test('is not read from a library title', () => {
+    expect(matchLine('Big D Stomp', createScores(['Big D Stomp']))).toMatchObject({
+      confidence: 'high',
+      performanceKey: null,
+    });
   });
 });
 
@@ -119,6 +170,7 @@ describe('lines that start as left out', () => {
     'Thanks all!',
     'Hi everyone, here it is',
     'can we do this one slower?',
+    'can we do New Tune in A? B is high',
     'Sent from my phone',
   ])('drops %j', (line) => {
     expect(matchLine(line, SCORES).isDropped).toBe(true);
@@ -139,35 +191,13 @@ describe('lines that start as left out', () => {
   });
 });
 
-describe('spreadsheets', () => {
-  test('keeps the rows below a stray quotation mark', () => {
-    const text = 'Song\tNotes\n"Avalon" (live)\tslow\nDinah\t\nMargie\t';
-    expect(listValues(text, 'title')).toEqual(['Avalon', 'Dinah', 'Margie']);
-  });
-
-  test('reads two tables that stand side by side', () => {
-    const text = 'Song\tKey\t\tSong\tKey\nAvalon\tF\t\tMargie\tEb\nDinah\tG\t\t\t';
-    expect(listValues(text, 'title')).toEqual(['Avalon', 'Dinah', 'Margie']);
-  });
-
-  test('reads a column for each set', () => {
-    const text = 'Set 1\tSet 2\nAvalon\tMargie';
-    expect(listValues(text, 'title')).toEqual(['Set 1', 'Avalon', 'Set 2', 'Margie']);
-  });
-
-  test('reads a capo in the key column', () => {
-    expect(matchLine('Song\tKey\nDinah\tG (capo 3)', SCORES)).toMatchObject({
-      performanceKey: 'G',
-      capoFret: 3,
-    });
-  });
-
-  test('takes the title, not the track number', () => {
-    expect(matchLine('Track\tTitle\n1\tDinah', SCORES).title).toBe('Dinah');
-  });
-});
-
 test('still matches exact titles after thousands of lines of prose', () => {
   const text = `${'we could play the other one later\n'.repeat(2000)}Whispering`;
   expect(listValues(text, 'scoreId').at(-1)).toBe('Whispering');
+});
+
+test('still matches a long title after thousands of lines of prose', () => {
+  const title = 'When the Moon Comes Over the Old Mill Pond';
+  const text = `${'we could play the other one later\n'.repeat(2000)}${title}`;
+  expect(matchSetlistText(text, createScores([title])).at(-1).scoreId).toBe(title);
 });

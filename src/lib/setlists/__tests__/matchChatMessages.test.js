@@ -1,4 +1,5 @@
-import { listTitles } from './matchFixtures';
+import { matchSetlistText } from '../matchSetlistText';
+import { listTitles, SCORES } from './matchFixtures';
 
 describe('chat apps', () => {
   const titles = ['Avalon', '3:10 to Yuma', 'Suite: The Old Mill', '12 to 4'];
@@ -45,5 +46,25 @@ describe('chat apps', () => {
     'https://example.com/playlist',
   ])('drops %j', (notice) => {
     expect(listTitles(`New Tune\n${notice}\nDinah`)).toEqual(['New Tune', 'Dinah']);
+  });
+});
+
+describe('a message of one line that matches no score', () => {
+  const listMessage = '[21:03, 14/03/2025] Mara: Avalon\nDinah';
+  const createMessage = (text) => `[21:04, 14/03/2025] Teo: ${text}`;
+  const isLastDropped = (messages) =>
+    matchSetlistText(messages.join('\n'), SCORES).at(-1).isDropped;
+
+  test('is left out when it is a sentence beside a list', () => {
+    expect(isLastDropped([listMessage, createMessage('who has the van')])).toBe(true);
+  });
+
+  test('stays when it is as short as a title', () => {
+    expect(isLastDropped([listMessage, createMessage('New Tune')])).toBe(false);
+  });
+
+  test('stays when every song has a message of its own', () => {
+    const messages = ['Avalon', 'When the Mill Wheel Turns'].map(createMessage);
+    expect(isLastDropped(messages)).toBe(false);
   });
 });

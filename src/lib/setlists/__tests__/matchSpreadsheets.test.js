@@ -33,4 +33,30 @@ describe('spreadsheets', () => {
       '1919',
     ]);
   });
+
+  test('keeps the rows below a stray quotation mark', () => {
+    const text = 'Song\tNotes\n"Avalon" (live)\tslow\nDinah\t\nStand\t';
+    expect(listTitles(text)).toEqual(['Avalon', 'Dinah', 'Stand']);
+  });
+
+  test('reads two tables that stand side by side', () => {
+    const text = 'Song\tKey\t\tSong\tKey\nAvalon\tF\t\tStand\tEb\nDinah\tG\t\t\t';
+    expect(listTitles(text)).toEqual(['Avalon', 'Dinah', 'Stand']);
+  });
+
+  test('reads a column for each set', () => {
+    const text = 'Set 1\tSet 2\nAvalon\tStand';
+    expect(listTitles(text)).toEqual(['# Set 1', 'Avalon', '# Set 2', 'Stand']);
+  });
+
+  test('reads a capo in the key column', () => {
+    expect(matchLine('Song\tKey\nDinah\tG (capo 3)')).toMatchObject({
+      performanceKey: 'G',
+      capoFret: 3,
+    });
+  });
+
+  test('takes the title, not the track number', () => {
+    expect(matchLine('Track\tTitle\n1\tDinah').title).toBe('Dinah');
+  });
 });

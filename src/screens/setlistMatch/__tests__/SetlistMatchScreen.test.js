@@ -11,6 +11,9 @@ const LIBRARY = {
   scores: [
     { id: 'avalon', title: 'Avalon' },
     { id: 'dinah', title: 'Dinah' },
+    { id: 'sheik', title: 'The Sheik of Araby' },
+    { id: 'beale', title: 'Beale Street Blues' },
+    { id: 'tin-roof', title: 'Tin Roof Blues' },
     { id: 'home-quill', title: 'Home', composer: 'Ada Quill' },
     { id: 'home-vale', title: 'Home', composer: 'Nora Vale' },
   ],
@@ -73,6 +76,40 @@ test('keeps an uncertain line as a placeholder with its own title', async () => 
   await pressButton(/Donah/);
   await pressButton(/Keep as placeholder/);
   await expectAppendedItems([{ title: 'Donah', scoreId: null }]);
+});
+
+test('keeps the singer out of the title of a line that becomes a placeholder', async () => {
+  await matchList('Donah - Tom');
+  await pressButton(/Donah/);
+  await pressButton(/Keep as placeholder/);
+  await expectAppendedItems([{ title: 'Donah', performanceNote: 'Tom' }]);
+});
+
+test('takes the suggestion for part of a title in one tap', async () => {
+  await matchList('Araby Cm');
+  await pressButton('Use The Sheik of Araby');
+  await expectAppendedItems([{ scoreId: 'sheik', performanceKey: 'Cm' }]);
+});
+
+test('asks which of two titles that contain the line is meant', async () => {
+  await matchList('Blues');
+  await pressButton('2 titles contain this. Which one?');
+  await pressButton(/Beale Street Blues/);
+  await expectAppendedItems([{ scoreId: 'beale' }]);
+});
+
+test('keeps the singer when an unmatched line is given a score', async () => {
+  await matchList('The slow one - Tom');
+  await pressButton(/The slow one/);
+  await pressButton(/Choose score/);
+  await pressButton(/Dinah/);
+  await expectAppendedItems([{ scoreId: 'dinah', performanceNote: 'Tom' }]);
+});
+
+test('shows only the doubtful lines of a long list on request', async () => {
+  await matchList(`${'Avalon\n'.repeat(6)}Donah`);
+  fireEvent.press(screen.getByRole('radio', { name: 'Doubtful (1)' }));
+  expect(screen.getAllByTestId('match-row')).toHaveLength(1);
 });
 
 test('leaves a line out', async () => {

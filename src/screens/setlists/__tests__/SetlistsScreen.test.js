@@ -13,7 +13,14 @@ const LIBRARY = {
     { title: 'Dinah', key: 'G', durationSeconds: 160 },
     { id: 'whispering', title: 'Whispering' },
   ],
-  setlists: [{ id: 'friday', name: 'Friday', items: ['Avalon', 'Dinah', 'New Tune'] }],
+  setlists: [
+    {
+      id: 'friday',
+      name: 'Friday',
+      eventDate: '2025-01-17',
+      items: ['Avalon', 'Dinah', 'New Tune'],
+    },
+  ],
 };
 
 async function openSetlist() {
@@ -99,6 +106,14 @@ test('renames a setlist', async () => {
   expect(await screen.findByRole('heading', { name: 'Saturday' })).toBeOnTheScreen();
 });
 
+test('moves the gig to a day of the next month', async () => {
+  await openSetlist();
+  await pressButton(/^Date/);
+  await pressButton('Next month');
+  fireEvent.press(screen.getByRole('radio', { name: 'Sat 8 Feb 2025' }));
+  expect(await screen.findByRole('button', { name: 'Date: Sat 8 Feb 2025' })).toBeOnTheScreen();
+});
+
 test('deletes a setlist after a confirmation', async () => {
   await openSetlist();
   await pressButton('More for this setlist');
@@ -113,7 +128,9 @@ test('copies the list as text', async () => {
   await pressButton('Export');
   await pressButton(/Copy as text/);
   await screen.findByText(/Copied/);
-  expect(setStringAsync).toHaveBeenCalledWith('Friday\n\n1. Avalon (F)\n2. Dinah (G)\n3. New Tune');
+  expect(setStringAsync).toHaveBeenCalledWith(
+    'Friday\nFri 17 Jan 2025\n\n1. Avalon (F)\n2. Dinah (G)\n3. New Tune',
+  );
 });
 
 test('appends a score from the library', async () => {
