@@ -43,6 +43,8 @@ module.exports = {
     intentFilters: androidIntentFilters,
   },
   plugins: [
+    // An app that is built with Xcode 27 stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

@@ -65,6 +65,10 @@ describe('iOS', () => {
     expect(infoPlist.NSCameraUsageDescription).toMatch(/paper charts/);
   });
 
+  test('adopts the scene life cycle', () => {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toMatch('EXExpoAppSceneDelegate');
+  });
+
   test('declares no background mode', () => {
     expect(infoPlist.UIBackgroundModes ?? []).toEqual([]);
   });
