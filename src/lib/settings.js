@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_A4_HZ, MAX_TEMPO_BPM, MIN_A4_HZ, MIN_TEMPO_BPM } from '../constants/limits';
 import { ACCENTS, APPEARANCES } from '../constants/theme';
+import { getRegionalPaperSize, PAPER_SIZES } from './export/paperSizes';
 
 function defineChoice(...options) {
   return v.fallback(v.picklist(options), options[0]);
@@ -13,6 +14,11 @@ function defineFlag(defaultValue) {
 
 function defineNumber(min, max, defaultValue) {
   return v.fallback(v.pipe(v.number(), v.minValue(min), v.maxValue(max)), defaultValue);
+}
+
+function getDevicePaperSize() {
+  // A formatter that is given no locale has the device's.
+  return getRegionalPaperSize(new Intl.NumberFormat().resolvedOptions().locale);
 }
 
 // The first option of a choice is its default.
@@ -40,6 +46,7 @@ const settingsSchema = v.object({
   isMetronomeAccented: defineFlag(true),
   isMetronomeSilent: defineFlag(false),
 
+  paperSize: v.fallback(v.picklist(Object.keys(PAPER_SIZES)), getDevicePaperSize),
   lastBackupAt: v.fallback(v.nullable(v.number()), null),
 });
 

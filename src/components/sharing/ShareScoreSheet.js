@@ -4,6 +4,7 @@ import { describePdfView } from '../../lib/export/describePdfView';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
+import { PaperSizeRow } from '../settings/PaperSizeRow';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { GigpackGroup } from './GigpackGroup';
 import { useExport } from './useExport';
@@ -42,6 +43,7 @@ export function ShareScoreSheet({ scoreId, viewOptions, setlistItem, onClose }) 
             disabled={disabled}
             onPress={() => exporter.printPdf(pdfOptions)}
           />
+          <PaperSizeRow icon="resize-outline" />
         </RowGroup>
         <GigpackGroup
           label="Editable copy"

@@ -6,23 +6,12 @@ import { formatNumbers } from './convertSvgPath';
 import { createCanvas } from './createCanvas';
 import { createPageEmbedder } from './createPageEmbedder';
 import { createTextPainter } from './createTextPainter';
-import { A4_PAGE_HEIGHT } from './textBlocks';
-
-// The sides of A4.
-const PORTRAIT_WIDTH_POINTS = 595.28;
-const LANDSCAPE_WIDTH_POINTS = 841.89;
+import { PAPER_SIZES } from './paperSizes';
 
 // Generated and cropped pages fill their width, and printers cannot reach the edge of the paper.
 const PRINT_MARGIN = 36;
 const TEXT_DESCENT = 0.3;
 const NO_HEADER = { height: 0, shapes: [] };
-
-function getPaperLayout({ kind, cropBox }, contentHeight) {
-  const margin = kind === 'pdf' && !cropBox ? 0 : PRINT_MARGIN;
-  const width = PAGE_WIDTH + 2 * margin;
-  const minHeight = kind === 'pdf' ? 0 : (width * A4_PAGE_HEIGHT) / PAGE_WIDTH;
-  return { margin, width, height: Math.max(contentHeight + 2 * margin, minHeight) };
-}
 
 function isTextOutside({ type, y, size }, box) {
   return type === 'text' && (y + size * TEXT_DESCENT < box.y || y - size > box.y + box.height);
@@ -48,13 +37,13 @@ function addOutline({ context, catalog }, bookmarks) {
 
 /**
  * Resolves to a writer of one PDF. `typesetter` is the second argument of `createTextPainter`.
- * Every page is as wide as A4, and grows in height to hold its insertions.
+ * Every page has `paperSize`, a key of `PAPER_SIZES`, and its content is scaled to fit.
  *
- * @example const writer = await createPdfWriter('Avalon', typesetter);
+ * @example const writer = await createPdfWriter({ title: 'Avalon', paperSize: 'a4', typesetter });
  * await writer.addShapePage({ height: 1414, shapes });
  * const bytes = await writer.save();
  */
-export async function createPdfWriter(title, typesetter) {
+export async function createPdfWriter({ title, paperSize, typesetter }) {
   const pdfDocument = await PDFDocument.create();
   pdfDocument.setTitle(title);
   pdfDocument.setCreator('Gigstave');
@@ -67,12 +56,18 @@ export async function createPdfWriter(title, typesetter) {
     for (const text of texts) await drawText(canvas, text);
   }
 
-  async function addPage({ width, height }, drawContent) {
-    const scale = (width > height ? LANDSCAPE_WIDTH_POINTS : PORTRAIT_WIDTH_POINTS) / width;
+  /** Adds a page with content of `width` by `height` page units, centred at its top. */
+  async function addPage({ width, height, isLandscape = false }, drawContent) {
+    const paper = PAPER_SIZES[paperSize];
+    const [paperWidth, paperHeight] = isLandscape
+      ? [paper.height, paper.width]
+      : [paper.width, paper.height];
+    const scale = Math.min(paperWidth / width, paperHeight / height);
+    const left = (paperWidth - width * scale) / 2;
     const canvas = createCanvas(pdfDocument.context);
-    canvas.write(`${formatNumbers([scale, 0, 0, -scale, 0, height * scale])} cm`);
+    canvas.write(`${formatNumbers([scale, 0, 0, -scale, left, paperHeight])} cm`);
     await drawContent(canvas);
-    canvas.saveToPage(pdfDocument.addPage([width * scale, height * scale]));
+    canvas.saveToPage(pdfDocument.addPage([paperWidth, paperHeight]));
   }
 
   async function createShapeForm(page, sourceBox) {
@@ -95,8 +90,14 @@ export async function createPdfWriter(title, typesetter) {
      * PDF needs the `sourceForm` that its page embedder returned.
      */
     async addComposedPage({ page, height, segments, shapes }, { sourceForm, header = NO_HEADER }) {
-      const { margin, ...size } = getPaperLayout(page, header.height + height);
-      await addPage(size, async (canvas) => {
+      const margin = page.kind === 'pdf' && !page.cropBox ? 0 : PRINT_MARGIN;
+      const contentHeight = header.height + height;
+      const layout = {
+        width: PAGE_WIDTH + 2 * margin,
+        height: contentHeight + 2 * margin,
+        isLandscape: contentHeight < PAGE_WIDTH,
+      };
+      await addPage(layout, async (canvas) => {
         canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
         await drawShapes(canvas, header.shapes);
         canvas.write(`1 0 0 1 0 ${formatNumbers([header.height])} cm`);

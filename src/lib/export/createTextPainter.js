@@ -7,7 +7,7 @@ import { formatNumbers } from './convertSvgPath';
 import { formatColor, PRINT_COLORS } from './createCanvas';
 import { loadFontkit } from './loadFontkit';
 
-// 300 dots an inch on an A4 page.
+// About 300 dots an inch on paper.
 const PIXELS_PER_UNIT = 2.5;
 const ALIGN_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 const RENDERING_MODES = { fill: 0, invisible: 3 };

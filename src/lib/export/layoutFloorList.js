@@ -5,14 +5,14 @@ import { measureText } from '../glyphs/measureText';
 import { formatEventDate } from '../setlists/eventDates';
 import { getItemKey, listSetlistRows } from '../setlists/setlistItems';
 import { describeSong } from '../viewer/songs';
-import { A4_PAGE_HEIGHT, getFirstBaseline, layoutTextBlock, PAGE_MARGIN } from './textBlocks';
+import { getPaperHeight } from './paperSizes';
+import { getFirstBaseline, layoutTextBlock, PAGE_MARGIN } from './textBlocks';
 
 const RIGHT_EDGE = PAGE_WIDTH - PAGE_MARGIN;
 const CONTENT_WIDTH = RIGHT_EDGE - PAGE_MARGIN;
-const BOTTOM_EDGE = A4_PAGE_HEIGHT - PAGE_MARGIN;
 
-// From 48 points down to 26 on A4. A set takes the largest size that needs the fewest pages.
-const TITLE_SIZES = [80, 74, 68, 62, 56, 52, 48, 44];
+// From about 48 points down to 24. A set takes the largest size that needs the fewest pages.
+const TITLE_SIZES = [80, 74, 68, 62, 56, 52, 48, 44, 40];
 // A long title shrinks to this fraction before it wraps.
 const MIN_TITLE_SCALE = 0.75;
 
@@ -75,15 +75,15 @@ function layoutRow({ item, songNumber }, size, numberWidth) {
   return { shapes: shapes.filter(Boolean), height };
 }
 
-function paginateRows(header, rows, size) {
+function paginateRows(header, rows, { size, paperHeight }) {
   const lastNumber = String(rows.at(-1)?.songNumber ?? '');
   const numberWidth = measureText('0'.repeat(lastNumber.length), 'bold', NUMBER_SIZE * size);
-  const createPage = () => ({ height: A4_PAGE_HEIGHT, shapes: [...header.shapes] });
+  const createPage = () => ({ height: paperHeight, shapes: [...header.shapes] });
   const pages = [createPage()];
   let top = header.bottom;
   for (const row of rows) {
     const { shapes, height } = layoutRow(row, size, numberWidth);
-    if (top > header.bottom && top + height > BOTTOM_EDGE) {
+    if (top > header.bottom && top + height > paperHeight - PAGE_MARGIN) {
       pages.push(createPage());
       top = header.bottom;
     }
@@ -100,14 +100,15 @@ function paginateRows(header, rows, size) {
  * Lays out a setlist in large type, to be read from the stage floor. Each set starts a page.
  * Returns pages of `{ height, shapes }`.
  *
- * @example layoutFloorList(setlistOfTwoSets).length // 2
+ * @example layoutFloorList(setlistOfTwoSets, 'a4').length // 2
  */
-export function layoutFloorList(setlist) {
+export function layoutFloorList(setlist, paperSize) {
+  const paperHeight = getPaperHeight(paperSize);
   return groupSets(setlist.items)
     .filter(({ rows }) => rows.length > 0)
     .flatMap(({ heading, rows }) => {
       const header = layoutHeader(setlist, heading);
-      const layouts = TITLE_SIZES.map((size) => paginateRows(header, rows, size));
+      const layouts = TITLE_SIZES.map((size) => paginateRows(header, rows, { size, paperHeight }));
       return layouts.find((pages) => pages.length <= layouts.at(-1).length);
     });
 }

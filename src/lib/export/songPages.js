@@ -1,7 +1,7 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
 import { formatKey } from '../chords/keys';
 import { describeSong, getSongKey } from '../viewer/songs';
-import { A4_PAGE_HEIGHT, layoutTextBlock, PAGE_MARGIN } from './textBlocks';
+import { layoutTextBlock, PAGE_MARGIN } from './textBlocks';
 
 const TEXT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 const HEADER_TOP = 32;
@@ -47,5 +47,5 @@ export function layoutTitleCard(song) {
     shapes.push(...block.shapes);
     top = block.bottom + CARD_GAP;
   }
-  return { height: Math.max(A4_PAGE_HEIGHT, top + PAGE_MARGIN), shapes };
+  return { height: top + PAGE_MARGIN, shapes };
 }

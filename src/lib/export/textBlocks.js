@@ -1,6 +1,5 @@
 import { wrapText } from '../charts/layout/primitives';
 
-export const A4_PAGE_HEIGHT = 1414;
 export const PAGE_MARGIN = 60;
 
 const LINE_SPACING = 1.2;

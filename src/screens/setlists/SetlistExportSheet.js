@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
+import { PaperSizeRow } from '../../components/settings/PaperSizeRow';
 import { GigpackGroup } from '../../components/sharing/GigpackGroup';
 import { PdfRow } from '../../components/sharing/PdfRow';
 import { useExport } from '../../components/sharing/useExport';
@@ -68,6 +69,7 @@ export function SetlistExportSheet({ setlist, onClose }) {
             printLabel="Print the list for the floor"
             {...getPdfRowProps('floorList')}
           />
+          <PaperSizeRow icon="resize-outline" />
         </RowGroup>
         <RowGroup isRaised title="Text">
           <ListRow

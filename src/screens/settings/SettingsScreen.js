@@ -1,7 +1,9 @@
 import { PrivacyNote } from '../../components/feedback/PrivacyNote';
 import { FormScroll } from '../../components/layout/FormScroll';
+import { RowGroup } from '../../components/layout/RowGroup';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { PaperSizeRow } from '../../components/settings/PaperSizeRow';
 import { AboutGroup } from './AboutGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 import { BackupGroup } from './BackupGroup';
@@ -17,6 +19,9 @@ export function SettingsScreen({ navigation }) {
         <AppearanceGroup />
         <MusicGroup />
         <PerformanceGroup />
+        <RowGroup title="PDF and print">
+          <PaperSizeRow />
+        </RowGroup>
         <StorageGroup />
         <BackupGroup />
         <AboutGroup />

@@ -89,8 +89,9 @@ async function writePdfFile({ cacheFiles }, title, writer) {
   return { uri, fileName, mimeType: 'application/pdf' };
 }
 
-async function exportSongs(storage, { title, songs: loadedSongs, typesetter }, reportProgress) {
-  const writer = await createPdfWriter(title, typesetter);
+async function exportSongs(storage, options, reportProgress) {
+  const { title, songs: loadedSongs, settings, typesetter } = options;
+  const writer = await createPdfWriter({ title, paperSize: settings.paperSize, typesetter });
   const reportEmbedding = scaleProgress(reportProgress, 0, EMBEDDING_PROGRESS_END);
   const formsByPath = await embedSourceFiles(storage.files, writer, loadedSongs, reportEmbedding);
   const songs = loadedSongs.map((song) => markUnreadableSong(song, formsByPath));
@@ -118,13 +119,13 @@ async function exportSongs(storage, { title, songs: loadedSongs, typesetter }, r
  * code 'missingFile' when the score's file is missing or damaged.
  */
 async function exportScorePdf(storage, options, reportProgress) {
-  const { scoreId, viewOptions, setlistItem = null, settings, typesetter } = options;
+  const { scoreId, viewOptions, setlistItem = null, settings } = options;
   const entry = { ...createScoreEntry({ id: scoreId }), item: setlistItem };
   const song = await loadSong(storage, entry, settings);
   // The viewer's pageHeight suits its screen, and paper has the standard one.
   const paperOptions = { ...(viewOptions ?? song.viewOptions), pageHeight: PAGE_HEIGHT };
   const songs = [{ ...song, viewOptions: paperOptions }];
-  const file = await exportSongs(storage, { title: song.title, songs, typesetter }, reportProgress);
+  const file = await exportSongs(storage, { ...options, title: song.title, songs }, reportProgress);
   if (file.missingTitles.length > 0) {
     const error = new Error(`file of scoreId ${scoreId} is missing or damaged`);
     throw Object.assign(error, { code: 'missingFile' });
@@ -136,18 +137,20 @@ async function exportScorePdf(storage, options, reportProgress) {
  * Writes every song of a setlist as the viewer shows it, with a bookmark for each. A song without
  * pages gets a title card. `missingTitles` of the result lists those whose file could not be read.
  */
-async function exportSetlistPdf(storage, { setlist, settings, typesetter }, reportProgress) {
+async function exportSetlistPdf(storage, options, reportProgress) {
+  const { setlist, settings } = options;
   const songs = [];
   for (const entry of listSetEntries(setlist.items)) {
     songs.push(await loadSong(storage, entry, settings));
   }
-  return exportSongs(storage, { title: setlist.name, songs, typesetter }, reportProgress);
+  return exportSongs(storage, { ...options, title: setlist.name, songs }, reportProgress);
 }
 
 /** Writes the titles and keys of a setlist in large type. */
-async function exportFloorList(storage, { setlist, typesetter }, reportProgress) {
-  const writer = await createPdfWriter(setlist.name, typesetter);
-  const pages = layoutFloorList(setlist);
+async function exportFloorList(storage, { setlist, settings, typesetter }, reportProgress) {
+  const { paperSize } = settings;
+  const writer = await createPdfWriter({ title: setlist.name, paperSize, typesetter });
+  const pages = layoutFloorList(setlist, paperSize);
   for (const [pageIndex, page] of pages.entries()) {
     await writer.addShapePage(page);
     await reportProgress((DRAWING_PROGRESS_END * (pageIndex + 1)) / pages.length);
@@ -159,7 +162,8 @@ const EXPORTERS = { score: exportScorePdf, setlist: exportSetlistPdf, floorList:
 
 /**
  * Writes a PDF to the cache, and resolves to the argument of `sharing.shareFile`. `options.kind` is
- * 'score', 'setlist' or 'floorList', and the other options are those of that exporter above.
+ * 'score', 'setlist' or 'floorList'. Each takes `settings`, `typesetter` and the options of its
+ * exporter above.
  */
 export function exportPdf(storage, options, reportProgress) {
   return EXPORTERS[options.kind](storage, options, reportProgress);

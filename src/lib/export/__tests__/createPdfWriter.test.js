@@ -8,9 +8,13 @@ import { loadPdfDocument } from '../../import/readPdf';
 import { composePage } from '../../pages/composePage';
 import { createPdfWriter } from '../createPdfWriter';
 
+function createWriter(typesetter = createFakeTypesetter()) {
+  return createPdfWriter({ title: 'Test', paperSize: 'letter', typesetter });
+}
+
 async function writeTexts(...texts) {
   const typesetter = createFakeTypesetter();
-  const writer = await createPdfWriter('Test', typesetter);
+  const writer = await createWriter(typesetter);
   const shapes = texts.map((text) => ({ type: 'text', text, x: 0, y: 50, size: 20, font: 'bold' }));
   await writer.addShapePage({ height: 1414, shapes });
   const capturedTexts = typesetter.captureText.mock.calls.map(([{ text }]) => text);
@@ -21,7 +25,7 @@ async function writeTexts(...texts) {
 async function exportFirstPage(fillDocument) {
   const sourceDocument = await PDFDocument.create();
   fillDocument(sourceDocument);
-  const writer = await createPdfWriter('Test', createFakeTypesetter());
+  const writer = await createWriter();
   const embedPage = writer.createPageEmbedder(await loadPdfDocument(await sourceDocument.save()));
   const composedPage = await composePage(PDF_PAGE, { score: PDF_SCORE, marks: EMPTY_MARKS });
   await writer.addComposedPage(composedPage, { sourceForm: await embedPage(0) });
@@ -59,6 +63,19 @@ test('captures a repeated line once', async () => {
 
 test('keeps the characters of a captured line for search', async () => {
   expect((await writeTexts('さくら')).content).toContain(String(PDFHexString.fromText('さくら')));
+});
+
+test('shrinks a page that is taller than the paper, and centres it', async () => {
+  const writer = await createWriter();
+  await writer.addShapePage({ height: 1584, shapes: [] });
+  expect((await readPdfContent(await writer.save())).content).toContain('0.5 0 0 -0.5 56 792 cm');
+});
+
+test('turns the paper for a page that is wider than it is tall', async () => {
+  const writer = await createWriter();
+  await writer.addComposedPage({ page: PDF_PAGE, height: 700, segments: [], shapes: [] }, {});
+  const { pdfDocument } = await readPdfContent(await writer.save());
+  expect(pdfDocument.getPage(0).getSize()).toEqual({ width: 792, height: 612 });
 });
 
 test('exports a blank page', async () => {

@@ -3,7 +3,8 @@ import { layoutFloorList } from '../layoutFloorList';
 const createItem = (title, fields) => ({ kind: 'song', title, score: null, ...fields });
 const createItems = (count) =>
   Array.from({ length: count }, (_, index) => createItem(`Song ${index}`));
-const layoutItems = (items) => layoutFloorList({ name: 'Friday', items });
+const layoutItems = (items, paperSize = 'a4') =>
+  layoutFloorList({ name: 'Friday', items }, paperSize);
 const listTexts = ({ shapes }) => shapes.flatMap(({ text }) => text ?? []);
 const findText = ({ shapes }, text) => shapes.find((shape) => shape.text === text);
 
@@ -19,8 +20,11 @@ test('starts a page for each set', () => {
   expect(pages.map((page) => listTexts(page)[0])).toEqual(['Set 1', 'Set 2']);
 });
 
-test('keeps a set of 18 songs on one page', () => {
-  expect(layoutItems(createItems(18))).toHaveLength(1);
+test.each([
+  ['a4', 1414],
+  ['letter', 1294],
+])('keeps a set of 18 songs on one %s page', (paperSize, height) => {
+  expect(layoutItems(createItems(18), paperSize)).toMatchObject([{ height }]);
 });
 
 test('sets a short list larger than a long one', () => {

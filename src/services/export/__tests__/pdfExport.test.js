@@ -11,7 +11,11 @@ import { createProgressReporter } from '../../progress';
 import { exportPdf } from '../pdfExport';
 
 async function runExport(storage, options, reportProgress = createProgressReporter()) {
-  const allOptions = { settings: {}, typesetter: createFakeTypesetter(), ...options };
+  const allOptions = {
+    settings: { paperSize: 'a4' },
+    typesetter: createFakeTypesetter(),
+    ...options,
+  };
   const file = await exportPdf(storage, allOptions, reportProgress);
   const bytes = await readAllBytes(await storage.cacheFiles.openReader(`exports/${file.fileName}`));
   return { ...file, ...(await readPdfContent(bytes)) };
@@ -54,9 +58,12 @@ test('follows the page order of a song from a book', async () => {
   expect(pdfDocument.getPageCount()).toBe(3);
 });
 
-test('lengthens a page by its insertion', async () => {
-  const { pdfDocument } = await exportScore(await createFullStorage(), 'song');
-  expect(pdfDocument.getPage(1).getHeight()).toBeGreaterThan(pdfDocument.getPage(0).getHeight());
+test.each(['setlist', 'floorList'])('gives each page of a %s the paper size', async (kind) => {
+  const items = ['song', 'chart', null].map((scoreId) => ({ kind: 'song', title: 'A', scoreId }));
+  const options = { kind, setlist: { name: 'Friday', items }, settings: { paperSize: 'letter' } };
+  const { pdfDocument } = await runExport(await createFullStorage(), options);
+  const sizes = pdfDocument.getPages().map((page) => `${page.getWidth()}x${page.getHeight()}`);
+  expect(new Set(sizes)).toEqual(new Set(['612x792']));
 });
 
 test('draws annotations in their colour', async () => {
