@@ -1,7 +1,52 @@
 import { createDemoLibrary } from '../../dev/demo/demoLibrary';
-import { chooseFiles, getButton, pressButton, receiveSharedFile, restartApp } from '../support/app';
+import {
+  chooseFiles,
+  getButton,
+  pressButton,
+  pressScoreAction,
+  receiveSharedFile,
+  restartApp,
+} from '../support/app';
 import { createTextFile } from '../support/import';
-import { blockFileWrites, captureSheet } from '../support/scenes';
+import {
+  blockFileWrites,
+  captureSheet,
+  closeSheet,
+  getSheet,
+  pressSheetRow,
+} from '../support/scenes';
+
+function fillDisk(page) {
+  return page.evaluate(() => {
+    FileSystemFileHandle.prototype.createWritable = () => Promise.reject(new Error('ENOSPC'));
+  });
+}
+
+/** Leaves file writes blocked. */
+async function visitExport(page, capture) {
+  await pressScoreAction(page, 'After You’ve Gone', 'Share');
+  await fillDisk(page);
+  await pressSheetRow(page, 'Share as PDF');
+  await page.getByText('Not enough space for the file').waitFor();
+  await capture('export-error');
+
+  await blockFileWrites(page);
+  await pressSheetRow(page, 'Share as PDF');
+  await page.getByRole('progressbar', { name: 'Preparing the file' }).waitFor();
+  await captureSheet(page, capture, 'export-progress');
+}
+
+/** Needs an earlier backup, because Settings throws as it formats the date of that. */
+async function visitRenderError(page, capture) {
+  await page.evaluate(() => {
+    Object.assign(Date.prototype, { toLocaleDateString: undefined });
+    // React logs the expected error, which would fail the test.
+    console.error = () => {};
+  });
+  await pressButton(page, 'Settings');
+  await page.getByText('Something went wrong').waitFor();
+  await capture('render-error');
+}
 
 async function visitSettings(page, capture) {
   const startBackup = () => page.getByText('Back up to a file').click();
@@ -14,7 +59,11 @@ async function visitSettings(page, capture) {
   await pressButton(page, 'Test a pedal');
   await captureSheet(page, capture, 'pedal-test');
   await pressButton(page, 'Licences');
-  await captureSheet(page, capture, 'licences');
+  await capture('licences');
+  await pressSheetRow(page, 'react');
+  await getSheet(page).getByRole('heading', { name: 'react' }).waitFor();
+  await captureSheet(page, capture, 'licence-text');
+  await closeSheet(page);
   await capture('bottom');
 
   await chooseBackup(createTextFile('Torn.gigpack', 'not an archive'));
@@ -29,11 +78,14 @@ async function visitSettings(page, capture) {
   await capture('restore-result');
 
   await restartApp(page);
+  await visitExport(page, capture);
   await pressButton(page, 'Settings');
-  await blockFileWrites(page);
   await startBackup();
   await page.getByRole('progressbar', { name: 'Packing your library' }).waitFor();
   await capture('backup-progress');
+
+  await restartApp(page);
+  await visitRenderError(page, capture);
 }
 
 async function visitStartupError(page, capture) {

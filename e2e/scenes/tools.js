@@ -15,6 +15,14 @@ async function playIntoMicrophone(page, frequencyHz) {
   }, frequencyHz);
 }
 
+/** Grants the microphone and makes it fail to start, as it does during a call. */
+async function occupyMicrophone(page) {
+  await page.context().grantPermissions(['microphone']);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('microphone is in use'));
+  });
+}
+
 async function visitTools(page, capture) {
   await page.context().grantPermissions([]);
   await openTab(page, 'Tools');
@@ -23,8 +31,16 @@ async function visitTools(page, capture) {
 
   await page.context().clearPermissions();
   await restartApp(page);
-  await playIntoMicrophone(page, 466.5);
   await openTab(page, 'Tools');
+  await page.getByText('Not listening').waitFor();
+  await capture('not-listening');
+  await occupyMicrophone(page);
+  await pressButton(page, 'Start listening');
+  await page.getByText('The microphone is not available').waitFor();
+  await capture('microphone-failed');
+
+  await playIntoMicrophone(page, 466.5);
+  await pressButton(page, 'Start listening');
   await page.getByText('In tune').waitFor();
   await capture('tuner');
   await pressButton(page, 'Play reference tone');

@@ -1,21 +1,14 @@
+import { useState } from 'react';
+
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
 import { formatCount } from '../../lib/text/formatValues';
-import { isStorageFullError } from '../../services/files/storageErrors';
 import { ProgressFooter } from '../feedback/ProgressFooter';
+import { ExportErrorNotice } from './ExportErrorNotice';
 import { useTypesetter } from './useTypesetter';
-
-function describeExportError(error) {
-  if (error.code === 'missingFile') {
-    return 'The file of this score is missing or damaged. Open the score to replace it.';
-  }
-  return isStorageFullError(error)
-    ? 'Not enough space for the file. Free some space and try again.'
-    : 'The file could not be made. Please try again.';
-}
 
 function describeMissingSongs(titles) {
   const subject = titles.length === 1 ? titles[0] : formatCount(titles.length, 'song');
@@ -35,8 +28,10 @@ export function useExport(onClose) {
   const { runAction, showMessage } = useFeedback();
   const { fraction, runTask, cancelTask } = useCancellableTask();
   const { typesetter, captureElement } = useTypesetter();
+  const [exportError, setExportError] = useState(null);
 
   async function runExport(writeFile, sendFile) {
+    setExportError(null);
     let file;
     try {
       file = await runTask(async (reportProgress) => {
@@ -46,7 +41,7 @@ export function useExport(onClose) {
         return writtenFile;
       });
     } catch (error) {
-      showMessage({ text: describeExportError(error) });
+      setExportError(error);
     }
     if (!file) return;
     onClose();
@@ -73,8 +68,10 @@ export function useExport(onClose) {
   return {
     isBusy,
     captureElement,
-    footer: isBusy && (
+    footer: isBusy ? (
       <ProgressFooter label="Preparing the file" fraction={fraction} onCancel={cancelTask} />
+    ) : (
+      exportError && <ExportErrorNotice error={exportError} />
     ),
     shareFile: (writeFile) => runExport(() => writeFile(storage), sharing.shareFile),
     shareGigpack: (options) => runExport(createGigpackTask(options), sharing.shareFile),

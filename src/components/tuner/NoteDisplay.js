@@ -21,8 +21,8 @@ function SizedText({ fontSize, style, ...textProps }) {
   );
 }
 
-/** The sounding note as the user's instrument reads it, between its two neighbours. */
-export function NoteDisplay({ scale }) {
+/** The sounding note as the user's instrument reads it. `hasNeighbors` adds the adjacent notes. */
+export function NoteDisplay({ scale, hasNeighbors }) {
   const { settings } = useSettings();
   const note = useTunerReading((reading) => reading.note);
   const color = useIntonation() === 'inTune' ? INTONATION_COLORS.inTune : 'primaryTextColor';
@@ -50,7 +50,7 @@ export function NoteDisplay({ scale }) {
   const sideStyle = { width: 0.3 * fontSize };
   return (
     <View accessible role="img" aria-label={`Note ${formatNote(note, settings)}`} style={rowStyle}>
-      {renderNeighbor(-1)}
+      {hasNeighbors && renderNeighbor(-1)}
       <View style={sideStyle} />
       <SizedText fontSize={fontSize} color={color}>
         {letter}
@@ -65,7 +65,7 @@ export function NoteDisplay({ scale }) {
           {octave}
         </SizedText>
       </View>
-      {renderNeighbor(1)}
+      {hasNeighbors && renderNeighbor(1)}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -8,18 +9,28 @@ import { MAJOR_SCALE_SEMITONES } from '../../lib/notation/pitches';
 import { PressableArea } from '../controls/PressableArea';
 import { ThemedText } from '../theme/ThemedText';
 
-// Semitones above C. A null is the gap between two groups of black keys.
-const BLACK_KEY_STEPS = [1, 3, null, 6, 8, 10];
-const KEY_WIDTH = `${100 / MAJOR_SCALE_SEMITONES.length}%`;
+// Rows of semitones above C. A null is the gap between two groups of black keys.
+const PIANO_ROWS = [[1, 3, null, 6, 8, 10], MAJOR_SCALE_SEMITONES];
+// For a width in which seven keys would each be smaller than a touch target.
+const CHROMATIC_ROWS = [
+  [0, 1, 2, 3, 4, 5],
+  [6, 7, 8, 9, 10, 11],
+];
+const PIANO_MIN_WIDTH = MAJOR_SCALE_SEMITONES.length * SIZE.touchTarget;
 
 /** One octave of keys around `note`, named as the user's instrument reads them. */
 export function ToneKeyboard({ note, scale, onChange }) {
   const styles = useStyles(createStyles);
   const { settings } = useSettings();
   const firstNote = note - spellNote(note, settings).pitchClass;
+  const [isNarrow, setIsNarrow] = useState(false);
+  const [upperSteps, lowerSteps] = isNarrow ? CHROMATIC_ROWS : PIANO_ROWS;
   const slotStyle = [
     styles.slot,
-    { height: Math.max(SIZE.touchTarget, SIZE.stageControl * scale) },
+    {
+      width: `${100 / lowerSteps.length}%`,
+      height: Math.max(SIZE.touchTarget, SIZE.stageControl * scale),
+    },
   ];
 
   function renderKey(step) {
@@ -51,17 +62,24 @@ export function ToneKeyboard({ note, scale, onChange }) {
   }
 
   return (
-    <View role="radiogroup" aria-label="Note of the tone">
-      <View style={styles.row}>{BLACK_KEY_STEPS.map(renderKey)}</View>
-      <View style={styles.row}>{MAJOR_SCALE_SEMITONES.map(renderKey)}</View>
+    <View
+      role="radiogroup"
+      aria-label="Note of the tone"
+      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < PIANO_MIN_WIDTH)}
+      style={styles.keyboard}
+    >
+      <View style={styles.row}>{upperSteps.map(renderKey)}</View>
+      <View style={styles.row}>{lowerSteps.map(renderKey)}</View>
     </View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    // Takes half of the card's padding, which six keys need on the narrowest phone.
+    keyboard: { marginHorizontal: -SPACE.sm },
     row: { flexDirection: 'row', justifyContent: 'center' },
-    slot: { width: KEY_WIDTH, padding: SPACE.xs / 2 },
+    slot: { padding: SPACE.xs / 2 },
     key: {
       flex: 1,
       alignItems: 'center',

@@ -20,7 +20,7 @@ import {
   useTunerReading,
 } from './useTunerReading';
 
-const FIGURE_FONT_SIZE = 28;
+const READOUT_FONT_SIZE = 28;
 
 const STATUS_PILLS = {
   inTune: { label: 'In tune', icon: 'checkmark' },
@@ -41,12 +41,12 @@ function TunerStatus({ microphoneStatus }) {
   );
 }
 
-function Figure({ unit, format, scale }) {
+function Readout({ unit, format, scale }) {
   const styles = useStyles(createStyles);
   const text = useTunerReading(format);
-  const fontSize = FIGURE_FONT_SIZE * scale;
+  const fontSize = READOUT_FONT_SIZE * scale;
   return (
-    <View accessible role="img" aria-label={`${text ?? 'No'} ${unit}`} style={styles.figure}>
+    <View accessible role="img" aria-label={`${text ?? 'No'} ${unit}`} style={styles.readout}>
       <ThemedText
         variant="pageTitle"
         color={text ? 'primaryTextColor' : 'tertiaryTextColor'}
@@ -113,7 +113,7 @@ export function TunerCard({ scale, isShort }) {
   const meter = <CentsMeter scale={scale} />;
   const note = (
     <View>
-      <NoteDisplay scale={scale} />
+      <NoteDisplay scale={scale} hasNeighbors={!isShort} />
       <View style={styles.centeredRow}>
         <TunerStatus microphoneStatus={microphoneStatus} />
       </View>
@@ -123,8 +123,8 @@ export function TunerCard({ scale, isShort }) {
     <ToolCard>
       {isShort ? (
         <View style={styles.columns}>
-          <View style={styles.column}>{meter}</View>
-          <View style={styles.column}>{note}</View>
+          <View style={styles.meterColumn}>{meter}</View>
+          <View style={styles.noteColumn}>{note}</View>
         </View>
       ) : (
         <>
@@ -133,9 +133,9 @@ export function TunerCard({ scale, isShort }) {
         </>
       )}
       <View style={styles.centeredRow}>
-        <Figure scale={scale} unit="cents" format={({ cents }) => formatCents(cents)} />
+        <Readout scale={scale} unit="cents" format={({ cents }) => formatCents(cents)} />
         <View style={styles.divider} />
-        <Figure scale={scale} unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
+        <Readout scale={scale} unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
       </View>
     </ToolCard>
   );
@@ -145,8 +145,9 @@ const createStyles = (colors) =>
   StyleSheet.create({
     centeredRow: { flexDirection: 'row', justifyContent: 'center' },
     columns: { flexDirection: 'row', alignItems: 'center' },
-    column: { flex: 1 },
-    figure: { flex: 1, alignItems: 'center' },
+    meterColumn: { flex: 3 },
+    noteColumn: { flex: 2 },
+    readout: { flex: 1, alignItems: 'center' },
     divider: {
       width: SIZE.hairline,
       marginVertical: SPACE.xs,

@@ -1,12 +1,11 @@
 import { useSettings } from '../../contexts/SettingsContext';
 import { INSTRUMENTS } from '../../lib/chords/instruments';
-import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
 import { TunerReferenceRow } from './TunerReferenceRow';
 import { useReferenceTone } from './useReferenceTone';
 
-/** The A4 reference, the switch of the reference tone, and a transposing instrument's key. */
+/** The A4 reference, and a transposing instrument's key. */
 export function TunerOptions() {
   const { settings, updateSettings } = useSettings();
   const tone = useReferenceTone();
@@ -20,15 +19,6 @@ export function TunerOptions() {
   return (
     <RowGroup>
       <TunerReferenceRow label="A4 reference" a4Hz={settings.a4Hz} onChange={changeReference} />
-      <ListRow label="Reference tone" detail={`${tone.noteName} · ${tone.frequencyText}`}>
-        <IconButton
-          variant={tone.isPlaying ? 'primary' : 'raised'}
-          icon={tone.isPlaying ? 'stop' : 'play'}
-          iconSize={20}
-          label={tone.isPlaying ? 'Stop reference tone' : 'Play reference tone'}
-          onPress={() => (tone.isPlaying ? tone.stop() : tone.play())}
-        />
-      </ListRow>
       {instrument.offset !== 0 && (
         <ListRow label="Note names" value={`${instrument.label} instrument`} />
       )}

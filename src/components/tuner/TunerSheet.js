@@ -1,6 +1,6 @@
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { BottomSheet } from '../sheets/BottomSheet';
-import { ListenButton } from './ListenButton';
+import { TunerButtons } from './TunerButtons';
 import { TunerCard } from './TunerCard';
 import { TunerOptions } from './TunerOptions';
 import { useTunerSession } from './useTunerSession';
@@ -11,7 +11,7 @@ export function TunerSheet({ onClose }) {
   useTunerSession({ isActive: true, isRequested: true });
 
   return (
-    <BottomSheet title="Tuner" footer={<ListenButton />} onClose={onClose}>
+    <BottomSheet title="Tuner" footer={<TunerButtons />} onClose={onClose}>
       <TunerCard scale={isShort ? 0.7 : 1} isShort={isShort} />
       <TunerOptions />
     </BottomSheet>

@@ -7,7 +7,7 @@ function describeStartupError(error) {
     return 'It was saved by a newer Gigstave. Update the app to open it.';
   }
   if (isStorageFullError(error)) return 'This device is full. Free some space and try again.';
-  return 'Restart this device and try again. Do not reinstall the app: that would erase it.';
+  return 'Restart this device and try again. Do not reinstall the app: that would erase your music.';
 }
 
 export function StartupErrorScreen({ error, onRetry }) {

@@ -31,7 +31,11 @@ export function PedalTestSheet({ onClose }) {
         style={[styles.pedal, isLatest && styles.latestPedal]}
       >
         <Icon name={icon} size={36} color={isLatest ? 'onAccentColor' : 'accentColor'} />
-        <ThemedText variant="rowTitle" color={isLatest ? 'onAccentColor' : 'primaryTextColor'}>
+        <ThemedText
+          variant="rowTitle"
+          color={isLatest ? 'onAccentColor' : 'primaryTextColor'}
+          style={styles.label}
+        >
           {label}
         </ThemedText>
         <ThemedText variant="detail" color={isLatest ? 'onAccentColor' : 'secondaryTextColor'}>
@@ -63,5 +67,6 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.card,
       paddingVertical: SPACE.lg,
     },
+    label: { textAlign: 'center' },
     latestPedal: { backgroundColor: colors.accentBackground },
   });

@@ -9,7 +9,7 @@ import { MetronomeButtons } from '../../components/metronome/MetronomeButtons';
 import { MetronomeOptions } from '../../components/metronome/MetronomeOptions';
 import { TempoCard } from '../../components/metronome/TempoCard';
 import { SettingsButton } from '../../components/settings/SettingsButton';
-import { ListenButton } from '../../components/tuner/ListenButton';
+import { TunerButtons } from '../../components/tuner/TunerButtons';
 import { TunerCard } from '../../components/tuner/TunerCard';
 import { TunerOptions } from '../../components/tuner/TunerOptions';
 import { useTunerSession } from '../../components/tuner/useTunerSession';
@@ -70,7 +70,7 @@ export function ToolsScreen() {
               isSplit={isShort}
               card={<TunerCard scale={scale} isShort={isShort} />}
               options={<TunerOptions />}
-              buttons={<ListenButton />}
+              buttons={<TunerButtons />}
             />
           )}
           {showsMetronome && (

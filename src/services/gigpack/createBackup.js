@@ -8,7 +8,7 @@ import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpac
 function createBackupName(now) {
   const localTime = new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
   const [date, time] = localTime.toISOString().split('T');
-  return `Gigstave backup ${date} ${time.slice(0, 8).replaceAll(':', '')}.gigpack`;
+  return `Gigstave backup ${date} ${time.slice(0, 8).replaceAll(':', '.')}.gigpack`;
 }
 
 async function describeLibraryFiles({ database, files }, reportProgress) {

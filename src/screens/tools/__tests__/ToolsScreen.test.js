@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 
 import { createFakeMicrophone } from '../../../../testing/fakeAudio';
@@ -31,8 +30,7 @@ function changeAppState(appState) {
   return act(async () => appStateListeners.forEach((listener) => listener(appState)));
 }
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
+beforeEach(() => {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener);
@@ -125,7 +123,20 @@ describe('tuner', () => {
     await act(async () => pressByRole('radio', 'E4'));
     await act(async () => pressByRole('button', 'Decrease octave'));
 
-    expect(screen.getByText('E3 · 164.8 Hz')).toBeOnTheScreen();
+    expect(screen.getByText('Reference tone · 164.8 Hz')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [308, 'C♯4'],
+    [307, 'C4'],
+  ])('starts the tone keys in a width of %i with %s', async (width, expectedName) => {
+    await openTools();
+    await act(async () => pressByRole('button', 'Play reference tone'));
+    const keyboard = screen.getByLabelText('Note of the tone');
+
+    fireEvent(keyboard, 'layout', { nativeEvent: { layout: { width } } });
+
+    expect(within(keyboard).getAllByRole('radio')[0]).toHaveAccessibleName(expectedName);
   });
 
   test('stops the reference tone on another tab', async () => {
