@@ -38,6 +38,12 @@ async function openNotePage(page) {
   await startAnnotatingNote(page, await createRotatedFile());
 }
 
+async function openChart(page) {
+  const source = '| C | Am | F | G |\n| Dm | G7 | C | C |';
+  await launchApp(page, { library: { scores: [{ title: 'Tune', source }] } });
+  await openScore(page, 'Tune');
+}
+
 /** Taps just inside the second staff of `createPdfFile`, which snaps to the gap above it. */
 async function insertStaveAfterFirstSystem(page) {
   await pressControl(page, 'Insert');
@@ -170,9 +176,7 @@ test('a palm in a turn zone does not turn the page while annotating', async ({ p
 });
 
 test('a cue on a chart stays in place when the chart is transposed', async ({ page }) => {
-  const source = '| C | Am | F | G |\n| Dm | G7 | C | C |';
-  await launchApp(page, { library: { scores: [{ title: 'Tune', source }] } });
-  await openScore(page, 'Tune');
+  await openChart(page);
   await startAnnotating(page);
   await selectOption(page, 'Cue');
   const { x, y } = await getPositionIn(page.getByTestId('markup-surface'), 0.6, 0.2);
@@ -190,9 +194,7 @@ test('a cue on a chart stays in place when the chart is transposed', async ({ pa
 });
 
 test('notes on a stave inserted in a chart are transposed with it', async ({ page }) => {
-  const source = '| C | Am | F | G |\n| Dm | G7 | C | C |';
-  await launchApp(page, { library: { scores: [{ title: 'Tune', source }] } });
-  await openScore(page, 'Tune');
+  await openChart(page);
   await insertStaveAfterFirstSystem(page);
   await pressButton(page, 'Write notes');
   await tapStaff(page, getStaff(page, 1), { staffPosition: 4, xFraction: 0.93 });

@@ -27,6 +27,7 @@ export function createScene({ pageCounts = [3], page = createComposedPage(), ...
     returnPosition: null,
     getPage: () => page,
     getPageCount: (songIndex) => pageCounts[songIndex],
+    getSystemGaps: ({ systemGaps }) => systemGaps,
     ...options,
   };
 }

@@ -13,6 +13,7 @@ import {
   captureConfirmation,
   captureSheet,
   closeSheet,
+  failDatabaseInserts,
   getSheet,
   pressSheetRow,
 } from '../support/scenes';
@@ -25,10 +26,39 @@ async function selectViewMode(page, label) {
   await closeSheet(page);
 }
 
+/** Dropping a file on the preview stands in for opening it from another app. */
+function dropFile(page) {
+  return page.evaluate(() => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File(['| C | G7 |'], 'Request.txt'));
+    window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  });
+}
+
+function damageStoredFiles(page) {
+  return page.evaluate(async () => {
+    async function damageEntry(entry) {
+      if (entry.kind === 'directory') {
+        for await (const child of entry.values()) await damageEntry(child);
+      } else {
+        const writable = await entry.createWritable();
+        await writable.write('not a PDF');
+        await writable.close();
+      }
+    }
+    const rootDirectory = await navigator.storage.getDirectory();
+    await damageEntry(await rootDirectory.getDirectoryHandle('documents'));
+  });
+}
+
 async function visitPerformance(page, capture) {
   await performSetlist(page, 'Friday at the Boathouse');
   await pressControl(page, 'Song list');
   await capture('song-list');
+  await pressButton(page, '5. Moonlight Ferry');
+  await getButton(page, 'Make a chart').waitFor();
+  await capture('placeholder');
+  await pressControl(page, 'Song list');
   await pressButton(page, '3. Last Tram Home');
   await getShownPage(page, 'Last Tram Home').waitFor();
   await capture('chart');
@@ -52,6 +82,10 @@ async function visitPerformance(page, capture) {
   await page.getByRole('switch', { name: 'Night mode' }).click();
   await closeSheet(page);
   await capture('night');
+  await pressButton(page, 'Hide controls');
+  await dropFile(page);
+  await getButton(page, 'Import now').waitFor();
+  await capture('night-message');
   await restartApp(page);
   await captureConfirmation(page, capture, 'resume', 'Resume');
 }
@@ -66,8 +100,11 @@ async function visitPdf(page, capture) {
   await captureSheet(page, capture, 'page-order-error');
   await pressControl(page, 'Crop');
   await page.getByRole('slider', { name: 'Crop left edge' }).waitFor();
+  await pressButton(page, 'Auto');
+  await pressButton(page, 'Copy to all');
   await capture('crop');
   await pressButton(page, 'Cancel');
+  await captureConfirmation(page, capture, 'crop-discard', 'Discard');
   await selectViewMode(page, 'Half page');
   await page.keyboard.press('PageDown');
   await capture('half-page');
@@ -75,6 +112,13 @@ async function visitPdf(page, capture) {
   await capture('two-pages');
   await selectViewMode(page, 'Scroll');
   await capture('scroll');
+  await selectViewMode(page, 'Page');
+
+  await damageStoredFiles(page);
+  await restartApp(page);
+  await getScoreRow(page, 'Sonata').click();
+  await page.getByText('Page 1 could not be drawn').waitFor();
+  await capture('page-failure');
 
   await page.evaluate(async () => {
     const rootDirectory = await navigator.storage.getDirectory();
@@ -113,6 +157,14 @@ async function visitMarkup(page, capture) {
   await pressButton(page, 'Write notes');
   await getStaff(getSheet(page), 1).waitFor();
   await capture('stave-notes');
+  await pressButton(getSheet(page), 'Done');
+
+  await failDatabaseInserts(page);
+  await drawCircle(page, await getPositionIn(surface, 0.3, 0.3), 10);
+  await page.getByText('Your latest markings are not saved').waitFor();
+  await capture('save-failure');
+  await pressButton(page, 'Done');
+  await capture('save-failure-playing');
 }
 
 export const viewerTours = [

@@ -68,6 +68,17 @@ export function blockFileWrites(page) {
   });
 }
 
+/** Makes every later INSERT fail as on a full disk. The preview's SQLite runs in a worker. */
+export function failDatabaseInserts(page) {
+  return page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function postUnlessInsert(message) {
+      if (/^\s*INSERT/.test(message.data?.source)) throw new Error('database or disk is full');
+      postMessage.call(this, message);
+    };
+  });
+}
+
 /** Resolves when nothing is loading, finite animations have finished and renders are painted. */
 export async function waitForPaint(page) {
   await page

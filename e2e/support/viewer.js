@@ -1,5 +1,6 @@
 import { getScoreRow, pressButton } from './app';
 import { openSetlist } from './setlists';
+import { expect } from './test';
 
 /** Returns the shown page of a song, once it is drawn. A chart's name goes on to list its bars. */
 export function getShownPage(page, title, pageNumber = 1) {
@@ -36,4 +37,16 @@ export async function pressControl(page, name) {
 /** Returns the canvas of the shown PDF page. Its `data-file-page-index` is the page in the file. */
 export function getShownPdfCanvas(page) {
   return page.locator('[data-testid="pdf-tile"][style*="opacity: 1;"] canvas').first();
+}
+
+export async function measurePdfWidth(page) {
+  return (await getShownPdfCanvas(page).boundingBox()).width;
+}
+
+/** Opens the crop editor, and waits until it has found the margins of the shown page. */
+export async function findCropMargins(page) {
+  await pressControl(page, 'Crop');
+  await pressButton(page, 'Auto');
+  const leftEdge = page.getByRole('slider', { name: 'Crop left edge' });
+  await expect(leftEdge).not.toHaveAttribute('aria-valuenow', '0');
 }

@@ -6,8 +6,8 @@ const CAPTURE_PIXEL_WIDTH = 600;
 
 /**
  * Requests `tiles` (`lib/viewer/pdfTiles.js`), the most urgent first, and returns the props of
- * `PdfTileLayer`, with `findView(tile)` and `capturePixels(page)`. That resolves to the grey image
- * of a requested page once its view has settled, or to null when it cannot be captured.
+ * `PdfTileLayer`, with `findView(tile)` and `capturePixels(page, pixelWidth)`. That resolves to the
+ * grey image of a requested page once its view has settled, or to null when it cannot be captured.
  */
 export function usePdfViews(scheduler, tiles) {
   const { pdf } = useAdapters();
@@ -17,15 +17,15 @@ export function usePdfViews(scheduler, tiles) {
   useEffect(() => scheduler.setRequests(tiles), [scheduler, tiles]);
 
   const capturePixels = useCallback(
-    async ({ relativePath, filePageIndex, width, height }) => {
+    async ({ relativePath, filePageIndex, width, height }, pixelWidth = CAPTURE_PIXEL_WIDTH) => {
       const view = await scheduler.waitForSettledView(
         ({ page }) => page.relativePath === relativePath && page.filePageIndex === filePageIndex,
       );
       if (!view) return null;
       try {
         return await pdf.capturePixels(wrappersByViewId.get(view.id), {
-          width: CAPTURE_PIXEL_WIDTH,
-          height: Math.round((CAPTURE_PIXEL_WIDTH * height) / width),
+          width: pixelWidth,
+          height: Math.round((pixelWidth * height) / width),
         });
       } catch (error) {
         // Every caller has a manual fallback.

@@ -8,6 +8,7 @@ import { ThemedText } from '../theme/ThemedText';
 
 // In a shorter window, the icon would push the buttons out of view.
 const ICON_MIN_WINDOW_HEIGHT = 640;
+const ICON_BADGE_SIZE = 88;
 const MAX_WIDTH = 340;
 
 /** An empty, no-results, denied or error state. `children` are the buttons for the next step. */
@@ -16,6 +17,7 @@ export function EmptyListMessage({ icon, title, message, isError = false, childr
   const isShort = useIsShortLayout();
   const hasIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
   const color = isError ? colors.warningColor : colors.accentColor;
+  const tint = getTint(color);
   const widthStyle = { maxWidth: isShort ? SIZE.formWidth : MAX_WIDTH };
 
   return (
@@ -24,7 +26,7 @@ export function EmptyListMessage({ icon, title, message, isError = false, childr
       contentContainerStyle={[styles.content, !hasIcon && styles.compactContent]}
     >
       {hasIcon && (
-        <View style={[styles.ring, { backgroundColor: getTint(color), borderColor: `${color}55` }]}>
+        <View style={[styles.iconBadge, { backgroundColor: tint, borderColor: tint }]}>
           <Icon name={icon ?? 'alert-circle-outline'} size={36} color={color} />
         </View>
       )}
@@ -46,13 +48,14 @@ export function EmptyListMessage({ icon, title, message, isError = false, childr
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   compactContent: { padding: SPACE.md },
-  ring: {
-    width: 88,
-    height: 88,
+  // The tinted border lies over the tinted background, and so is a darker circle around it.
+  iconBadge: {
+    width: ICON_BADGE_SIZE,
+    height: ICON_BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
-    borderWidth: 2,
+    borderWidth: SPACE.xs,
     marginBottom: SPACE.lg,
   },
   title: { fontSize: 20, textAlign: 'center' },

@@ -11,11 +11,14 @@ import { BeatDots } from './BeatDots';
 import { useMetronomeValue } from './useMetronomeOptions';
 import { getSongClickOptions } from './useSongClick';
 
+const STACKED_ICON_SIZE = 18;
+
 /**
  * The viewer's switch, which starts the click at the song's tempo and meter. With `isCompact` it
  * shows the tempo itself; otherwise it does so only while the click differs from the song.
+ * `isStacked` saves width: the tempo, or else a small icon, goes above the beats.
  */
-export function MetronomeToggle({ tempoBpm, timeSig, isCompact = false }) {
+export function MetronomeToggle({ tempoBpm, timeSig, isCompact = false, isStacked = false }) {
   const styles = useStyles(createStyles);
   const { metronome } = usePlayback();
   const isRunning = useMetronomeValue('isRunning');
@@ -39,9 +42,15 @@ export function MetronomeToggle({ tempoBpm, timeSig, isCompact = false }) {
       // On Android a focusable control would take the pedal's arrow keys.
       focusable={false}
       onPress={toggleClick}
-      style={[styles.pill, isRunning && styles.runningPill]}
+      style={[styles.pill, isStacked && styles.stackedPill, isRunning && styles.runningPill]}
     >
-      <Icon name="metronome" color={isRunning ? color : 'accentColor'} />
+      {!(isStacked && showsTempo) && (
+        <Icon
+          name="metronome"
+          size={isStacked ? STACKED_ICON_SIZE : SIZE.icon}
+          color={isRunning ? color : 'accentColor'}
+        />
+      )}
       <View style={styles.readout}>
         {showsTempo && (
           <ThemedText variant="caption" color={color} isTabular maxFontSizeMultiplier={1.2}>
@@ -71,6 +80,13 @@ const createStyles = (colors) =>
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.round,
       borderWidth: SIZE.hairline,
+    },
+    stackedPill: {
+      flexDirection: 'column',
+      justifyContent: 'center',
+      gap: 3,
+      paddingLeft: 10,
+      paddingRight: 10,
     },
     runningPill: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
     readout: { alignItems: 'center', gap: 3 },

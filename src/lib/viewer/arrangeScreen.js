@@ -1,8 +1,9 @@
 /**
  * Where pages lie on the screen.
  *
- * A `scene` is `{ mode, fit, viewport, getPage, getPageCount }`. `getPage(songIndex, pageIndex)`
- * returns a composed page, and `getPageCount(songIndex)` returns null while the count is unknown.
+ * A `scene` is `{ mode, fit, viewport, getPage, getPageCount, getSystemGaps }`.
+ * `getPage(songIndex, pageIndex)` returns a composed page, and `getPageCount(songIndex)` returns
+ * null while the count is unknown. `getSystemGaps(page)` returns undefined while those are unknown.
  *
  * A `position` is `{ songIndex, pageIndex, stepIndex, pageTop }`. `stepIndex` counts the screens of
  * one page. `pageTop` is the page's y in continuous scroll, and 0 otherwise.
@@ -30,11 +31,15 @@ export const BLANK_PAGE = {
 };
 
 /**
- * Returns the mode that `viewport` can show: two pages need landscape.
+ * Returns the mode that `viewport` can show: two pages need landscape, and a half-page turn needs
+ * the height for a whole page.
  *
  * @example resolveViewMode('twoPage', { width: 400, height: 800 }) // 'page'
  */
 export function resolveViewMode(viewMode, viewport) {
+  if (viewMode === 'half' && requiresFitWidth(viewport)) {
+    return 'page';
+  }
   return viewMode === 'twoPage' && viewport.width <= viewport.height ? 'page' : viewMode;
 }
 
@@ -84,10 +89,11 @@ function listPartSlices(scene, songIndex, pageIndex) {
   );
 }
 
-function findHalfwayY({ page, segments }, { top, bottom }) {
+function findHalfwayY(scene, { songIndex, pageIndex, top, bottom }) {
+  const { page, segments } = scene.getPage(songIndex, pageIndex);
   const middleY = (top + bottom) / 2;
   const getDistance = (y) => Math.abs(y - middleY);
-  const nearGaps = (page?.systemGaps ?? [])
+  const nearGaps = ((page && scene.getSystemGaps(page)) ?? [])
     .flatMap((y) => mapSourceToComposed(segments, { x: 0, y })?.y ?? [])
     .filter((y) => getDistance(y) < (bottom - top) / 4)
     .sort((first, second) => getDistance(first) - getDistance(second));
@@ -96,7 +102,7 @@ function findHalfwayY({ page, segments }, { top, bottom }) {
 
 function arrangeHalfTurn(scene, slice) {
   const { songIndex, pageIndex } = slice;
-  const halfwayY = findHalfwayY(scene.getPage(songIndex, pageIndex), slice);
+  const halfwayY = findHalfwayY(scene, slice);
   const dividerY = (halfwayY - slice.top) * slice.scale;
   const [nextSlice] = listPartSlices(scene, songIndex, pageIndex + 1);
   const slices = [

@@ -79,10 +79,10 @@ export function getChartPageHeight({ width, height }) {
   return Math.max(PAGE_HEIGHT, stepCount * PAGE_HEIGHT_STEP);
 }
 
-function getItemViewOptions(score, { performanceKey, capoFret, transposeSemitones }) {
+function getItemViewOptions(score, { performanceKey, capoFret }) {
   const scoreKey = getSoundingKey(score);
   if (!performanceKey || !scoreKey) {
-    return { capoFret, transposeSemitones };
+    return { capoFret };
   }
   const targetKey = resolveCalledKey(scoreKey, performanceKey);
   // Counting from the sounding key keeps the octave of the score's own transposition.
@@ -181,8 +181,7 @@ export function describeSong({ score, item }) {
 
 /**
  * Assigns a change to the setlist item or to the score. In a set, the key and the capo belong to
- * the item. A song without a key has no key to store, so its item holds the semitones only until
- * the viewer closes.
+ * the item. An item stores a key and not semitones, so a song without a key keeps those on its score.
  *
  * @example splitSongChanges({ score: scoreInC, item }, { transposeSemitones: 2 })
  * // { itemChanges: { performanceKey: 'D' } }
@@ -191,9 +190,12 @@ export function splitSongChanges({ score, item }, changes) {
   if (!item || !ITEM_FIELDS.some((field) => field in changes)) {
     return { scoreChanges: changes };
   }
-  const sourceKey = score && getSourceKey(score);
-  if (!('transposeSemitones' in changes) || !sourceKey) {
+  if (!('transposeSemitones' in changes)) {
     return { itemChanges: changes };
+  }
+  const sourceKey = getSourceKey(score);
+  if (!sourceKey) {
+    return { scoreChanges: changes };
   }
   const performanceKey = transposeKey(sourceKey, changes.transposeSemitones, score.accidentalPref);
   return { itemChanges: { performanceKey } };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../contexts/SettingsContext';
 import { getTapDirection } from '../../lib/viewer/turnInput';
 import { MarkupOverlay } from './markup/MarkupOverlay';
+import { useScrollToInsertion } from './markup/useScrollToInsertion';
 import { ScrollFollower } from './ScrollFollower';
 import { SongMessage } from './SongMessage';
 import { Stage } from './Stage';
@@ -13,6 +14,8 @@ import { useStageGestures } from './useStageGestures';
 export function PageArea({ performance, scheduler, markup, isAutoScrolling, actions, style }) {
   const { settings } = useSettings();
   const { song, scene, plan, transform, moves } = performance;
+
+  useScrollToInsertion(performance, markup.selectedInsertion);
 
   function handleTap(xFraction) {
     const direction = getTapDirection(xFraction, settings.turnZones);

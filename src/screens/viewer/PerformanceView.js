@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,15 +18,13 @@ import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
 import { MarkupControls } from './markup/MarkupControls';
 import { useMarkup } from './markup/useMarkup';
+import { TOOLBAR_CLEARANCE } from './markup/useScrollToInsertion';
 import { PageArea } from './PageArea';
 import { ViewerSheet } from './sheets/ViewerSheet';
 import { usePerformance } from './usePerformance';
 import { useOpenedRecord, useResumeRecord } from './useProgressRecord';
 import { INITIAL_OVERLAYS, useViewerActions } from './useViewerActions';
 import { useViewerFrame } from './useViewerFrame';
-
-// In annotate mode the page can be dragged this much further up, clear of the toolbar.
-const TOOLBAR_CLEARANCE = 180;
 
 function getPositionText({ song, position, songCount, pageRange, isRequest }) {
   if (isRequest) return 'Request';
@@ -40,7 +38,11 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
   const { settings } = useSettings();
   const isFocused = useIsFocused();
   const [overlays, setOverlays] = useState(INITIAL_OVERLAYS);
-  const frame = useViewerFrame(setlist !== null);
+  const hasNotices = useMemo(
+    () => entries.some(({ item }) => describeSong({ item, score: item?.score })),
+    [entries],
+  );
+  const frame = useViewerFrame({ isSet: setlist !== null, hasNotices });
   const { scheduler, isLeaving, runWhenSettled } = usePdfScheduler();
   const performance = usePerformance({
     setEntries: entries,

@@ -13,6 +13,7 @@ import { getRasterZoom } from '../../lib/viewer/viewTransform';
 import { ComposedPage } from './ComposedPage';
 import { getSliceFrame, PageSlice } from './PageSlice';
 import { StageMessage } from './StageMessage';
+import { useHalfTurnGaps } from './useHalfTurnGaps';
 import { useRenderedPages } from './useRenderedPages';
 
 const DIVIDER_HEIGHT = 3;
@@ -52,6 +53,7 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
     plan.slices,
     rasterZoom,
   );
+  useHalfTurnGaps(performance, capturePixels);
   const transformStyle = useTransformStyle(transform.values);
   const [unrenderablePages, setUnrenderablePages] = useState([]);
 

@@ -7,6 +7,8 @@ import { planPages } from '../../lib/viewer/planPages';
 import { clampPosition } from '../../lib/viewer/positions';
 import { createCachedPageSource } from '../../services/viewer/cachedPageSource';
 
+const getFilePageKey = ({ relativePath, filePageIndex }) => `${relativePath}:${filePageIndex}`;
+
 function getPageCount(song, pageCounts) {
   if (song.status === 'ready') return pageCounts.get(song.key) ?? null;
   // A song that is still loading has an unknown count, so a quick turn cannot skip it.
@@ -24,6 +26,7 @@ export function usePagePlan({ songs, songCount, cursor, viewport, settings }) {
     createPageStore((score, viewOptions) => createCachedPageSource(database, score, viewOptions)),
   );
   const { entries, pageCounts } = useSyncExternalStore(store.subscribe, store.getSnapshot);
+  const [pdfGapsByPageKey, setPdfGapsByPageKey] = useState({});
   const mode = resolveViewMode(settings.viewMode, viewport);
   const fit = requiresFitWidth(viewport) ? 'width' : settings.pageFit;
 
@@ -39,6 +42,7 @@ export function usePagePlan({ songs, songCount, cursor, viewport, settings }) {
       getPage: (songIndex, pageIndex) =>
         getEntry(songs[songIndex], pageIndex)?.composedPage ?? BLANK_PAGE,
       getPageCount: (songIndex) => getPageCount(songs[songIndex], pageCounts),
+      getSystemGaps: (page) => page.systemGaps ?? pdfGapsByPageKey[getFilePageKey(page)],
     };
     const position = clampPosition(scene, cursor.position);
     const plan = planPages(scene, position);
@@ -50,10 +54,14 @@ export function usePagePlan({ songs, songCount, cursor, viewport, settings }) {
         return { ...slice, key: getPageKey(song, slice.pageIndex), song, composedPage, error };
       });
     return { scene, position, plan: { ...plan, slices } };
-  }, [cursor, entries, fit, mode, pageCounts, songCount, songs, viewport]);
+  }, [cursor, entries, fit, mode, pageCounts, pdfGapsByPageKey, songCount, songs, viewport]);
 
   useEffect(() => store.setRequests(result.plan.slices), [store, result]);
   useEffect(() => () => store.setRequests([]), [store]);
 
-  return { ...result, retryFailedPages: store.retryFailedPages };
+  function setPdfGaps(page, gaps) {
+    setPdfGapsByPageKey((previous) => ({ ...previous, [getFilePageKey(page)]: gaps }));
+  }
+
+  return { ...result, setPdfGaps, retryFailedPages: store.retryFailedPages };
 }

@@ -54,6 +54,10 @@ describe('half-page turns', () => {
     expect(arrangeScreen(createScene({ mode: 'half', page }), halfPosition).dividerY).toBe(590);
   });
 
+  test('falls back to whole turns on a phone in landscape', () => {
+    expect(resolveViewMode('half', { width: 844, height: 334 })).toBe('page');
+  });
+
   test('has no half turn from the last page of a song', () => {
     expect(getStepCount(createScene({ mode: 'half' }), 0, 2)).toBe(1);
   });

@@ -116,6 +116,13 @@ describe('splitSongChanges', () => {
     });
   });
 
+  test('stores the transposition of a song without a key on the score, in a set too', () => {
+    const song = { score: { ...CHART, key: null }, item: ITEM };
+    expect(splitSongChanges(song, { transposeSemitones: 2 })).toEqual({
+      scoreChanges: { transposeSemitones: 2 },
+    });
+  });
+
   test('stores a transposition outside a set on the score', () => {
     expect(splitSongChanges({ score: CHART, item: null }, { transposeSemitones: 2 })).toEqual({
       scoreChanges: { transposeSemitones: 2 },

@@ -1,33 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../../../components/theme/Icon';
-import { ThemedText } from '../../../components/theme/ThemedText';
-import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 import { describeSong } from '../../../lib/viewer/songs';
 import { AfterPaint } from '../AfterPaint';
 import { ControlPanel } from './ControlPanel';
 import { SetFooter } from './SetFooter';
+import { SongNotice } from './SongNotice';
 
 function getPageText(pageRange, isWide) {
   if (pageRange.pageCount === 1) return '';
   return isWide
     ? `Page ${formatPageRange(pageRange, ' of ')}`
     : `p. ${formatPageRange(pageRange, '/')}`;
-}
-
-function SongNotice({ text }) {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={styles.notice}>
-      <Icon name="flag" size={15} color="warningColor" />
-      <ThemedText variant="label" color="warningColor" numberOfLines={2} style={styles.noticeText}>
-        {text}
-      </ThemedText>
-    </View>
-  );
 }
 
 /**
@@ -38,8 +24,8 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { song, pageRange, isRequest } = performance;
-  const { isWide, hasFixedFooter } = frame;
-  const notice = isWide ? '' : describeSong(song);
+  const { isWide, hasFixedFooter, hasNoticeRow } = frame;
+  const notice = hasNoticeRow || (areControlsShown && !isWide) ? describeSong(song) : '';
   const hasFooter = hasFixedFooter || (areControlsShown && (isRequest || song.item !== null));
 
   if (!notice && !areControlsShown && !hasFooter) return null;
@@ -51,7 +37,7 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
           { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        {Boolean(notice) && <SongNotice text={notice} />}
+        {Boolean(notice) && <SongNotice text={notice} isExpanded={areControlsShown} />}
         {areControlsShown && (
           <ControlPanel
             performance={performance}
@@ -79,14 +65,4 @@ const createStyles = (colors) =>
   StyleSheet.create({
     area: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
     bar: { flexShrink: 1, backgroundColor: colors.cardBackground },
-    notice: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.sm,
-      borderTopColor: colors.dividerColor,
-      borderTopWidth: SIZE.hairline,
-      paddingHorizontal: SPACE.md,
-      paddingVertical: SPACE.sm,
-    },
-    noticeText: { flex: 1 },
   });

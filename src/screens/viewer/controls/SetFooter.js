@@ -12,12 +12,13 @@ import { FOOTER_HEIGHT, useIsNarrowWindow } from '../useViewerFrame';
 
 function FooterButton({ label, hint, style, ...pressableProps }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowWindow();
   return (
     <PressableArea
       aria-label={label}
       accessibilityHint={hint}
       focusable={false}
-      style={[styles.button, style]}
+      style={[styles.button, style, isNarrow && styles.narrowButton]}
       {...pressableProps}
     />
   );
@@ -79,7 +80,7 @@ const NextSongButton = memo(function NextSongButton({ title, musicKey, isReturn,
           {title ? caption : 'End of set'}
         </ThemedText>
       )}
-      <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+      <ThemedText variant={isNarrow ? 'label' : 'rowTitle'} numberOfLines={1} style={styles.title}>
         {title}
       </ThemedText>
       {musicKey && <KeyBadge musicKey={musicKey} />}
@@ -139,6 +140,12 @@ const createStyles = (colors) =>
       alignItems: 'center',
       gap: SPACE.sm + SPACE.xs,
       paddingHorizontal: SPACE.md,
+    },
+    narrowButton: {
+      minWidth: SIZE.touchTarget,
+      gap: 6,
+      paddingLeft: SPACE.sm,
+      paddingRight: SPACE.sm,
     },
     previous: { flex: 1 },
     list: { justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.xs },

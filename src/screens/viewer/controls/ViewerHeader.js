@@ -10,7 +10,7 @@ import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatKey } from '../../../lib/chords/keys';
-import { HEADER_HEIGHT } from '../useViewerFrame';
+import { HEADER_HEIGHT, useIsNarrowWindow } from '../useViewerFrame';
 
 // The header has a fixed height, which two lines of larger text would overflow.
 const MAX_FONT_SCALE = 1.3;
@@ -89,6 +89,7 @@ export const ViewerHeader = memo(function ViewerHeader({
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
   const positionProps = { setName, positionText };
   const divider = <View style={styles.divider} />;
 
@@ -99,7 +100,7 @@ export const ViewerHeader = memo(function ViewerHeader({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View testID="viewer-header" style={styles.row}>
+      <View testID="viewer-header" style={[styles.row, isNarrow && styles.narrowRow]}>
         <HeaderIconButton
           icon="chevron-back"
           label="Back"
@@ -113,7 +114,7 @@ export const ViewerHeader = memo(function ViewerHeader({
           onPress={actions.toggleControls}
           style={styles.titles}
         >
-          <HeaderText variant="rowTitle">{title}</HeaderText>
+          <HeaderText variant={isNarrow ? 'label' : 'rowTitle'}>{title}</HeaderText>
           {!isWide && Boolean(positionText) && <Position variant="detail" {...positionProps} />}
           {isWide && Boolean(notice) && (
             <HeaderText variant="detail" color="warningColor">
@@ -124,7 +125,12 @@ export const ViewerHeader = memo(function ViewerHeader({
         <KeyButton musicKey={musicKey} hasCaption={isWide} onPress={actions.openKey} />
         {isWide && divider}
         {isWide && tempoBpm !== null && <Tempo tempoBpm={tempoBpm} />}
-        <HeaderMetronome tempoBpm={tempoBpm} timeSig={timeSig} isCompact={!isWide} />
+        <HeaderMetronome
+          tempoBpm={tempoBpm}
+          timeSig={timeSig}
+          isCompact={!isWide}
+          isStacked={isNarrow}
+        />
         {isWide && (
           <>
             {divider}
@@ -165,6 +171,7 @@ const createStyles = (colors) =>
       paddingLeft: SPACE.xs,
       paddingRight: SPACE.sm,
     },
+    narrowRow: { gap: SPACE.xs, paddingLeft: 0, paddingRight: SPACE.xs },
     titles: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', marginLeft: -SPACE.xs },
     field: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: SPACE.sm },
     tempo: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs, marginRight: SPACE.xs },

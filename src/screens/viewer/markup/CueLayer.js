@@ -9,8 +9,7 @@ import { findCueAt } from '../../../lib/annotations/hitTesting';
 import { clamp } from '../../../lib/numbers';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 import { PageHint } from './PageHint';
-import { PointerSurface, TAP_MAX_DISTANCE } from './PointerSurface';
-import { ScreenScaleLayer } from './ScreenScaleLayer';
+import { PointerSurface } from './PointerSurface';
 
 // In screen points: how far beside a cue a touch still takes it.
 const TOUCH_RADIUS = 18;
@@ -97,28 +96,19 @@ export function CueLayer({ markup, composedPage, view, pageColors, simultaneousG
   }
 
   return (
-    <>
-      <PointerSurface
-        view={view}
-        simultaneousGestures={simultaneousGestures}
-        minDistance={TAP_MAX_DISTANCE}
-        onDragStart={handleDragStart}
-        onDragMove={handleDragMove}
-        onDragEnd={handleDragEnd}
-        onTap={handleTap}
-      />
-      <ScreenScaleLayer view={view}>
-        {!hasCue && <PageHint text="Tap where the cue goes" />}
-        {draggedPlacement && (
-          <DraggedCue
-            placement={draggedPlacement}
-            drag={drag}
-            view={view}
-            pageColors={pageColors}
-          />
-        )}
-      </ScreenScaleLayer>
-    </>
+    <PointerSurface
+      view={view}
+      simultaneousGestures={simultaneousGestures}
+      onDragStart={handleDragStart}
+      onDragMove={handleDragMove}
+      onDragEnd={handleDragEnd}
+      onTap={handleTap}
+    >
+      {!hasCue && <PageHint text="Tap where the cue goes" />}
+      {draggedPlacement && (
+        <DraggedCue placement={draggedPlacement} drag={drag} view={view} pageColors={pageColors} />
+      )}
+    </PointerSurface>
   );
 }
 

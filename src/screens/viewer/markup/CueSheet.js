@@ -6,9 +6,10 @@ import { LabeledField } from '../../../components/controls/LabeledField';
 import { PressableArea } from '../../../components/controls/PressableArea';
 import { ShapeCanvas } from '../../../components/pages/ShapeCanvas';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
-import { RADIUS, SPACE } from '../../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { useColors, useStyles } from '../../../contexts/ThemeContext';
+import { useIsShortLayout } from '../../../hooks/useIsShortLayout';
 import {
   createCueSymbolShapes,
   CUE_SYMBOLS,
@@ -23,6 +24,7 @@ const MAX_SYMBOL_SIDE = 31;
 function SymbolButton({ symbol, isSelected, onPress }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const isShort = useIsShortLayout();
   const color = isSelected ? 'onAccentColor' : 'primaryTextColor';
   const { width, height } = measureCueSymbol(symbol);
   const size = Math.min(SYMBOL_EM, MAX_SYMBOL_SIDE / Math.max(width, height));
@@ -32,7 +34,11 @@ function SymbolButton({ symbol, isSelected, onPress }) {
       aria-label={symbol.label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.symbol, isSelected && styles.selectedSymbol]}
+      style={[
+        styles.symbol,
+        isShort && styles.shortLayoutSymbol,
+        isSelected && styles.selectedSymbol,
+      ]}
     >
       <ShapeCanvas
         shapes={createCueSymbolShapes(symbol, { x: 0, y: 0, size, color })}
@@ -160,6 +166,8 @@ const createStyles = (colors) =>
       backgroundColor: colors.raisedBackground,
       borderRadius: RADIUS.control,
     },
+    // Twelve in a row leave room for the buttons on a phone in landscape.
+    shortLayoutSymbol: { flexBasis: '7.5%', minWidth: SIZE.touchTarget },
     selectedSymbol: { backgroundColor: colors.accentBackground },
     buttons: { flexDirection: 'row', gap: SPACE.sm },
     submitButton: { flex: 1 },

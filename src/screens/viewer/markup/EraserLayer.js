@@ -6,7 +6,6 @@ import { getTint } from '../../../constants/theme';
 import { findErasedAnnotations } from '../../../lib/annotations/hitTesting';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 import { PointerSurface } from './PointerSurface';
-import { ScreenScaleLayer } from './ScreenScaleLayer';
 
 // In screen points, so that zooming in makes the eraser more precise.
 const ERASER_RADIUS = 11;
@@ -55,21 +54,18 @@ export function EraserLayer({ markup, composedPage, view, pageColors, ...surface
   };
 
   return (
-    <>
-      <PointerSurface
-        {...surfaceProps}
-        view={view}
-        // Erasing takes effect at once, so the first finger of a pinch must not count as a sweep.
-        minDistance={ERASER_RADIUS / 2}
-        onDragStart={handleDragStart}
-        onDragMove={handleDragMove}
-        onDragEnd={handleDragEnd}
-        onTap={handleTap}
-      />
-      <ScreenScaleLayer view={view}>
-        <Animated.View style={[styles.cursor, cursorColors, cursorStyle]} />
-      </ScreenScaleLayer>
-    </>
+    <PointerSurface
+      {...surfaceProps}
+      view={view}
+      // Erasing takes effect at once, so the first finger of a pinch must not count as a sweep.
+      minDistance={ERASER_RADIUS / 2}
+      onDragStart={handleDragStart}
+      onDragMove={handleDragMove}
+      onDragEnd={handleDragEnd}
+      onTap={handleTap}
+    >
+      <Animated.View style={[styles.cursor, cursorColors, cursorStyle]} />
+    </PointerSurface>
   );
 }
 

@@ -100,6 +100,7 @@ export function InkLayer({ markup, composedPage, view, pageColors, ...surfacePro
       <PointerSurface
         {...surfaceProps}
         view={view}
+        minDistance={0}
         onDragStart={handleDragStart}
         onDragMove={handleDragMove}
         onDragEnd={handleDragEnd}

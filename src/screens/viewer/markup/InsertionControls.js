@@ -68,6 +68,6 @@ export function InsertionControls({ markup }) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
-  stepper: { flexGrow: 1, flexBasis: 156 },
+  stepper: { flexGrow: 1, flexBasis: 150 },
   button: { flexGrow: 1 },
 });

@@ -53,7 +53,7 @@ export function InsertionNotesEditor({ markup }) {
             onChange={saveManuscript}
             onBack={markup.endTask}
             headerStart={
-              <ThemedText variant="rowTitle" numberOfLines={1}>
+              <ThemedText variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.2}>
                 Inserted stave
               </ThemedText>
             }

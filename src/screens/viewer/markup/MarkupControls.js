@@ -59,7 +59,7 @@ function InsertionPrompt({ markup }) {
       icon={`insert-${kind}`}
       iconColor="accentColor"
       title={`Tap where the ${kind} goes`}
-      detail="It snaps between systems. Drag to put it anywhere."
+      detail="Or drag to put it anywhere."
       actionLabel="Cancel"
       onAction={markup.endTask}
     />

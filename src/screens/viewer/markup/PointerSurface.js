@@ -8,7 +8,7 @@ import { clamp } from '../../../lib/numbers';
 import { mapViewToComposed } from '../../../lib/pages/viewPositions';
 import { ScreenScaleLayer } from './ScreenScaleLayer';
 
-export const TAP_MAX_DISTANCE = 8;
+const TAP_MAX_DISTANCE = 8;
 const TAP_MAX_DURATION_MS = 2000;
 
 function readPointer(event, view) {
@@ -28,17 +28,18 @@ function readPointer(event, view) {
  * The handlers are worklets, and their pointers are `{ x, y, pressure }` in composed page units. A
  * drag calls `onDragStart(pointer)`, `onDragMove(pointer)`, and then `onDragEnd(isCompleted)`, where
  * `isCompleted` is false if a second finger interrupted it. A touch that ends without moving
- * `minDistance` points calls `onTap(pointer)`.
+ * `minDistance` points calls `onTap(pointer)`. `children` lie over it, laid out in screen points.
  */
 export function PointerSurface({
   view,
   simultaneousGestures,
   isStylusOnly = false,
-  minDistance = 0,
+  minDistance = TAP_MAX_DISTANCE,
   onDragStart,
   onDragMove,
   onDragEnd,
   onTap,
+  children,
 }) {
   const startPointer = useSharedValue(null);
   const isMultiTouch = useSharedValue(false);
@@ -87,6 +88,7 @@ export function PointerSurface({
       <GestureDetector gesture={Gesture.Race(pan, tap)}>
         <View testID="markup-surface" collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
+      {children}
     </ScreenScaleLayer>
   );
 }

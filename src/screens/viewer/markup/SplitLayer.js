@@ -12,8 +12,7 @@ import { snapToGap } from '../../../lib/pages/splitLines';
 import { mapComposedToView } from '../../../lib/pages/viewPositions';
 import { DRAG_SNAP_DISTANCE, DraggedSplitLine } from './DraggedSplitLine';
 import { PageHint } from './PageHint';
-import { PointerSurface, TAP_MAX_DISTANCE } from './PointerSurface';
-import { ScreenScaleLayer } from './ScreenScaleLayer';
+import { PointerSurface } from './PointerSurface';
 import { useSplitLines } from './useSplitLines';
 
 // In page units: half of a tall system, so a tap on the music still lands in a gap.
@@ -84,30 +83,26 @@ export function SplitLayer({
   }
 
   return (
-    <>
-      <PointerSurface
-        view={view}
-        simultaneousGestures={simultaneousGestures}
-        minDistance={TAP_MAX_DISTANCE}
-        onDragStart={handleDragMove}
-        onDragMove={handleDragMove}
-        onDragEnd={handleDragEnd}
-        onTap={handleTap}
-      />
-      <ScreenScaleLayer view={view}>
-        {visibleLines.map((y, index) => (
-          <GapMarker
-            key={y}
-            top={mapComposedToView(view, { x: 0, y }).y}
-            label={`Insert at gap ${index + 1} of ${visibleLines.length}`}
-            color={pageColors.accent}
-            onPress={() => insertAt(y)}
-          />
-        ))}
-        <DraggedSplitLine lineY={lineY} view={view} color={pageColors.accent} />
-        {isLoading && <PageHint isBusy text="Finding the gaps…" />}
-      </ScreenScaleLayer>
-    </>
+    <PointerSurface
+      view={view}
+      simultaneousGestures={simultaneousGestures}
+      onDragStart={handleDragMove}
+      onDragMove={handleDragMove}
+      onDragEnd={handleDragEnd}
+      onTap={handleTap}
+    >
+      {visibleLines.map((y, index) => (
+        <GapMarker
+          key={y}
+          top={mapComposedToView(view, { x: 0, y }).y}
+          label={`Insert at gap ${index + 1} of ${visibleLines.length}`}
+          color={pageColors.accent}
+          onPress={() => insertAt(y)}
+        />
+      ))}
+      <DraggedSplitLine lineY={lineY} view={view} color={pageColors.accent} />
+      {isLoading && <PageHint isBusy text="Finding the gaps…" />}
+    </PointerSurface>
   );
 }
 

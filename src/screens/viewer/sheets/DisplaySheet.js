@@ -41,6 +41,13 @@ const FIT_OPTIONS = [
   { value: 'width', label: 'Width', accessibilityLabel: 'Fit width' },
 ];
 
+function describeViewMode(viewMode, viewport) {
+  if (viewMode === 'half' && requiresFitWidth(viewport)) {
+    return 'Half-page turns start when the screen is upright.';
+  }
+  return VIEW_MODES.find((mode) => mode.value === viewMode).detail;
+}
+
 function ViewModePicker({ value, onChange }) {
   const styles = useStyles(createStyles);
   return (
@@ -81,7 +88,7 @@ export function DisplaySheet({ viewport, onClose }) {
     <BottomSheet title="Display" onClose={onClose}>
       <ViewModePicker value={viewMode} onChange={createSetter('viewMode')} />
       <ThemedText variant="detail" color="secondaryTextColor" accessibilityLiveRegion="polite">
-        {VIEW_MODES.find((mode) => mode.value === viewMode).detail}
+        {describeViewMode(viewMode, viewport)}
       </ThemedText>
       <RowGroup isRaised>
         {MODES_WITH_FIT.includes(viewMode) && !requiresFitWidth(viewport) && (

@@ -45,7 +45,10 @@ export function KeyAndPartsSheet({ song, onChange, onClose }) {
 
   return (
     <BottomSheet title={hasParts ? 'Key and parts' : 'Key and size'} onClose={onClose}>
-      <RowGroup isRaised title={item ? 'This song, in this set only' : 'This song'}>
+      <RowGroup
+        isRaised
+        title={item && getSourceKey(score) ? 'This song, in this set only' : 'This song'}
+      >
         <ListRow label="Transpose">
           <TransposeControl
             sourceKey={getSourceKey(score)}
