@@ -37,17 +37,8 @@ async function readSetlist(file) {
 }
 
 async function readZipFile(file, options) {
-  const { unzipSync } = await import('fflate');
-  const entryNames = [];
-  const listWithoutExtracting = ({ name }) => {
-    entryNames.push(name);
-    return false;
-  };
-  try {
-    unzipSync(file.bytes, { filter: listWithoutExtracting });
-  } catch (cause) {
-    throw new ImportError('damaged', 'ZIP directory is invalid', { cause });
-  }
+  const { listZipEntryNames } = await import('./zipEntries');
+  const entryNames = listZipEntryNames(file.bytes);
   if (entryNames.includes('gigpack.json')) return { kind: 'archive' };
   if (!entryNames.includes(SONGBOOK_PRO_ENTRY_NAME)) return readMusicXmlFile(file, options);
   const { readSongbookPro } = await import('./readSongbookPro');

@@ -1,12 +1,12 @@
-import { unzipSync } from 'fflate';
 import * as v from 'valibot';
 
-import { MAX_SETLIST_NAME_LENGTH, MAX_XML_BYTES } from '../../constants/limits';
+import { MAX_SETLIST_NAME_LENGTH } from '../../constants/limits';
 import { decodeText } from '../text/decodeText';
 import { getTitleFromFileName } from '../text/fileNames';
 import { parseTempoBpm, normalizeTitle } from './draftFields';
-import { assertByteLimit, ImportError } from './ImportError';
+import { ImportError } from './ImportError';
 import { readTextChart } from './textChart/readTextChart';
+import { extractZipEntry } from './zipEntries';
 
 const KEY_WARNING = 'Key changes and capos set in SongbookPro were left out.';
 
@@ -25,16 +25,11 @@ const LibrarySchema = v.object({
 });
 
 function readLibrary(bytes, entryName) {
-  function isLibraryEntry({ name, originalSize }) {
-    if (name === entryName) assertByteLimit(originalSize, MAX_XML_BYTES);
-    return name === entryName;
-  }
+  const text = decodeText(extractZipEntry(bytes, entryName));
   try {
-    const text = decodeText(unzipSync(bytes, { filter: isLibraryEntry })[entryName]);
     // A version line precedes the JSON.
     return v.parse(LibrarySchema, JSON.parse(text.slice(text.indexOf('{'))));
   } catch (cause) {
-    if (cause instanceof ImportError) throw cause;
     throw new ImportError('damaged', `${entryName} is not a SongbookPro library`, { cause });
   }
 }

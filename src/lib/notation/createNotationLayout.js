@@ -94,8 +94,8 @@ export function createNotationLayout(notation, options = {}) {
   const staffSpace = getStaffSpace(view) * (options.textScale ?? 1);
   const smallestSystem = { top: 0, bottom: getMinSystemSpaces(view.rows.length) * staffSpace };
   const pages = [];
-  const waitingBars = new Map();
-  let waitingSystems = [];
+  const pendingBars = new Map();
+  let pendingSystems = [];
   let nextMeasureIndex = 0;
   let isComplete = false;
 
@@ -108,9 +108,9 @@ export function createNotationLayout(notation, options = {}) {
   const getHeading = () => (pages.length === 0 ? firstHeading : { shapes: [], bottom: TOP_MARGIN });
 
   function getBar(measureIndex) {
-    if (!waitingBars.has(measureIndex))
-      waitingBars.set(measureIndex, buildMeasure(view, measureIndex));
-    return waitingBars.get(measureIndex);
+    if (!pendingBars.has(measureIndex))
+      pendingBars.set(measureIndex, buildMeasure(view, measureIndex));
+    return pendingBars.get(measureIndex);
   }
 
   /** Returns the gap, in staff spaces, at which `systems` would fill the current page. */
@@ -121,14 +121,14 @@ export function createNotationLayout(notation, options = {}) {
 
   function canFitSystem(system) {
     return (
-      waitingSystems.length === 0 || getFillingGap([...waitingSystems, system]) >= MIN_SYSTEM_GAP
+      pendingSystems.length === 0 || getFillingGap([...pendingSystems, system]) >= MIN_SYSTEM_GAP
     );
   }
 
   function finishPage(maxGap) {
-    const gap = Math.min(maxGap, getFillingGap(waitingSystems)) * staffSpace;
-    pages.push(composeNotationPage(view, getHeading(), waitingSystems, gap));
-    waitingSystems = [];
+    const gap = Math.min(maxGap, getFillingGap(pendingSystems)) * staffSpace;
+    pages.push(composeNotationPage(view, getHeading(), pendingSystems, gap));
+    pendingSystems = [];
   }
 
   function drawNextSystem() {
@@ -138,7 +138,7 @@ export function createNotationLayout(notation, options = {}) {
       nextMeasureIndex,
       (SYSTEM_WIDTH * STAFF_SPACE) / staffSpace,
     );
-    bars.forEach(({ measureIndex }) => waitingBars.delete(measureIndex));
+    bars.forEach(({ measureIndex }) => pendingBars.delete(measureIndex));
     nextMeasureIndex = bars.at(-1).measureIndex + bars.at(-1).mergedCount;
     const isFull = nextMeasureIndex < view.measureCount || bars.length >= view.measuresPerSystem;
     const justification = isFull ? 'always' : 'unlessSparse';
@@ -155,7 +155,7 @@ export function createNotationLayout(notation, options = {}) {
     if (nextMeasureIndex < view.measureCount) {
       const system = drawNextSystem();
       if (!canFitSystem(system)) finishPage(MAX_SYSTEM_GAP);
-      waitingSystems.push(system);
+      pendingSystems.push(system);
     }
     isComplete = nextMeasureIndex >= view.measureCount;
     if (isComplete) finishPage(LAST_PAGE_SYSTEM_GAP);

@@ -6,7 +6,6 @@ import { foldText } from '../../text/foldText';
 import { restoreLeadingArticle, normalizeTitle } from '../draftFields';
 
 const DELIMITERS = [',', ';', '\t'];
-// About 10,000 songs. Longer text is not the index of one book.
 const MAX_HEADER_ROW_INDEX = 20;
 const MIN_ENTRY_FRACTION = 0.5;
 
@@ -31,6 +30,8 @@ const AMBIGUOUS_COLUMNS = [
 
 // "12", "12.0", "p. 12" or "12-13".
 const PAGE_PATTERN = /^(?:pp?\.? ?)?\+?(\d{1,5})(?:[.,]0+)?(?: ?[-–] ?(\d{1,5}))?$/i;
+const GROUPED_NUMBER_PATTERN = /^[1-9]\d?[,.' ]\d{3}$/;
+const EXPONENT_NUMBER_PATTERN = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 // A title can start with # ("#9 Dream").
 const COMMENT_PATTERN = /^(?:#(?!\d)|```)/;
 const TOTAL_ROW_PATTERN = /^(?:grand )?totals?:?$/i;
@@ -47,9 +48,18 @@ function findHeaderColumns(row) {
   return columns.title !== -1 && columns.firstPage !== -1 ? columns : null;
 }
 
+/** Undoes a spreadsheet's number format: "1,014" and "1.014E+03" are "1014". */
+function removeNumberFormat(text) {
+  if (GROUPED_NUMBER_PATTERN.test(text)) return text.replace(/\D/, '');
+  const [, units, decimals = '', exponent] = EXPONENT_NUMBER_PATTERN.exec(text) ?? [];
+  // "1.01E+03" has lost its last digit, so it stays unreadable.
+  const isExact = Number(exponent) <= decimals.length;
+  return isExact ? String(Number(`${units}.${decimals}e${exponent}`)) : text;
+}
+
 function readEntry(row, columns) {
   // NFKC turns full-width digits and letters into ASCII.
-  const getValue = (field) => (row[columns[field]] ?? '').normalize('NFKC');
+  const getValue = (field) => removeNumberFormat((row[columns[field]] ?? '').normalize('NFKC'));
   const [, firstPage, rangeEnd] = PAGE_PATTERN.exec(getValue('firstPage')) ?? [];
   const fullTitle = normalizeTitle(row[columns.title] ?? '');
   if (!firstPage || !fullTitle) return null;
@@ -116,12 +126,14 @@ function listReadings(text, delimiter, columnOrders) {
 
 // The wrong column order yields entries too, but their titles are page numbers.
 function countNamedEntries({ entries }) {
-  return entries.filter(({ title }) => !PAGE_PATTERN.test(title)).length;
+  return entries.filter(({ title }) => !PAGE_PATTERN.test(removeNumberFormat(title))).length;
 }
 
 // A song with no last page runs up to the next song in the book, whatever the order of the rows.
 function fillLastPages(entries) {
-  const firstPages = [...new Set(entries.map(({ firstPage }) => firstPage))].sort((a, b) => a - b);
+  const firstPages = [...new Set(entries.map(({ firstPage }) => firstPage))].sort(
+    (first, second) => first - second,
+  );
   const nextFirstPages = new Map(firstPages.map((page, index) => [page, firstPages[index + 1]]));
   return entries.map((entry) => ({
     ...entry,

@@ -27,7 +27,7 @@ function convertQuality(quality) {
   );
 }
 
-function spellChord(chord) {
+function convertUncachedChord(chord) {
   const match = CHORD_PATTERN.exec(chord);
   if (!match) return '';
   const [, root, customQuality, standardQuality, bass = ''] = match;
@@ -47,7 +47,7 @@ function spellChord(chord) {
 export function convertIrealChord(chord) {
   if (!symbolCache.has(chord)) {
     if (symbolCache.size >= MAX_CACHED_SYMBOL_COUNT) symbolCache.clear();
-    symbolCache.set(chord, spellChord(chord));
+    symbolCache.set(chord, convertUncachedChord(chord));
   }
   return symbolCache.get(chord);
 }

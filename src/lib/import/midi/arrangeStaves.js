@@ -7,8 +7,8 @@ import { groupByMeasure } from './measureGrid';
 const MIDDLE_C = 60;
 // Candidates for the lowest note of the right hand, nearest to middle C first.
 const SPLIT_NOTE_NUMBERS = [60, 59, 61, 58, 62, 57, 63, 64];
-// Semitones from the middle line to about the fourth ledger line, and to about the second.
-const CLEF_CHANGE_DISTANCE = 20;
+// Semitones from the middle line to the third ledger line, and to about the second.
+const CLEF_CHANGE_DISTANCE = 17;
 const CLEF_RETURN_DISTANCE = 14;
 // Drummers and guitarists read one clef.
 const FIXED_CLEFS = ['percussion', 'treble8vb'];

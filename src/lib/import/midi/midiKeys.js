@@ -1,6 +1,6 @@
 import { MAX_KEY_FIFTHS } from '../../chords/keys';
-import { getModulo, transposeNote } from '../../chords/notes';
-import { getMidiNumber, MAJOR_SCALE_SEMITONES } from '../../notation/pitches';
+import { getModulo } from '../../chords/notes';
+import { MAJOR_SCALE_SEMITONES } from '../../notation/pitches';
 import { sumValues } from '../../numbers';
 
 // How often each semitone above the tonic occurs in tonal music (Temperley's profiles).
@@ -63,14 +63,4 @@ export function listKeys(keySignatureEvents, notes) {
   const openingCounts = countPitchClasses(notes.filter(({ start }) => start < openingEnd));
   const modes = [false, true].map((isMinor) => ({ ...openingKey, isMinor }));
   return [findBestKey(openingCounts, modes), ...laterKeys];
-}
-
-/**
- * Spells a MIDI note in a key. C major writes E♭, B♭, F♯, C♯ and G♯, and A minor has D♯ for E♭.
- *
- * @example spellNote(70, { keyFifths: 5, isMinor: false }) // 'A#4'
- */
-export function spellNote(noteNumber, { keyFifths, isMinor }) {
-  const name = transposeNote('C', noteNumber % 12, keyFifths - (isMinor ? 2 : 3));
-  return `${name}${(noteNumber - getMidiNumber(`${name}0`)) / 12}`;
 }

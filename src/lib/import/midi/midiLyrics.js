@@ -24,8 +24,8 @@ export function readSyllables(events) {
     .filter(({ text }) => text !== '');
 }
 
-/** Returns the source that sings a track's syllables: its own, or the one with their rhythm. */
-function findSinger(sources, syllables) {
+/** Returns the source of a track's syllables: its own, or the one with their rhythm. */
+function findLyricSource(sources, syllables) {
   const ownSources = sources.filter(({ trackIndex }) => trackIndex === syllables[0].trackIndex);
   if (ownSources.length === 1) return ownSources[0];
   const getSlotIndex = (tick) => Math.round(tick / LYRIC_TOLERANCE_TICKS);
@@ -49,7 +49,7 @@ export function assignSyllables(sources, syllables) {
   return new Map(
     [...syllablesByTrack.values()]
       .slice(0, sources.length)
-      .map((trackSyllables) => [findSinger(sources, trackSyllables), trackSyllables]),
+      .map((trackSyllables) => [findLyricSource(sources, trackSyllables), trackSyllables]),
   );
 }
 

@@ -5,15 +5,17 @@ import { assignVoices } from './assignVoices';
 import { getDrumHead, isKeyboardProgram } from './generalMidi';
 import { groupHands } from './groupHands';
 import { createCellFinder, createMeasureGrid, findMeasureIndex } from './measureGrid';
-import { listKeys, spellNote } from './midiKeys';
+import { listKeys } from './midiKeys';
 import { assertMidiLimits } from './midiLimits';
 import { assignSyllables, attachSyllables } from './midiLyrics';
 import { listPartNames } from './midiText';
 import { notateVoice, sliceChords } from './notateVoice';
 import { isFreelyPlayed, quantizeNotes } from './quantizeNotes';
+import { spellChord } from './spellChord';
 
 // Quantising moves a note's end by less than this.
 const END_MARGIN_TICKS = 2 * TICKS_PER_QUARTER;
+const MAX_LOOKAHEAD_COUNT = 16;
 
 /** Returns the file's bars, each with the `key` that is in force at its start. */
 function createMeasures(sources, { meta, endTick }) {
@@ -40,13 +42,25 @@ function createDrumHeads({ noteNumbers }) {
   return [...new Map(heads.map((head) => [`${head.pitch} ${head.shape}`, head])).values()];
 }
 
-function createPitchedHeads(measures, { start, noteNumbers }, isTied) {
-  // A tied note keeps the spelling of its onset through a key change.
-  const { key } = measures[findMeasureIndex(measures, start)];
-  return noteNumbers.map((noteNumber) => ({
-    pitch: spellNote(noteNumber, key),
-    ...(isTied && { tie: true }),
-  }));
+/** Returns a Map from each chord to its pitches. A held chord keeps the key of its onset. */
+function spellVoices(voices, measures) {
+  const pitchesByChord = new Map();
+  for (const chords of voices) {
+    chords.forEach((chord, index) => {
+      const { key } = measures[findMeasureIndex(measures, chord.start)];
+      // A repeated note is spelled by where its last repetition leads.
+      const nextChord = chords
+        .slice(index + 1, index + MAX_LOOKAHEAD_COUNT)
+        .find(({ noteNumbers }) => !noteNumbers.includes(chord.noteNumbers.at(-1)));
+      const nextNoteNumbers = nextChord?.noteNumbers ?? [];
+      pitchesByChord.set(chord, spellChord(chord.noteNumbers, nextNoteNumbers, key));
+    });
+  }
+  return pitchesByChord;
+}
+
+function createPitchedHeads(pitches, isTied) {
+  return pitches.map((pitch) => (isTied ? { pitch, tie: true } : { pitch }));
 }
 
 /** Returns the notation model's Staff in each bar, for one of a source's staves. */
@@ -60,6 +74,8 @@ async function notateStaff({ clef, notes }, syllables, context) {
     voices.flat().sort((a, b) => a.start - b.start),
     syllables,
   );
+  await yieldWhenDue();
+  const pitchesByChord = spellVoices(isDrums ? [] : voices, measures);
   await yieldWhenDue();
   const voiceSlices = voices.map((chords) => sliceChords(measures, chords));
   const measureVoices = measures.map((_, measureIndex) =>
@@ -79,9 +95,12 @@ async function notateStaff({ clef, notes }, syllables, context) {
         notateVoice(slices, {
           duration: end - start,
           timeSig,
+          stem: isDrums ? 'up' : undefined,
           showsRests: voiceIndex === 0,
           createHeads: (chord, isTied) =>
-            isDrums ? createDrumHeads(chord) : createPitchedHeads(measures, chord, isTied),
+            isDrums
+              ? createDrumHeads(chord)
+              : createPitchedHeads(pitchesByChord.get(chord), isTied),
           getLyric: (chord) => lyrics.get(chord),
         }),
       ),

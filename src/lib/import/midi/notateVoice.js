@@ -50,7 +50,7 @@ function listRegions(spans, duration) {
   return fillGaps(triplets, duration);
 }
 
-function notateSpan(span, region, { timeSig, createHeads, getLyric }) {
+function notateSpan(span, region, { timeSig, stem, createHeads, getLyric }) {
   const start = Math.max(span.start, region.start);
   const end = Math.min(span.end, region.end);
   const scale = region.isTriplet ? TRIPLET_SCALE : 1;
@@ -66,6 +66,7 @@ function notateSpan(span, region, { timeSig, createHeads, getLyric }) {
     const lyric = span.isStruck && tick === span.start && getLyric(span.chord);
     tick += getNoteTicks(value) / scale;
     if (span.chord) note.heads = createHeads(span.chord, tick < span.end || span.isTied);
+    if (span.chord && stem) note.stem = stem;
     if (lyric) note.lyrics = [lyric];
     return note;
   });
@@ -75,7 +76,7 @@ function notateSpan(span, region, { timeSig, createHeads, getLyric }) {
  * Returns the notation model's notes for one voice of one bar, from its entry in `sliceChords`.
  * Without `showsRests`, only the rests inside a triplet are written.
  *
- * @param options `{ duration, timeSig, showsRests, createHeads(chord, isTied), getLyric(chord) }`
+ * @param options `{ duration, timeSig, stem?, showsRests, createHeads(chord, isTied), getLyric(chord) }`
  */
 export function notateVoice(slices, options) {
   const spans = fillGaps(slices, options.duration);

@@ -140,11 +140,11 @@ export function finishVoices(state, meterTicks) {
 
   const allItems = [...state.voices.values()].flat();
   return voicesByStaff.map((voices, staffIndex) => {
-    const hasVisitingNotes =
+    const hasCrossStaffNotes =
       voices.length === 0 &&
       allItems.some((item) => item.staffIndex === staffIndex && item.note.heads);
     // An empty staff would show a whole-bar rest on top of another staff's notes.
-    if (hasVisitingNotes) return [[createSpacerItem({ tick: 0 }).note]];
+    if (hasCrossStaffNotes) return [[createSpacerItem({ tick: 0 }).note]];
     const isPlainRest = ([{ isMeasureRest, symbols, graceNotes }]) =>
       isMeasureRest && !symbols && !graceNotes;
     return voices.every(isPlainRest) ? [] : voices;

@@ -47,12 +47,18 @@ function addWords(direction, elements, { tick, staff }, state) {
   const isBelow = readSide(direction, wordElements[0] ?? metronomeElement);
   const setsTempo = findChild(direction, 'sound')?.attributes.tempo && /^\p{Lu}/u.test(text);
   if (metronome) {
-    // The file brackets the mark with further words, which would be left empty here.
+    // The words may bracket the mark, or repeat it with a font's note, which is not kept.
     const tempoText = text
-      .replace(/\(\s*\)?$/, '')
+      .replace(/\(\s*\)?$|\(?\s*=.*$/, '')
       .replaceAll('\n', ' ')
       .trim();
-    state.measure.marks.push({ type: 'tempo', tick, text: tempoText, ...metronome });
+    // Its offset only moves it past the tempo's words, which it joins here.
+    state.measure.marks.push({
+      type: 'tempo',
+      tick: state.getTick(),
+      text: tempoText,
+      ...metronome,
+    });
   } else if (JUMP_PATTERN.test(text)) {
     state.measure.marks.push({ type: 'jump', tick: 0, text });
   } else if (!isBelow && (setsTempo || TEMPO_PATTERN.test(text))) {

@@ -10,7 +10,8 @@ import {
   omitUndefined,
 } from './elements';
 import { getTypeValue, inferValue } from './noteValues';
-import { readLyrics, readNotations } from './readNotations';
+import { readLyrics } from './readLyrics';
+import { readNoteNotations } from './readNoteNotations';
 
 const BREVE = 0.5;
 const MAX_DOT_COUNT = 4;
@@ -192,6 +193,6 @@ export function readNote(element, state) {
     if (note.isHidden) delete note.isHidden;
     if (note.isMeasureRest) delete note.isMeasureRest;
   }
-  readNotations(element, item, state);
+  readNoteNotations(element, item, state);
   readLyrics(element, note, state);
 }

@@ -1,3 +1,4 @@
+import { parseKey } from '../../chords/keys';
 import { isFieldName } from './chartFields';
 import { convertBodyLine, formatLyric, formatSection } from './convertBodyLine';
 import { convertGridLine } from './convertGridLine';
@@ -69,6 +70,21 @@ function convertComment(value) {
   return isLabel ? [formatSection(text)] : convertBodyLine(text, { usesInlineChords: true });
 }
 
+/** Returns the line that shows a change of key or time where it happens, or null for another tag. */
+function formatChange(song, { name, value }) {
+  const earlierTag = song.tags.findLast((tag) => tag.name === name);
+  if (!earlierTag || earlierTag.value === value || !song.lines.some(Boolean)) return null;
+  // The key is written as a chord, so that it is transposed with the song.
+  if (name === 'key' && parseKey(value)) return `> [*Key change to][${parseKey(value)}]`;
+  return name === 'time' && /^\d+\/\d+$/.test(value) ? `> [*Time change to ${value}]` : null;
+}
+
+function addTag(song, tag) {
+  const changeLine = formatChange(song, tag);
+  if (changeLine) song.lines.push(changeLine);
+  song.tags.push(tag);
+}
+
 function applyDirective(song, { name, value }, line) {
   const [, edge, environment] = ENVIRONMENT_PATTERN.exec(name) ?? [];
   if (edge === 'end') {
@@ -88,9 +104,9 @@ function applyDirective(song, { name, value }, line) {
     song.warnings.add('A key change in the middle of the song was left out.');
   } else if (name === 'meta') {
     const [metaName, ...words] = value.split(' ');
-    if (isFieldName(metaName)) song.tags.push({ name: metaName, value: words.join(' ') });
+    if (isFieldName(metaName)) addTag(song, { name: metaName, value: words.join(' ') });
   } else if (isFieldName(name)) {
-    song.tags.push({ name, value: removeMarkup(value) });
+    addTag(song, { name, value: removeMarkup(value) });
   } else {
     // Some writers put a label in braces: {Verse 1}.
     const section = readSectionLabel(line.trim().slice(1, -1));

@@ -11,8 +11,8 @@ import { isTitleDirective, readChordPro, readDirective } from './readChordPro';
 import { isUnderline, readHeader } from './readHeader';
 import { countChords, hasInlineChords, listWords, readSectionLabel, splitLines } from './textLines';
 
-// A songbook of several hundred songs fits.
 const MAX_LINE_LENGTH = 2_000;
+// A songbook of several hundred songs fits.
 const MAX_LINE_COUNT = 20_000;
 // A chart shows what it is within its first lines.
 const EXAMINED_LINE_COUNT = 300;

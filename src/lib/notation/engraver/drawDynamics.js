@@ -8,7 +8,7 @@ const HAIRPIN_OPENING = 5.5;
 // A hairpin's axis lies at half the height of the letter m.
 const HAIRPIN_AXIS_HEIGHT = 5;
 const MIN_HAIRPIN_LENGTH = 18;
-const ITEM_GAP = 5;
+const ITEM_GAP = 7;
 // Dynamics and hairpins nearer to each other than this share a baseline.
 const MAX_CHAIN_GAP = 60;
 
@@ -27,12 +27,17 @@ function createDynamicItem({ x, text, side }) {
 /** A hairpin stops short of the dynamics at its two ends. */
 function createHairpinItem(span, dynamics) {
   let [left, right] = [span.left, span.right - ITEM_GAP];
+  let isEndFixed = !span.endsHere;
   for (const dynamic of dynamics.filter(({ side }) => side === span.side)) {
     if (dynamic.right + ITEM_GAP < left || dynamic.left - ITEM_GAP > right) continue;
-    if (dynamic.left - left < right - dynamic.right) left = dynamic.right + ITEM_GAP;
-    else right = dynamic.left - ITEM_GAP;
+    if (dynamic.left - left < right - dynamic.right) {
+      left = dynamic.right + ITEM_GAP;
+    } else {
+      right = dynamic.left - ITEM_GAP;
+      isEndFixed = true;
+    }
   }
-  if (!span.endsHere) left = Math.min(left, right - MIN_HAIRPIN_LENGTH);
+  if (isEndFixed) left = Math.min(left, right - MIN_HAIRPIN_LENGTH);
   const ascent = HAIRPIN_AXIS_HEIGHT + HAIRPIN_OPENING;
   return {
     span,

@@ -5,8 +5,8 @@ import { GLYPHS } from './glyphs';
 import { STAFF_HEIGHT, STAFF_LINE_THICKNESS, STAFF_SPACE } from './metrics';
 import { wrapParagraphs } from './stackText';
 
-const THIN = 1.6;
-const THICK = 5;
+const THIN_WIDTH = 1.6;
+const THICK_WIDTH = 5;
 const LINE_GAP = 4;
 const DOT_WIDTH = 4;
 const BRACE_WIDTH = 12;
@@ -15,6 +15,10 @@ const PART_NAME_GAP = 22;
 const MAX_PART_NAME_WIDTH = 110;
 // Some files repeat the full name as the abbreviation, which would narrow every system.
 const MAX_ABBREVIATION_LENGTH = 10;
+
+// With more parts than this, a staff cannot be told by its position alone.
+const MAX_UNNAMED_PART_COUNT = 4;
+const MAX_SHORT_NAME_LENGTH = 12;
 
 // The strokes of each barline, from left to right.
 const BARLINE_STROKES = {
@@ -26,7 +30,7 @@ const BARLINE_STROKES = {
   dashed: ['dashed'],
   none: [],
 };
-const STROKE_WIDTHS = { thin: THIN, thick: THICK, dots: DOT_WIDTH, dashed: THIN };
+const STROKE_WIDTHS = { thin: THIN_WIDTH, thick: THICK_WIDTH, dots: DOT_WIDTH, dashed: THIN_WIDTH };
 
 /** Returns the width of a model barline, or of 'repeatStart'. */
 export function getBarlineWidth(barline = 'single') {
@@ -55,7 +59,8 @@ function splitAroundText(x, top, bottom, textBoxes) {
   const pieces = [];
   let y = top;
   for (const box of textBoxes) {
-    if (box.left > x + THICK || box.right < x || box.top < top || box.bottom > bottom) continue;
+    if (box.left > x + THICK_WIDTH || box.right < x || box.top < top || box.bottom > bottom)
+      continue;
     if (box.top > y) pieces.push([y, box.top]);
     y = Math.max(y, box.bottom);
   }
@@ -68,7 +73,7 @@ function drawStroke(drawing, stroke, x, { top, bottom, rowYs, textBoxes = [] }) 
       drawing.addGlyphs(GLYPHS.repeatDot, x, y);
     }
   } else if (stroke === 'dashed') {
-    for (let y = top + 2; y < bottom; y += STAFF_SPACE) drawing.addRect(x, y, THIN, 6);
+    for (let y = top + 2; y < bottom; y += STAFF_SPACE) drawing.addRect(x, y, THIN_WIDTH, 6);
   } else {
     const overshoot = STAFF_LINE_THICKNESS / 2;
     for (const [startY, endY] of splitAroundText(
@@ -96,7 +101,7 @@ function drawBarlines(drawing, bars, partGroups) {
     // A repeat that opens on a barline shares its thick stroke with it, or replaces a thin one.
     const isOnBarline = index > 0 && signatures.width === 0;
     if (measure.repeatStart) {
-      const repeatX = isOnBarline ? x - THICK : notesX - getBarlineWidth('repeatStart');
+      const repeatX = isOnBarline ? x - THICK_WIDTH : notesX - getBarlineWidth('repeatStart');
       drawBarline(drawing, 'repeatStart', repeatX, partGroups);
     }
     const nextBar = bars[index + 1];
@@ -121,16 +126,25 @@ function drawBrace(drawing, { top, bottom }) {
 }
 
 function drawBracket(drawing, { top, bottom }, x) {
-  drawing.addRect(x, top - 3, THICK, bottom - top + 6);
+  drawing.addRect(x, top - 3, THICK_WIDTH, bottom - top + 6);
   drawing.addGlyphs(GLYPHS.bracketTop, x, top - 2);
   drawing.addGlyphs(GLYPHS.bracketBottom, x, bottom + 2);
 }
 
-/** Full names open the score and abbreviations follow. A single part needs neither. */
+/** Returns a name's first word and its final number: 'Clarinet 2' for 'Clarinet in A 2'. */
+function shortenName(name) {
+  return name.split(' ')[0] + (/ (?:\d+|[IVX]+)$/.exec(name)?.[0] ?? '');
+}
+
+function getShortName(view, { name, abbreviation }) {
+  if (abbreviation?.length <= MAX_ABBREVIATION_LENGTH) return abbreviation;
+  if (view.parts.length <= MAX_UNNAMED_PART_COUNT) return '';
+  return name.length <= MAX_SHORT_NAME_LENGTH ? name : shortenName(name);
+}
+
+/** Full names open the score and short ones follow. A single part needs neither. */
 function layoutPartName(view, part, isFirstSystem) {
-  const abbreviation =
-    part.abbreviation?.length <= MAX_ABBREVIATION_LENGTH ? part.abbreviation : '';
-  const shownName = isFirstSystem ? part.name : abbreviation;
+  const shownName = isFirstSystem ? part.name : getShortName(view, part);
   const name = view.parts.length > 1 ? shownName : '';
   const lines = wrapParagraphs(name, 'regular', PART_NAME_SIZE, MAX_PART_NAME_WIDTH).slice(0, 3);
   const width = Math.max(0, ...lines.map((line) => measureText(line, 'regular', PART_NAME_SIZE)));
@@ -178,7 +192,7 @@ export function drawFrame({ view, bars, rowYs, staffWidth, textBoxes }, drawing)
   );
   for (const group of brackets) {
     if (group.key !== undefined && group.rowYs.length > 1)
-      drawBracket(drawing, group, -THICK - LINE_GAP);
+      drawBracket(drawing, group, -THICK_WIDTH - LINE_GAP);
   }
   for (const group of partGroups) {
     if (group.rowYs.length > 1) drawBrace(drawing, group);

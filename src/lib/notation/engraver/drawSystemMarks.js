@@ -8,6 +8,8 @@ import { getTickX } from './systemSpans';
 const MEASURE_NUMBER_SIZE = 13;
 const TEMPO_SIZE = 18;
 const METRONOME_NOTE_SIZE = 26;
+const METRONOME_DOT_GAP = 3;
+const METRONOME_DOT_WIDTH = 5;
 const REHEARSAL_SIZE = 19;
 const REHEARSAL_PADDING = 5;
 const SIGN_SIZE = 32;
@@ -48,17 +50,21 @@ function drawTempo({ text = '', beatValue = 4, beatDots = 0, bpm }, x, maxX, dra
     stackText(drawing, text, { x, maxX, side: UP, size: TEMPO_SIZE, font: 'bold' });
     return;
   }
-  const beat =
-    (METRONOME_GLYPHS[beatValue] ?? METRONOME_GLYPHS[4]) + GLYPHS.metronomeDot.repeat(beatDots);
+  const beat = METRONOME_GLYPHS[beatValue] ?? METRONOME_GLYPHS[4];
   const rate = `= ${bpm}`;
   const textWidth = text ? measureText(`${text}  `, 'bold', TEMPO_SIZE) : 0;
-  const beatWidth = measureGlyphs(beat, METRONOME_NOTE_SIZE).width + 5;
+  const noteWidth = measureGlyphs(beat, METRONOME_NOTE_SIZE).width + METRONOME_DOT_GAP;
+  const beatWidth = noteWidth + beatDots * METRONOME_DOT_WIDTH + 2;
   const width = textWidth + beatWidth + measureText(rate, 'regular', WORDS_SIZE);
   const left = Math.max(0, Math.min(x, maxX - width));
   const extent = { left, right: left + width, ascent: 0, descent: TEMPO_SIZE * TEXT_DESCENT + 2 };
   const baselineY = findBaseline(drawing, UP, extent);
   if (text) drawing.addText(text, left, baselineY, TEMPO_SIZE, 'bold');
   drawing.addGlyphs(beat, left + textWidth, baselineY - 3, METRONOME_NOTE_SIZE);
+  for (let index = 0; index < beatDots; index += 1) {
+    const dotX = left + textWidth + noteWidth + index * METRONOME_DOT_WIDTH;
+    drawing.addGlyphs(GLYPHS.metronomeDot, dotX, baselineY - 3, METRONOME_NOTE_SIZE);
+  }
   drawing.addText(rate, left + textWidth + beatWidth, baselineY, WORDS_SIZE, 'regular');
 }
 

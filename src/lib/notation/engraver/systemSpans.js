@@ -27,6 +27,14 @@ function findEntry(bar, { staffIndex, voiceIndex, tick, graceIndex }, rows) {
   );
 }
 
+/** A hairpin that ends on a downbeat stops at the barline, so that no stub of it opens a system. */
+function trimHairpin(span) {
+  const { type, start, end } = span;
+  const isHairpin = type === 'crescendo' || type === 'diminuendo';
+  if (!isHairpin || end.tick > 0 || end.measureIndex <= start.measureIndex) return span;
+  return { ...span, end: { ...end, measureIndex: end.measureIndex - 1, tick: Infinity } };
+}
+
 /**
  * Returns the part of each span that lies in a system: the model span with `rowIndex`, `left`,
  * `right`, `startsHere`, `endsHere`, and `startEntry` and `endEntry` where it is fixed to notes.
@@ -35,6 +43,7 @@ export function listSystemSpans(view, bars) {
   const [firstBar, lastBar] = [bars[0], bars.at(-1)];
   const endMeasureIndex = lastBar.measureIndex + lastBar.mergedCount;
   return view.spans
+    .map(trimHairpin)
     .filter(
       ({ start, end }) =>
         start.measureIndex < endMeasureIndex && end.measureIndex >= firstBar.measureIndex,

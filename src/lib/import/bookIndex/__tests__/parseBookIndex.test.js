@@ -33,6 +33,17 @@ test.each([
   ]);
 });
 
+test.each(['1.014E+03', '1,014e3', '1,014', '1.014', '1 014', '1\u202F014'])(
+  'reads the formatted page number %s',
+  (page) => {
+    expect(listRanges(`Avalon;${page};${page}`)).toEqual([['Avalon', 1014, 1014]]);
+  },
+);
+
+test('lists a row whose page number was rounded', () => {
+  expect(parseBookIndex('Avalon,3E+00\nElsa,1.01E+03').skippedTitles).toEqual(['Elsa']);
+});
+
 test('ends a song with no last page before the next song in the book', () => {
   expect(listRanges('Avalon,9\nIndiana,2\nWhispering,5')).toEqual([
     ['Avalon', 9, 9],

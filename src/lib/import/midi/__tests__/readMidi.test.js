@@ -9,6 +9,7 @@ import {
 } from './midiFixtures';
 
 const MELODY = createMelody([60, 62, 64, 65]);
+const SCALE_OF_C = [60, 62, 64, 65, 67, 69, 71, 72];
 
 function createText(type, text, start) {
   return createMetaEvent(type, { text }, start);
@@ -50,6 +51,12 @@ describe('containers', () => {
       '',
       'C5/1',
     ]);
+  });
+
+  test('progress is reported before each part', async () => {
+    const onProgress = jest.fn();
+    await readMidi({ fileName: 'a.mid', bytes: createMidiBytes([MELODY, MELODY]) }, { onProgress });
+    expect(onProgress.mock.calls.flat()).toEqual([0, 0.5]);
   });
 
   test('an RMID file is unwrapped', async () => {
@@ -130,6 +137,32 @@ describe('pitch', () => {
     ]);
   });
 
+  test.each([
+    ['falls', [69, 68, 67, 60], 'A4/4 Ab4/4 G4/4 C4/4'],
+    ['repeats and then falls', [68, 68, 67, 60], 'Ab4/4 Ab4/4 G4/4 C4/4'],
+    ['rises', [62, 63, 64, 60], 'D4/4 D#4/4 E4/4 C4/4'],
+  ])('a chromatic note that %s is spelled in that direction', async (_, noteNumbers, expected) => {
+    const draft = await readTracks([createMelody([...SCALE_OF_C, ...noteNumbers])]);
+    expect(formatStaff(draft).at(-1)).toBe(expected);
+  });
+
+  test.each([
+    [[65, 68, 72], 'F4+Ab4+C5/1'],
+    [[64, 68, 71], 'E4+G#4+B4/1'],
+    [[71, 75, 78], 'B4+D#5+F#5/1'],
+  ])('the chord %j is spelled in thirds', async (noteNumbers, expected) => {
+    const chord = noteNumbers.flatMap((noteNumber) => createNote(noteNumber, 8, 4));
+    const draft = await readTracks([[...createMelody(SCALE_OF_C), ...chord]]);
+    expect(formatStaff(draft).at(-1)).toBe(expected);
+  });
+
+  test("a minor key's leading note stays sharp when it falls", async () => {
+    const signature = createMetaEvent('keySignature', { key: 0, scale: 1 });
+    expect(formatStaff(await readTracks([[signature, ...createMelody([68, 67], 2)]]))).toEqual([
+      'G#4/2 G4/2',
+    ]);
+  });
+
   test('C flat keeps the octave of its letter', async () => {
     const signature = createMetaEvent('keySignature', { key: -6, scale: 0 });
     expect(formatStaff(await readTracks([[signature, ...createNote(71, 0, 4)]]))).toEqual([
@@ -146,6 +179,17 @@ describe('pitch', () => {
   test('a piano is split between a treble and a bass staff', async () => {
     const draft = await readTracks([[...createNote(43, 0, 4), ...createNote(72, 0, 4)]]);
     expect([formatStaff(draft, 0), formatStaff(draft, 1)]).toEqual([['C5/1'], ['G2/1']]);
+  });
+
+  test("a drum's stem points up", async () => {
+    const [staff] = (await readTracks([createNote(42, 0, 0.1, 9)])).notation.measures[0].staves;
+    expect(staff.voices[0][0].stem).toBe('up');
+  });
+
+  test('a left hand high above the bass staff changes to the treble clef', async () => {
+    const { measures } = (await readTracks([createNote(84, 0, 8), createMelody([48, 68], 4)]))
+      .notation;
+    expect(measures.map(({ staves }) => staves[1].clef)).toEqual(['bass', 'treble']);
   });
 
   test('a hi-hat is a cross on a percussion staff', async () => {

@@ -117,6 +117,11 @@ describe('notes', () => {
     ]);
   });
 
+  it('drops a typed hyphen from a syllable that gets a drawn one', async () => {
+    const lyric = '<lyric><syllabic>begin</syllabic><text>Glo -</text></lyric>';
+    expect((await readVoice(createNoteXml('C4', 12, lyric)))[0].lyrics[0].text).toBe('Glo');
+  });
+
   it('keeps named verses apart', async () => {
     const lyrics =
       '<lyric number="1"><syllabic>begin</syllabic><text>Glo</text></lyric><lyric number="chorus"><text>Sing</text></lyric>';
@@ -165,6 +170,25 @@ describe('measures', () => {
     };
     expect((await readParts([part, part])).measures[0].marks).toEqual([
       { type: 'rehearsal', tick: 0, text: 'A' },
+    ]);
+  });
+
+  const METRONOME_XML =
+    '<metronome><beat-unit>quarter</beat-unit><per-minute>96</per-minute></metronome>';
+
+  it.each([
+    [
+      'an offset',
+      createDirectionXml('<words>Andante</words>') +
+        createDirectionXml(METRONOME_XML).replace('</direction>', '<offset>30</offset>$&'),
+    ],
+    [
+      'words that repeat it',
+      createDirectionXml(`<words>Andante \uECA5 = 96</words>${METRONOME_XML}`),
+    ],
+  ])('makes one tempo mark of a metronome mark with %s', async (_, xml) => {
+    expect((await readMeasures([xml + WHOLE_NOTE_XML])).measures[0].marks).toMatchObject([
+      { tick: 0, text: 'Andante', bpm: '96' },
     ]);
   });
 

@@ -231,6 +231,17 @@ describe('ChordPro', () => {
     expect(readChart('{key: G}', '[G]la', '{key: A}', '[A]la').notes).toBe('Key: A');
   });
 
+  test.each([
+    ['{key: G}', '{key: A minor}', '> [*Key change to][Am]'],
+    ['{time: 4/4}', '{time: 3/4}', '> [*Time change to 3/4]'],
+  ])('shows the change from %s to %s where it happens', (first, second, expected) => {
+    expect(getSource(first, '[G]la', second, '[A]la')).toBe(`[G]la\n${expected}\n[A]la`);
+  });
+
+  test('does not show a repeated key as a change', () => {
+    expect(getSource('{key: G}', '[G]la', '{key: G}')).toBe('[G]la');
+  });
+
   test('keeps the chords of a comment transposable', () => {
     expect(getSource('{c: G C D}')).toBe('G C D');
   });

@@ -119,41 +119,16 @@ const NOTATION_READERS = {
 };
 
 /** Applies the `notations` of a note element to its item. */
-export function readNotations(noteElement, item, state) {
+export function readNoteNotations(noteElement, item, state) {
   const elements = listChildren(noteElement, 'notations')
     .filter(isPrinted)
     .flatMap(({ children }) => children)
     .flatMap((child) => (GROUP_NAMES.includes(child.name) ? child.children : [child]));
   for (const element of elements) {
     const symbols = getOwnValue(SYMBOLS_BY_ELEMENT, element.name);
-    const readNotation = getOwnValue(NOTATION_READERS, element.name);
+    const readElement = getOwnValue(NOTATION_READERS, element.name);
     if (symbols) addSymbols(item.note, symbols);
-    else if (readNotation) readNotation(element, item, state);
+    else if (readElement) readElement(element, item, state);
     else state.warnings.addOmission(element.name);
-  }
-}
-
-function getVerseIndex(name, state) {
-  if (/^\d{1,2}$/.test(name)) return Number(name) - 1;
-  // Named verses follow the numbered ones, in the order of their first use.
-  if (!state.verseNames.includes(name)) state.verseNames.push(name);
-  return 100 + state.verseNames.indexOf(name);
-}
-
-/** Adds the `lyric` children of a note element to its note. */
-export function readLyrics(noteElement, note, state) {
-  for (const element of listChildren(noteElement, 'lyric').filter(isPrinted)) {
-    const separator = findChild(element, 'elision') ? '‿' : ' ';
-    const syllables = listChildren(element, 'text').map(({ text }) => normalizeText(text));
-    const text = syllables.filter(Boolean).join(separator).replaceAll('\n', ' ');
-    if (!text) continue;
-    const lyric = { verseIndex: getVerseIndex(element.attributes.number ?? '1', state), text };
-    note.lyrics ??= [];
-    while (note.lyrics.some(({ verseIndex }) => verseIndex === lyric.verseIndex))
-      lyric.verseIndex += 1;
-    const syllabic = listChildren(element, 'syllabic').at(-1)?.text;
-    if (syllabic === 'begin' || syllabic === 'middle') lyric.hasHyphen = true;
-    else if (findChild(element, 'extend')) lyric.hasExtender = true;
-    note.lyrics.push(lyric);
   }
 }
