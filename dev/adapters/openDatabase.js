@@ -20,5 +20,7 @@ export async function openDatabase() {
   const { user_version: version } = await connection.getFirstAsync('PRAGMA user_version');
   const library = version === 0 && getInitialLibrary();
   if (library) await seedLibrary(await createDatabase(connection), library);
+  // End-to-end tests make its writes fail.
+  window.previewConnection = connection;
   return connection;
 }

@@ -13,7 +13,7 @@ import {
   captureConfirmation,
   captureSheet,
   closeSheet,
-  failDatabaseInserts,
+  failDatabaseWrites,
   getSheet,
   pressSheetRow,
 } from '../support/scenes';
@@ -159,7 +159,7 @@ async function visitMarkup(page, capture) {
   await capture('stave-notes');
   await pressButton(getSheet(page), 'Done');
 
-  await failDatabaseInserts(page);
+  await failDatabaseWrites(page);
   await drawCircle(page, await getPositionIn(surface, 0.3, 0.3), 10);
   await page.getByText('Your latest markings are not saved').waitFor();
   await capture('save-failure');

@@ -68,14 +68,10 @@ export function blockFileWrites(page) {
   });
 }
 
-/** Makes every later INSERT fail as on a full disk. The preview's SQLite runs in a worker. */
-export function failDatabaseInserts(page) {
+/** Makes every later database write fail as on a full disk. */
+export function failDatabaseWrites(page) {
   return page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function postUnlessInsert(message) {
-      if (/^\s*INSERT/.test(message.data?.source)) throw new Error('database or disk is full');
-      postMessage.call(this, message);
-    };
+    window.previewConnection.runAsync = () => Promise.reject(new Error('database or disk is full'));
   });
 }
 

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE } from '../../constants/theme';
-import { useStyles } from '../../contexts/ThemeContext';
 import { ThemedText } from '../theme/ThemedText';
-import { IconButton } from './IconButton';
+import { StepperFrame } from './StepperFrame';
 
 /** A number with buttons named "Decrease <label>" and "Increase <label>". */
 export function NumberStepper({
@@ -17,41 +15,29 @@ export function NumberStepper({
   focusable,
   style,
 }) {
-  const styles = useStyles(createStyles);
   return (
-    <View style={[styles.frame, style]}>
-      <IconButton
-        icon="remove"
-        iconSize={20}
-        focusable={focusable}
-        label={`Decrease ${label}`}
-        disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
-      />
+    <StepperFrame
+      minusProps={{
+        label: `Decrease ${label}`,
+        focusable,
+        disabled: value <= min,
+        onPress: () => onChange(Math.max(min, value - step)),
+      }}
+      plusProps={{
+        label: `Increase ${label}`,
+        focusable,
+        disabled: value >= max,
+        onPress: () => onChange(Math.min(max, value + step)),
+      }}
+      style={style}
+    >
       <ThemedText variant="rowTitle" isTabular aria-live="polite" style={styles.value}>
         {valueText}
       </ThemedText>
-      <IconButton
-        icon="add"
-        iconSize={20}
-        focusable={focusable}
-        label={`Increase ${label}`}
-        disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
-      />
-    </View>
+    </StepperFrame>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      backgroundColor: colors.screenBackground,
-      borderColor: colors.dividerColor,
-      borderRadius: RADIUS.control,
-      borderWidth: SIZE.hairline,
-    },
-    value: { flexGrow: 1, minWidth: 56, fontSize: 15, textAlign: 'center' },
-  });
+const styles = StyleSheet.create({
+  value: { flexGrow: 1, minWidth: 56, fontSize: 15, textAlign: 'center' },
+});

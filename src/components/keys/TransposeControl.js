@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE, SPACE } from '../../constants/theme';
-import { useStyles } from '../../contexts/ThemeContext';
+import { SIZE, SPACE } from '../../constants/theme';
 import {
   formatKey,
   getSemitonesBetweenKeys,
   isMinorKey,
+  stepSemitones,
   transposeKey,
 } from '../../lib/chords/keys';
-import { IconButton } from '../controls/IconButton';
 import { PressableArea } from '../controls/PressableArea';
+import { StepperFrame } from '../controls/StepperFrame';
 import { ThemedText } from '../theme/ThemedText';
 import { KeyPickerSheet } from './KeyPickerSheet';
 
-const OCTAVE_SEMITONES = 12;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function formatSemitones(semitones) {
   return semitones < 0 ? `−${-semitones}` : `+${semitones}`;
@@ -22,22 +22,23 @@ function formatSemitones(semitones) {
 
 function KeyChange({ sourceKey, targetKey, semitones }) {
   const isTransposed = semitones !== 0;
-  if (!sourceKey && !isTransposed)
+  if (!sourceKey && !isTransposed) {
     return (
-      <ThemedText variant="label" numberOfLines={1}>
+      <ThemedText variant="label" {...TEXT_PROPS}>
         Transpose
       </ThemedText>
     );
+  }
   return (
-    <ThemedText variant="rowTitle" isTabular numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <ThemedText variant="rowTitle" isTabular {...TEXT_PROPS}>
       {sourceKey && isTransposed && (
-        <ThemedText variant="label" color="secondaryTextColor">
+        <ThemedText variant="label" color="secondaryTextColor" {...TEXT_PROPS}>
           {`${formatKey(sourceKey)} → `}
         </ThemedText>
       )}
       {targetKey && formatKey(targetKey)}
       {isTransposed && (
-        <ThemedText variant="label" color="accentColor">
+        <ThemedText variant="label" color="accentColor" {...TEXT_PROPS}>
           {` ${formatSemitones(semitones)}`}
         </ThemedText>
       )}
@@ -50,23 +51,17 @@ function KeyChange({ sourceKey, targetKey, semitones }) {
  * button between them. `onChange` receives -11 to 11: an octave returns to the written key.
  */
 export function TransposeControl({ sourceKey, semitones, accidentalPref, onChange, style }) {
-  const styles = useStyles(createStyles);
   const [isPickingKey, setIsPickingKey] = useState(false);
   const targetKey = sourceKey && transposeKey(sourceKey, semitones, accidentalPref);
 
-  function transposeBy(step) {
-    const nextSemitones = semitones + step;
-    onChange(Math.abs(nextSemitones) >= OCTAVE_SEMITONES ? 0 : nextSemitones);
-  }
+  const transposeBy = (step) => onChange(stepSemitones(semitones, step));
 
   return (
-    <View style={[styles.frame, style]}>
-      <IconButton
-        icon="remove"
-        iconSize={20}
-        label="Transpose down"
-        onPress={() => transposeBy(-1)}
-      />
+    <StepperFrame
+      minusProps={{ label: 'Transpose down', onPress: () => transposeBy(-1) }}
+      plusProps={{ label: 'Transpose up', onPress: () => transposeBy(1) }}
+      style={style}
+    >
       <PressableArea
         aria-label={
           targetKey ? `Transpose to a key, now ${formatKey(targetKey)}` : 'Transpose to a key'
@@ -78,7 +73,6 @@ export function TransposeControl({ sourceKey, semitones, accidentalPref, onChang
       >
         <KeyChange sourceKey={sourceKey} targetKey={targetKey} semitones={semitones} />
       </PressableArea>
-      <IconButton icon="add" iconSize={20} label="Transpose up" onPress={() => transposeBy(1)} />
       {isPickingKey && (
         <KeyPickerSheet
           title="Transpose to"
@@ -91,26 +85,17 @@ export function TransposeControl({ sourceKey, semitones, accidentalPref, onChang
           onClose={() => setIsPickingKey(false)}
         />
       )}
-    </View>
+    </StepperFrame>
   );
 }
 
-const createStyles = (colors) =>
-  StyleSheet.create({
-    frame: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      backgroundColor: colors.screenBackground,
-      borderColor: colors.dividerColor,
-      borderRadius: RADIUS.control,
-      borderWidth: SIZE.hairline,
-    },
-    keys: {
-      flexGrow: 1,
-      flexShrink: 1,
-      minWidth: SIZE.touchTarget + SPACE.lg,
-      minHeight: SIZE.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-  });
+const styles = StyleSheet.create({
+  keys: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZE.touchTarget + SPACE.lg,
+    minHeight: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

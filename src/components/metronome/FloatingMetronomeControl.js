@@ -13,9 +13,12 @@ import { BeatDots } from './BeatDots';
 import { useMetronomeValue } from './useMetronomeOptions';
 
 // These screens show the metronome themselves.
-const ROUTES_WITH_METRONOME = [ROUTES.tools, ROUTES.viewer];
-// These screens have keys or tools along the bottom edge.
-const EDITING_ROUTE_NAMES = [ROUTES.chartEditor, ROUTES.manuscriptEditor, ROUTES.capture];
+const ROUTES_WITH_METRONOME = [
+  ROUTES.tools,
+  ROUTES.viewer,
+  ROUTES.chartEditor,
+  ROUTES.manuscriptEditor,
+];
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
@@ -39,9 +42,11 @@ export function FloatingMetronomeControl({ state, navigation }) {
 
   if (!isRunning || ROUTES_WITH_METRONOME.includes(routeName)) return null;
 
-  const position = EDITING_ROUTE_NAMES.includes(routeName)
-    ? { top: '40%', right: insets.right + SPACE.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET, left: insets.left + SPACE.md };
+  // The capture screen has its tools along the bottom edge.
+  const position =
+    routeName === ROUTES.capture
+      ? { top: '40%', right: insets.right + SPACE.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET, left: insets.left + SPACE.md };
   const summary = (
     <View style={styles.summary}>
       <Icon name="metronome" color="onAccentColor" />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { formatAccidentals } from '../../lib/chords/notes';
 import { listChordSuggestions, readChordInput } from '../../lib/manuscripts/chordInput';
 import { setChordSymbol } from '../../lib/manuscripts/editNotes';
 import { describeSelection } from '../../lib/manuscripts/selection';
@@ -45,7 +46,11 @@ function ChordForm({ editor, onSubmit }) {
       />
       <View style={styles.suggestions}>
         {listChordSuggestions(manuscript).map((symbol) => (
-          <FilterChip key={symbol} label={symbol} onPress={() => onSubmit(symbol)} />
+          <FilterChip
+            key={symbol}
+            label={formatAccidentals(symbol)}
+            onPress={() => onSubmit(symbol)}
+          />
         ))}
       </View>
       <ActionButton variant="primary" isLarge label="Set chord" onPress={submitText} />

@@ -5,7 +5,7 @@ import { PAGE_COLORS } from '../../constants/pageColors';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { getKeyFifths, getKeyFromFifths, isMinorKey } from '../../lib/chords/keys';
-import { IconButton } from '../controls/IconButton';
+import { UndoRedoButtons } from '../controls/UndoRedoButtons';
 import { KeyPickerSheet } from '../keys/KeyPickerSheet';
 import { EditorHeader } from '../layout/EditorHeader';
 import { ScreenLayout } from '../layout/ScreenLayout';
@@ -94,20 +94,7 @@ export function StaffEditor({ initialValue, onChange, onBack, headerStart, heade
       <EditorHeader onBack={onBack}>
         <View style={styles.headerStart}>{headerStart}</View>
         {isWide && settings}
-        <IconButton
-          icon="arrow-undo-outline"
-          label="Undo"
-          color="primaryTextColor"
-          disabled={!editor.canUndo}
-          onPress={editor.undo}
-        />
-        <IconButton
-          icon="arrow-redo-outline"
-          label="Redo"
-          color="primaryTextColor"
-          disabled={!editor.canRedo}
-          onPress={editor.redo}
-        />
+        <UndoRedoButtons history={editor} isCompact={!isWide} />
         {headerEnd}
       </EditorHeader>
       {!isWide && settings}

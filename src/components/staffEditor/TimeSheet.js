@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
 import { TIME_SIGNATURES } from '../../constants/timeSignatures';
 import { setPickup, setTimeSignature } from '../../lib/manuscripts/editMeter';
 import { sumNoteTicks } from '../../lib/manuscripts/rhythm';
@@ -72,5 +71,5 @@ export function TimeSheet({ editor, onClose }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexDirection: 'row', width: '20%' },
-  stepper: { minWidth: 180, marginLeft: SPACE.sm },
+  stepper: { minWidth: 180 },
 });

@@ -1,4 +1,4 @@
-import { getEndBarline, setBarline, startsRepeat } from '../../lib/manuscripts/editMeasures';
+import { hasBarline, toggleBarline } from '../../lib/manuscripts/editMeasures';
 import { canTieNote, shiftNotePitch, toggleAccidental } from '../../lib/manuscripts/editNotes';
 import { parsePitch } from '../../lib/notation/pitches';
 import { KEY_ICONS } from './keyIcons';
@@ -27,16 +27,14 @@ const BARLINE_LABELS = {
 
 /** Returns the `PaletteKey` props of the five barlines, for the selected bar. */
 export function listBarlineKeys({ manuscript, selection, commit }) {
-  const current = manuscript.measures[selection.measureIndex].barline;
-  const isSet = (barline) =>
-    barline === 'repeatStart' ? startsRepeat(current) : getEndBarline(current) === barline;
+  const { measureIndex } = selection;
   return Object.entries(BARLINE_LABELS).map(([barline, label]) => ({
     label,
     shapes: KEY_ICONS[barline],
     // Nearly every bar has a single barline, so that key is not lit.
-    isActive: barline === 'single' ? undefined : isSet(barline),
-    onPress: () =>
-      commit(setBarline(manuscript, selection.measureIndex, isSet(barline) ? 'single' : barline)),
+    isActive:
+      barline === 'single' ? undefined : hasBarline(manuscript.measures[measureIndex], barline),
+    onPress: () => commit(toggleBarline(manuscript, measureIndex, barline)),
   }));
 }
 

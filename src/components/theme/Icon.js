@@ -13,6 +13,8 @@ const CUSTOM_ICON_PATHS = {
   piano: 'M3.5 5h17v14h-17zM9.2 13v6M14.8 13v6M8.4 5v8H10V5M14 5v8h1.6V5',
   highlighter: 'M8 12l8-8 4 4-8 8zM8 12l-3 5h6l1-1M4 21h16',
   eraser: 'M3.5 14.5L14 4l6.5 6.5L12 19H8zM8.5 9.5L15 16M12 19h8',
+  'keyboard-close':
+    'M3 3.5h18v12H3zM7 7.5h.01M10.3 7.5h.01M13.7 7.5h.01M17 7.5h.01M8 11.5h8M9 19l3 2.5 3-2.5',
   'insert-space': 'M4 3h16M4 21h16M12 7v10M9.5 9.5L12 7l2.5 2.5M9.5 14.5L12 17l2.5-2.5',
   'insert-stave': 'M3 4h18M3 8h18M3 12h9M3 16h8M3 20h9M18 13v7M14.5 16.5h7',
 };

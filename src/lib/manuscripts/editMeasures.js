@@ -31,6 +31,22 @@ export function setBarline(manuscript, measureIndex, barline) {
   return updateMeasure(manuscript, measureIndex, { barline: combined });
 }
 
+/** Returns whether a measure has `barline`. A bar that is repeated alone has both repeats. */
+export function hasBarline(measure, barline) {
+  return barline === 'repeatStart'
+    ? startsRepeat(measure.barline)
+    : getEndBarline(measure.barline) === barline;
+}
+
+/** Gives a measure `barline`, or removes it when it has it. Its other repeat sign stays. */
+export function toggleBarline(manuscript, measureIndex, barline) {
+  const measure = manuscript.measures[measureIndex];
+  if (!hasBarline(measure, barline)) return setBarline(manuscript, measureIndex, barline);
+  if (measure.barline !== 'repeatBoth') return setBarline(manuscript, measureIndex, 'single');
+  const otherRepeat = barline === 'repeatStart' ? 'repeatEnd' : 'repeatStart';
+  return updateMeasure(manuscript, measureIndex, { barline: otherRepeat });
+}
+
 /** Adds empty bars at the end, and moves a final barline after them. */
 export function appendMeasures(manuscript, count) {
   const measures = [...manuscript.measures, ...Array(count).fill(EMPTY_MEASURE)];

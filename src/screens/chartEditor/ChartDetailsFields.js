@@ -7,29 +7,19 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
 import { TIME_SIGNATURE_OPTIONS } from '../../constants/timeSignatures';
+import { useTempoField } from '../../hooks/useTempoField';
 import { formatKey, transposeKey } from '../../lib/chords/keys';
-import { parseTempoText } from '../../lib/scores/parseDetails';
 
-// While its text is not a valid tempo, the chart keeps the tempo that it had before the edit.
-function useTempoText(tempoBpm, onType) {
-  const [edit, setEdit] = useState(null);
-  const currentEdit = edit?.tempoBpm === tempoBpm ? edit : null;
-  const text = currentEdit?.text ?? String(tempoBpm ?? '');
-
-  function changeText(nextText) {
-    const previousBpm = currentEdit ? currentEdit.previousBpm : tempoBpm;
-    const { value = previousBpm } = parseTempoText(nextText);
-    setEdit({ text: nextText, tempoBpm: value, previousBpm });
-    onType('tempoBpm', value);
-  }
-
-  const { error } = parseTempoText(text);
-  return { value: text, error, onChangeText: changeText, onBlur: () => error || setEdit(null) };
-}
-
-function ChartDetailsFieldsView({ soundingKey, isWide, onChange, onType, ...details }) {
+function ChartDetailsFieldsView({
+  soundingKey,
+  isWide,
+  onChange,
+  onType,
+  onSubmitTitle,
+  ...details
+}) {
   const [openPicker, setOpenPicker] = useState(null);
-  const tempoProps = useTempoText(details.tempoBpm, onType);
+  const tempo = useTempoField(details.tempoBpm, (value) => onType('tempoBpm', value));
   const closePicker = () => setOpenPicker(null);
   const bindText = (field) => ({
     value: details[field],
@@ -50,6 +40,9 @@ function ChartDetailsFieldsView({ soundingKey, isWide, onChange, onType, ...deta
         <LabeledField
           label="Title"
           placeholder="Untitled"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={onSubmitTitle}
           style={styles.cell}
           {...bindText('title')}
         />
@@ -69,14 +62,7 @@ function ChartDetailsFieldsView({ soundingKey, isWide, onChange, onType, ...deta
           onPress={() => setOpenPicker('key')}
           style={styles.cell}
         />
-        <LabeledField
-          label="Tempo"
-          placeholder="BPM"
-          inputMode="numeric"
-          maxLength={3}
-          style={styles.cell}
-          {...tempoProps}
-        />
+        <LabeledField style={styles.cell} {...tempo.fieldProps} />
         <PickerField
           label="Time"
           value={details.timeSig}

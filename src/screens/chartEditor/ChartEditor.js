@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -17,18 +17,14 @@ import { SourceStatus } from './SourceStatus';
 import { SyntaxHelpSheet } from './SyntaxHelpSheet';
 import { TransposeTools } from './TransposeTools';
 import { useChartDraft } from './useChartDraft';
+import { useEditorPanes } from './useEditorPanes';
 import { useSourceCaret } from './useSourceCaret';
 
-const TABLET_MIN_SIDE = 600;
-// Below this height, which an open keyboard leaves, only the source and the page are shown.
-const MIN_UNCROWDED_HEIGHT = 380;
-const MIN_HEIGHT_FOR_STATUS = 180;
 const SOURCE_FONT_SIZES = { phone: 13, tablet: 15 };
 
 /** The editor of one chart: its details and source, beside or under the live page. */
 export function ChartEditor({ score, initialTitle, setlistItemId }) {
   const styles = useStyles(createStyles);
-  const { width, height } = useWindowDimensions();
   const { instrument, showsNashvilleNumbers, textScale } = useSettings().settings;
   const { draft, changeField, typeInField, history, autosave } = useChartDraft({
     score,
@@ -36,11 +32,13 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
     setlistItemId,
   });
   const changeSource = useCallback((source) => typeInField('source', source), [typeInField]);
-  const { caret, inputProps, moveCaret, insertKey } = useSourceCaret(draft.source, changeSource);
+  const { caret, inputProps, moveCaret, insertKey, focusSource } = useSourceCaret(
+    draft.source,
+    changeSource,
+  );
   const [openSheet, setOpenSheet] = useState(null);
-  const [isDetailsExpanded, setIsDetailsExpanded] = useState(!score);
-  const [isSourceFocused, setIsSourceFocused] = useState(false);
-  const [bodyHeight, setBodyHeight] = useState(height);
+  const panes = useEditorPanes(!score);
+  const { isTablet, isLandscape, isCrowded, hasToolsInHeader } = panes;
 
   const {
     chart,
@@ -51,12 +49,6 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
     [draft, instrument, showsNashvilleNumbers, textScale],
   );
   const soundingKey = getSoundingKey({ ...draft, inferredKey: sourceKey });
-
-  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
-  const isLandscape = width > height;
-  const hasToolsInHeader = width >= SIZE.twoPaneMinWidth;
-  const isCrowded = isSourceFocused && bodyHeight < MIN_UNCROWDED_HEIGHT;
-  const showsDetails = isTablet ? !isCrowded : isDetailsExpanded;
 
   const tools = (
     <TransposeTools
@@ -74,8 +66,8 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
     <DetailsToggle
       draft={draft}
       soundingKey={soundingKey}
-      isExpanded={isDetailsExpanded}
-      onPress={() => setIsDetailsExpanded(!isDetailsExpanded)}
+      isExpanded={panes.showsDetails}
+      onPress={panes.toggleDetails}
     />
   );
 
@@ -86,13 +78,14 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
         tools={hasToolsInHeader && tools}
         history={history}
         isCompact={!hasToolsInHeader}
+        canHideKeyboard={panes.canHideKeyboard}
         onShowViewOptions={() => setOpenSheet('view')}
       />
       <View
         style={[styles.body, isLandscape && styles.landscapeBody]}
-        onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+        onLayout={panes.onBodyLayout}
       >
-        {(isTablet || isLandscape || !showsDetails) && (
+        {panes.showsPreview && (
           <ChartPreview
             pages={pages}
             caret={caret}
@@ -101,11 +94,18 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
               styles.preview,
               isCrowded && styles.crowdedPreview,
               isLandscape && styles.landscapePreview,
+              isLandscape && isCrowded && styles.crowdedLandscapePreview,
             ]}
           />
         )}
-        <View style={[styles.editingPane, !isLandscape && !isCrowded && styles.uncrowdedPane]}>
-          {showsDetails && (
+        <View
+          style={[
+            styles.editingPane,
+            !isLandscape && panes.hasToolsInBody && styles.paneWithTools,
+            isCrowded && styles.crowdedPane,
+          ]}
+        >
+          {panes.showsDetails && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.details}>
               <ChartDetailsFields
                 title={draft.title}
@@ -118,22 +118,20 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
                 isWide={isTablet}
                 onChange={changeField}
                 onType={typeInField}
+                onSubmitTitle={focusSource}
               />
             </ScrollView>
           )}
-          {!hasToolsInHeader && !isCrowded && tools}
-          <View style={[styles.sourceCard, isSourceFocused && styles.focusedCard]}>
+          {panes.hasToolsInBody && tools}
+          <View style={[styles.sourceCard, panes.isSourceFocused && styles.focusedCard]}>
             <SourceField
               source={draft.source}
               fontSize={SOURCE_FONT_SIZES[isTablet ? 'tablet' : 'phone']}
               {...inputProps}
-              onFocus={() => {
-                setIsSourceFocused(true);
-                setIsDetailsExpanded(false);
-              }}
-              onBlur={() => setIsSourceFocused(false)}
+              onFocus={panes.onSourceFocus}
+              onBlur={panes.onSourceBlur}
             />
-            {bodyHeight >= MIN_HEIGHT_FOR_STATUS && (
+            {(panes.showsStatus || autosave.status === 'failed') && (
               <SourceStatus
                 chart={chart}
                 autosave={isTablet ? null : autosave}
@@ -144,7 +142,7 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
           </View>
         </View>
       </View>
-      {(isTablet || !showsDetails) && <ChordKeyBar isOneRow={isLandscape} onPressKey={insertKey} />}
+      {panes.showsKeys && <ChordKeyBar isOneRow={isLandscape} onPressKey={insertKey} />}
       {openSheet === 'help' && <SyntaxHelpSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'view' && (
         <ChartViewSheet
@@ -172,12 +170,15 @@ const createStyles = (colors) =>
       marginLeft: 0,
       borderRadius: RADIUS.control,
     },
+    crowdedLandscapePreview: { marginVertical: SPACE.xs },
     editingPane: { flex: 1, gap: SPACE.sm, padding: PANE_PADDING },
     // On a small phone the transpose tools take two rows, and the page gives up the height.
-    uncrowdedPane: { minHeight: 270 },
+    paneWithTools: { minHeight: 270 },
+    crowdedPane: { paddingVertical: SPACE.xs },
     details: { flexGrow: 0 },
     sourceCard: {
       flex: 1,
+      minHeight: SIZE.touchTarget,
       backgroundColor: colors.cardBackground,
       borderColor: colors.dividerColor,
       borderRadius: RADIUS.control,

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { IconButton } from '../../components/controls/IconButton';
 import { PressableArea } from '../../components/controls/PressableArea';
+import { UndoRedoButtons } from '../../components/controls/UndoRedoButtons';
 import { SaveStatus } from '../../components/feedback/SaveStatus';
 import { EditorHeader } from '../../components/layout/EditorHeader';
+import { StopMetronomeButton } from '../../components/metronome/StopMetronomeButton';
 import { Icon } from '../../components/theme/Icon';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
@@ -55,46 +57,43 @@ export function EditorTitle({ isNew, autosave }) {
   );
 }
 
-/** The editor's bar. A compact one shows Redo only when there is a step to redo. */
-export function ChartEditorHeader({ title, tools, history, isCompact, onShowViewOptions }) {
+/**
+ * The editor's bar. `isCompact` is that of `UndoRedoButtons`. `canHideKeyboard` adds the key that an
+ * upright iPhone's keyboard lacks, in place of the view options.
+ */
+export function ChartEditorHeader({
+  title,
+  tools,
+  history,
+  isCompact,
+  canHideKeyboard,
+  onShowViewOptions,
+}) {
   const navigation = useNavigation();
   const leaveEditor = () => navigation.goBack();
   return (
     <EditorHeader onBack={leaveEditor}>
       {title}
       <View style={styles.buttons}>
-        {isCompact && history.canRedo && (
-          <IconButton
-            icon="arrow-redo-outline"
-            label="Redo"
-            color="secondaryTextColor"
-            onPress={history.redo}
-          />
-        )}
-        <IconButton
-          icon="arrow-undo-outline"
-          label="Undo"
-          color="secondaryTextColor"
-          disabled={!history.canUndo}
-          onPress={history.undo}
-        />
-        {!isCompact && (
-          <IconButton
-            icon="arrow-redo-outline"
-            label="Redo"
-            color="secondaryTextColor"
-            disabled={!history.canRedo}
-            onPress={history.redo}
-          />
-        )}
+        <UndoRedoButtons history={history} isCompact={isCompact} />
         {tools}
-        <IconButton
-          icon="options-outline"
-          label="Capo and instrument"
-          color="secondaryTextColor"
-          onPress={onShowViewOptions}
-        />
+        {canHideKeyboard ? (
+          <IconButton
+            icon="keyboard-close"
+            label="Hide keyboard"
+            color="secondaryTextColor"
+            onPress={Keyboard.dismiss}
+          />
+        ) : (
+          <IconButton
+            icon="options-outline"
+            label="Capo and instrument"
+            color="secondaryTextColor"
+            onPress={onShowViewOptions}
+          />
+        )}
       </View>
+      <StopMetronomeButton />
       <ActionButton variant="primary" label="Done" onPress={leaveEditor} />
     </EditorHeader>
   );

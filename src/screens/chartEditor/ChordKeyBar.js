@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PressableArea } from '../../components/controls/PressableArea';
 import { Icon } from '../../components/theme/Icon';
@@ -7,19 +8,11 @@ import { ThemedText } from '../../components/theme/ThemedText';
 import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
-import { NARROW_KEY_PAGES, WIDE_KEY_PAGES } from './chordKeys';
+import { getKeyPages } from './chordKeys';
 
 const TONE_COLORS = { mark: 'noteColor', rhythm: 'accentColor' };
 const MAX_SHORT_LABEL_LENGTH = 2;
 const KEY_GAP = SPACE.xs;
-// The longest wide page and "More keys" need this window width.
-const WIDE_PAGES_MIN_WIDTH = 1016;
-
-function getKeyPages(isOneRow, windowWidth) {
-  if (!isOneRow) return NARROW_KEY_PAGES;
-  if (windowWidth >= WIDE_PAGES_MIN_WIDTH) return WIDE_KEY_PAGES;
-  return NARROW_KEY_PAGES.map((rows) => [rows.flat()]);
-}
 
 function ChordKey({ name, onPress, children }) {
   const styles = useStyles(createStyles);
@@ -32,10 +25,18 @@ function ChordKey({ name, onPress, children }) {
 
 function ChordKeyBarView({ isOneRow, onPressKey }) {
   const styles = useStyles(createStyles);
-  const [pageTurnCount, setPageTurnCount] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
-  const pages = getKeyPages(isOneRow, useWindowDimensions().width);
-  const rows = pages[pageTurnCount % pages.length];
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const pages = getKeyPages(isOneRow, width - insets.left - insets.right - KEY_GAP);
+  const rows = pages[pageIndex % pages.length];
+
+  // A root or a barline nearly always comes next, and those are on the first page.
+  function pressKey(key) {
+    onPressKey(key);
+    setPageIndex(0);
+  }
 
   return (
     <View role="toolbar" aria-label="Chord keys" style={[styles.bar, edgeToEdgeStyle]}>
@@ -48,7 +49,7 @@ function ChordKeyBarView({ isOneRow, onPressKey }) {
         {rows.map((keys, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {keys.map((key) => (
-              <ChordKey key={key.name} name={key.name} onPress={() => onPressKey(key)}>
+              <ChordKey key={key.name} name={key.name} onPress={() => pressKey(key)}>
                 <ThemedText
                   color={TONE_COLORS[key.tone]}
                   maxFontSizeMultiplier={1.1}
@@ -63,7 +64,7 @@ function ChordKeyBarView({ isOneRow, onPressKey }) {
               </ChordKey>
             ))}
             {rowIndex === rows.length - 1 && (
-              <ChordKey name="More keys" onPress={() => setPageTurnCount(pageTurnCount + 1)}>
+              <ChordKey name="More keys" onPress={() => setPageIndex(pageIndex + 1)}>
                 <Icon name="ellipsis-horizontal" color="accentColor" />
               </ChordKey>
             )}

@@ -9,6 +9,9 @@ import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';
 
+// Larger text would take the height that the source needs above the keyboard.
+const TEXT_PROPS = { variant: 'detail', numberOfLines: 2, maxFontSizeMultiplier: 1.2 };
+
 function describeProblem({ kind, text, lineNumber, barNumber, timeSig }) {
   return kind === 'unknown'
     ? `Line ${lineNumber}: “${text}” isn’t a chord we know. It’s saved as typed.`
@@ -24,36 +27,50 @@ function describeLength({ measureCount, lines }) {
   return counts.filter(Boolean).join(' · ') || 'Type chords, with | between bars.';
 }
 
-/**
- * The bar under the source: its first problem, which a tap jumps to, or else its length. It also
- * shows `autosave` when that is given.
- */
-export function SourceStatus({ chart, autosave, onJump, onShowHelp }) {
+function ProblemButton({ problems, onJump }) {
   const styles = useStyles(createStyles);
-  const [problem] = chart.problems;
-  const otherCount = chart.problems.length - 1;
-  const color = problem?.kind === 'unknown' ? 'errorColor' : 'warningColor';
+  const [problem] = problems;
+  const otherCount = problems.length - 1;
+  const color = problem.kind === 'unknown' ? 'errorColor' : 'warningColor';
+  return (
+    <PressableArea onPress={() => onJump(problem.sourceStart)} style={styles.message}>
+      <Icon name="alert-circle" size={16} color={color} />
+      <ThemedText color={color} {...TEXT_PROPS} style={styles.text}>
+        {describeProblem(problem) + (otherCount > 0 ? ` (${otherCount} more)` : '')}
+      </ThemedText>
+    </PressableArea>
+  );
+}
 
+function StatusMessage({ chart, autosave, onJump }) {
+  const styles = useStyles(createStyles);
+  if (autosave?.status === 'failed') {
+    return (
+      <View style={styles.message}>
+        <SaveStatus autosave={autosave} />
+      </View>
+    );
+  }
+  if (chart.problems.length > 0) return <ProblemButton problems={chart.problems} onJump={onJump} />;
+  return (
+    <View style={styles.message}>
+      <ThemedText color="tertiaryTextColor" {...TEXT_PROPS} style={styles.text}>
+        {describeLength(chart)}
+      </ThemedText>
+      {autosave && <SaveStatus autosave={autosave} />}
+    </View>
+  );
+}
+
+/**
+ * The bar under the source. It shows a failed `autosave`, or else the chart's first problem, which
+ * a tap jumps to, or else its length. `autosave` is null where the header shows it.
+ */
+export function SourceStatus({ onShowHelp, ...messageProps }) {
+  const styles = useStyles(createStyles);
   return (
     <View style={styles.bar}>
-      {problem ? (
-        <PressableArea onPress={() => onJump(problem.sourceStart)} style={styles.message}>
-          <Icon name="alert-circle" size={16} color={color} />
-          <ThemedText variant="detail" color={color} numberOfLines={2} style={styles.text}>
-            {describeProblem(problem) + (otherCount > 0 ? ` (${otherCount} more)` : '')}
-          </ThemedText>
-        </PressableArea>
-      ) : (
-        <ThemedText
-          variant="detail"
-          color="tertiaryTextColor"
-          numberOfLines={2}
-          style={styles.length}
-        >
-          {describeLength(chart)}
-        </ThemedText>
-      )}
-      {autosave && (!problem || autosave.status === 'failed') && <SaveStatus autosave={autosave} />}
+      <StatusMessage {...messageProps} />
       <IconButton icon="help-circle-outline" label="How to type a chart" onPress={onShowHelp} />
     </View>
   );
@@ -77,5 +94,4 @@ const createStyles = (colors) =>
       minHeight: SIZE.touchTarget,
     },
     text: { flex: 1 },
-    length: { flex: 1 },
   });

@@ -18,6 +18,7 @@ function TransposeToolsView({ sourceKey, semitones, accidentalPref, isInHeader, 
       <AccidentalControl
         value={accidentalPref}
         onChange={(value) => onChange('accidentalPref', value)}
+        style={styles.accidentalControl}
       />
     </View>
   );
@@ -29,6 +30,7 @@ export const TransposeTools = memo(TransposeToolsView);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   headerRow: { flexWrap: 'nowrap', marginHorizontal: SPACE.sm },
-  transposeControl: { flexGrow: 1, width: 170 },
+  transposeControl: { flexGrow: 2, width: 170 },
+  accidentalControl: { flexGrow: 1 },
   headerTransposeControl: { minWidth: 180 },
 });

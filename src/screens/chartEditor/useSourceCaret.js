@@ -38,6 +38,8 @@ export function useSourceCaret(source, onChangeSource) {
     [moveCaret, onChangeSource],
   );
 
+  const focusSource = useCallback(() => inputRef.current.focus(), []);
+
   const inputProps = {
     ref: inputRef,
     selection: requestedSelection,
@@ -53,5 +55,5 @@ export function useSourceCaret(source, onChangeSource) {
   };
 
   const caret = hasCaret ? Math.min(selection.end, source.length) : null;
-  return { caret, inputProps, moveCaret, insertKey };
+  return { caret, inputProps, moveCaret, insertKey, focusSource };
 }

@@ -6,39 +6,32 @@ import { LabeledField } from '../../components/controls/LabeledField';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
-import { parseTempoText } from '../../lib/scores/parseDetails';
+import { useTempoField } from '../../hooks/useTempoField';
 
 function DetailsForm({ draft, onChange, onClose }) {
-  const { title, composer, styleLabel, tempoBpm } = draft;
-  const [texts, setTexts] = useState({ title, composer, styleLabel });
-  const [tempoText, setTempoText] = useState(String(tempoBpm ?? ''));
-  const [isTempoChecked, setIsTempoChecked] = useState(false);
-  const tempoError = parseTempoText(tempoText).error;
+  // The draft reaches a sheet one commit late, so the fields show their own copy.
+  const [details, setDetails] = useState(draft);
 
+  function changeField(field, value) {
+    setDetails({ ...details, [field]: value });
+    onChange({ [field]: value });
+  }
+
+  const tempo = useTempoField(details.tempoBpm, (value) => changeField('tempoBpm', value));
   const getFieldProps = (field) => ({
-    value: texts[field],
+    value: details[field],
     maxLength: MAX_TITLE_LENGTH,
     autoCapitalize: 'words',
     returnKeyType: 'done',
-    onChangeText: (text) => {
-      setTexts({ ...texts, [field]: text });
-      onChange({ [field]: text });
-    },
+    onChangeText: (text) => changeField(field, text),
   });
-
-  function changeTempo(text) {
-    const { value, error } = parseTempoText(text);
-    setTempoText(text);
-    setIsTempoChecked(false);
-    if (!error) onChange({ tempoBpm: value });
-  }
 
   return (
     <>
       <LabeledField
         label="Title"
         placeholder="Untitled"
-        autoFocus={!title}
+        autoFocus={!draft.title}
         {...getFieldProps('title')}
       />
       <LabeledField label="Composer" {...getFieldProps('composer')} />
@@ -49,23 +42,13 @@ function DetailsForm({ draft, onChange, onClose }) {
           style={styles.field}
           {...getFieldProps('styleLabel')}
         />
-        <LabeledField
-          label="Tempo"
-          placeholder="BPM"
-          inputMode="numeric"
-          maxLength={3}
-          value={tempoText}
-          error={isTempoChecked && tempoError}
-          onChangeText={changeTempo}
-          onBlur={() => setIsTempoChecked(true)}
-          style={styles.field}
-        />
+        <LabeledField style={styles.field} {...tempo.fieldProps} />
       </View>
       <ActionButton
         variant="primary"
         isLarge
         label="Back to the music"
-        onPress={tempoError ? () => setIsTempoChecked(true) : onClose}
+        onPress={() => tempo.finishEdit() && onClose()}
       />
     </>
   );

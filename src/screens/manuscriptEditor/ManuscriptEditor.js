@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PressableArea } from '../../components/controls/PressableArea';
 import { SaveStatus } from '../../components/feedback/SaveStatus';
+import { StopMetronomeButton } from '../../components/metronome/StopMetronomeButton';
 import { StaffEditor } from '../../components/staffEditor/StaffEditor';
 import { Icon } from '../../components/theme/Icon';
 import { ThemedText } from '../../components/theme/ThemedText';
@@ -45,7 +46,12 @@ export function ManuscriptEditor({ score, onClose }) {
         onChange={(manuscript) => updateDraft({ manuscript })}
         onBack={onClose}
         headerStart={titleArea}
-        headerEnd={<ActionButton variant="primary" label="Done" onPress={onClose} />}
+        headerEnd={
+          <>
+            <StopMetronomeButton />
+            <ActionButton variant="primary" label="Done" onPress={onClose} />
+          </>
+        }
         heading={<ManuscriptHeading draft={draft} onPress={openDetails} />}
       />
       {isDetailsOpen && (

@@ -1,5 +1,5 @@
 import { TICKS_PER_QUARTER } from '../../notation/notationModel';
-import { deleteMeasure, insertMeasure, setBarline } from '../editMeasures';
+import { deleteMeasure, insertMeasure, setBarline, toggleBarline } from '../editMeasures';
 import { setPickup, setTimeSignature } from '../editMeter';
 import { createManuscript } from '../manuscriptModel';
 import { formatBars, parseBars } from './manuscriptText';
@@ -39,6 +39,14 @@ describe('bars', () => {
   test('a bar can both open and close a repeat', () => {
     const opened = setBarline(parseBars(['']), 0, 'repeatStart');
     expect(listBarlines(setBarline(opened, 0, 'repeatEnd'))).toEqual(['repeatBoth']);
+  });
+
+  test('removing the closing repeat of a bar keeps its opening one', () => {
+    const toggled = ['repeatStart', 'repeatEnd', 'repeatEnd'].reduce(
+      (manuscript, barline) => toggleBarline(manuscript, 0, barline),
+      parseBars(['']),
+    );
+    expect(listBarlines(toggled)).toEqual(['repeatStart']);
   });
 });
 

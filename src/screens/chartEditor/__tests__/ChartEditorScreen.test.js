@@ -97,6 +97,24 @@ test('says that a tempo is out of range', async () => {
   expect(screen.getByText('Tempo can be 20 to 300.')).toBeOnTheScreen();
 });
 
+test('does not call the first digit of a tempo out of range', async () => {
+  await openNewChart();
+
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '1');
+
+  expect(screen.queryByText('Tempo can be 20 to 300.')).toBeNull();
+});
+
+test('returns to the roots after a key from another page', async () => {
+  await openNewChart();
+  typeSource('| C');
+  await pressButton('More keys');
+
+  await pressButton('Final barline');
+
+  expect(screen.getByRole('button', { name: 'G' })).toBeOnTheScreen();
+});
+
 test('saves no tempo when it is out of range', async () => {
   const storage = await openNewChart();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Avalon');

@@ -94,6 +94,15 @@ test('text that is not a chord is refused beside the field', async () => {
   expect(await screen.findByText(/That is not a chord/)).toBeOnTheScreen();
 });
 
+test('a tempo that is out of range leaves the earlier one', async () => {
+  const { storage } = await openNewManuscript();
+  pressKey('Title and composer: Untitled');
+  fireEvent.changeText(await screen.findByLabelText('Tempo'), '90');
+  fireEvent.changeText(screen.getByLabelText('Tempo'), '900');
+  pressKey('Close');
+  expect(await closeEditor(storage)).toMatchObject([{ tempoBpm: null }]);
+});
+
 test('undo goes back 50 steps', async () => {
   await openNewManuscript();
   tapFirstStaff(0);
