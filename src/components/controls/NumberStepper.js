@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../theme/ThemedText';
 import { StepperFrame } from './StepperFrame';
@@ -31,13 +31,16 @@ export function NumberStepper({
       }}
       style={style}
     >
-      <ThemedText variant="rowTitle" isTabular aria-live="polite" style={styles.value}>
-        {valueText}
-      </ThemedText>
+      <View aria-live="polite" style={styles.value}>
+        <ThemedText variant="rowTitle" isTabular style={styles.valueText}>
+          {valueText}
+        </ThemedText>
+      </View>
     </StepperFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, minWidth: 56, fontSize: 15, textAlign: 'center' },
+  value: { flexGrow: 1, minWidth: 56 },
+  valueText: { fontSize: 15, textAlign: 'center' },
 });

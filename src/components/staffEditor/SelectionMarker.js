@@ -42,7 +42,6 @@ export function SelectionMarker({ system, selection, note, text, onDeselect }) {
       color="onAccentColor"
       maxFontSizeMultiplier={1.15}
       numberOfLines={1}
-      aria-live="polite"
     >
       {text}
     </ThemedText>
@@ -51,7 +50,7 @@ export function SelectionMarker({ system, selection, note, text, onDeselect }) {
   return (
     <>
       <View style={[styles.frame, selection.noteIndex === null && styles.measureFrame, frame]} />
-      <View style={[styles.labelArea, { left }]}>
+      <View aria-live="polite" style={[styles.labelArea, { left }]}>
         {onDeselect ? (
           <PressableArea
             aria-label={`Deselect ${text}`}

@@ -20,8 +20,6 @@ const ACCIDENTAL_PREFS = { '#': 'sharp', b: 'flat' };
 
 // A small correction of the viewport does not change the page height.
 const PAGE_HEIGHT_STEP = 100;
-// On a phone, two lines of a song's notice cover about this many units at the bottom of the page.
-const NOTICE_HEIGHT = 150;
 
 const ITEM_FIELDS = ['transposeSemitones', 'capoFret', 'performanceKey'];
 
@@ -96,20 +94,14 @@ function getItemViewOptions(score, { performanceKey, capoFret }) {
   return { capoFret, transposeSemitones: semitones, accidentalPref };
 }
 
-// Only a chart depends on the viewport, so a rotation lays out no other score again.
-function getSongPageHeight(score, item, chartPageHeight = PAGE_HEIGHT) {
-  if (score.type !== 'chart') return PAGE_HEIGHT;
-  const noticeHeight = describeSong({ score, item }) ? NOTICE_HEIGHT : 0;
-  return Math.max(PAGE_HEIGHT, chartPageHeight - noticeHeight);
-}
-
 function createPlayableFields(score, item, settings, chartPageHeight) {
   const { instrument, showsNashvilleNumbers, textScale } = settings;
   const viewOptions = resolveViewOptions(score, {
     instrument,
     showsNashvilleNumbers,
     textScale,
-    pageHeight: getSongPageHeight(score, item, chartPageHeight),
+    // Only a chart depends on the viewport, so a rotation lays out no other score again.
+    pageHeight: score.type === 'chart' ? chartPageHeight : PAGE_HEIGHT,
     ...(item && getItemViewOptions(score, item)),
   });
   const layoutKey = JSON.stringify([LAYOUT_FIELDS.map((field) => score[field]), viewOptions]);
