@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -13,10 +13,10 @@ export const HIDDEN_OPACITY = 0.01;
 
 // Every wrapper of a PDF view sets `collapsable={false}`. Otherwise a style change can flatten it,
 // which reparents the native view and closes its document.
-function PdfTile({ view, tile, scheduler, registerWrapper }) {
+function PdfTileView({ view, placement, scheduler, registerWrapper }) {
   const { PageView } = useAdapters().pdf;
   const { id, key, request } = view;
-  const { clip, pageFrame, isVisible } = tile ?? { ...request, isVisible: false };
+  const { clip, pageFrame, isVisible } = placement;
 
   const reportLoad = useCallback(() => scheduler.reportLoad(key), [scheduler, key]);
   const reportError = useCallback(() => scheduler.reportError(key), [scheduler, key]);
@@ -48,6 +48,21 @@ function PdfTile({ view, tile, scheduler, registerWrapper }) {
   );
 }
 
+// A turn moves only two of the tiles, and a change of status concerns only one.
+const PdfTile = memo(
+  PdfTileView,
+  (previous, next) =>
+    previous.view === next.view &&
+    JSON.stringify(previous.placement) === JSON.stringify(next.placement),
+);
+
+// A view that is no longer requested stays hidden where it mounted, until it has settled.
+function getPlacement({ key, request }, tiles) {
+  const tile = tiles.find((candidate) => candidate.key === key);
+  const { clip, pageFrame } = tile ?? request;
+  return { clip, pageFrame, isVisible: tile?.isVisible ?? false };
+}
+
 /**
  * Draws the scheduler's PDF views, in mount order, from the `layerProps` of `usePdfViews`.
  * `contentStyle` may be an animated transform. The layer takes no touches.
@@ -67,12 +82,7 @@ export function PdfTileLayer({ views, tiles, isInverted = false, contentStyle, .
     >
       <Animated.View collapsable={false} style={[styles.content, contentStyle]}>
         {views.map((view) => (
-          <PdfTile
-            key={view.id}
-            view={view}
-            tile={tiles.find((tile) => tile.key === view.key)}
-            {...tileProps}
-          />
+          <PdfTile key={view.id} view={view} placement={getPlacement(view, tiles)} {...tileProps} />
         ))}
       </Animated.View>
       {isInverted && !usesFilter && <View style={[styles.paper, styles.invertingSheet]} />}

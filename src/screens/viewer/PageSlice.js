@@ -1,7 +1,10 @@
+import { memo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder';
 import { PAGE_WIDTH } from '../../constants/pageColors';
+import { ComposedPage } from './ComposedPage';
 
 // A screen reader takes the taps, so it turns pages through these.
 const TURN_ACTIONS = [
@@ -9,8 +12,7 @@ const TURN_ACTIONS = [
   { name: 'previousPage', label: 'Previous page' },
 ];
 
-function describeSlice({ song, pageIndex, composedPage }) {
-  const name = `${song.title}, page ${pageIndex + 1}`;
+function describePage(name, composedPage) {
   const description = composedPage?.page.description;
   return description ? `${name}\n${description}` : name;
 }
@@ -20,12 +22,23 @@ export function getSliceFrame({ x, y, scale, top, bottom }) {
   return { left: x, top: y, width: PAGE_WIDTH * scale, height: (bottom - top) * scale };
 }
 
-/**
- * Clips one page to its slice. A turn changes only the opacity here, so the next page is on screen
- * without being drawn again. `overlay` lies over the shown part.
- */
-export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, onTurn, children }) {
-  const { isVisible, top, scale } = slice;
+function PageSliceView({
+  name,
+  composedPage,
+  isVisible,
+  isCovered,
+  hasFailed,
+  rasterZoom,
+  paperColor,
+  colors,
+  overlay,
+  onTurn,
+  onRenderError,
+  ...geometry
+}) {
+  const { top, scale } = geometry;
+  const isDrawable = Boolean(composedPage) && !hasFailed;
+  const isLoading = isDrawable ? isCovered : !hasFailed;
   return (
     <View
       collapsable={false}
@@ -34,16 +47,29 @@ export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, onTu
       aria-busy={isLoading}
       style={[
         styles.slice,
-        getSliceFrame(slice),
-        isBlank && { backgroundColor: paperColor },
+        getSliceFrame(geometry),
+        !isDrawable && { backgroundColor: paperColor },
         !isVisible && styles.hidden,
       ]}
     >
-      <View style={[styles.content, { top: -top * scale }]}>{children}</View>
+      <View style={[styles.content, { top: -top * scale }]}>
+        {isDrawable && (
+          <ErrorBoundary fallback={null} onError={() => onRenderError(composedPage)}>
+            <ComposedPage
+              composedPage={composedPage}
+              scale={scale}
+              rasterZoom={rasterZoom}
+              isCovered={isCovered}
+              paperColor={paperColor}
+              colors={colors}
+            />
+          </ErrorBoundary>
+        )}
+      </View>
       <View
         accessible
         role="img"
-        aria-label={describeSlice(slice)}
+        aria-label={describePage(name, composedPage)}
         accessibilityActions={TURN_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           onTurn(nativeEvent.actionName === 'nextPage' ? 1 : -1)
@@ -55,6 +81,13 @@ export function PageSlice({ slice, isBlank, isLoading, paperColor, overlay, onTu
     </View>
   );
 }
+
+/**
+ * Clips one page to the `x`, `y`, `scale`, `top` and `bottom` of its slice. A turn changes only the
+ * opacity of two slices, so the next page is on screen without being drawn again. `overlay` lies
+ * over the shown part.
+ */
+export const PageSlice = memo(PageSliceView);
 
 const styles = StyleSheet.create({
   slice: { position: 'absolute', overflow: 'hidden' },

@@ -13,7 +13,6 @@ import { usePedal } from '../../hooks/usePedal';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { formatPageRange } from '../../lib/viewer/formatPageRange';
 import { describeSong, getSongKey } from '../../lib/viewer/songs';
-import { AfterPaint } from './AfterPaint';
 import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
 import { MarkupControls } from './markup/MarkupControls';
@@ -94,20 +93,18 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
       onLayout={frame.onLayout}
       style={[styles.screen, isLeaving && styles.leaving]}
     >
-      <AfterPaint>
-        <ViewerHeader
-          title={song.title}
-          notice={describeSong(song)}
-          musicKey={getSongKey(song)}
-          tempoBpm={song.score?.tempoBpm}
-          timeSig={song.score?.timeSig}
-          setName={song.setName}
-          positionText={getPositionText(performance)}
-          isWide={frame.isWide}
-          areControlsShown={areControlsShown}
-          actions={actions}
-        />
-      </AfterPaint>
+      <ViewerHeader
+        title={song.title}
+        notice={describeSong(song)}
+        musicKey={getSongKey(song)}
+        tempoBpm={song.score?.tempoBpm}
+        timeSig={song.score?.timeSig}
+        setName={song.setName}
+        positionText={getPositionText(performance)}
+        isWide={frame.isWide}
+        areControlsShown={areControlsShown}
+        actions={actions}
+      />
       <View collapsable={false} style={styles.body}>
         <PageArea
           performance={performance}

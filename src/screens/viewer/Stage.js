@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,7 +9,6 @@ import { PAGE_COLORS } from '../../constants/pageColors';
 import { useColors } from '../../contexts/ThemeContext';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { getRasterZoom } from '../../lib/viewer/viewTransform';
-import { ComposedPage } from './ComposedPage';
 import { getSliceFrame, PageSlice } from './PageSlice';
 import { StageMessage } from './StageMessage';
 import { useHalfTurnGaps } from './useHalfTurnGaps';
@@ -56,6 +54,10 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
   useHalfTurnGaps(performance, capturePixels);
   const transformStyle = useTransformStyle(transform.values);
   const [unrenderablePages, setUnrenderablePages] = useState([]);
+  const addUnrenderablePage = useCallback(
+    (composedPage) => setUnrenderablePages((pages) => [...pages, composedPage]),
+    [],
+  );
 
   const hasFailed = ({ error, hasPdfFailed, composedPage }) =>
     Boolean(error) || hasPdfFailed || unrenderablePages.includes(composedPage);
@@ -69,35 +71,24 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
   }
 
   function renderSlice(slice) {
-    const { key, composedPage, scale, isVisible, isCovered } = slice;
-    const isDrawable = Boolean(composedPage) && !hasFailed(slice);
-    const paperColor = getPaperColor(slice.song);
+    const { key, composedPage, isVisible, x, y, scale, top, bottom } = slice;
+    const hasOverlay = isVisible && Boolean(composedPage) && !hasFailed(slice);
     return (
       <PageSlice
         key={key}
-        slice={slice}
-        paperColor={paperColor}
+        {...{ x, y, scale, top, bottom }}
+        name={`${slice.song.title}, page ${slice.pageIndex + 1}`}
+        composedPage={composedPage}
+        isVisible={isVisible}
+        isCovered={slice.isCovered}
+        hasFailed={hasFailed(slice)}
+        rasterZoom={isVisible ? rasterZoom : 1}
+        paperColor={getPaperColor(slice.song)}
+        colors={colors}
+        overlay={hasOverlay && renderOverlay?.(slice, capturePixels)}
         onTurn={onTurn}
-        isBlank={!isDrawable}
-        isLoading={isDrawable ? isCovered : !hasFailed(slice)}
-        overlay={isVisible && isDrawable && renderOverlay?.(slice, capturePixels)}
-      >
-        {isDrawable && (
-          <ErrorBoundary
-            fallback={null}
-            onError={() => setUnrenderablePages((pages) => [...pages, composedPage])}
-          >
-            <ComposedPage
-              composedPage={composedPage}
-              scale={scale}
-              rasterZoom={isVisible ? rasterZoom : 1}
-              isCovered={isCovered}
-              paperColor={paperColor}
-              colors={colors}
-            />
-          </ErrorBoundary>
-        )}
-      </PageSlice>
+        onRenderError={addUnrenderablePage}
+      />
     );
   }
 

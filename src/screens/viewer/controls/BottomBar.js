@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { formatPageRange } from '../../../lib/viewer/formatPageRange';
 import { describeSong } from '../../../lib/viewer/songs';
-import { AfterPaint } from '../AfterPaint';
 import { ControlPanel } from './ControlPanel';
 import { SetFooter } from './SetFooter';
 import { SongNotice } from './SongNotice';
@@ -47,14 +46,12 @@ export function BottomBar({ performance, frame, areControlsShown, isAutoScrollin
           />
         )}
         {hasFooter && (
-          <AfterPaint>
-            <SetFooter
-              performance={performance}
-              pageText={getPageText(pageRange, isWide)}
-              isWide={isWide}
-              actions={actions}
-            />
-          </AfterPaint>
+          <SetFooter
+            performance={performance}
+            pageText={getPageText(pageRange, isWide)}
+            isWide={isWide}
+            actions={actions}
+          />
         )}
       </View>
     </View>
