@@ -1,60 +1,56 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { Dimensions } from 'react-native';
 
-import { listSearchWords } from '../lib/scores/searchText';
-import { findScoreIds, listScoreSummaries } from '../storage/scoreSearch';
+import { findScoreIds, listFirstScoreSummaries, listScoreSummaries } from '../storage/scoreSearch';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-// More than the tallest screen shows.
-const FIRST_SCREEN_SCORE_COUNT = 30;
+const MIN_ROW_HEIGHT = 56;
 // Long enough that deleting a letter returns to earlier results without a query.
 const RESULT_CACHE_MS = 30_000;
 
-async function loadScoresById(database, scoreIds) {
-  const summaries = await listScoreSummaries(database, scoreIds);
-  return new Map(summaries.map((summary) => [summary.id, summary]));
-}
-
-async function loadMatches(database, filter) {
-  return {
-    scoreIds: await findScoreIds(database, filter),
-    isRanked: listSearchWords(filter.query ?? '').length > 0,
-  };
-}
-
-function joinResults(scoresById, { scoreIds, isRanked }) {
-  // The two queries finish separately, so either may be one change ahead.
-  const scores = scoreIds.map((id) => scoresById.get(id)).filter(Boolean);
-  return { scoresById, scores, isRanked };
+function indexById(scores) {
+  return new Map(scores.map((score) => [score.id, score]));
 }
 
 async function loadFirstScreen(database, filter) {
-  const matches = await loadMatches(database, { ...filter, limit: FIRST_SCREEN_SCORE_COUNT });
-  const scoresById = await loadScoresById(database, matches.scoreIds);
-  const isPartial = scoresById.size === FIRST_SCREEN_SCORE_COUNT;
-  return { ...joinResults(scoresById, matches), isPartial };
+  const limit = Math.ceil(Dimensions.get('window').height / MIN_ROW_HEIGHT);
+  const scores = await listFirstScoreSummaries(database, filter, limit);
+  return { scores, scoresById: indexById(scores), filter, isPartial: scores.length === limit };
+}
+
+function joinResults(scoresById, { filter, scoreIds }) {
+  // The two queries finish separately, so either may be one change ahead.
+  const scores = scoreIds.map((id) => scoresById.get(id)).filter(Boolean);
+  return { scores, scoresById, filter, isPartial: false };
 }
 
 /**
  * Searches the library. Summaries load once for each change of the library, and a keystroke
  * fetches only ids. `filter` is the argument of `findScoreIds`. `data` is
- * `{ scores, scoresById, isRanked, isPartial }`. `isRanked` means that a query ordered the scores,
- * and `isPartial` that only the first screenful has loaded so far.
+ * `{ scores, scoresById, filter, isPartial }`, and stays until the next result has loaded, so its
+ * `filter` may be an earlier one. `isPartial` means that only the first screenful has loaded.
  */
 export function useScoreSearch(filter) {
   const [initialFilter] = useState(filter);
+  // The first screen is not ranked, so it cannot stand in for the results of a query.
+  const hasFirstScreen = !initialFilter.query;
   const firstScreenQuery = useDatabaseQuery(
     ['firstScreenScores', initialFilter],
     (database) => loadFirstScreen(database, initialFilter),
-    { staleTime: 'static', gcTime: 0 },
+    { enabled: hasFirstScreen, staleTime: 'static', gcTime: 0 },
   );
 
   // The connection runs one statement at a time, so the long queries wait for the short one.
-  const enabled = firstScreenQuery.isFetched;
-  const summaryQuery = useDatabaseQuery(['scoreSummaries'], loadScoresById, { enabled });
+  const enabled = !hasFirstScreen || firstScreenQuery.isFetched;
+  const summaryQuery = useDatabaseQuery(
+    ['scoreSummaries'],
+    async (database) => indexById(await listScoreSummaries(database)),
+    { enabled },
+  );
   const matchQuery = useDatabaseQuery(
     ['scoreIds', filter],
-    (database) => loadMatches(database, filter),
+    async (database) => ({ filter, scoreIds: await findScoreIds(database, filter) }),
     {
       enabled,
       placeholderData: keepPreviousData,

@@ -1,12 +1,22 @@
 import { IN_LIST } from './defineTable';
 
-/** Returns every category with its `scoreCount`, ordered by name. */
-export async function listCategories(reader) {
-  const categories = await reader.getAll(
-    `SELECT *, (SELECT count(*) FROM ScoreCategory WHERE categoryId = id) AS scoreCount
-     FROM Category`,
-  );
+function sortByName(categories) {
   return categories.sort((first, second) => first.name.localeCompare(second.name));
+}
+
+/** Returns every category, ordered by name. */
+export async function listCategories(reader) {
+  return sortByName(await reader.getAll('SELECT * FROM Category'));
+}
+
+/** Like `listCategories`, with each `scoreCount`. Counting reads every assignment. */
+export async function listCountedCategories(reader) {
+  return sortByName(
+    await reader.getAll(
+      `SELECT *, (SELECT count(*) FROM ScoreCategory WHERE categoryId = id) AS scoreCount
+       FROM Category`,
+    ),
+  );
 }
 
 /** Returns the ScoreCategory rows of `scoreIds`. */

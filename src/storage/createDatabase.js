@@ -34,12 +34,27 @@ async function migrateDatabase(connection) {
   }
 }
 
+// `getAllAsync` prepares and finalizes its statement, which are two more native calls for each read.
+function createPreparedReader(connection) {
+  const statementsBySql = new Map();
+  // A statement has one cursor, so reads must not overlap.
+  const enqueue = createTaskQueue();
+
+  return (sql, parameters) =>
+    enqueue(async () => {
+      if (!statementsBySql.has(sql)) statementsBySql.set(sql, await connection.prepareAsync(sql));
+      const result = await statementsBySql.get(sql).executeAsync(parameters);
+      return result.getAllAsync();
+    });
+}
+
 /**
  * Migrates an expo-sqlite connection and returns the app's database.
  *
  * Writes exist only inside `runTransaction`, which queues its tasks. A task must use the
  * `transaction` it receives and must not await another `runTransaction`. Subscribers are called
  * after each transaction, committed or not, because reads share the connection with it.
+ * `getAllPrepared` is `getAll` for frequent reads. It keeps one statement for each distinct `sql`.
  */
 export async function createDatabase(connection) {
   await migrateDatabase(connection);
@@ -56,5 +71,5 @@ export async function createDatabase(connection) {
     return result;
   }
 
-  return { getAll, runTransaction, subscribe };
+  return { getAll, getAllPrepared: createPreparedReader(connection), runTransaction, subscribe };
 }

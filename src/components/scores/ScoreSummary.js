@@ -16,18 +16,23 @@ export function ScoreSummary({ score, details = [], children }) {
   const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
   const soundingKey = getSoundingKey(score);
   const detailText = [score.composer, ...details, score.noteLine].filter(Boolean).join(' · ');
+  const title = (
+    <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+      {score.title}
+    </ThemedText>
+  );
   return (
     <View style={styles.summary}>
       {hasIcon && <ScoreTypeIcon type={score.type} />}
       <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
-            {score.title}
-          </ThemedText>
-          {Boolean(score.hasBackingTrack) && (
+        {score.hasBackingTrack ? (
+          <View style={styles.titleRow}>
+            {title}
             <Icon name="headset-outline" size={15} color="tertiaryTextColor" />
-          )}
-        </View>
+          </View>
+        ) : (
+          title
+        )}
         <ThemedText variant="detail" color="secondaryTextColor" numberOfLines={1}>
           {detailText || SCORE_TYPES[score.type].label}
         </ThemedText>

@@ -8,11 +8,11 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CategoryNameSheet } from '../../components/scores/CategoryNameSheet';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
-import { useCategories } from '../../hooks/useCategories';
+import { useCountedCategories } from '../../hooks/useCategories';
 import { CategoryRow } from './CategoryRow';
 
 export function CategoriesScreen({ navigation }) {
-  const categoryQuery = useCategories();
+  const categoryQuery = useCountedCategories();
   const [nameRequest, setNameRequest] = useState(null);
 
   function renderGroup(categoryKind, categories) {

@@ -3,47 +3,49 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../components/theme/ThemedText';
-import { OPACITY, RADIUS, SPACE } from '../../constants/theme';
+import { OPACITY, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { clamp } from '../../lib/numbers';
 import { INDEX_LETTERS } from '../../lib/scores/sortKeys';
 
-export const INDEX_WIDTH = 28;
 const MIN_LETTER_HEIGHT = 13;
 const LAST_LETTER_INDEX = INDEX_LETTERS.length - 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-const IndexLetters = memo(function IndexLetters({ offsetByLetter, letterStep }) {
+const IndexLetter = memo(function IndexLetter({ letter, isUnused }) {
   const styles = useStyles(createStyles);
-  return INDEX_LETTERS.filter((_, letterIndex) => letterIndex % letterStep === 0).map((letter) => (
+  return (
     <ThemedText
-      key={letter}
-      aria-disabled={!(letter in offsetByLetter)}
+      aria-disabled={isUnused}
       variant="caption"
       color="secondaryTextColor"
       allowFontScaling={false}
-      style={[styles.letter, !(letter in offsetByLetter) && styles.unusedLetter]}
+      style={[styles.letter, isUnused && styles.unusedLetter]}
     >
       {letter}
     </ThemedText>
-  ));
+  );
 });
 
-/** The A–Z strip. A tap or a drag jumps to a letter, or to the nearest one that has scores. */
-export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJump }) {
+/**
+ * The A–Z strip. A tap or a drag jumps to a letter, or to the nearest one that has scores. While
+ * `isHidden` it stays mounted, so that starting or clearing a search does not mount its letters.
+ */
+export function AlphabetIndex({ sections, isHidden, onJump }) {
   const styles = useStyles(createStyles);
   const [height, setHeight] = useState(0);
   const [activeIndex, setActiveIndex] = useState(0);
   const [isTouched, setIsTouched] = useState(false);
-  const hasScores = (letter) => letter in offsetByLetter;
+  const usedLetters = sections.map((section) => section.letter);
 
   function jumpToLetter(requestedIndex) {
     const letterIndex = clamp(requestedIndex, 0, LAST_LETTER_INDEX);
     if (isTouched && letterIndex === activeIndex) return;
-    const letter =
-      INDEX_LETTERS.slice(letterIndex).find(hasScores) ?? INDEX_LETTERS.findLast(hasScores);
+    const section =
+      sections.find(({ letter }) => INDEX_LETTERS.indexOf(letter) >= letterIndex) ??
+      sections.at(-1);
     setActiveIndex(letterIndex);
-    onJump(offsetByLetter[letter]);
+    onJump(section.offset);
     selectionAsync();
   }
 
@@ -53,12 +55,15 @@ export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJum
   }
 
   // A short strip, as on a phone in landscape, prints only every second or third letter.
-  const letterStep = Math.ceil((MIN_LETTER_HEIGHT * INDEX_LETTERS.length) / (height || Infinity));
+  const letterStep = height ? Math.ceil((MIN_LETTER_HEIGHT * INDEX_LETTERS.length) / height) : 1;
+  const shownLetters = INDEX_LETTERS.filter((_, letterIndex) => letterIndex % letterStep === 0);
 
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" gives no adjustable trait.
+      accessibilityRole="adjustable"
+      aria-hidden={isHidden}
       aria-label="Jump to letter"
       aria-valuemin={0}
       aria-valuemax={LAST_LETTER_INDEX}
@@ -75,9 +80,15 @@ export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJum
       onResponderMove={handleTouch}
       onResponderRelease={() => setIsTouched(false)}
       onResponderTerminate={() => setIsTouched(false)}
-      style={styles.strip}
+      style={[styles.strip, isHidden && styles.hiddenStrip]}
     >
-      <IndexLetters offsetByLetter={offsetByLetter} letterStep={letterStep || 1} />
+      {shownLetters.map((letter) => (
+        <IndexLetter
+          key={letter}
+          letter={letter}
+          isUnused={!isHidden && !usedLetters.includes(letter)}
+        />
+      ))}
       {isTouched && (
         <View style={[styles.bubble, { top: `${(activeIndex / INDEX_LETTERS.length) * 100}%` }]}>
           <ThemedText variant="pageTitle" color="onAccentColor" allowFontScaling={false}>
@@ -87,7 +98,7 @@ export const AlphabetIndex = memo(function AlphabetIndex({ offsetByLetter, onJum
       )}
     </View>
   );
-});
+}
 
 const createStyles = (colors) =>
   StyleSheet.create({
@@ -96,18 +107,19 @@ const createStyles = (colors) =>
       top: SPACE.sm,
       bottom: SPACE.sm,
       right: 0,
-      width: INDEX_WIDTH,
+      width: SIZE.touchTarget,
       alignItems: 'center',
       justifyContent: 'space-around',
       // Keeps locationY relative to the strip.
       pointerEvents: 'box-only',
       userSelect: 'none',
     },
+    hiddenStrip: { opacity: 0, pointerEvents: 'none' },
     letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT },
     unusedLetter: { opacity: OPACITY.disabled },
     bubble: {
       position: 'absolute',
-      right: INDEX_WIDTH + SPACE.md,
+      right: SIZE.touchTarget + SPACE.md,
       width: 56,
       height: 56,
       alignItems: 'center',

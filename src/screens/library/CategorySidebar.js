@@ -12,6 +12,7 @@ import { CATEGORY_KINDS } from '../../constants/categoryKinds';
 import { ROUTES } from '../../constants/routes';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useCountedCategories } from '../../hooks/useCategories';
 
 function SidebarRow({ icon, label, count, isSelected, onPress }) {
   const styles = useStyles(createStyles);
@@ -48,10 +49,14 @@ export const CategorySidebar = memo(function CategorySidebar({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
+  // The counts wait until the library has loaded.
+  const { data: shownCategories = categories } = useCountedCategories({
+    enabled: scoreCount !== null,
+  });
   const isSelected = (category) => filter[category.kind] === category.id;
 
   function renderGroup({ kind, label, icon }) {
-    const groupCategories = categories.filter((category) => category.kind === kind);
+    const groupCategories = shownCategories.filter((category) => category.kind === kind);
     if (groupCategories.length === 0) return null;
     return (
       <View key={kind}>

@@ -1,52 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ActionButton } from '../../components/controls/ActionButton';
 import { FilterChip } from '../../components/controls/FilterChip';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { CATEGORY_KINDS } from '../../constants/categoryKinds';
-import { ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { formatKey } from '../../lib/chords/keys';
-import { getSoundingKey } from '../../lib/scores/scoreKeys';
-import { formatCount } from '../../lib/text/formatValues';
+import { FilterSheet } from './FilterSheet';
 
-const TYPE_OPTIONS = Object.entries(SCORE_TYPES).map(([value, { label, icon }]) => ({
-  value,
-  label,
-  icon,
-}));
+// A menu's `name` is its field in the library's `filter`.
+const MENUS = [
+  ...CATEGORY_KINDS.map(({ kind, label }) => ({ name: kind, label })),
+  { name: 'type', label: 'Type' },
+  { name: 'key', label: 'Key' },
+];
 
-function listCategoryOptions(categories, kind) {
-  return categories
-    .filter((category) => category.kind === kind)
-    .map(({ id, name, scoreCount }) => ({
-      value: id,
-      label: name,
-      detail: formatCount(scoreCount, 'score'),
-    }));
-}
-
-function listKeyOptions(scoresById) {
-  const keys = new Set([...scoresById.values()].map(getSoundingKey).filter(Boolean));
-  return [...keys].sort().map((key) => ({ value: key, label: formatKey(key) }));
-}
-
-// Options are listed on demand, because the keys come from a pass over the whole library.
-function listMenus(categories, scoresById) {
-  return [
-    ...CATEGORY_KINDS.map(({ kind, label }) => ({
-      name: kind,
-      label,
-      isCategory: true,
-      listOptions: () => listCategoryOptions(categories, kind),
-    })),
-    { name: 'type', label: 'Type', listOptions: () => TYPE_OPTIONS },
-    { name: 'key', label: 'Key', listOptions: () => listKeyOptions(scoresById) },
-  ];
+function getValueLabel(name, value, categories) {
+  if (!value) return undefined;
+  if (name === 'type') return SCORE_TYPES[value].label;
+  if (name === 'key') return formatKey(value);
+  return categories.find((category) => category.id === value)?.name;
 }
 
 export const FilterChips = memo(function FilterChips({
@@ -55,20 +29,9 @@ export const FilterChips = memo(function FilterChips({
   filter,
   onFilterChange,
 }) {
-  const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const [openMenu, setOpenMenu] = useState(null);
-  const menus = useMemo(() => listMenus(categories, scoresById), [categories, scoresById]);
-
-  const selectedOptions = menus.map(
-    ({ name, listOptions }) =>
-      filter[name] && listOptions().find((option) => option.value === filter[name]),
-  );
-
-  function openCategories() {
-    setOpenMenu(null);
-    navigation.navigate(ROUTES.categories);
-  }
+  const valueLabels = MENUS.map(({ name }) => getValueLabel(name, filter[name], categories));
 
   return (
     <ScrollView
@@ -79,26 +42,24 @@ export const FilterChips = memo(function FilterChips({
     >
       <FilterChip
         label="All"
-        isSelected={!selectedOptions.some(Boolean)}
+        isSelected={!valueLabels.some(Boolean)}
         onPress={() => onFilterChange({})}
       />
-      {menus.map((menu, menuIndex) => (
+      {MENUS.map((menu, menuIndex) => (
         <FilterChip
           key={menu.name}
           hasMenu
-          label={selectedOptions[menuIndex]?.label ?? menu.label}
-          isSelected={Boolean(selectedOptions[menuIndex])}
+          label={valueLabels[menuIndex] ?? menu.label}
+          isSelected={Boolean(valueLabels[menuIndex])}
           onPress={() => setOpenMenu(menu)}
         />
       ))}
       {openMenu && (
-        <OptionSheet
-          title={openMenu.label}
-          options={[{ value: undefined, label: 'Any' }, ...openMenu.listOptions()]}
+        <FilterSheet
+          menu={openMenu}
+          categories={categories}
+          scoresById={scoresById}
           value={filter[openMenu.name]}
-          footer={
-            openMenu.isCategory && <ActionButton label="Edit categories" onPress={openCategories} />
-          }
           onChange={(value) => onFilterChange({ ...filter, [openMenu.name]: value })}
           onClose={() => setOpenMenu(null)}
         />

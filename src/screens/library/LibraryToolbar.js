@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +9,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { LibraryActions } from './LibraryActions';
 import { SortButton } from './SortButton';
 
-export function LibraryToolbar({ query, onQueryChange }) {
+export const LibraryToolbar = memo(function LibraryToolbar({ query, onQueryChange }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   return (
@@ -24,7 +25,7 @@ export function LibraryToolbar({ query, onQueryChange }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.md },

@@ -1,90 +1,77 @@
-import { useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Fragment, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { SIZE } from '../../constants/theme';
-import { clamp } from '../../lib/numbers';
-import { findRowIndex } from '../../lib/scores/listLibraryRows';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
+import { findScoreIndex, listRows } from '../../lib/scores/libraryLayout';
 
-// Rows this far outside the view are ready before a scroll shows them.
-const OVERSCAN_DISTANCE = 400;
-
-function listRowsBetween(rows, top, bottom) {
-  return rows.slice(findRowIndex(rows, top), findRowIndex(rows, bottom) + 1);
-}
+// This many scores above and below the viewport are ready before a scroll shows them.
+const OVERSCAN_COUNT = 6;
 
 /**
- * A list of `rows` with known `offset` and `height`, which reuses its mounted rows. `ref` has
- * `jumpTo(offset)`, which is exact and takes one render. FlashList estimates the offsets of rows
- * that it has not measured, and FlatList mounts new rows after every jump.
+ * Shows a library `layout` with a fixed set of mounted rows. `renderRow` must position each row at
+ * its `offset`. `ref` has `jumpTo(offset)`, which is exact and takes one render. FlashList estimates
+ * the offsets of rows that it has not measured, and FlatList mounts new rows after every jump.
  */
-export function RecyclingList({ ref, rows, renderRow }) {
+export function RecyclingList({ ref, layout, renderRow }) {
   const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef(null);
-  const [measuredHeight, setMeasuredHeight] = useState(0);
-  const [topRowIndex, setTopRowIndex] = useState(0);
+  const scrollOffsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(null);
+  const [topIndex, setTopIndex] = useState(0);
 
-  const followOffset = (offset) => setTopRowIndex(findRowIndex(rows, offset));
+  function followOffset(offset) {
+    scrollOffsetRef.current = offset;
+    setTopIndex(findScoreIndex(layout, offset));
+  }
 
   useImperativeHandle(ref, () => ({
     jumpTo(offset) {
+      if (offset === scrollOffsetRef.current) return;
       followOffset(offset);
       scrollViewRef.current.scrollTo({ y: offset, animated: false });
     },
   }));
 
-  const lastRow = rows.at(-1);
-  const contentHeight = lastRow.offset + lastRow.height;
-  // The top row may be scrolled out by up to its own height.
-  const shownHeight = (measuredHeight || windowHeight) + lastRow.height;
-  const top = clamp(
-    (rows[topRowIndex] ?? lastRow).offset,
-    0,
-    Math.max(contentHeight - shownHeight, 0),
-  );
-  const bottom = top + shownHeight;
+  const visibleCount = Math.ceil((viewportHeight ?? windowHeight) / layout.rowHeights.score);
+  const slotCount = visibleCount + 2 * OVERSCAN_COUNT;
+  const visibleRows = listRows(layout, topIndex, visibleCount);
 
-  // The rows in view render first. The rows around them follow one render later.
-  const nearbyRows = useDeferredValue(
+  // The rows around the viewport follow one frame later, so until then they may be outdated.
+  const nearbyRows = useValueAfterPaint(
     useMemo(
-      () => listRowsBetween(rows, top - OVERSCAN_DISTANCE, bottom + OVERSCAN_DISTANCE),
-      [rows, top, bottom],
+      () => (viewportHeight ? listRows(layout, topIndex - OVERSCAN_COUNT, slotCount) : []),
+      [layout, topIndex, slotCount, viewportHeight],
     ),
   );
-  const offscreenRows = nearbyRows.filter(
-    (row) => row.offset + row.height <= top || row.offset > bottom,
-  );
+  const top = visibleRows[0].offset;
+  const bottom = top + visibleCount * layout.rowHeights.score;
+  const offscreenRows = nearbyRows.filter((row) => row.offset < top || row.offset >= bottom);
 
-  // A key is a slot, which the row that scrolls in takes from the row that scrolls out.
-  const slotCount = Math.ceil((windowHeight + 2 * OVERSCAN_DISTANCE) / lastRow.height) + 3;
-  const rowsByKey = new Map(
-    [...offscreenRows, ...listRowsBetween(rows, top, bottom)].map((row) => [
+  // The score that scrolls in takes the slot of the one that scrolls out. An object lists integer
+  // keys in ascending order, so no view is reordered. VoiceOver and TalkBack go by position.
+  const rowsByKey = Object.fromEntries(
+    [...offscreenRows, ...visibleRows].map((row) => [
       row.letter ?? row.scoreIndex % slotCount,
       row,
     ]),
   );
-  // Screen readers follow the order of the children.
-  const keyedRows = [...rowsByKey].sort(([, first], [, second]) => first.offset - second.offset);
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
+      testID="score-list"
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => followOffset(nativeEvent.contentOffset.y)}
       scrollEventThrottle={16}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ height: contentHeight + SIZE.floatingControlClearance }}
+      contentContainerStyle={{ height: layout.height + SIZE.floatingControlClearance }}
     >
-      {keyedRows.map(([key, row]) => (
-        <View key={key} style={[styles.row, { top: row.offset, height: row.height }]}>
-          {renderRow(row)}
-        </View>
+      {Object.entries(rowsByKey).map(([key, row]) => (
+        <Fragment key={key}>{renderRow(row)}</Fragment>
       ))}
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0 },
-});

@@ -30,7 +30,7 @@ export function ScoreLibraryScreen({ navigation }) {
     [navigation],
   );
 
-  function renderLibrary({ scoresById, isRanked, isPartial }) {
+  function renderLibrary({ scoresById, filter: resultFilter, isPartial }) {
     if (scoresById.size === 0) return <EmptyLibrary />;
     const actionScore = scoresById.get(actionScoreId);
     return (
@@ -53,13 +53,14 @@ export function ScoreLibraryScreen({ navigation }) {
             onFilterChange={library.setFilter}
           />
           {library.scores.length === 0 ? (
-            <NoResultsMessage query={library.query} onClear={library.clearSearch} />
+            <NoResultsMessage query={resultFilter.query} onClear={library.clearSearch} />
           ) : (
             <ScoreList
               scores={library.scores}
               categories={library.categories}
-              isRanked={isRanked}
-              searchKey={library.searchKey}
+              filter={resultFilter}
+              keyFilter={library.filter.key}
+              isPartial={isPartial}
               selectedIds={selection.selectedIds}
               onPress={selection.selectedIds ? selection.toggleScore : openScore}
               onShowActions={setActionScoreId}

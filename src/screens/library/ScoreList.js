@@ -1,15 +1,17 @@
-import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
-import { useSettings } from '../../contexts/SettingsContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { clamp } from '../../lib/numbers';
-import { listLibraryRows } from '../../lib/scores/listLibraryRows';
-import { AlphabetIndex, INDEX_WIDTH } from './AlphabetIndex';
+import { createLibraryLayout } from '../../lib/scores/libraryLayout';
+import { listSearchWords } from '../../lib/scores/searchText';
+import { AlphabetIndex } from './AlphabetIndex';
 import { RecyclingList } from './RecyclingList';
 import { ScoreRow } from './ScoreRow';
+
+const LETTER_PADDING = 12;
 
 // Known heights let the A–Z index jump to an exact offset without rendering the rows between.
 function getRowHeights(fontScale) {
@@ -17,62 +19,75 @@ function getRowHeights(fontScale) {
   return { score: 22 + Math.ceil(40 * textScale), letter: 18 + Math.ceil(15 * textScale) };
 }
 
-const RowList = memo(function RowList({ listRef, rows, selectedIds, ...rowProps }) {
-  const showsCategoryPills = useWindowDimensions().width >= SIZE.spaciousMinWidth;
+const LetterHeader = memo(function LetterHeader({ letter, offset }) {
+  return (
+    <ThemedText
+      variant="sectionLabel"
+      color="tertiaryTextColor"
+      style={[styles.letter, { top: offset + LETTER_PADDING }]}
+    >
+      {letter}
+    </ThemedText>
+  );
+});
 
-  function renderRow({ letter, score, isFirst, isLast }) {
-    if (letter) {
-      return (
-        <ThemedText variant="sectionLabel" color="tertiaryTextColor" style={styles.letter}>
-          {letter}
-        </ThemedText>
-      );
-    }
+/**
+ * The `scores` that `filter` and `keyFilter` found, in cards. It returns to the top when either
+ * changes. `isPartial` means that more scores are still loading.
+ */
+export const ScoreList = memo(function ScoreList({
+  scores,
+  filter,
+  keyFilter,
+  isPartial,
+  selectedIds,
+  ...rowProps
+}) {
+  const { fontScale, width } = useWindowDimensions();
+  const isWide = useIsWideLayout();
+  const listRef = useRef(null);
+  const { query, sort } = filter;
+  const isRanked = listSearchWords(query).length > 0;
+  const searchKey = JSON.stringify([filter, keyFilter]);
+  const layout = useMemo(
+    () => createLibraryLayout(scores, isRanked ? 'rank' : sort, getRowHeights(fontScale)),
+    [scores, isRanked, sort, fontScale],
+  );
+  const hasIndex = sort === 'title' || sort === 'composer';
+
+  const jumpToOffset = useCallback((offset) => listRef.current.jumpTo(offset), []);
+
+  useLayoutEffect(() => jumpToOffset(0), [searchKey, jumpToOffset]);
+
+  function renderRow({ letter, score, offset, height, isFirst, isLast }) {
+    if (letter) return <LetterHeader letter={letter} offset={offset} />;
     return (
       <ScoreRow
         score={score}
+        offset={offset}
+        height={height}
         isFirst={isFirst}
         isLast={isLast}
         isSelected={selectedIds?.has(score.id)}
-        showsCategoryPills={showsCategoryPills}
+        showsCategoryPills={width >= SIZE.spaciousMinWidth}
         {...rowProps}
       />
     );
   }
 
-  return <RecyclingList ref={listRef} rows={rows} renderRow={renderRow} />;
-});
-
-/**
- * The scores in cards, with the A–Z index unless `isRanked`. It returns to the top when `searchKey`
- * changes.
- */
-export function ScoreList({ scores, isRanked, searchKey, ...rowListProps }) {
-  const { librarySort } = useSettings().settings;
-  const { fontScale } = useWindowDimensions();
-  const isWide = useIsWideLayout();
-  const listRef = useRef(null);
-  const { rows, offsetByLetter } = useMemo(
-    () => listLibraryRows(scores, isRanked ? 'rank' : librarySort, getRowHeights(fontScale)),
-    [scores, isRanked, librarySort, fontScale],
-  );
-  const hasIndex = rows.length > scores.length;
-
-  const scrollToOffset = useCallback((offset) => listRef.current.jumpTo(offset), []);
-
-  useEffect(() => scrollToOffset(0), [searchKey, scrollToOffset]);
-
   return (
-    <View style={[styles.area, isWide && styles.wideArea, !hasIndex && styles.areaWithoutIndex]}>
-      <RowList listRef={listRef} rows={rows} {...rowListProps} />
-      {hasIndex && <AlphabetIndex offsetByLetter={offsetByLetter} onJump={scrollToOffset} />}
+    <View style={[styles.area, isWide && styles.wideArea, hasIndex && styles.areaWithIndex]}>
+      <RecyclingList ref={listRef} layout={layout} renderRow={renderRow} />
+      {hasIndex && !isPartial && (
+        <AlphabetIndex sections={layout.sections} isHidden={isRanked} onJump={jumpToOffset} />
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  area: { flex: 1, paddingLeft: SPACE.md, paddingRight: INDEX_WIDTH },
+  area: { flex: 1, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
   wideArea: { paddingLeft: SPACE.lg },
-  areaWithoutIndex: { paddingRight: SPACE.md, paddingTop: SPACE.sm },
-  letter: { position: 'absolute', bottom: 6, left: SPACE.xs },
+  areaWithIndex: { paddingRight: SIZE.touchTarget },
+  letter: { position: 'absolute', left: SPACE.xs },
 });

@@ -4,17 +4,36 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../../components/controls/CheckMark';
 import { IconButton } from '../../components/controls/IconButton';
 import { PressableArea } from '../../components/controls/PressableArea';
-import { StatusPill } from '../../components/feedback/StatusPill';
 import { ScoreSummary } from '../../components/scores/ScoreSummary';
-import { RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { ThemedText } from '../../components/theme/ThemedText';
+import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 const MAX_PILL_COUNT = 3;
+// In a crowded row only longer names are cut, so that a short one is not reduced to a letter.
+const MAX_UNCUT_NAME_LENGTH = 8;
+
+// One text, without the container of a `StatusPill`, because a screen of rows has dozens.
+const CategoryPill = memo(function CategoryPill({ name }) {
+  const styles = useStyles(createStyles);
+  return (
+    <ThemedText
+      variant="caption"
+      color="secondaryTextColor"
+      numberOfLines={1}
+      style={[styles.pill, name.length > MAX_UNCUT_NAME_LENGTH && styles.longPill]}
+    >
+      {name}
+    </ThemedText>
+  );
+});
 
 /** One score of the library. `isSelected` is undefined unless scores are being selected. */
 export const ScoreRow = memo(function ScoreRow({
   score,
   categories,
+  offset,
+  height,
   isFirst,
   isLast,
   isSelected,
@@ -30,7 +49,12 @@ export const ScoreRow = memo(function ScoreRow({
 
   return (
     <View
-      style={[styles.row, isFirst ? styles.firstRow : styles.laterRow, isLast && styles.lastRow]}
+      style={[
+        styles.row,
+        isFirst ? styles.firstRow : styles.laterRow,
+        isLast && styles.lastRow,
+        { top: offset, height },
+      ]}
     >
       <PressableArea
         testID="score-row"
@@ -44,7 +68,7 @@ export const ScoreRow = memo(function ScoreRow({
           {showsCategoryPills && (
             <View style={styles.pills}>
               {categoryNames.slice(0, MAX_PILL_COUNT).map((name, pillIndex) => (
-                <StatusPill key={pillIndex} label={name} />
+                <CategoryPill key={pillIndex} name={name} />
               ))}
             </View>
           )}
@@ -71,7 +95,9 @@ export const ScoreRow = memo(function ScoreRow({
 const createStyles = (colors) =>
   StyleSheet.create({
     row: {
-      flex: 1,
+      position: 'absolute',
+      left: 0,
+      right: 0,
       flexDirection: 'row',
       alignItems: 'center',
       backgroundColor: colors.cardBackground,
@@ -88,5 +114,14 @@ const createStyles = (colors) =>
       alignSelf: 'stretch',
     },
     pills: { flexDirection: 'row', gap: SPACE.xs, width: 260 },
+    pill: {
+      flexShrink: 0,
+      backgroundColor: getTint(colors.secondaryTextColor),
+      borderRadius: RADIUS.round,
+      overflow: 'hidden',
+      paddingHorizontal: 10,
+      paddingVertical: SPACE.xs,
+    },
+    longPill: { flexShrink: 1 },
     checkMark: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
   });

@@ -35,6 +35,5 @@ export function useLibrarySearch() {
     setFilter({});
   }
 
-  const searchKey = JSON.stringify([query, filter, sort]);
-  return { search, scores, searchKey, categories, query, setQuery, filter, setFilter, clearSearch };
+  return { search, scores, categories, query, setQuery, filter, setFilter, clearSearch };
 }

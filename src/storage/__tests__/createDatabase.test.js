@@ -54,3 +54,10 @@ test('reports a full disk, which has rolled back by itself', async () => {
   );
   await expect(writing).rejects.toThrow('database or disk is full');
 });
+
+test('prepares a statement once for overlapping reads', async () => {
+  const { connection, database } = await createTestStorage();
+  jest.spyOn(connection, 'prepareAsync');
+  await Promise.all([1, 2].map((value) => database.getAllPrepared('SELECT ?', [value])));
+  expect(connection.prepareAsync).toHaveBeenCalledTimes(1);
+});

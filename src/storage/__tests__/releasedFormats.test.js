@@ -10,7 +10,7 @@ import { openTestConnection } from '../../../testing/openTestConnection';
 import { composePage } from '../../lib/pages/composePage';
 import { layoutScore } from '../../lib/pages/layoutScore';
 import { getBackingTrack } from '../backingTracks';
-import { listCategories } from '../categories';
+import { listCountedCategories } from '../categories';
 import { createDatabase } from '../createDatabase';
 import { selectMarks } from '../marks';
 import { getScore } from '../scores';
@@ -86,7 +86,7 @@ describe.each([
   });
 
   test('has categories with their scores', async () => {
-    expect(await listCategories(database)).toContainEqual(
+    expect(await listCountedCategories(database)).toContainEqual(
       expect.objectContaining({ name: 'Jazz', scoreCount: 1 }),
     );
   });

@@ -1,5 +1,5 @@
 import { createTestStorage } from '../../../testing/createTestStorage';
-import { findScoreIds } from '../scoreSearch';
+import { findScoreIds, listFirstScoreSummaries } from '../scoreSearch';
 
 async function findIds(scores, filter) {
   const { database } = await createTestStorage({
@@ -82,5 +82,26 @@ test('ranks the exact title, then its start, then its middle, then other fields'
     'Blue Moon',
     'Afro Blue',
     'Avalon',
+  ]);
+});
+
+test('lists the first summaries in the order of the sort', async () => {
+  const { database } = await createTestStorage({ scores: LIBRARY });
+  expect(await listFirstScoreSummaries(database, { sort: 'title' }, 2)).toMatchObject([
+    { title: 'Água de Beber' },
+    { title: 'Don’t Explain' },
+  ]);
+});
+
+test('keeps the order of the sort within a rank', async () => {
+  const scores = [
+    { title: 'Blue Moon', createdAt: 1 },
+    { title: 'Blue Skies', createdAt: 3 },
+    { title: 'Blue Train', createdAt: 2 },
+  ];
+  expect(await findIds(scores, { query: 'blue', sort: 'added' })).toEqual([
+    'Blue Skies',
+    'Blue Train',
+    'Blue Moon',
   ]);
 });
