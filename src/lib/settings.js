@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_A4_HZ, MAX_TEMPO_BPM, MIN_A4_HZ, MIN_TEMPO_BPM } from '../constants/limits';
 import { ACCENTS, APPEARANCES } from '../constants/theme';
+import { MAX_BEATS_PER_MEASURE } from './audio/tempo';
 import { getRegionalPaperSize, PAPER_SIZES } from './export/paperSizes';
 
 function defineChoice(...options) {
@@ -41,7 +42,7 @@ const settingsSchema = v.object({
 
   a4Hz: defineNumber(MIN_A4_HZ, MAX_A4_HZ, 440),
   metronomeTempoBpm: defineNumber(MIN_TEMPO_BPM, MAX_TEMPO_BPM, 120),
-  metronomeBeatsPerMeasure: defineNumber(1, 12, 4),
+  metronomeBeatsPerMeasure: defineNumber(1, MAX_BEATS_PER_MEASURE, 4),
   metronomeVolume: defineNumber(0, 1, 0.8),
   isMetronomeAccented: defineFlag(true),
   isMetronomeSilent: defineFlag(false),

@@ -9,6 +9,7 @@ import { useActiveBeatIndex } from './useActiveBeatIndex';
 import { useMetronomeOption, useMetronomeValue } from './useMetronomeOptions';
 
 const MAX_WIDE_GAP_BEAT_COUNT = 7;
+const MIN_NUMBER_FONT_SIZE = 14;
 
 function BeatBlock({ beatIndex, activeBeatIndex, fontSize }) {
   const styles = useStyles(createStyles);
@@ -58,7 +59,7 @@ export function BeatBlocks({ height }) {
           <BeatBlock
             beatIndex={beatIndex}
             activeBeatIndex={activeBeatIndex}
-            fontSize={height / 4}
+            fontSize={Math.max(MIN_NUMBER_FONT_SIZE, height / 4)}
           />
         </View>
       ))}

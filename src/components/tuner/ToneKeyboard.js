@@ -53,6 +53,7 @@ export function ToneKeyboard({ note, scale, onChange }) {
             variant="rowTitle"
             color={isSelected ? 'onAccentColor' : 'primaryTextColor'}
             maxFontSizeMultiplier={1.2}
+            style={scale > 1 && styles.largeLabel}
           >
             {letter + accidental}
           </ThemedText>
@@ -89,6 +90,7 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.badge,
       borderWidth: SIZE.hairline,
     },
+    largeLabel: { fontSize: 24, lineHeight: 30 },
     blackKey: { backgroundColor: colors.isDark ? colors.screenBackground : colors.trackColor },
     selectedKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
   });

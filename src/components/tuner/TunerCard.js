@@ -51,6 +51,7 @@ function Readout({ unit, format, scale }) {
         variant="pageTitle"
         color={text ? 'primaryTextColor' : 'tertiaryTextColor'}
         isTabular
+        maxFontSizeMultiplier={1.2}
         style={{ fontSize, lineHeight: 1.2 * fontSize }}
       >
         {text ?? '–'}

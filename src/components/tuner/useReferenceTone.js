@@ -11,7 +11,7 @@ export function useReferenceTone() {
   return {
     note,
     noteName: formatNote(note, settings),
-    frequencyText: `${getNoteFrequency(note, settings.a4Hz).toFixed(1)} Hz`,
+    frequencyText: `${getNoteFrequency(note, settings.a4Hz).toFixed(1)}\u00A0Hz`,
     isPlaying: useStoreValue(tuner.store, (state) => state.isTonePlaying),
     play: (changes) => tuner.playTone({ note, a4Hz: settings.a4Hz, ...changes }),
     stop: tuner.stopTone,

@@ -10,7 +10,7 @@ export function AboutGroup() {
   return (
     <>
       <RowGroup title="About">
-        <ListRow label="Gigstave" value={`Version ${packageJson.version}`} />
+        <ListRow label="Gigstave" detail={`Version ${packageJson.version}`} />
         <ListRow label="Licences" hasChevron onPress={() => setIsShowingLicences(true)} />
       </RowGroup>
       {isShowingLicences && <LicencesSheet onClose={() => setIsShowingLicences(false)} />}

@@ -20,7 +20,7 @@ export function LicencesSheet({ onClose }) {
       <ListRow
         key={licence.name}
         label={licence.name}
-        value={licence.license}
+        detail={licence.license}
         hasChevron
         onPress={() => setOpenLicence(licence)}
       />

@@ -67,7 +67,13 @@ export function StorageGroup() {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm + SPACE.xs, padding: SPACE.md },
-  totals: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   bar: { flexDirection: 'row', gap: 2, height: 10, borderRadius: RADIUS.round, overflow: 'hidden' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },

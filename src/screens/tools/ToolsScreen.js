@@ -22,12 +22,14 @@ const TOOL_OPTIONS = [
   { value: 'tuner', label: 'Tuner', icon: 'tuning-fork' },
   { value: 'metronome', label: 'Metronome', icon: 'metronome' },
 ];
+const TEXT_ONLY_TOOL_OPTIONS = TOOL_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 /** The tuner and the metronome: side by side on a tablet in landscape, else one at a time. */
 export function ToolsScreen() {
   const isFocused = useIsFocused();
   const { metronome, tuner } = usePlayback();
-  const { showsBothTools, isShort, scale } = getToolsLayout(useWindowDimensions());
+  const { showsBothTools, isShort, hasSelectorIcons, scale } =
+    getToolsLayout(useWindowDimensions());
   const [selectedTool, setSelectedTool] = useState('tuner');
   const showsTuner = showsBothTools || selectedTool === 'tuner';
   const showsMetronome = showsBothTools || selectedTool === 'metronome';
@@ -49,7 +51,7 @@ export function ToolsScreen() {
   const toolSelector = !showsBothTools && (
     <SegmentedControl
       label="Tool"
-      options={TOOL_OPTIONS}
+      options={hasSelectorIcons ? TOOL_OPTIONS : TEXT_ONLY_TOOL_OPTIONS}
       value={selectedTool}
       onChange={selectTool}
     />

@@ -42,5 +42,6 @@ test('continues a long list on further pages, with every song', () => {
 test('wraps a long title without losing a word', () => {
   const title = 'I Wish I Could Shimmy Like My Sister Kate on a Saturday Night';
   const lines = listTexts(layoutItems([createItem(title)])[0]).slice(2);
-  expect([lines.length > 1, lines.join(' ')]).toEqual([true, title]);
+  expect(lines.length).toBeGreaterThan(1);
+  expect(lines.join(' ')).toBe(title);
 });

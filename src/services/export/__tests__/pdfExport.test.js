@@ -104,7 +104,8 @@ test('exports the rest of a set when a file is damaged', async () => {
     { scoreId: 'song' },
     { scoreId: 'chart' },
   ]);
-  expect([missingTitles, pdfDocument.getPageCount()]).toEqual([['Song'], 2]);
+  expect(missingTitles).toEqual(['Song']);
+  expect(pdfDocument.getPageCount()).toBe(2);
 });
 
 test('rejects a single score whose file is missing', async () => {
