@@ -19,12 +19,8 @@ export function readLyrics(noteElement, note, state) {
     while (note.lyrics.some(({ verseIndex }) => verseIndex === lyric.verseIndex))
       lyric.verseIndex += 1;
     const syllabic = listChildren(element, 'syllabic').at(-1)?.text;
-    if (syllabic === 'begin' || syllabic === 'middle') {
-      // The engraver draws the hyphen, which some writers type as well.
-      Object.assign(lyric, { text: text.replace(/(?<=\S)\s*-$/, ''), hasHyphen: true });
-    } else if (findChild(element, 'extend')) {
-      lyric.hasExtender = true;
-    }
+    if (syllabic === 'begin' || syllabic === 'middle') lyric.hasHyphen = true;
+    else if (findChild(element, 'extend')) lyric.hasExtender = true;
     note.lyrics.push(lyric);
   }
 }
