@@ -23,8 +23,9 @@ const PAGE = { ...PDF_PAGE, height: 1600 };
 function AnnotatedPage({ score, capturedImage }) {
   const [marks, setMarks] = useState(EMPTY_MARKS);
   const [composedPage, setComposedPage] = useState(null);
+  const [isActive, setIsActive] = useState(true);
   const onMarksChange = (scoreId, newMarks) => setMarks(newMarks);
-  const markup = useMarkup({ score, marks, onMarksChange, isActive: true });
+  const markup = useMarkup({ score, marks, onMarksChange, isActive });
 
   useEffect(() => {
     composePage(PAGE, { score, marks }).then(setComposedPage);
@@ -40,7 +41,7 @@ function AnnotatedPage({ score, capturedImage }) {
           simultaneousGestures={[]}
           capturePixels={async () => capturedImage}
         />
-        <MarkupControls markup={markup} />
+        <MarkupControls markup={markup} onDone={() => setIsActive(false)} />
       </>
     )
   );

@@ -164,7 +164,8 @@ async function visitMarkup(page, capture) {
   await page.getByText('Your latest markings are not saved').waitFor();
   await capture('save-failure');
   await pressButton(page, 'Done');
-  await capture('save-failure-playing');
+  await page.getByText('Your latest markings are not saved.').waitFor();
+  await capture('save-failure-message');
 }
 
 export const viewerTours = [

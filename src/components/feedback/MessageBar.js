@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { ActionButton } from '../controls/ActionButton';
 import { ThemedText } from '../theme/ThemedText';
 
@@ -27,6 +28,8 @@ function getAreaStyle(insets, isOnStage) {
 export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // Two small lines fit the header of an upright phone.
+  const isTextSmall = !useIsWideLayout() && isOnStage;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -51,7 +54,7 @@ export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }
           />
         )}
         <View style={[styles.textArea, !isOnStage && styles.floatingTextArea]}>
-          <ThemedText variant={isOnStage ? 'detail' : 'label'}>{text}</ThemedText>
+          <ThemedText variant={isTextSmall ? 'detail' : 'label'}>{text}</ThemedText>
         </View>
         {onAction && (
           <ActionButton
@@ -73,7 +76,6 @@ const createStyles = (colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       width: '100%',
-      maxWidth: SIZE.sheetWidth,
       minHeight: SIZE.stageControl - 2 * SPACE.xs,
       backgroundColor: colors.raisedBackground,
       borderColor: colors.accentColor,
@@ -82,7 +84,7 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACE.sm,
       pointerEvents: 'box-none',
     },
-    floatingBar: { boxShadow: `0 6px 20px ${colors.backdropColor}` },
+    floatingBar: { maxWidth: SIZE.sheetWidth, boxShadow: `0 6px 20px ${colors.backdropColor}` },
     textArea: {
       flex: 1,
       paddingHorizontal: SPACE.sm,

@@ -87,6 +87,7 @@ const createStyles = (colors) =>
       gap: 3,
       paddingLeft: 10,
       paddingRight: 10,
+      borderRadius: RADIUS.control,
     },
     runningPill: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
     readout: { alignItems: 'center', gap: 3 },

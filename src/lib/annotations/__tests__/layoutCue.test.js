@@ -27,5 +27,6 @@ test('puts a label below its position at the top of the page', () => {
 
 test('keeps a long label inside the page', () => {
   const { bounds } = layoutCue({ ...LABEL, text: 'W'.repeat(60) }, { x: 990, y: 500 });
-  expect([bounds.x >= 0, bounds.x + bounds.width <= 1000]).toEqual([true, true]);
+  expect(bounds.x).toBeGreaterThanOrEqual(0);
+  expect(bounds.x + bounds.width).toBeLessThanOrEqual(1000);
 });

@@ -76,11 +76,16 @@ const createStyles = (colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       backgroundColor: colors.cardBackground,
-      borderColor: colors.onAccentColor,
+      borderColor: colors.isDark ? colors.onAccentColor : colors.dividerColor,
       borderRadius: RADIUS.round,
       borderWidth: 2,
     },
     button: { width: 40, height: 40 },
     smallButton: { width: 26, height: 26 },
-    grip: { width: 60, height: 26, backgroundColor: colors.accentBackground },
+    grip: {
+      width: 60,
+      height: 26,
+      backgroundColor: colors.accentBackground,
+      borderColor: colors.onAccentColor,
+    },
   });

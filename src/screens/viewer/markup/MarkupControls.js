@@ -8,6 +8,7 @@ import { RADIUS, SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { isStorageFullError } from '../../../services/files/storageErrors';
+import { useIsNarrowWindow } from '../useViewerFrame';
 import { CueSheet } from './CueSheet';
 import { InsertionNotesEditor } from './InsertionNotesEditor';
 import { CompactToolbar, WideToolbar } from './MarkupToolbar';
@@ -19,9 +20,10 @@ const PADDED_TOOLBAR_MIN_WIDTH = 328;
 
 function Notice({ role, icon, iconColor, title, detail, actionLabel, onAction }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role={role} style={styles.notice}>
-      <Icon name={icon} color={iconColor} />
+      {!isNarrow && <Icon name={icon} color={iconColor} />}
       <View style={styles.noticeText}>
         <ThemedText variant="label">{title}</ThemedText>
         <ThemedText variant="detail" color="secondaryTextColor">
@@ -66,10 +68,7 @@ function InsertionPrompt({ markup }) {
   );
 }
 
-/**
- * The toolbar and sheets of annotate mode, over the page area. Outside that mode it shows only a
- * failed save.
- */
+/** The toolbar and sheets of annotate mode, over the page area. */
 export function MarkupControls({ markup, ...toolbarProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -84,6 +83,7 @@ export function MarkupControls({ markup, ...toolbarProps }) {
 
   useBackButton(markup.endTask, Boolean(markup.pendingInsertionKind));
 
+  if (!markup.isActive) return null;
   return (
     <View style={[styles.area, { paddingBottom: Math.max(insets.bottom, SPACE.sm) }]}>
       {markup.saveError && (
@@ -91,15 +91,13 @@ export function MarkupControls({ markup, ...toolbarProps }) {
           <SaveFailureNotice markup={markup} />
         </View>
       )}
-      {markup.isActive && (
-        <View role="toolbar" aria-label="Annotate" style={cardStyle}>
-          {markup.pendingInsertionKind ? (
-            <InsertionPrompt markup={markup} />
-          ) : (
-            <Toolbar markup={markup} {...toolbarProps} />
-          )}
-        </View>
-      )}
+      <View role="toolbar" aria-label="Annotate" style={cardStyle}>
+        {markup.pendingInsertionKind ? (
+          <InsertionPrompt markup={markup} />
+        ) : (
+          <Toolbar markup={markup} {...toolbarProps} />
+        )}
+      </View>
       {markup.isWritingNotes && <InsertionNotesEditor markup={markup} />}
       {markup.cueDraft && <CueSheet markup={markup} />}
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { listInsertionAnnotations } from '../../../lib/annotations/marks';
@@ -20,7 +20,7 @@ const NO_TASK = {};
  * `onMarksChange(scoreId, marks)` is called on each edit, before the edit is saved.
  */
 export function useMarkup({ score, viewOptions, marks, onMarksChange, isActive }) {
-  const { requestConfirmation } = useFeedback();
+  const { requestConfirmation, showMessage } = useFeedback();
   const { edit, ...history } = useMarkHistory({ score, marks, onMarksChange });
   const actions = createMarkActions(edit);
   const [tool, setTool] = useState('pen');
@@ -29,6 +29,14 @@ export function useMarkup({ score, viewOptions, marks, onMarksChange, isActive }
 
   const isTaskCurrent = task === NO_TASK || (isActive && task.scoreId === score?.id);
   if (!isTaskCurrent) setTask(NO_TASK);
+
+  // Outside annotate mode, the toolbar's lasting notice would cover the music.
+  const { saveError, retrySave } = history;
+  useEffect(() => {
+    if (!saveError || isActive) return;
+    const text = 'Your latest markings are not saved.';
+    showMessage({ text, actionLabel: 'Try again', onAction: retrySave });
+  }, [saveError, isActive, retrySave, showMessage]);
 
   const startTask = (fields) => setTask({ scoreId: score.id, ...fields });
   const endTask = () => setTask(NO_TASK);

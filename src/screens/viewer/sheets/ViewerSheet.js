@@ -1,44 +1,19 @@
 import { BackingTrackSheet } from '../../../components/backingTrack/BackingTrackSheet';
 import { KeyPickerSheet } from '../../../components/keys/KeyPickerSheet';
-import { ListRow } from '../../../components/layout/ListRow';
-import { RowGroup } from '../../../components/layout/RowGroup';
 import { MetronomeSheet } from '../../../components/metronome/MetronomeSheet';
 import { ScoreDetailsSheet } from '../../../components/scores/ScoreDetailsSheet';
 import { ScorePickerSheet } from '../../../components/scores/ScorePickerSheet';
 import { AddToSetlistSheet } from '../../../components/setlists/AddToSetlistSheet';
 import { ShareScoreSheet } from '../../../components/sharing/ShareScoreSheet';
-import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { TunerSheet } from '../../../components/tuner/TunerSheet';
 import { getSongKey, isTransposable } from '../../../lib/viewer/songs';
 import { CropEditor } from '../crop/CropEditor';
 import { DisplaySheet } from './DisplaySheet';
+import { InsertSheet } from './InsertSheet';
 import { KeyAndPartsSheet } from './KeyAndPartsSheet';
 import { PageOrderSheet } from './PageOrderSheet';
 import { SongListSheet } from './SongListSheet';
 import { SongMenuSheet } from './SongMenuSheet';
-
-function InsertSheet({ onSelect, onClose }) {
-  return (
-    <BottomSheet title="Insert" onClose={onClose}>
-      <RowGroup isRaised>
-        <ListRow
-          icon="insert-space"
-          label="Insert space"
-          aria-label="Insert space"
-          detail="Room to write in"
-          onPress={() => onSelect('space')}
-        />
-        <ListRow
-          icon="insert-stave"
-          label="Insert stave"
-          aria-label="Insert stave"
-          detail="Blank staves for notes"
-          onPress={() => onSelect('stave')}
-        />
-      </RowGroup>
-    </BottomSheet>
-  );
-}
 
 // A PDF or a placeholder cannot be transposed, so its key is only a label for the player.
 function KeySheet({ song, changeSong, onClose }) {

@@ -108,27 +108,40 @@ describe('undo and redo', () => {
   });
 });
 
-test('shows a failed save and stores the stroke on retry', async () => {
-  const { storage, readMarks } = await renderMarkup();
-  jest
-    .spyOn(storage.connection, 'runAsync')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
-  await dragPointer(LINE);
-  expect(screen.getByText('Free some space, then try again.')).toBeOnTheScreen();
-  await pressControl('Try again');
-  expect((await readMarks()).annotations).toHaveLength(1);
-});
+describe('a failed save', () => {
+  async function drawOnFullDisk() {
+    const rendered = await renderMarkup();
+    jest
+      .spyOn(rendered.storage.connection, 'runAsync')
+      .mockRejectedValueOnce(new Error('database or disk is full'));
+    await dragPointer(LINE);
+    return rendered;
+  }
 
-test('retries a failed save when the user returns to the app', async () => {
-  AppState.addEventListener.mockClear();
-  const { storage, readMarks } = await renderMarkup();
-  jest
-    .spyOn(storage.connection, 'runAsync')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
-  await dragPointer(LINE);
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(() => Promise.all(listeners.map((listener) => listener('active'))));
-  expect((await readMarks()).annotations).toHaveLength(1);
+  test('says what to do', async () => {
+    await drawOnFullDisk();
+    expect(screen.getByText('Free some space, then try again.')).toBeOnTheScreen();
+  });
+
+  test('becomes a passing message when annotating ends', async () => {
+    await drawOnFullDisk();
+    await pressControl('Done');
+    expect(screen.getByText('Your latest markings are not saved.')).toBeOnTheScreen();
+  });
+
+  test('is stored on retry', async () => {
+    const { readMarks } = await drawOnFullDisk();
+    await pressControl('Try again');
+    expect((await readMarks()).annotations).toHaveLength(1);
+  });
+
+  test('is retried when the user returns to the app', async () => {
+    AppState.addEventListener.mockClear();
+    const { readMarks } = await drawOnFullDisk();
+    const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+    await act(() => Promise.all(listeners.map((listener) => listener('active'))));
+    expect((await readMarks()).annotations).toHaveLength(1);
+  });
 });
 
 describe('a cue', () => {
