@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { ActionButton } from '../../components/controls/ActionButton';
 import { PDF_PAPER_COLOR, PdfTileLayer } from '../../components/pages/PdfTileLayer';
 import { PAGE_COLORS } from '../../constants/pageColors';
 import { useColors } from '../../contexts/ThemeContext';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { getRasterZoom } from '../../lib/viewer/viewTransform';
-import { getSliceFrame, PageSlice } from './PageSlice';
-import { StageMessage } from './StageMessage';
+import { PageFailures } from './PageFailures';
+import { PageSlice } from './PageSlice';
 import { useHalfTurnGaps } from './useHalfTurnGaps';
 import { useRenderedPages } from './useRenderedPages';
 
@@ -20,20 +19,6 @@ function useTransformStyle({ zoom, x, y }) {
   return useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
   }));
-}
-
-function PageFailure({ slice, onRetry }) {
-  return (
-    <View style={[styles.failure, getSliceFrame(slice)]}>
-      <StageMessage
-        icon="alert-circle-outline"
-        title={`Page ${slice.pageIndex + 1} could not be drawn`}
-        message="Turn the page to go on."
-      >
-        <ActionButton label="Try again" focusable={false} onPress={onRetry} />
-      </StageMessage>
-    </View>
-  );
 }
 
 /**
@@ -114,11 +99,12 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
         </View>
       </GestureDetector>
       {failedSlices.length > 0 && (
-        <Animated.View pointerEvents="box-none" style={[styles.layer, transformStyle]}>
-          {failedSlices.map((slice) => (
-            <PageFailure key={slice.key} slice={slice} onRetry={retryPages} />
-          ))}
-        </Animated.View>
+        <PageFailures
+          slices={failedSlices}
+          isOnlyPage={slices.filter((slice) => slice.isVisible).length === 1}
+          layerStyle={[styles.layer, transformStyle]}
+          onRetry={retryPages}
+        />
       )}
     </>
   );
@@ -128,7 +114,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
-  failure: { position: 'absolute', pointerEvents: 'box-none' },
   divider: {
     position: 'absolute',
     left: 0,
