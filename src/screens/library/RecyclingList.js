@@ -25,6 +25,11 @@ export function RecyclingList({ ref, layout, renderRow }) {
     setTopIndex(findScoreIndex(layout, offset));
   }
 
+  function handleLayout({ nativeEvent }) {
+    // A hidden list has no height. It keeps its rows for when it shows again.
+    if (nativeEvent.layout.height > 0) setViewportHeight(nativeEvent.layout.height);
+  }
+
   useImperativeHandle(ref, () => ({
     jumpTo(offset) {
       if (offset === scrollOffsetRef.current) return;
@@ -61,7 +66,7 @@ export function RecyclingList({ ref, layout, renderRow }) {
     <ScrollView
       ref={scrollViewRef}
       testID="score-list"
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) => followOffset(nativeEvent.contentOffset.y)}
       scrollEventThrottle={16}
       keyboardDismissMode="on-drag"
