@@ -1,8 +1,8 @@
 import { MAX_MIDI_BYTES } from '../../../constants/limits';
-import { isValidTempo } from '../../audio/tempo';
 import { getKeyFromFifths } from '../../chords/keys';
 import { createYielder } from '../../eventLoop';
 import { getTitleFromFileName } from '../../text/fileNames';
+import { convertQuarterTempo } from '../draftFields';
 import { assertByteLimit } from '../ImportError';
 import { readMidiText } from './midiText';
 import { notateSequence } from './notateSequence';
@@ -12,6 +12,11 @@ import { readSequence } from './readSequence';
 const APPROXIMATE_LABEL = 'Approximate rhythm';
 const APPROXIMATE_WARNING =
   'This was played freely, so its rhythms and barlines are approximate. The pitches are as played.';
+
+/** MIDI has no pickups, so notation programs write one as a bar in a shorter meter. */
+function getMainTimeSig([first, second]) {
+  return second?.duration >= 2 * first.duration ? second.timeSig : first.timeSig;
+}
 
 /**
  * Reads a MIDI file (format 0, 1 or 2, karaoke or RMID) into a score draft with notation. Rejects
@@ -32,7 +37,7 @@ export async function readMidi({ fileName, bytes }, { onProgress } = {}) {
     yieldWhenDue,
     onProgress,
   });
-  const tempoBpm = Math.round(60e6 / sequence.microsecondsPerBeat);
+  const timeSig = getMainTimeSig(notation.measures);
   const hasPitches = sequence.sources.some(({ isDrums }) => !isDrums);
   return {
     type: 'midi',
@@ -40,8 +45,8 @@ export async function readMidi({ fileName, bytes }, { onProgress } = {}) {
     composer: text.composer,
     styleLabel: isApproximate ? APPROXIMATE_LABEL : '',
     key: hasPitches ? getKeyFromFifths(key.keyFifths, key.isMinor) : null,
-    timeSig: notation.measures[0].timeSig,
-    tempoBpm: isValidTempo(tempoBpm) ? tempoBpm : null,
+    timeSig,
+    tempoBpm: convertQuarterTempo(60e6 / sequence.microsecondsPerBeat, timeSig),
     durationSeconds: sequence.durationSeconds || null,
     notation,
     warnings: [...(isApproximate ? [APPROXIMATE_WARNING] : []), ...text.warnings],

@@ -1,7 +1,7 @@
 import { getKeyFromFifths, transposeKey } from '../../chords/keys';
 import { getValueTicks, TICKS_PER_QUARTER } from '../../notation/notationModel';
 import { getTitleFromFileName } from '../../text/fileNames';
-import { parseTempoBpm, normalizeTitle } from '../draftFields';
+import { convertQuarterTempo, parseTempoBpm, normalizeTitle } from '../draftFields';
 import { convertToChart, formatPlainMeter, hasOnlyChords } from './convertToChart';
 import { normalizeText, findChild, getChildText, listChildren } from './elements';
 import { parseMusicXml } from './parseMusicXml';
@@ -69,13 +69,13 @@ function getKey({ parts, measures }, isMinor) {
   return transposeKey(writtenKey, -(staffParts[staffIndex].writtenOffset ?? 0));
 }
 
-/** Returns the opening tempo in quarter notes a minute, from playback data or the printed mark. */
+/** Returns the opening tempo from playback data or the printed mark. */
 function getTempoBpm({ measures }, playbackBpm) {
   const mark = measures[0].marks?.find(({ bpm }) => bpm);
   const markedBpm =
     mark &&
     (parseTempoBpm(mark.bpm) * getValueTicks(mark.beatValue, mark.beatDots)) / TICKS_PER_QUARTER;
-  return parseTempoBpm(String(playbackBpm ?? markedBpm));
+  return convertQuarterTempo(playbackBpm ?? markedBpm, measures[0].timeSig);
 }
 
 /**

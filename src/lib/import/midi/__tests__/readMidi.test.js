@@ -108,6 +108,24 @@ describe('rhythm', () => {
     expect(draft.notation.measures.map(({ timeSig }) => timeSig)).toEqual(['4/4', '3/4']);
   });
 
+  test.each([
+    [6, 8, 80],
+    [2, 2, 60],
+    [13, 8, 240],
+  ])(
+    '120 quarter notes a minute in %i/%i are %i beats',
+    async (numerator, denominator, expected) => {
+      expect((await readTracks([[createMeter(numerator, denominator), ...MELODY]])).tempoBpm).toBe(
+        expected,
+      );
+    },
+  );
+
+  test("a pickup's meter is not the score's", async () => {
+    const draft = await readTracks([[createMeter(1, 8), createMeter(3, 4, 0.5), ...MELODY]]);
+    expect(draft.timeSig).toBe('3/4');
+  });
+
   test('silent bars before the first note are dropped', async () => {
     expect(formatStaff(await readTracks([createNote(60, 8, 4)]))).toEqual(['C4/1']);
   });

@@ -79,6 +79,12 @@ describe('details', () => {
     expect((await readMeasures([mark + createNoteXml('C4')])).tempoBpm).toBe(120);
   });
 
+  it('counts the tempo of 6/8 in dotted quarters', async () => {
+    const extraXml = '<time><beats>6</beats><beat-type>8</beat-type></time>';
+    const draft = await readMeasures([`<sound tempo="189"/>${createNoteXml('C4')}`], { extraXml });
+    expect(draft.tempoBpm).toBe(126);
+  });
+
   it('lists what is not drawn once', async () => {
     const note = createNoteXml(
       'C4',
