@@ -12,6 +12,7 @@ async function startMetronome(page) {
   await selector.or(startButton).first().waitFor();
   if (await selector.isVisible()) await selector.click();
   await startButton.click();
+  await getButton(page, 'Stop').waitFor();
   await openTab(page, 'Library');
 }
 

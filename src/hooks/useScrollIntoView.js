@@ -1,30 +1,31 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 /**
- * Keeps the span from `start` to `end` inside a scrolling view, by the shortest scroll along
- * `axis` ('x' or 'y'). It does nothing while `start` is null. Returns the view's props.
- * A new `trigger` reveals the span again, after the user has scrolled away from it.
+ * Keeps the span from `top` to `bottom` inside a list, by the shortest scroll, and returns the
+ * list's props. It does nothing while `top` is null. A new `trigger` reveals the span again, after
+ * the user has scrolled away from it.
  */
-export function useScrollIntoView(axis, start, end, scrollToOffset, trigger) {
+export function useScrollIntoView({ top, bottom, trigger, isAnimated = false }) {
+  const listRef = useRef(null);
   const offsetRef = useRef(0);
-  const [viewportLength, setViewportLength] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
 
   const revealSpan = useEffectEvent(() => {
-    if (start === null || viewportLength === 0) return;
-    const offset = Math.max(0, Math.min(start, Math.max(offsetRef.current, end - viewportLength)));
-    if (offset !== offsetRef.current) scrollToOffset(offset);
+    if (top === null || viewportHeight === 0) return;
+    const offset = Math.max(0, Math.min(top, Math.max(offsetRef.current, bottom - viewportHeight)));
+    if (offset !== offsetRef.current)
+      listRef.current.scrollToOffset({ offset, animated: isAnimated });
   });
 
-  useEffect(() => revealSpan(), [start, end, viewportLength, trigger]);
+  useEffect(() => revealSpan(), [top, bottom, viewportHeight, trigger]);
 
   return {
+    ref: listRef,
     keyboardShouldPersistTaps: 'always',
     scrollEventThrottle: 16,
-    onLayout({ nativeEvent: { layout } }) {
-      setViewportLength(axis === 'x' ? layout.width : layout.height);
-    },
+    onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
     onScroll({ nativeEvent }) {
-      offsetRef.current = nativeEvent.contentOffset[axis];
+      offsetRef.current = nativeEvent.contentOffset.y;
     },
   };
 }

@@ -9,8 +9,8 @@ import { createPaletteGroups } from './paletteGroups';
 import { KEY_PADDING, PaletteKey } from './PaletteKey';
 
 const VALUE_GROUPS = ['duration', 'modifier'];
-const COMPACT_EDIT_GROUPS = ['accidental', 'nudge', 'chord', 'measure', 'deletion'];
-const FULL_EDIT_GROUPS = ['barline', 'measure', 'chord', 'nudge', 'deletion'];
+const COMPACT_EDIT_GROUPS = ['accidental', 'pitchShift', 'chord', 'measure', 'deletion'];
+const FULL_EDIT_GROUPS = ['barline', 'measure', 'chord', 'pitchShift', 'deletion'];
 
 // The first layout that the window is large enough for. Each keeps its keys 44 points wide or more.
 // Without the barline keys, the bar's sheet still has them.
@@ -35,7 +35,7 @@ const LAYOUTS = [
     rows: [
       ['duration', 'deletion'],
       ['modifier', 'accidental'],
-      ['nudge', 'chord', 'measure'],
+      ['pitchShift', 'chord', 'measure'],
     ],
   },
 ];

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -68,15 +68,13 @@ export function SystemList({ editor, heading, width, height }) {
   // When a note completes a bar, the system of the next bar comes into view as well.
   const isAdvancing = !editor.isEditing && getFreeTicks(manuscript, selection.measureIndex) === 0;
   const lastShownIndex = findSystem(selection.measureIndex + (isAdvancing ? 1 : 0));
-  const listRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const scrollProps = useScrollIntoView(
-    'y',
-    getTop(activeIndex) - PADDING,
-    getTop(lastShownIndex + 1) + PADDING,
-    (offset) => listRef.current.scrollToOffset({ offset, animated: !isMotionReduced }),
-    manuscript,
-  );
+  const scrollProps = useScrollIntoView({
+    top: getTop(activeIndex) - PADDING,
+    bottom: getTop(lastShownIndex + 1) + PADDING,
+    trigger: manuscript,
+    isAnimated: !isMotionReduced,
+  });
 
   const getSystem = (index) =>
     engraveSystemAt(manuscript, index, index === activeIndex ? selection : null);
@@ -100,7 +98,6 @@ export function SystemList({ editor, heading, width, height }) {
   return (
     <VirtualizedList
       {...scrollProps}
-      ref={listRef}
       data={manuscript}
       getItemCount={() => countSystems(manuscript, geometry.measuresPerSystem)}
       getItem={(_, index) => index}

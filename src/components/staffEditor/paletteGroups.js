@@ -107,7 +107,7 @@ export function createPaletteGroups(editor, openSheet) {
         },
       ],
     },
-    nudge: {
+    pitchShift: {
       title: 'Nudge',
       keys: [
         createShiftKey('Move up', 'arrow-up', 1),

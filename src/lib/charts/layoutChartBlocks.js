@@ -50,7 +50,8 @@ function layoutLine(lines, index, context) {
 
 // Rows of bars keep their own pitch, so blank lines between them add nothing.
 function startsParagraph(block, previousBlock, followsBlankLine) {
-  if (!previousBlock || previousBlock.kind === 'section') return false;
+  if (!previousBlock) return false;
+  if (previousBlock.kind === 'section') return block.kind === 'section';
   if (block.kind === 'bars' && previousBlock.kind === 'bars') return false;
   return followsBlankLine || block.kind === 'section' || previousBlock.kind === 'bars';
 }

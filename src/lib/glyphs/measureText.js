@@ -4,7 +4,8 @@ import { GLYPH_UNITS_PER_EM } from './getGlyph';
 const FIRST_COMBINING_MARK = 0x300;
 const LAST_COMBINING_MARK = 0x36f;
 const FIRST_FULL_WIDTH_CHARACTER = 0x2e80;
-const AVERAGE_ADVANCE = 600;
+// Wider than most letters, because a gap before a chord's syllable reads better than an overlap.
+const ESTIMATED_ADVANCE = 700;
 
 // The system font draws characters outside the table, so their advance is an estimate.
 function getAdvance(ranges, codeUnit) {
@@ -13,7 +14,7 @@ function getAdvance(ranges, codeUnit) {
     if (advance !== undefined) return advance;
   }
   if (codeUnit >= FIRST_COMBINING_MARK && codeUnit <= LAST_COMBINING_MARK) return 0;
-  return codeUnit >= FIRST_FULL_WIDTH_CHARACTER ? GLYPH_UNITS_PER_EM : AVERAGE_ADVANCE;
+  return codeUnit >= FIRST_FULL_WIDTH_CHARACTER ? GLYPH_UNITS_PER_EM : ESTIMATED_ADVANCE;
 }
 
 /**

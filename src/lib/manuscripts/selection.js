@@ -1,5 +1,5 @@
 // A selection is a position whose `noteIndex` is null when a whole bar is selected.
-import { formatKey } from '../chords/keys';
+import { formatAccidentals } from '../chords/notes';
 import { getMeasureNumber, getMetricOffset, getNote, isPickupMeasure } from './manuscriptModel';
 import { getPulse, sumNoteTicks } from './rhythm';
 
@@ -45,12 +45,12 @@ export function describeSelection(manuscript, selection) {
   const { pitch } = notes[noteIndex];
   const offset = getMetricOffset(manuscript, measureIndex, sumNoteTicks(notes.slice(0, noteIndex)));
   const beat = Math.floor(offset / getPulse(manuscript.timeSig).beatTicks) + 1;
-  return `${pitch ? formatKey(pitch) : 'Rest'} · ${measureName.toLowerCase()}, beat ${beat}`;
+  return `${pitch ? formatAccidentals(pitch) : 'Rest'} · ${measureName.toLowerCase()}, beat ${beat}`;
 }
 
 function describeNote({ pitch, duration, dotted, tieNext, chordSymbol }) {
   const words = [
-    pitch && formatKey(pitch),
+    pitch && formatAccidentals(pitch),
     dotted && 'dotted',
     DURATION_NAMES[duration] ?? duration,
     !pitch && 'rest',

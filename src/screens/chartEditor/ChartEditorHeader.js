@@ -13,6 +13,9 @@ import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { formatKey } from '../../lib/chords/keys';
 
+// A phone's header has room for only a few letters of larger text.
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
 /** The title and a summary of the details, as the button that shows and hides their fields. */
 export function DetailsToggle({ draft, soundingKey, isExpanded, onPress }) {
   const summary = [
@@ -29,7 +32,7 @@ export function DetailsToggle({ draft, soundingKey, isExpanded, onPress }) {
       style={styles.toggle}
     >
       <View style={styles.titleRow}>
-        <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <ThemedText variant="rowTitle" {...TEXT_PROPS} style={styles.title}>
           {draft.title.trim() || 'Untitled'}
         </ThemedText>
         <Icon
@@ -38,7 +41,7 @@ export function DetailsToggle({ draft, soundingKey, isExpanded, onPress }) {
           color="secondaryTextColor"
         />
       </View>
-      <ThemedText variant="detail" color="secondaryTextColor" numberOfLines={1}>
+      <ThemedText variant="detail" color="secondaryTextColor" {...TEXT_PROPS}>
         {summary.filter(Boolean).join(' · ')}
       </ThemedText>
     </PressableArea>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../components/theme/ThemedText';
@@ -33,14 +33,7 @@ export function ChartPreview({ pages, caret, onSelectOffset, style }) {
   const anchor = findAnchorAt(pages, caret);
   const anchorTop = anchor && getPageTop(anchor.pageIndex) + (anchor.y - ANCHOR_MARGIN) * scale;
   const anchorBottom = anchor && anchorTop + (anchor.height + 2 * ANCHOR_MARGIN) * scale;
-  const listRef = useRef(null);
-  const scrollProps = useScrollIntoView(
-    'y',
-    anchorTop,
-    anchorBottom,
-    (offset) => listRef.current.scrollToOffset({ offset, animated: false }),
-    caret,
-  );
+  const scrollProps = useScrollIntoView({ top: anchorTop, bottom: anchorBottom, trigger: caret });
   const isEmpty = pages[0].placements.length === 1;
 
   return (
@@ -50,7 +43,6 @@ export function ChartPreview({ pages, caret, onSelectOffset, style }) {
     >
       <FlatList
         {...scrollProps}
-        ref={listRef}
         tabIndex={0}
         data={pages}
         initialNumToRender={1}

@@ -107,12 +107,8 @@ const TABLET_PAGES = [
       ...[BARLINE, REPEAT_START, REPEAT_END, BAR_REPEAT, SECTION, QUARTER, EMPTY_BEAT],
     ],
   ],
-  [
-    [
-      ...[...EXTENSIONS, ...ALTERATIONS, ...CLOSING_BARLINES, ...ENDINGS, ...SIGNS],
-      ...[NO_CHORD, FERMATA, WHOLE, HALF, EIGHTH, SIXTEENTH, DOT],
-    ],
-  ],
+  [[...EXTENSIONS, ...ALTERATIONS, ...CLOSING_BARLINES, ...ENDINGS, NO_CHORD]],
+  [[...SIGNS, FERMATA, WHOLE, HALF, EIGHTH, SIXTEENTH, DOT]],
 ];
 
 const joinRows = (pages) => pages.map((rows) => [rows.flat()]);

@@ -6,7 +6,9 @@ import { SIZE } from '../../constants/theme';
 const TABLET_MIN_SIDE = 600;
 // Below this height, which an open keyboard leaves, the focused field takes room from the rest.
 const MIN_UNCROWDED_HEIGHT = 380;
-const MIN_HEIGHT_FOR_STATUS = 180;
+// The body needs this height to show the status bar under the source.
+const MIN_STATUS_HEIGHT = 180;
+const MIN_STATUS_HEIGHT_WITH_DETAILS = 300;
 
 /**
  * Decides which parts of the chart editor have room, from the window, the focus and the height of
@@ -36,7 +38,7 @@ export function useEditorPanes(isNewChart) {
     showsDetails,
     showsPreview: isTablet || isLandscape || !showsDetails,
     showsKeys: isTablet || !showsDetails,
-    showsStatus: bodyHeight >= MIN_HEIGHT_FOR_STATUS && !(isShort && showsDetails && !isTablet),
+    showsStatus: bodyHeight >= (showsDetails ? MIN_STATUS_HEIGHT_WITH_DETAILS : MIN_STATUS_HEIGHT),
     toggleDetails: () => setIsDetailsExpanded(!isDetailsExpanded),
     onBodyLayout: (event) => setBodyHeight(event.nativeEvent.layout.height),
     onSourceFocus() {

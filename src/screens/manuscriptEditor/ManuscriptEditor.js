@@ -9,6 +9,7 @@ import { StaffEditor } from '../../components/staffEditor/StaffEditor';
 import { Icon } from '../../components/theme/Icon';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { ManuscriptDetailsSheet } from './ManuscriptDetailsSheet';
 import { ManuscriptHeading } from './ManuscriptHeading';
@@ -18,7 +19,8 @@ import { useManuscriptDraft } from './useManuscriptDraft';
 export function ManuscriptEditor({ score, onClose }) {
   const { draft, updateDraft, autosave } = useManuscriptDraft(score);
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
-  const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const isWide = useIsWideLayout() && !isShort;
   const title = draft.title.trim() || 'Untitled';
   const openDetails = () => setIsDetailsOpen(true);
 
@@ -30,7 +32,12 @@ export function ManuscriptEditor({ score, onClose }) {
         onPress={openDetails}
         style={[styles.titleButton, isWide && styles.wideTitleButton]}
       >
-        <ThemedText variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <ThemedText
+          variant="rowTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </ThemedText>
         <Icon name="pencil" size={14} color="tertiaryTextColor" />

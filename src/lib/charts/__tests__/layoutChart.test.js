@@ -151,9 +151,14 @@ describe('pages', () => {
     expect(layoutChart({ source }, { textScale: 0.9 }).pages).toHaveLength(1);
   });
 
+  test('fits three verses of four lines on a page', () => {
+    const source = repeatLine(`[Verse]\n${repeatLine('[C]la', 4)}`, 3);
+    expect(layoutChart({ source }).pages).toHaveLength(1);
+  });
+
   test('moves a verse of four lines whole to the next page', () => {
-    const source = `${repeatLine('[C]la', 10)}\n[Verse]\n${repeatLine('[C]la', 4)}`;
-    expect(layoutChart({ source }).pages.map(({ anchors }) => anchors.length)).toEqual([10, 4]);
+    const source = `${repeatLine('[C]la', 11)}\n[Verse]\n${repeatLine('[C]la', 4)}`;
+    expect(layoutChart({ source }).pages.map(({ anchors }) => anchors.length)).toEqual([11, 4]);
   });
 
   test('counts anchors through every page', () => {

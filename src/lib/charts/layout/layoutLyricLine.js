@@ -4,11 +4,11 @@ import { CONTENT_LEFT, CONTENT_RIGHT, CONTENT_WIDTH } from './pageMetrics';
 import { createErrorUnderline, fitTextSize, splitLongWord } from './primitives';
 
 const LYRIC_SIZE = 30;
-const LYRIC_HEIGHT = 42;
+const LYRIC_HEIGHT = 40;
 const LYRIC_BASELINE = 30;
 const CHORD_SIZE = 40;
-const CHORD_HEIGHT = 42;
-const CHORD_BASELINE = 37;
+const CHORD_HEIGHT = 40;
+const CHORD_BASELINE = 35;
 const CHORD_GAP = 12;
 const MIN_HYPHEN_GAP = 18;
 const REMARK_SIZE = 24;

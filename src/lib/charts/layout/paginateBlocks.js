@@ -4,7 +4,7 @@ import { BOTTOM_MARGIN, ROW_PITCH } from './pageMetrics';
 
 // A paragraph moves whole to the next page when the gap that it leaves is no taller than this,
 // which is a labelled verse of four lines with chords.
-const MAX_PARAGRAPH_GAP = 410;
+const MAX_PARAGRAPH_GAP = 390;
 // The distance from a header or a lyric to the barlines below, on a page that has room to spare.
 const FIRST_ROW_OFFSET = 40;
 

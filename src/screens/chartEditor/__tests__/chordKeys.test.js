@@ -6,7 +6,7 @@ const LAYOUT_CASES = [
   [390, false],
   [667, true],
   [750, true],
-  [1194, true],
+  [1024, true],
 ];
 
 const listKeyNames = (pages) =>
