@@ -16,6 +16,12 @@ export async function selectMarks(reader, scoreId) {
   return marks;
 }
 
+/** Returns the id of each score that has stored marks. */
+export async function listMarkedScoreIds(reader) {
+  const queries = Object.values(TABLES_BY_LIST).map(({ name }) => `SELECT scoreId FROM ${name}`);
+  return (await reader.getAll(queries.join(' UNION '))).map(({ scoreId }) => scoreId);
+}
+
 /** Writes a change from lib/annotations/marks.js. A record on both sides is updated in place. */
 export async function writeMarkChange(transaction, { before, after }) {
   for (const [listName, table] of Object.entries(TABLES_BY_LIST)) {

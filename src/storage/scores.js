@@ -1,5 +1,6 @@
 import { completeScore } from '../lib/scores/completeScore';
 import { createId } from './createId';
+import { IN_LIST } from './defineTable';
 import {
   chordChartTable,
   manuscriptTable,
@@ -11,28 +12,35 @@ import {
 const CONTENT_TABLES = [chordChartTable, manuscriptTable, notationTable];
 const JOINED_TABLES = [scoreTable, storedFileTable, ...CONTENT_TABLES];
 
-async function selectScore(reader, scoreId, contentColumns) {
-  const [row] = await reader.getAll(
+async function selectScores(reader, scoreIds, contentColumns) {
+  const rows = await reader.getAll(
     `SELECT Score.*, ${contentColumns}, relativePath, pageSizes, contentHash
      FROM Score
      LEFT JOIN ChordChart ON ChordChart.scoreId = Score.id
      LEFT JOIN Manuscript ON Manuscript.scoreId = Score.id
      LEFT JOIN Notation ON Notation.scoreId = Score.id
      LEFT JOIN StoredFile ON StoredFile.id = Score.fileId
-     WHERE Score.id = ?`,
-    [scoreId],
+     WHERE Score.id ${IN_LIST}`,
+    [JSON.stringify(scoreIds)],
   );
-  return row ? JOINED_TABLES.reduce((score, table) => table.parseRow(score), row) : null;
+  return rows.map((row) => JOINED_TABLES.reduce((score, table) => table.parseRow(score), row));
 }
 
 /** Returns a score with its content and its file's path and page sizes, or null. */
-export function getScore(reader, scoreId) {
-  return selectScore(reader, scoreId, ['source', 'manuscript', 'notation']);
+export async function getScore(reader, scoreId) {
+  const [score] = await selectScores(reader, [scoreId], ['source', 'manuscript', 'notation']);
+  return score ?? null;
+}
+
+/** Returns a Map by id of the scores that `getScoreWithoutNotation` finds, from one query. */
+export async function getScoresById(reader, scoreIds) {
+  const scores = await selectScores(reader, scoreIds, ['source', 'manuscript']);
+  return new Map(scores.map((score) => [score.id, score]));
 }
 
 /** Like `getScore`, but omits `notation`, which can take megabytes. The score keeps its `parts`. */
-export function getScoreWithoutNotation(reader, scoreId) {
-  return selectScore(reader, scoreId, ['source', 'manuscript']);
+export async function getScoreWithoutNotation(reader, scoreId) {
+  return (await getScoresById(reader, [scoreId])).get(scoreId) ?? null;
 }
 
 /** Returns the imported notation of a score, or null. */

@@ -52,7 +52,8 @@ const marksSchema = v.object({
   ),
 });
 
-const CONTENT_FIELDS = {
+/** The field that holds the music of each score type. */
+export const CONTENT_FIELDS = {
   chart: 'source',
   manuscript: 'manuscript',
   pdf: 'fileId',

@@ -3,7 +3,8 @@ import { getSetlist } from '../../storage/setlists';
 import { listLibraryFiles } from '../../storage/storedFiles';
 import { categoryTable, setlistTable } from '../../storage/tables';
 import { prepareExportPath } from '../files/exportFiles';
-import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
+import { forEachScoreRecord } from './scoreRecords';
+import { describeStoredFile, writeGigpack } from './writeGigpack';
 
 function createBackupName(now) {
   const localTime = new Date(now.getTime() - now.getTimezoneOffset() * 60_000);
@@ -27,15 +28,16 @@ async function describeLibraryFiles({ database, files }, reportProgress) {
 export async function createBackup(storage, settings, reportProgress) {
   const { database, cacheFiles } = storage;
   const setlistRows = await setlistTable.selectRows(database);
+  const scoreIds = (await listScoreIdentities(database)).map((score) => score.id);
   const contents = {
     kind: 'backup',
     settings,
-    scoreIds: (await listScoreIdentities(database)).map((score) => score.id),
+    scoreIds,
     // Listed after the scores, so that each listed score has its file even during an import.
     files: await describeLibraryFiles(storage, reportProgress),
     categories: await categoryTable.selectRows(database),
     setlists: await Promise.all(setlistRows.map(({ id }) => getSetlist(database, id))),
-    loadRecord: (scoreId) => loadScoreRecord(database, scoreId),
+    forEachRecord: (onRecord) => forEachScoreRecord(database, scoreIds, onRecord),
   };
 
   const fileName = createBackupName(new Date());

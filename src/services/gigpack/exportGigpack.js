@@ -7,7 +7,8 @@ import { storedFileTable } from '../../storage/tables';
 import { prepareExportPath } from '../files/exportFiles';
 import { readAllBytes, writeAllBytes } from '../files/fileBytes';
 import { scaleProgress } from '../progress';
-import { describeStoredFile, loadScoreRecord, writeGigpack } from './writeGigpack';
+import { forEachScoreRecord } from './scoreRecords';
+import { describeStoredFile, writeGigpack } from './writeGigpack';
 
 const EXTRACTION_PROGRESS_SHARE = 0.3;
 
@@ -66,11 +67,10 @@ export async function exportGigpack(storage, { setlist, score, includesAudio }, 
   const scoreIds = setlist ? [...new Set(itemScoreIds)].filter(Boolean) : [score.id];
 
   const recordsById = new Map();
-  for (const scoreId of scoreIds) {
-    const record = await loadScoreRecord(storage.database, scoreId);
+  await forEachScoreRecord(storage.database, scoreIds, (record) => {
     const backingTrack = includesAudio ? record.backingTrack : null;
-    recordsById.set(scoreId, { ...record, backingTrack, categoryIds: [], lastOpenedAt: null });
-  }
+    recordsById.set(record.id, { ...record, backingTrack, categoryIds: [], lastOpenedAt: null });
+  });
 
   const fileName = createFileName(setlist?.name ?? score.title, 'gigpack');
   const relativePath = await prepareExportPath(storage.cacheFiles, fileName);
@@ -81,7 +81,9 @@ export async function exportGigpack(storage, { setlist, score, includesAudio }, 
     itemScoreIds,
     scoreIds,
     files: await collectFiles(storage, recordsById, relativePath, reportExtraction),
-    loadRecord: (scoreId) => recordsById.get(scoreId),
+    async forEachRecord(onRecord) {
+      for (const record of recordsById.values()) await onRecord(record);
+    },
   };
   const reportWriting = scaleProgress(reportProgress, EXTRACTION_PROGRESS_SHARE, 1);
   await writeGigpack(storage.cacheFiles, relativePath, contents, reportWriting);

@@ -1,10 +1,10 @@
 import { hasSameContent, listLookupKeys } from '../../lib/gigpack/compareScores';
 import { isPartOfBook } from '../../lib/gigpack/scoreRecord';
 import { parseGigset } from '../../lib/setlists/gigset';
-import { getScore, listScoreIdentities } from '../../storage/scores';
+import { getScoresById, listScoreIdentities } from '../../storage/scores';
 import { withGigpack } from './withGigpack';
 
-/** Returns a function that finds the library's score for a record. No score is found twice. */
+/** Returns a function that finds the library's score for each record. No score is found twice. */
 function createScoreMatcher(database, libraryScores, archiveScoreIds) {
   const libraryIds = new Set(libraryScores.map((score) => score.id));
   // A score that the archive has under its own id belongs to that record alone.
@@ -16,22 +16,35 @@ function createScoreMatcher(database, libraryScores, archiveScoreIds) {
     }
   }
 
-  return async function findMatch(record) {
+  function listCandidateIds(record) {
     const similarIds = listLookupKeys(record).flatMap((key) => idsByKey.get(key) ?? []);
-    const candidateIds = [
+    return [
       ...(libraryIds.has(record.id) ? [record.id] : []),
       ...similarIds.filter((id) => !claimedIds.has(id)),
     ];
-    for (const candidateId of candidateIds) {
-      if (hasSameContent(record, await getScore(database, candidateId))) {
-        claimedIds.add(candidateId);
-        return { status: 'same', libraryScoreId: candidateId };
-      }
+  }
+
+  function findMatch(record, scoresById) {
+    const candidateIds = listCandidateIds(record);
+    const sameId = candidateIds.find((id) => hasSameContent(record, scoresById.get(id)));
+    if (sameId) {
+      claimedIds.add(sameId);
+      return { status: 'same', libraryScoreId: sameId };
     }
     return candidateIds.length > 0
       ? { status: 'conflict', libraryScoreId: candidateIds[0] }
       : { status: 'new', libraryScoreId: null };
+  }
+
+  return async function findMatches(records) {
+    const scoresById = await getScoresById(database, records.flatMap(listCandidateIds));
+    return records.map((record) => findMatch(record, scoresById));
   };
+}
+
+function addFileDetails(record, filesById) {
+  const file = filesById.get(record.fileId);
+  return { ...record, contentHash: file?.contentHash, isPartOfBook: isPartOfBook(record, file) };
 }
 
 /**
@@ -42,22 +55,16 @@ function createScoreMatcher(database, libraryScores, archiveScoreIds) {
 export function planRestore({ database, files }, uri, reportProgress) {
   return withGigpack(files, uri, async ({ manifest, filesById, forEachScoreBatch }) => {
     const libraryScores = await listScoreIdentities(database);
-    const findMatch = createScoreMatcher(database, libraryScores, manifest.scoreIds);
+    const findMatches = createScoreMatcher(database, libraryScores, manifest.scoreIds);
     const scores = [];
 
     await forEachScoreBatch(async (records) => {
-      for (const record of records) {
-        const { id, type, title, composer, fileId, backingTrack } = record;
-        const file = filesById.get(fileId);
-        const match = await findMatch({
-          ...record,
-          contentHash: file?.contentHash,
-          isPartOfBook: isPartOfBook(record, file),
-        });
+      const matches = await findMatches(records.map((record) => addFileDetails(record, filesById)));
+      records.forEach(({ id, type, title, composer, fileId, backingTrack }, index) => {
         const trackFileId = backingTrack?.fileId;
-        scores.push({ id, type, title, composer, fileId, trackFileId, ...match });
-        await reportProgress(scores.length / manifest.scoreIds.length);
-      }
+        scores.push({ id, type, title, composer, fileId, trackFileId, ...matches[index] });
+      });
+      await reportProgress(scores.length / manifest.scoreIds.length);
     });
 
     const setlistDraft = manifest.gigset ? parseGigset(manifest.gigset) : null;

@@ -1,8 +1,8 @@
 import { getMissingDetails, KEPT_COPY_SUFFIX } from '../../lib/gigpack/compareScores';
 import { moveRecordPages } from '../../lib/gigpack/scoreRecord';
 import { createId } from '../../storage/createId';
-import { insertScores, updateScoreRow } from '../../storage/scores';
-import { backingTrackTable, scoreCategoryTable, scoreTable } from '../../storage/tables';
+import { getScoresById, insertScores, updateScoreRow } from '../../storage/scores';
+import { backingTrackTable, scoreCategoryTable } from '../../storage/tables';
 import { withStagedFiles } from '../files/storedFiles';
 import { scaleProgress } from '../progress';
 import { stageArchiveFiles } from './restoreFiles';
@@ -31,8 +31,7 @@ async function decideSteps(database, { scores: plannedScores, manifest }, declin
 }
 
 /** Adds the marks and details of `record` to the library's score with the same content. */
-async function mergeRecord(transaction, record, { scoreId, addsDetails }) {
-  const score = await scoreTable.getRow(transaction, scoreId);
+async function mergeRecord(transaction, record, score, { scoreId, addsDetails }) {
   const movedRecord = moveRecordPages(record, score.firstPageIndex);
   await restoreMarks(transaction, scoreId, movedRecord.marks);
   const details = addsDetails ? getMissingDetails(score, movedRecord) : {};
@@ -71,9 +70,11 @@ async function restoreBatch(transaction, records, { stepsById, fileIdMap, catego
     }));
   await backingTrackTable.insertRows(transaction, tracks);
 
+  const mergedIds = accepted.filter(({ step }) => !step.addsScore).map(({ step }) => step.scoreId);
+  const scoresById = await getScoresById(transaction, mergedIds);
   for (const { record, step } of accepted) {
     if (step.addsScore) await restoreMarks(transaction, step.scoreId, record.marks);
-    else await mergeRecord(transaction, record, step);
+    else await mergeRecord(transaction, record, scoresById.get(step.scoreId), step);
   }
 }
 

@@ -3,32 +3,15 @@ import {
   getFileEntryName,
   getScoreEntryName,
   MANIFEST_ENTRY_NAME,
-  parseScoreRecord,
 } from '../../lib/gigpack/gigpackFormat';
 import { sumValues } from '../../lib/numbers';
-import { getBackingTrack } from '../../storage/backingTracks';
-import { listCategoryLinks } from '../../storage/categories';
-import { getScore } from '../../storage/scores';
 import { assertFreeSpace } from '../files/storedFiles';
 import { scaleProgress } from '../progress';
-import { loadScoreMarks } from '../viewer/marks';
 import { createZipWriter } from './zipStreams';
 
 // Scores share entries of about this length, which bounds memory without an entry for each chart.
 const BATCH_LENGTH = 500_000;
 const SCORE_PROGRESS_SHARE = 0.2;
-
-/** Resolves to a score with everything that belongs to it, as a .gigpack stores it. */
-export async function loadScoreRecord(database, scoreId) {
-  const score = await getScore(database, scoreId);
-  const links = await listCategoryLinks(database, [scoreId]);
-  return parseScoreRecord({
-    ...score,
-    categoryIds: links.map((link) => link.categoryId),
-    marks: await loadScoreMarks(database, score),
-    backingTrack: await getBackingTrack(database, scoreId),
-  });
-}
 
 /**
  * Resolves to the archive's description of a StoredFile row. A missing file is noted, not fatal.
@@ -51,21 +34,23 @@ function encodeText(text) {
   return new TextEncoder().encode(text);
 }
 
-async function addScores(zip, { scoreIds, loadRecord }, reportProgress) {
+async function addScores(zip, { scoreIds, forEachRecord }, reportProgress) {
   let batch = [];
   let batchLength = 0;
   let batchIndex = 0;
-  for (const [scoreIndex, scoreId] of scoreIds.entries()) {
-    batch.push(JSON.stringify(await loadRecord(scoreId)));
+  let recordCount = 0;
+  await forEachRecord(async (record) => {
+    recordCount += 1;
+    batch.push(JSON.stringify(record));
     batchLength += batch.at(-1).length;
-    if (batchLength >= BATCH_LENGTH || scoreIndex === scoreIds.length - 1) {
+    if (batchLength >= BATCH_LENGTH || recordCount === scoreIds.length) {
       await zip.addBytes(getScoreEntryName(batchIndex), encodeText(`[${batch.join(',')}]`));
       batch = [];
       batchLength = 0;
       batchIndex += 1;
     }
-    await reportProgress((scoreIndex + 1) / scoreIds.length);
-  }
+    await reportProgress(recordCount / scoreIds.length);
+  });
 }
 
 async function addFiles(zip, files) {
@@ -82,7 +67,7 @@ async function addFiles(zip, files) {
 
 /**
  * Streams a .gigpack to `relativePath` of `cacheFiles`. `contents` has the manifest's fields, with
- * an `openReader` on each file, and `loadRecord(scoreId)`. A failure leaves no partial file.
+ * an `openReader` on each file, and `forEachRecord(onRecord)`. A failure leaves no partial file.
  */
 export async function writeGigpack(cacheFiles, relativePath, contents, reportProgress) {
   const fileByteCount = sumValues(contents.files, (file) => file.byteCount);

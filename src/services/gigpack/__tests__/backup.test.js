@@ -15,6 +15,7 @@ import {
   injectWriteFailures,
   readStorageState,
 } from '../../../../testing/injectWriteFailures';
+import { createMarkChange } from '../../../lib/annotations/marks';
 import { selectMarks } from '../../../storage/marks';
 import { getScore, insertScores } from '../../../storage/scores';
 import { listSetlists } from '../../../storage/setlists';
@@ -23,6 +24,7 @@ import { attachBackingTrack } from '../../backingTracks';
 import { duplicateScore } from '../../duplicateScore';
 import { writeAllBytes } from '../../files/fileBytes';
 import { deleteScores, updateScore } from '../../scores';
+import { getMarkSaveQueue } from '../../viewer/markSaveQueue';
 import { createBackup } from '../createBackup';
 import { planRestore } from '../planRestore';
 
@@ -43,6 +45,25 @@ test('restores a library that spans several score batches', async () => {
   const original = await createTestStorage(createGeneratedLibrary(1200));
   const result = await restoreUri(await createTestStorage(), await backUpStorage(original));
   expect(result.addedScoreCount).toBe(1200);
+});
+
+test('backs up and restores a large library in few queries', async () => {
+  const storage = await createTestStorage(createGeneratedLibrary(300));
+  const querySpy = jest.spyOn(storage.connection, 'getAllAsync');
+  await restoreUri(storage, await backUpStorage(storage));
+  expect(querySpy.mock.calls.length).toBeLessThan(30);
+});
+
+test('carries a stroke that the database could not save yet', async () => {
+  const storage = await createTestStorage({ scores: [{ id: 'chart', title: 'Avalon' }] });
+  const annotations = [createStroke({ id: 'stroke', scoreId: 'chart' })];
+  jest.spyOn(storage.connection, 'runAsync').mockRejectedValueOnce(new Error('disk is full'));
+  const change = createMarkChange({ after: { annotations } });
+  await getMarkSaveQueue(storage.database).save('chart', change);
+
+  const restored = await createTestStorage();
+  await restoreUri(restored, await backUpStorage(storage));
+  expect((await selectMarks(restored.database, 'chart')).annotations).toMatchObject(annotations);
 });
 
 test('carries the settings', async () => {
