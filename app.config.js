@@ -16,6 +16,9 @@ const UNUSED_PERMISSIONS = [
 const isRelease = process.env.APP_VARIANT === 'release';
 const blockedPermissions = [...UNUSED_PERMISSIONS, ...(isRelease ? ['INTERNET'] : [])];
 
+// expo-dev-client adds its URL scheme to each VIEW filter, and a link matches none with MIME types.
+const DEV_CLIENT_INTENT_FILTER = { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'] };
+
 module.exports = {
   name: 'Gigstave',
   slug: 'gigstave',
@@ -40,7 +43,7 @@ module.exports = {
     },
     allowBackup: false,
     blockedPermissions: blockedPermissions.map((name) => `android.permission.${name}`),
-    intentFilters: androidIntentFilters,
+    intentFilters: [...androidIntentFilters, ...(isRelease ? [] : [DEV_CLIENT_INTENT_FILTER])],
   },
   plugins: [
     // An app that is built with Xcode 27 stops at launch without the scene life cycle.

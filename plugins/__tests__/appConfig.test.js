@@ -16,9 +16,14 @@ function listPermissions(manifest, isRemoved) {
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 }
 
+function getMainActivity({ application: [{ activity }] }) {
+  return activity.find(({ $ }) => $['android:name'] === '.MainActivity');
+}
+
 const { manifest, infoPlist } = generateNativeConfig('release');
+const developmentManifest = generateNativeConfig('').manifest;
 const [application] = manifest.application;
-const mainActivity = application.activity.find(({ $ }) => $['android:name'] === '.MainActivity');
+const mainActivity = getMainActivity(manifest);
 
 describe('Android', () => {
   test('removes INTERNET from a release', () => {
@@ -26,7 +31,14 @@ describe('Android', () => {
   });
 
   test('keeps INTERNET in a development build', () => {
-    expect(listPermissions(generateNativeConfig('').manifest, false)).toContain('INTERNET');
+    expect(listPermissions(developmentManifest, false)).toContain('INTERNET');
+  });
+
+  test('opens the link of the development server in a development build', () => {
+    const filters = getMainActivity(developmentManifest)['intent-filter'];
+    expect(filters.map(({ data }) => data)).toContainEqual([
+      { $: { 'android:scheme': 'exp+gigstave' } },
+    ]);
   });
 
   test('requests only the permissions that features use', () => {
