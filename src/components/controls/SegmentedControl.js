@@ -48,6 +48,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     track: {
+      maxWidth: '100%',
       flexDirection: 'row',
       backgroundColor: colors.screenBackground,
       borderColor: colors.dividerColor,

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { PressableArea } from '../controls/PressableArea';
 import { Icon } from '../theme/Icon';
-import { ThemedText } from '../theme/ThemedText';
+import { MAX_FONT_SCALE, ThemedText } from '../theme/ThemedText';
+
+// At the standard text size. With less, a label would break inside a word.
+const MIN_LABEL_WIDTH = 84;
 
 /**
  * A row of a `RowGroup`. `detail` sits under the label and `value` at the right. `children` is a
@@ -20,10 +23,11 @@ export function ListRow({
   children,
   ...pressableProps
 }) {
+  const minWidth = MIN_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'errorColor' : 'accentColor'} />}
-      <View style={[styles.texts, !onPress && styles.textsBeforeControl]}>
+      <View style={[styles.texts, !onPress && { minWidth }]}>
         <ThemedText variant="label" color={isDestructive ? 'errorColor' : 'primaryTextColor'}>
           {label}
         </ThemedText>
@@ -67,6 +71,5 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.sm },
   texts: { flex: 1 },
-  textsBeforeControl: { minWidth: 84 },
   value: { maxWidth: '45%' },
 });
