@@ -21,10 +21,12 @@ import {
 } from './support/viewer';
 
 const ROW = '| C | Am | F | G7 |\n';
+// Lyrics keep their size, so these take two pages on a phone's tall page and on a standard one.
+const TWO_PAGES = '[C]Down by the [G7]riverside\n'.repeat(25);
 const LIBRARY = {
   scores: [
-    { title: 'Opener', key: 'C', source: ROW.repeat(20) },
-    { title: 'Ballad', key: 'C', source: ROW.repeat(20) },
+    { title: 'Opener', key: 'C', source: TWO_PAGES },
+    { title: 'Ballad', key: 'C', source: TWO_PAGES },
     { title: 'Closer', key: 'C', source: ROW },
     { title: 'Happy Birthday', key: 'F', source: '| F | C7 |' },
   ],

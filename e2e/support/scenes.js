@@ -77,6 +77,8 @@ export function failDatabaseWrites(page) {
 
 /** Resolves when nothing is loading, finite animations have finished and renders are painted. */
 export async function waitForPaint(page) {
+  // A phone has no hover, which would tint the button that opens under the mouse.
+  await page.mouse.move(0, 0);
   await page
     .getByRole('progressbar', { name: /^Loading/ })
     .first()
