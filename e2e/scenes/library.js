@@ -13,6 +13,7 @@ import {
   captureSheet,
   closeSheet,
   createLongTextLibrary,
+  failDatabaseWrites,
   getSheet,
   LONG_SETLIST_NAME,
   LONG_TITLE,
@@ -45,11 +46,19 @@ async function visitLibrary(page, capture) {
   await captureSheet(page, capture, 'new-score');
   await pressButton(page, 'Sort: Title A–Z');
   await captureSheet(page, capture, 'sort');
+  await page.getByRole('searchbox').fill('blues');
+  await getScoreRow(page, TITLE).waitFor({ state: 'hidden' });
+  await capture('search');
   await page.getByRole('searchbox').fill('zydeco');
   await getButton(page, 'Show all scores').waitFor();
   await capture('no-results');
   await pressButton(page, 'Show all scores');
-  await pressScoreAction(page, TITLE, 'Select');
+  await getScoreRow(page, TITLE).waitFor();
+  await page.getByRole('slider', { name: 'Jump to letter' }).hover();
+  await page.mouse.down();
+  await capture('index');
+  await page.mouse.up();
+  await pressScoreAction(page, 'St. Louis Blues', 'Select');
   await capture('selection');
   await pressButton(page, 'Delete selected');
   await captureConfirmation(page, capture, 'delete');
@@ -62,7 +71,12 @@ async function visitLibrary(page, capture) {
   await capture('categories');
   await pressButton(page, 'New genre');
   await page.getByLabel('Name', { exact: true }).fill('Jazz');
-  await captureSheet(page, capture, 'category-name-error');
+  await capture('category-name-error');
+  await failDatabaseWrites(page);
+  await page.getByLabel('Name', { exact: true }).fill('Klezmer');
+  await pressButton(page, 'Save');
+  await page.getByText(/Not enough space/).waitFor();
+  await capture('save-failed');
 }
 
 async function visitScoreSheets(page, capture) {

@@ -19,7 +19,6 @@ export function FilterChip({ label, icon, isSelected = false, hasMenu = false, .
         icon={icon && (() => <Icon name={icon} size={16} color={color} />)}
         hitSlop={SPACE.xs}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-
         style={[styles.chip, isSelected && styles.selectedChip]}
         textStyle={[styles.label, isSelected && styles.selectedLabel, hasMenu && styles.menuLabel]}
         {...chipProps}

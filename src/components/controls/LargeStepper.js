@@ -40,7 +40,7 @@ export function LargeStepper({
           variant="pageTitle"
           isTabular
           maxFontSizeMultiplier={1}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={[styles.value, { fontSize, lineHeight: 1.15 * fontSize }]}
         >
           {valueText}

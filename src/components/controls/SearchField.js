@@ -5,6 +5,7 @@ import { Searchbar } from 'react-native-paper';
 import { FONTS, RADIUS, SIZE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { MAX_FONT_SCALE } from '../theme/ThemedText';
+import { useTextScale } from '../theme/useTextScale';
 
 const LABEL = 'Search titles, composers, notes';
 // A narrower field would cut the label off.
@@ -13,13 +14,14 @@ const FULL_PLACEHOLDER_MIN_WIDTH = 280;
 export function SearchField({ style, ...props }) {
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const textScale = useTextScale();
   const [isNarrow, setIsNarrow] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={style}
       onLayout={({ nativeEvent }) =>
-        setIsNarrow(nativeEvent.layout.width < FULL_PLACEHOLDER_MIN_WIDTH)
+        setIsNarrow(nativeEvent.layout.width < FULL_PLACEHOLDER_MIN_WIDTH * textScale)
       }
     >
       <Searchbar

@@ -9,6 +9,8 @@ export function ValueSlider({ label, value, min = 0, max = 1, style, ...sliderPr
   const colors = useColors();
   return (
     <Slider
+      // The native slider reads only accessibilityLabel.
+      accessibilityLabel={label}
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}

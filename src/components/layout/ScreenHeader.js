@@ -9,7 +9,13 @@ export function ScreenHeader({ title, onBack, isCentered = false, children }) {
   return (
     <View style={[styles.header, onBack && styles.headerWithBack, isCentered && styles.centered]}>
       {onBack && <IconButton icon="chevron-back" label="Back" iconSize={26} onPress={onBack} />}
-      <ThemedText role="heading" variant="pageTitle" numberOfLines={1} style={styles.title}>
+      <ThemedText
+        role="heading"
+        variant="pageTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {title}
       </ThemedText>
       {children}

@@ -14,7 +14,9 @@ import { ActionButton } from '../controls/ActionButton';
 import { LabeledField, PickerField } from '../controls/LabeledField';
 import { KeyPickerSheet } from '../keys/KeyPickerSheet';
 import { OptionSheet } from '../sheets/OptionSheet';
+import { useTextScale } from '../theme/useTextScale';
 
+const MIN_CELL_WIDTH = 130;
 // Notation has its key and time signature in the music itself.
 const TYPES_WITH_TYPED_KEY = ['chart', 'pdf', 'image'];
 
@@ -37,6 +39,8 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
   const [values, setValues] = useState(() => createFormValues(score));
   const [openPicker, setOpenPicker] = useState(null);
 
+  // With large text, a pair of fields wraps to two lines.
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_CELL_WIDTH * useTextScale() };
   const { tempoText, durationText, ...fields } = values;
   const tempo = parseTempoText(tempoText);
   const duration = parseDurationText(durationText);
@@ -73,8 +77,8 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
         {...bindField('title')}
       />
       <View style={styles.row}>
-        <LabeledField label="Composer" style={styles.cell} {...bindField('composer')} />
-        <LabeledField label="Feel" style={styles.cell} {...bindField('styleLabel')} />
+        <LabeledField label="Composer" style={cellStyle} {...bindField('composer')} />
+        <LabeledField label="Feel" style={cellStyle} {...bindField('styleLabel')} />
       </View>
       {TYPES_WITH_TYPED_KEY.includes(score.type) && (
         <View style={styles.row}>
@@ -83,13 +87,13 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
             value={values.key && formatKey(values.key)}
             placeholder={score.inferredKey ? `${formatKey(score.inferredKey)} (auto)` : 'None'}
             onPress={() => setOpenPicker('key')}
-            style={styles.cell}
+            style={cellStyle}
           />
           <PickerField
             label="Time"
             value={values.timeSig}
             onPress={() => setOpenPicker('timeSig')}
-            style={styles.cell}
+            style={cellStyle}
           />
         </View>
       )}
@@ -99,7 +103,7 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
           placeholder="BPM"
           inputMode="numeric"
           error={tempo.error}
-          style={styles.cell}
+          style={cellStyle}
           {...bindField('tempoText')}
         />
         <LabeledField
@@ -107,7 +111,7 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
           placeholder="min:sec"
           keyboardType="numbers-and-punctuation"
           error={duration.error}
-          style={styles.cell}
+          style={cellStyle}
           {...bindField('durationText')}
         />
       </View>
@@ -137,6 +141,5 @@ export function ScoreDetailsForm({ score, onEdit, onSaved }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm + SPACE.xs },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm + SPACE.xs },
 });

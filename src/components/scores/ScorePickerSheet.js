@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { SPACE } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useScoreSearch } from '../../hooks/useScoreSearch';
 import { formatCount } from '../../lib/text/formatValues';
 import { ActionButton } from '../controls/ActionButton';
@@ -15,19 +18,34 @@ import { QueryContent } from '../feedback/QueryContent';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { ScoreSummary } from './ScoreSummary';
 
-function NoScoresMessage({ hasQuery, type }) {
-  return hasQuery ? (
-    <EmptyListMessage icon="search-outline" title="No matches" message="Try fewer words." />
-  ) : (
+function EmptyLibraryMessage({ onClose }) {
+  const navigation = useNavigation();
+
+  function openImport() {
+    onClose();
+    navigation.navigate(ROUTES.import);
+  }
+
+  return (
     <EmptyListMessage
       icon="musical-notes-outline"
-      title={type ? `No ${SCORE_TYPES[type].label} in your library` : 'Your library is empty'}
-      message={type ? 'Import it first.' : 'Type or import some music in the Library tab first.'}
-    />
+      title="Your library is empty"
+      message="Import some music, or type a chart in the Library tab."
+    >
+      <ActionButton
+        variant="primary"
+        isLarge
+        icon="download-outline"
+        label="Import"
+        onPress={openImport}
+      />
+    </EmptyListMessage>
   );
 }
 
-function ScorePicker({ type, isMultiple, initialQuery, onPick }) {
+function ScorePicker({ type, isMultiple, initialQuery, onPick, onClose }) {
+  // In landscape, the keyboard leaves no height for a button under the results.
+  const isShort = useIsShortLayout();
   const [query, setQuery] = useState(initialQuery);
   const [selectedScores, setSelectedScores] = useState([]);
   const search = useScoreSearch({ query, type });
@@ -49,15 +67,50 @@ function ScorePicker({ type, isMultiple, initialQuery, onPick }) {
     );
   }
 
+  if (search.data?.scores.length === 0 && search.data.filter.query === '') {
+    if (!type) return <EmptyLibraryMessage onClose={onClose} />;
+    const { icon, label } = SCORE_TYPES[type];
+    return (
+      <EmptyListMessage
+        icon={icon}
+        title={`No ${label} in your library`}
+        message="Import it first."
+      />
+    );
+  }
+
   const selectedCount = selectedScores.length;
+  const addButton = isMultiple && (
+    <ActionButton
+      variant="primary"
+      isLarge={!isShort}
+      label={selectedCount ? `Add ${formatCount(selectedCount, 'song')}` : 'Choose songs'}
+      disabled={selectedCount === 0}
+      onPress={() => onPick(selectedScores)}
+      style={!isShort && styles.addButton}
+    />
+  );
+
   return (
     <>
-      <SearchField value={query} onChangeText={setQuery} autoFocus={!isMultiple} />
-      <View style={styles.results}>
+      <View style={styles.searchRow}>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          autoFocus={!isMultiple}
+          style={styles.fill}
+        />
+        {isShort && addButton}
+      </View>
+      <View style={styles.fill}>
         <QueryContent query={search}>
           {({ scores }) =>
             scores.length === 0 ? (
-              <NoScoresMessage hasQuery={query !== ''} type={type} />
+              <EmptyListMessage
+                icon="search-outline"
+                title="No matches"
+                message="Try fewer words."
+              />
             ) : (
               <FlashList
                 data={scores}
@@ -69,16 +122,7 @@ function ScorePicker({ type, isMultiple, initialQuery, onPick }) {
           }
         </QueryContent>
       </View>
-      {isMultiple && (
-        <ActionButton
-          variant="primary"
-          isLarge
-          label={selectedCount ? `Add ${formatCount(selectedCount, 'song')}` : 'Choose songs'}
-          disabled={selectedCount === 0}
-          onPress={() => onPick(selectedScores)}
-          style={styles.addButton}
-        />
-      )}
+      {!isShort && addButton}
     </>
   );
 }
@@ -107,13 +151,15 @@ export function ScorePickerSheet({
         isMultiple={isMultiple}
         initialQuery={initialQuery}
         onPick={pickScores}
+        onClose={onClose}
       />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  results: { flex: 1 },
+  searchRow: { flexDirection: 'row', gap: SPACE.sm },
+  fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
   addButton: { marginBottom: SPACE.md },
 });

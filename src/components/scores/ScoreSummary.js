@@ -8,12 +8,13 @@ import { Icon } from '../theme/Icon';
 import { ThemedText } from '../theme/ThemedText';
 import { ScoreTypeIcon } from './ScoreTypeIcon';
 
-// In a narrower window, the title needs the icon's width.
+// In a narrower window, or with larger text, the title needs the icon's width.
 const ICON_MIN_WINDOW_WIDTH = 360;
 
 /** A score's type icon, title, composer and key. `details` follow the composer. */
 export function ScoreSummary({ score, details = [], children }) {
-  const hasIcon = useWindowDimensions().width >= ICON_MIN_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= ICON_MIN_WINDOW_WIDTH;
   const soundingKey = getSoundingKey(score);
   const detailText = [score.composer, ...details, score.noteLine].filter(Boolean).join(' · ');
   const title = (

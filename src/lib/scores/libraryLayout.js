@@ -3,6 +3,10 @@ import { getIndexLetter } from './sortKeys';
 
 const INITIAL_FIELDS = { title: 'titleInitial', composer: 'composerInitial' };
 
+export function isAlphabetical(sort) {
+  return sort in INITIAL_FIELDS;
+}
+
 function listLetterRanges(scores, initialField) {
   const ranges = [];
   for (let startIndex = 0, endIndex = 0; startIndex < scores.length; startIndex = endIndex) {
@@ -35,10 +39,15 @@ export function createLibraryLayout(scores, sort, rowHeights) {
   return { scores, sections, rowHeights, height };
 }
 
+/** Returns the section at `offset`, or the nearest one when there is none. */
+export function findSection({ sections }, offset) {
+  return sections.findLast((section) => section.offset <= offset) ?? sections[0];
+}
+
 /** Returns the index of the score at `offset`. A header counts as the first score below it. */
-export function findScoreIndex({ sections, rowHeights }, offset) {
-  const section = sections.findLast((candidate) => candidate.offset <= offset) ?? sections[0];
-  const rowCount = Math.floor((offset - section.scoresOffset) / rowHeights.score);
+export function findScoreIndex(layout, offset) {
+  const section = findSection(layout, offset);
+  const rowCount = Math.floor((offset - section.scoresOffset) / layout.rowHeights.score);
   return clamp(section.startIndex + rowCount, section.startIndex, section.endIndex - 1);
 }
 

@@ -9,18 +9,19 @@ import { clamp } from '../../lib/numbers';
 import { INDEX_LETTERS } from '../../lib/scores/sortKeys';
 
 const MIN_LETTER_HEIGHT = 13;
+const CURRENT_LETTER_SIZE = 19;
 const LAST_LETTER_INDEX = INDEX_LETTERS.length - 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-const IndexLetter = memo(function IndexLetter({ letter, isUnused }) {
+const IndexLetter = memo(function IndexLetter({ letter, isUnused, isCurrent }) {
   const styles = useStyles(createStyles);
   return (
     <ThemedText
       aria-disabled={isUnused}
       variant="caption"
-      color="secondaryTextColor"
+      color={isCurrent ? 'onAccentColor' : 'secondaryTextColor'}
       allowFontScaling={false}
-      style={[styles.letter, isUnused && styles.unusedLetter]}
+      style={[styles.letter, isUnused && styles.unusedLetter, isCurrent && styles.currentLetter]}
     >
       {letter}
     </ThemedText>
@@ -31,27 +32,26 @@ const IndexLetter = memo(function IndexLetter({ letter, isUnused }) {
  * The A–Z strip. A tap or a drag jumps to a letter, or to the nearest one that has scores. While
  * `isHidden` it stays mounted, so that starting or clearing a search does not mount its letters.
  */
-export function AlphabetIndex({ sections, isHidden, onJump }) {
+export function AlphabetIndex({ sections, currentLetter, isHidden, onJump }) {
   const styles = useStyles(createStyles);
   const [height, setHeight] = useState(0);
-  const [activeIndex, setActiveIndex] = useState(0);
-  const [isTouched, setIsTouched] = useState(false);
+  const [touchedIndex, setTouchedIndex] = useState(null);
   const usedLetters = sections.map((section) => section.letter);
 
-  function jumpToLetter(requestedIndex) {
-    const letterIndex = clamp(requestedIndex, 0, LAST_LETTER_INDEX);
-    if (isTouched && letterIndex === activeIndex) return;
-    const section =
-      sections.find(({ letter }) => INDEX_LETTERS.indexOf(letter) >= letterIndex) ??
-      sections.at(-1);
-    setActiveIndex(letterIndex);
-    onJump(section.offset);
+  function handleTouch({ nativeEvent }) {
+    const positionIndex = Math.floor((nativeEvent.locationY / height) * INDEX_LETTERS.length);
+    const letterIndex = clamp(positionIndex, 0, LAST_LETTER_INDEX);
+    if (letterIndex === touchedIndex) return;
+    const section = sections.find(({ letter }) => INDEX_LETTERS.indexOf(letter) >= letterIndex);
+    setTouchedIndex(letterIndex);
+    onJump((section ?? sections.at(-1)).offset);
     selectionAsync();
   }
 
-  function handleTouch({ nativeEvent }) {
-    jumpToLetter(Math.floor((nativeEvent.locationY / height) * INDEX_LETTERS.length));
-    setIsTouched(true);
+  function handleAccessibilityAction({ nativeEvent }) {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const section = sections[usedLetters.indexOf(currentLetter) + step];
+    if (section) onJump(section.offset);
   }
 
   // A short strip, as on a phone in landscape, prints only every second or third letter.
@@ -67,32 +67,31 @@ export function AlphabetIndex({ sections, isHidden, onJump }) {
       aria-label="Jump to letter"
       aria-valuemin={0}
       aria-valuemax={LAST_LETTER_INDEX}
-      aria-valuenow={activeIndex}
-      aria-valuetext={INDEX_LETTERS[activeIndex]}
+      aria-valuenow={Math.max(INDEX_LETTERS.indexOf(currentLetter), 0)}
+      aria-valuetext={currentLetter ?? undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        jumpToLetter(activeIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      onAccessibilityAction={handleAccessibilityAction}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
-      onResponderRelease={() => setIsTouched(false)}
-      onResponderTerminate={() => setIsTouched(false)}
+      onResponderRelease={() => setTouchedIndex(null)}
+      onResponderTerminate={() => setTouchedIndex(null)}
       style={[styles.strip, isHidden && styles.hiddenStrip]}
     >
       {shownLetters.map((letter) => (
         <IndexLetter
           key={letter}
           letter={letter}
+          isCurrent={letter === currentLetter}
           isUnused={!isHidden && !usedLetters.includes(letter)}
         />
       ))}
-      {isTouched && (
-        <View style={[styles.bubble, { top: `${(activeIndex / INDEX_LETTERS.length) * 100}%` }]}>
+      {touchedIndex !== null && (
+        <View style={[styles.bubble, { top: `${(touchedIndex / INDEX_LETTERS.length) * 100}%` }]}>
           <ThemedText variant="pageTitle" color="onAccentColor" allowFontScaling={false}>
-            {INDEX_LETTERS[activeIndex]}
+            {INDEX_LETTERS[touchedIndex]}
           </ThemedText>
         </View>
       )}
@@ -117,6 +116,15 @@ const createStyles = (colors) =>
     hiddenStrip: { opacity: 0, pointerEvents: 'none' },
     letter: { fontSize: 11, lineHeight: MIN_LETTER_HEIGHT },
     unusedLetter: { opacity: OPACITY.disabled },
+    currentLetter: {
+      width: CURRENT_LETTER_SIZE,
+      lineHeight: CURRENT_LETTER_SIZE,
+      marginVertical: (MIN_LETTER_HEIGHT - CURRENT_LETTER_SIZE) / 2,
+      backgroundColor: colors.accentBackground,
+      borderRadius: RADIUS.round,
+      overflow: 'hidden',
+      textAlign: 'center',
+    },
     bubble: {
       position: 'absolute',
       right: SIZE.touchTarget + SPACE.md,

@@ -1,21 +1,20 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../components/theme/ThemedText';
-import { SIZE, SPACE } from '../../constants/theme';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { SPACE } from '../../constants/theme';
 import { formatCount } from '../../lib/text/formatValues';
 import { FilterChips } from './FilterChips';
 import { SortButton } from './SortButton';
+import { useLibraryPanes } from './useLibraryPanes';
 
 export function FilterBar({ resultCount, ...chipProps }) {
-  const isWide = useIsWideLayout();
-  const showsCount = useWindowDimensions().width >= SIZE.spaciousMinWidth;
+  const { isSpacious } = useLibraryPanes();
   return (
     <View style={styles.bar}>
       <FilterChips {...chipProps} />
-      {isWide && (
+      {isSpacious && (
         <View style={styles.summary}>
-          {showsCount && resultCount !== null && (
+          {resultCount !== null && (
             <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
               {formatCount(resultCount, 'score')}
             </ThemedText>

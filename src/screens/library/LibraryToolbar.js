@@ -8,10 +8,12 @@ import { SPACE } from '../../constants/theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { LibraryActions } from './LibraryActions';
 import { SortButton } from './SortButton';
+import { useLibraryPanes } from './useLibraryPanes';
 
 export const LibraryToolbar = memo(function LibraryToolbar({ query, onQueryChange }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const { isSpacious } = useLibraryPanes();
   return (
     <View style={{ paddingTop: insets.top }}>
       {!isWide && (
@@ -21,7 +23,8 @@ export const LibraryToolbar = memo(function LibraryToolbar({ query, onQueryChang
       )}
       <View style={[styles.row, isWide && styles.wideRow]}>
         <SearchField value={query} onChangeText={onQueryChange} style={styles.search} />
-        {isWide ? <LibraryActions /> : <SortButton />}
+        {!isSpacious && <SortButton />}
+        {isWide && <LibraryActions />}
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ const OVERSCAN_COUNT = 6;
  * its `offset`. `ref` has `jumpTo(offset)`, which is exact and takes one render. FlashList estimates
  * the offsets of rows that it has not measured, and FlatList mounts new rows after every jump.
  */
-export function RecyclingList({ ref, layout, renderRow }) {
+export function RecyclingList({ ref, layout, renderRow, onOffsetChange }) {
   const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef(null);
   const scrollOffsetRef = useRef(0);
@@ -23,6 +23,7 @@ export function RecyclingList({ ref, layout, renderRow }) {
   function followOffset(offset) {
     scrollOffsetRef.current = offset;
     setTopIndex(findScoreIndex(layout, offset));
+    onOffsetChange(offset);
   }
 
   function handleLayout({ nativeEvent }) {

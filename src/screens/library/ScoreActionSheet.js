@@ -13,6 +13,7 @@ import { EDITOR_ROUTES, ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
+import { listCategoryNames } from '../../lib/scores/listCategoryNames';
 import { duplicateScore } from '../../services/duplicateScore';
 import { AssignCategoriesSheet } from './AssignCategoriesSheet';
 import { useDeleteScores } from './useDeleteScores';
@@ -62,10 +63,7 @@ export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
     return confirmAndDeleteScores([scoreId], `“${score.title}”`);
   }
 
-  const details = [SCORE_TYPES[score.type].label, score.tempoBpm && `${score.tempoBpm} BPM`];
-  const categoryNames = categories
-    .filter((category) => score.categoryIds.includes(category.id))
-    .map((category) => category.name);
+  const details = [score.tempoBpm && `${score.tempoBpm} BPM`, SCORE_TYPES[score.type].label];
   const canSplit = ['pdf', 'image'].includes(score.type) && score.pageCount > 1;
 
   return (
@@ -84,7 +82,7 @@ export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
         <ListRow
           icon="pricetag-outline"
           label="Categories"
-          value={categoryNames.join(', ')}
+          value={listCategoryNames(score, categories).join(', ')}
           onPress={() => setNextSheet('categories')}
         />
         <ListRow

@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ROUTES } from '../../constants/routes';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { CategorySidebar } from './CategorySidebar';
 import { EmptyLibrary } from './EmptyLibrary';
 import { FilterBar } from './FilterBar';
@@ -13,11 +12,12 @@ import { NoResultsMessage } from './NoResultsMessage';
 import { ScoreActionSheet } from './ScoreActionSheet';
 import { ScoreList } from './ScoreList';
 import { SelectionBar } from './SelectionBar';
+import { useLibraryPanes } from './useLibraryPanes';
 import { useLibrarySearch } from './useLibrarySearch';
 import { useSelection } from './useSelection';
 
 export function ScoreLibraryScreen({ navigation }) {
-  const isWide = useIsWideLayout();
+  const { hasSidebar } = useLibraryPanes();
   const library = useLibrarySearch();
   const selection = useSelection();
   const [actionScoreId, setActionScoreId] = useState(null);
@@ -35,7 +35,7 @@ export function ScoreLibraryScreen({ navigation }) {
     const actionScore = scoresById.get(actionScoreId);
     return (
       <View style={styles.panes}>
-        {isWide && (
+        {hasSidebar && (
           <CategorySidebar
             categories={library.categories}
             filter={library.filter}

@@ -8,6 +8,7 @@ import { ScoreSummary } from '../../components/scores/ScoreSummary';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { listCategoryNames } from '../../lib/scores/listCategoryNames';
 
 const MAX_PILL_COUNT = 3;
 // In a crowded row only longer names are cut, so that a short one is not reduced to a letter.
@@ -37,15 +38,13 @@ export const ScoreRow = memo(function ScoreRow({
   isFirst,
   isLast,
   isSelected,
-  showsCategoryPills,
+  isSpacious,
   onPress,
   onShowActions,
 }) {
   const styles = useStyles(createStyles);
   const isSelecting = isSelected !== undefined;
-  const categoryNames = categories
-    .filter((category) => score.categoryIds.includes(category.id))
-    .map((category) => category.name);
+  const categoryNames = listCategoryNames(score, categories);
 
   return (
     <View
@@ -64,8 +63,8 @@ export const ScoreRow = memo(function ScoreRow({
         onLongPress={isSelecting ? undefined : () => onShowActions(score.id)}
         style={styles.summary}
       >
-        <ScoreSummary score={score} details={showsCategoryPills ? [] : categoryNames.slice(0, 1)}>
-          {showsCategoryPills && (
+        <ScoreSummary score={score} details={isSpacious ? [] : categoryNames.slice(0, 1)}>
+          {isSpacious && (
             <View style={styles.pills}>
               {categoryNames.slice(0, MAX_PILL_COUNT).map((name, pillIndex) => (
                 <CategoryPill key={pillIndex} name={name} />
@@ -81,11 +80,12 @@ export const ScoreRow = memo(function ScoreRow({
       </PressableArea>
       {!isSelecting && (
         <IconButton
-          icon="ellipsis-horizontal"
+          icon={isSpacious ? 'ellipsis-horizontal' : 'ellipsis-vertical'}
           iconSize={18}
           color="secondaryTextColor"
           label={`More for ${score.title}`}
           onPress={() => onShowActions(score.id)}
+          style={!isSpacious && styles.compactButton}
         />
       )}
     </View>
@@ -123,5 +123,7 @@ const createStyles = (colors) =>
       paddingVertical: SPACE.xs,
     },
     longPill: { flexShrink: 1 },
+    // The button keeps its touch area by overlapping the key, which leaves the title more room.
+    compactButton: { marginLeft: -SPACE.md, paddingLeft: SPACE.md },
     checkMark: { width: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
   });

@@ -10,10 +10,12 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { formatCount } from '../../lib/text/formatValues';
 import { AssignCategoriesSheet } from './AssignCategoriesSheet';
 import { useDeleteScores } from './useDeleteScores';
+import { useLibraryPanes } from './useLibraryPanes';
 
 /** The actions on the selected scores. `scores` are the listed ones, for "Select all". */
 export function SelectionBar({ selection, scores }) {
   const styles = useStyles(createStyles);
+  const { isSpacious } = useLibraryPanes();
   const confirmAndDeleteScores = useDeleteScores();
   const [openSheet, setOpenSheet] = useState(null);
   const scoreIds = [...selection.selectedIds];
@@ -26,9 +28,9 @@ export function SelectionBar({ selection, scores }) {
   }
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.row}>
-        <ThemedText variant="rowTitle" isTabular style={styles.fill}>
+    <View style={[styles.bar, isSpacious && styles.singleLineBar]}>
+      <View style={[styles.row, isSpacious && styles.fill]}>
+        <ThemedText variant="rowTitle" isTabular numberOfLines={1} style={styles.fill}>
           {scoreIds.length} selected
         </ThemedText>
         <ActionButton
@@ -38,18 +40,18 @@ export function SelectionBar({ selection, scores }) {
         />
         <ActionButton variant="text" label="Done" onPress={selection.endSelection} />
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, !isSpacious && styles.wrappingRow]}>
         <ActionButton
           label="Add to setlist"
           disabled={isEmpty}
           onPress={() => setOpenSheet('setlist')}
-          style={styles.fill}
+          style={styles.action}
         />
         <ActionButton
           label="Categories"
           disabled={isEmpty}
           onPress={() => setOpenSheet('categories')}
-          style={styles.fill}
+          style={styles.action}
         />
         <IconButton
           variant="raised"
@@ -83,6 +85,9 @@ const createStyles = (colors) =>
       paddingBottom: SPACE.sm,
       paddingHorizontal: SPACE.md,
     },
+    singleLineBar: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     fill: { flex: 1 },
+    wrappingRow: { flexWrap: 'wrap', columnGap: SPACE.xs },
+    action: { flexGrow: 1 },
   });

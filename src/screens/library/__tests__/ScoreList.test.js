@@ -48,3 +48,15 @@ test('moves the index to the next letter for a screen reader', async () => {
   fireEvent(index, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   await waitFor(() => expect(index).toHaveAccessibilityValue({ text: 'B' }));
 });
+
+test('shows the letter that a scroll reaches in the index', async () => {
+  await renderLongList();
+  await scrollToEnd();
+  expect(screen.getByLabelText('Jump to letter')).toHaveAccessibilityValue({ text: 'Z' });
+});
+
+test('keeps its rows while it has no height', async () => {
+  await renderLongList();
+  fireEvent(screen.getByTestId('score-list'), 'layout', { nativeEvent: { layout: { height: 0 } } });
+  expect(screen.getByText('Amber Avenue Blues')).toBeOnTheScreen();
+});
