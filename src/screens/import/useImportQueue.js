@@ -3,6 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { useSettings } from '../../contexts/SettingsContext';
 import { useStorage } from '../../contexts/StorageContext';
 import { formatCount } from '../../lib/text/formatValues';
 import { createImportQueue, isActiveEntry } from '../../services/import/importQueue';
@@ -14,7 +15,8 @@ export function useImportQueue() {
   const { requestConfirmation } = useFeedback();
   const navigation = useNavigation();
   const storage = useStorage();
-  const [queue] = useState(() => createImportQueue({ storage, camera }));
+  const { settings } = useSettings();
+  const [queue] = useState(() => createImportQueue({ storage, camera, settings }));
   const entries = useSyncExternalStore(queue.subscribe, queue.getEntries);
   const activeEntries = entries.filter(isActiveEntry);
   const unsavedCharts = entries.filter(isUnsavedChart);

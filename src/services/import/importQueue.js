@@ -1,10 +1,20 @@
 import { createEmitter } from '../../lib/createEmitter';
+import { cacheFirstPage } from './cacheFirstPage';
 import { addCapturePage } from './capturePages';
 import { importFile } from './importFile';
 
-async function runImport({ storage, camera }, { pickedFile, options, result }, progressOptions) {
+const NOTATION_KINDS = new Set(['musicXml', 'midi']);
+
+async function runImport(
+  { storage, camera, settings },
+  { pickedFile, options, result },
+  progressOptions,
+) {
   const newResult = await importFile(storage, pickedFile, { ...options, ...progressOptions });
   if (newResult.kind === 'image') await addCapturePage({ storage, camera }, pickedFile);
+  if (NOTATION_KINDS.has(newResult.kind)) {
+    for (const { id } of newResult.addedScores) await cacheFirstPage(storage, id, settings);
+  }
   if (!options.copiedIndexes) return newResult;
   return {
     ...result,
@@ -30,7 +40,7 @@ export function isActiveEntry({ status }) {
  * between them share a `runId`. The latest batch is listed first. `getEntries` and `subscribe`
  * follow React's external store contract.
  */
-export function createImportQueue({ storage, camera }) {
+export function createImportQueue({ storage, camera, settings }) {
   const { emit, subscribe } = createEmitter();
   let entries = [];
   let runId = 0;
@@ -59,7 +69,7 @@ export function createImportQueue({ storage, camera }) {
     abortController = new AbortController();
     updateEntry(entryId, { status: 'running' });
     try {
-      const result = await runImport({ storage, camera }, getEntry(entryId), {
+      const result = await runImport({ storage, camera, settings }, getEntry(entryId), {
         signal: abortController.signal,
         onProgress: (fraction) => updateEntry(entryId, { fraction }),
       });

@@ -1,7 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { createPickedFile } from '../../../../testing/createMemoryFiles';
 import { createTestStorage } from '../../../../testing/createTestStorage';
 import { createFakeCamera, createPhoto } from '../../../../testing/fakeImportAdapters';
+import { createSongXml } from '../../../../testing/musicXmlFixtures';
+import { parseSettings } from '../../../lib/settings';
 import { listCapturePages } from '../../../storage/capturePages';
+import { cachedPageTable } from '../../../storage/tables';
 import { createImportQueue } from '../importQueue';
 
 const createChart = (title) => createPickedFile(`${title}.cho`, '[G]la');
@@ -11,7 +16,11 @@ let storage;
 let queue;
 beforeEach(async () => {
   storage = await createTestStorage();
-  queue = createImportQueue({ storage, camera: createFakeCamera() });
+  queue = createImportQueue({
+    storage,
+    camera: createFakeCamera(),
+    settings: parseSettings({ instrument: 'Eb' }),
+  });
 });
 
 test('continues after a file that fails', async () => {
@@ -39,6 +48,15 @@ test('imports a cancelled file when it is run again', async () => {
 test('adds a photo to the camera draft', async () => {
   await queue.addFiles([createPhoto()]);
   expect(await listCapturePages(storage.database)).toHaveLength(1);
+});
+
+test('stores the first page of imported notation for the instrument in the settings', async () => {
+  await queue.addFiles([createPickedFile('Song.musicxml', createSongXml(4))]);
+  await waitFor(async () =>
+    expect(await cachedPageTable.selectRows(storage.database)).toMatchObject([
+      { cacheKey: expect.stringContaining('"instrument":"Eb"') },
+    ]),
+  );
 });
 
 test('deletes the temporary copy of a file as soon as it is stored', async () => {
