@@ -1,5 +1,15 @@
 import { createDemoLibrary } from '../../dev/demo/demoLibrary';
-import { getButton, getScoreRow, openTab, pressButton, restartApp } from '../support/app';
+import { createToneWav } from '../../testing/audioSignals';
+import {
+  chooseFiles,
+  getButton,
+  getScoreRow,
+  openTab,
+  pressButton,
+  pressScoreAction,
+  restartApp,
+} from '../support/app';
+import { closeSheet } from '../support/scenes';
 
 /** Grants the microphone and replaces its signal with a sine wave of `frequencyHz`. */
 async function playIntoMicrophone(page, frequencyHz) {
@@ -21,6 +31,21 @@ async function occupyMicrophone(page) {
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('microphone is in use'));
   });
+}
+
+async function visitTrackError(page, capture) {
+  const trackFile = { name: 'Rehearsal.wav', buffer: Buffer.from(createToneWav()) };
+  await pressScoreAction(page, 'Whispering', 'Backing track');
+  await chooseFiles(page, () => pressButton(page, 'Choose audio file'), [trackFile]);
+  await getButton(page, 'Replace track').waitFor();
+  await closeSheet(page);
+
+  await getScoreRow(page, 'Whispering').click();
+  await pressButton(page, 'Show controls');
+  await getButton(page, 'Play track').click({ trial: true });
+  await page.locator('audio').evaluate((element) => element.setAttribute('src', ''));
+  await page.getByText('Could not play Rehearsal.wav').waitFor();
+  await capture('track-error');
 }
 
 async function visitTools(page, capture) {
@@ -59,6 +84,9 @@ async function visitTools(page, capture) {
   await page.mouse.wheel(0, 5000);
   await getScoreRow(page, 'Whispering').waitFor();
   await capture('floating-metronome');
+  await pressButton(page, 'Stop metronome');
+
+  await visitTrackError(page, capture);
 }
 
 export const toolTours = [{ name: 'tools', library: createDemoLibrary(), run: visitTools }];
