@@ -5,8 +5,17 @@ import {
   pressButton,
   pressScoreAction,
 } from '../support/app';
+import { createIrealFile, createPagePhoto } from '../support/gigFiles';
 import { createTextFile, importFiles } from '../support/import';
-import { blockFileWrites, captureSheet, LONG_TITLE } from '../support/scenes';
+import { blockFileWrites, captureConfirmation, captureSheet, LONG_TITLE } from '../support/scenes';
+
+const NO_SPACE_TEXT = 'Not enough space to import';
+
+function setFreeByteCount(page, freeByteCount) {
+  return page.evaluate((quota) => {
+    navigator.storage.estimate = async () => ({ quota, usage: 0 });
+  }, freeByteCount);
+}
 
 async function visitImport(page, capture) {
   await page.context().grantPermissions([]);
@@ -31,20 +40,50 @@ async function visitImport(page, capture) {
   await getButton(page, 'Add 1 chart').waitFor();
   await capture('results');
 
-  await blockFileWrites(page);
+  await pressButton(page, 'Back');
+  await captureConfirmation(page, capture, 'leave', 'Stay');
+
+  const playlist = createIrealFile('Standards', [
+    ['Copper Moon', 'C', '[C^7 |G7 Z'],
+    ['Harbour Lanterns', 'F', '[F^7 |C7 Z'],
+  ]);
+  await chooseImportFiles([
+    playlist,
+    createTextFile('index.csv', 'Avalon,1,2\nDinah,3,4\nIndiana,5,6'),
+    { ...playlist, name: 'Standards again.html' },
+  ]);
+  await page.getByText(/1 already here/).waitFor();
+  await capture('next-steps');
+
+  await setFreeByteCount(page, 0);
   await chooseImportFiles([await createPdfFile('Sonata.pdf', 3)]);
+  await page.getByText(NO_SPACE_TEXT).waitFor();
+  await capture('no-space');
+
+  await setFreeByteCount(page, Number.MAX_SAFE_INTEGER);
+  await blockFileWrites(page);
+  await pressButton(page, 'Try again');
   await page.getByRole('progressbar', { name: 'Importing' }).waitFor();
   await capture('progress');
 }
 
 async function visitCapture(page, capture) {
-  const buffer = await page.screenshot({ type: 'jpeg' });
+  const photo = await createPagePhoto(page);
   await pressButton(page, 'Import');
-  await chooseFiles(page, () => pressButton(page, 'Camera'), [{ name: 'photo.jpg', buffer }]);
+  await chooseFiles(page, () => pressButton(page, 'Camera'), [photo]);
   await page.getByRole('slider', { name: 'Top left corner' }).waitFor();
   await capture('page');
   await pressButton(page, 'Save 1 page');
-  await captureSheet(page, capture, 'title');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Avalon');
+  await capture('title');
+  await setFreeByteCount(page, 0);
+  await pressButton(page, 'Save score');
+  await page.getByText(NO_SPACE_TEXT).waitFor();
+  await capture('no-space');
+  await pressButton(page, 'Remove');
+  await captureConfirmation(page, capture, 'remove', 'Remove page');
+  await page.getByText('No pages yet').waitFor();
+  await capture('no-pages');
 }
 
 async function visitSplitBook(page, capture) {

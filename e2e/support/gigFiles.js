@@ -23,8 +23,8 @@ export function createChordProFile({ title, key, line, lineCount }) {
   return createTextFile(`${title}.cho`, lines.join('\n'));
 }
 
-/** Returns a PDF like a scanner's: each page is one JPEG of six staves inside wide margins. */
-export async function createScannedFile(page, name, pageCount) {
+/** Returns a JPEG of a page with six staves inside wide margins, as `{ name, buffer }`. */
+export async function createPagePhoto(page) {
   const imageUri = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 1190, height: 1684 });
     const context = canvas.getContext('2d');
@@ -36,8 +36,14 @@ export async function createScannedFile(page, name, pageCount) {
     }
     return canvas.toDataURL('image/jpeg');
   });
+  return { name: 'photo.jpg', buffer: Buffer.from(imageUri.split(',')[1], 'base64') };
+}
+
+/** Returns a PDF like a scanner's: each page is the JPEG of `createPagePhoto`. */
+export async function createScannedFile(page, name, pageCount) {
+  const { buffer } = await createPagePhoto(page);
   const pdfDocument = await PDFDocument.create();
-  const image = await pdfDocument.embedJpg(imageUri);
+  const image = await pdfDocument.embedJpg(new Uint8Array(buffer));
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     pdfDocument.addPage([595, 842]).drawImage(image, { width: 595, height: 842 });
   }

@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 
 /**
- * Links a screen to the Import card that opened it, through the route's `importStep`:
- * `{ routeKey, entryId, hasOtherFiles }`. `finishImportStep(summary)` replaces the card's buttons
+ * Links a screen to the Import cards that opened it, through the route's `importStep`:
+ * `{ routeKey, entryIds, hasOtherFiles }`. `finishImportStep(summary)` replaces their buttons
  * with `summary`, and does nothing on a screen that was opened another way.
  */
 export function useImportStep() {
@@ -11,7 +11,7 @@ export function useImportStep() {
 
   function finishImportStep(summary) {
     if (!importStep) return;
-    const finishedStep = { entryId: importStep.entryId, summary };
+    const finishedStep = { entryIds: importStep.entryIds, summary };
     navigation.dispatch({
       ...CommonActions.setParams({ finishedStep }),
       source: importStep.routeKey,

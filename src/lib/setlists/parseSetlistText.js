@@ -18,6 +18,9 @@ const MAX_PREAMBLE_LINE_COUNT = 5;
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const WORD_PATTERN = /[\p{L}\p{N}]/u;
 const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:(?:st|nd|rd|th)? (?!set\b)(?=[^-–—])|-(?=\p{L}))/iu;
+// Excel's delimiter hint, and the fence of a Markdown code block.
+const FILE_MARKUP_PATTERN = /^(?:"?sep=."?|```\w*)$/;
+const COMMENT_PATTERN = /^# [^:]+: /;
 const LIST_NAME_PATTERN = /^set ?list\b|\bset ?list:?$/i;
 
 /** Throws an `ImportError` for more items than a setlist holds. */
@@ -46,6 +49,7 @@ function splitLines(text) {
   const lines = text.split(LINE_BREAK_PATTERN);
   assertSizeLimits(lines);
   return lines
+    .filter((line) => !FILE_MARKUP_PATTERN.test(line))
     .filter((line, index) => line !== '' || lines[index - 1] !== '')
     .map((line) => line.slice(0, MAX_LINE_LENGTH));
 }
@@ -116,8 +120,8 @@ function createItems(line) {
   const heading = parseHeading(text) ?? parseHeading(removeListMarker(text));
   if (line.isAboveHeader && !heading?.hasSetLabel) return [];
   if (heading?.isEncore && /^\p{L}/u.test(heading.inlineText)) {
-    const song = createSongItem({ ...line, text: heading.inlineText });
-    return [{ kind: 'heading', title: heading.label }, song];
+    const [songLine] = bracketInlineKeys([{ ...line, text: heading.inlineText }]);
+    return [{ kind: 'heading', title: heading.label }, createSongItem(songLine)];
   }
   if (heading) return [{ kind: 'heading', title: heading.title, heading }];
   if (line.isHeadingOnly) return [];
@@ -144,11 +148,12 @@ export function parseSetlistLines(rawLines) {
     (line, index) =>
       (index < preambleCount || (index === 0 && line.isAboveHeader)) &&
       !line.requiresMatch &&
+      !COMMENT_PATTERN.test(line.text) &&
       createItems(line)[0]?.kind !== 'heading' &&
       (LIST_NAME_PATTERN.test(line.text) || !line.text.endsWith(':')),
   );
   return {
-    name: nameLine?.text.replace(/:$/, '').replaceAll('\t', ' ') ?? '',
+    name: nameLine?.text.replace(/^#+ |:$/g, '').replaceAll('\t', ' ') ?? '',
     items: lines.flatMap((line, index) =>
       createItems(index < preambleCount ? { ...line, requiresMatch: true } : line),
     ),

@@ -35,7 +35,7 @@ const TITLE_END_PATTERN = new RegExp(
 );
 const BOUNDARY_PATTERN = /\s+|[-–—|,;:：/_([{<~（【]/g;
 // A key that `bracketInlineKeys` leaves, because a title may go on: "Dinah B Joe", "Dinah in F Joe".
-const POSSIBLE_KEY_PATTERN = /^ (?:B|[AE]m|in [B-G]m?) \p{L}/u;
+const POSSIBLE_KEY_PATTERN = /^ (?:Am|(?:in )?[B-G]m?) \p{L}/u;
 const PARENTHESISED_WORDS_PATTERN = /\(([^()\s]+ [^()]+)\)/;
 // "Oasis, Wonderwall". One short word after a comma is a singer.
 const AFTER_ARTIST_PATTERN = /^[^,]+, ([^,]{8,})$/;
@@ -78,15 +78,16 @@ function createCandidate(title, { detailText = '', isCertain = true, isFirstFiel
   return { title, detailText, isCertain, isFirstField };
 }
 
-/** Removes the separator that ends a title, and parts a bare B from the name that follows it. */
-function cleanDetailText(remainder) {
-  return remainder.replace(/^[-:：/_]/, '').replace(/^ B (?!flat|m[ai])(?=\p{L})/iu, 'B|');
+/** Removes the separator that ends a title. At an uncertain end, a bare letter becomes a field. */
+function cleanDetailText(remainder, isCertain) {
+  const detailText = remainder.replace(/^[-:：/_]/, '');
+  return isCertain ? detailText : detailText.replace(/^ ([B-G]) /, '$1|');
 }
 
 function listShortenedCandidates(text, { prefix = '', isFirstField = true } = {}) {
   return listTitleEnds(text).map(({ index, isCertain }) =>
     createCandidate(text.slice(0, index), {
-      detailText: `${prefix}|${cleanDetailText(text.slice(index))}`,
+      detailText: `${prefix}|${cleanDetailText(text.slice(index), isCertain)}`,
       isCertain,
       isFirstField,
     }),

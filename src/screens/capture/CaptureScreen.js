@@ -80,10 +80,17 @@ export function CaptureScreen({ navigation, route }) {
   const draft = useCaptureDraft(pagesQuery.data ?? [], route.params?.pageId);
   const { fraction, saveScore, cancel } = useCaptureSave();
   const [isNaming, setIsNaming] = useState(false);
+  const [title, setTitle] = useState(route.params?.title);
   const isSaving = fraction !== null;
 
   async function discardDraft() {
     if (await draft.discard()) navigation.goBack();
+  }
+
+  // Not awaited: the sheet closes at once, and the screen shows the progress.
+  function startSave(newTitle) {
+    setTitle(newTitle);
+    saveScore(newTitle);
   }
 
   function renderDraft() {
@@ -109,13 +116,10 @@ export function CaptureScreen({ navigation, route }) {
         <TextPromptSheet
           title="Name this score"
           label="Title"
-          initialValue={route.params?.title}
+          initialValue={title}
           maxLength={MAX_TITLE_LENGTH}
           submitLabel="Save score"
-          onSubmit={(title) => {
-            // The sheet closes at once, and the screen shows the progress.
-            saveScore(title);
-          }}
+          onSubmit={startSave}
           onClose={() => setIsNaming(false)}
         />
       )}
@@ -127,7 +131,13 @@ const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACE.md },
   editor: { flex: 1 },
   landscapeEditor: { flexDirection: 'row' },
-  bottomPanel: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: SIZE.formWidth },
+  bottomPanel: {
+    flexGrow: 0,
+    maxHeight: '60%',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.formWidth,
+  },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
   controls: {
     flexGrow: 1,

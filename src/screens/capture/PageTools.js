@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PressableArea } from '../../components/controls/PressableArea';
 import { Icon } from '../../components/theme/Icon';
@@ -6,10 +6,18 @@ import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
+// With larger system text, the six labels need two rows.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 function ToolButton({ icon, label, color = 'accentColor', ...pressableProps }) {
   const styles = useStyles(createStyles);
+  const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
-    <PressableArea aria-label={label} style={styles.tool} {...pressableProps}>
+    <PressableArea
+      aria-label={label}
+      style={[styles.tool, hasTwoRows && styles.wideTool]}
+      {...pressableProps}
+    >
       <Icon name={icon} color={color} />
       <ThemedText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {label}
@@ -58,6 +66,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     tools: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       backgroundColor: colors.cardBackground,
       borderColor: colors.dividerColor,
       borderWidth: SIZE.hairline,
@@ -70,4 +79,5 @@ const createStyles = (colors) =>
       gap: 2,
       minHeight: SIZE.stageControl,
     },
+    wideTool: { minWidth: '33%' },
   });

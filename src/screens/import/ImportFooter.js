@@ -42,7 +42,7 @@ export function ImportFooter({ importQueue, trackImport, onAddChart }) {
     <>
       {summary !== '' && (
         <ThemedText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="detail"
           color="secondaryTextColor"
           style={styles.summary}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PressableArea } from '../../components/controls/PressableArea';
@@ -13,6 +13,7 @@ import { describeEntry, getSwitchableKind } from './describeEntry';
 
 // Controls fill a phone's card, and keep to the right of a tablet's.
 const MAX_CONTROL_WIDTH = 340;
+const MIN_KIND_SWITCH_WIDTH = 170;
 
 const TEXT_KIND_OPTIONS = [
   { value: 'chart', label: 'Chart' },
@@ -33,7 +34,7 @@ function Summary({ fileName, description: { icon, status, detail, scoreId } }) {
             variant="rowTitle"
             numberOfLines={1}
             ellipsizeMode="middle"
-            style={styles.title}
+            style={styles.fileName}
           >
             {fileName}
           </ThemedText>
@@ -53,6 +54,7 @@ function Summary({ fileName, description: { icon, status, detail, scoreId } }) {
 /** The result of one file. `actions` comes from `useEntryActions`. */
 export const ImportResultCard = memo(function ImportResultCard({ entry, actions }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const description = describeEntry(entry);
   const switchableKind = getSwitchableKind(entry);
   const warnings = (entry.status === 'done' && entry.result.warnings) || [];
@@ -73,7 +75,7 @@ export const ImportResultCard = memo(function ImportResultCard({ entry, actions 
       {warnings.map((warning) => (
         <View key={warning} style={styles.warning}>
           <Icon name="warning-outline" size={16} color="warningColor" />
-          <ThemedText variant="detail" color="warningColor" style={styles.title}>
+          <ThemedText variant="detail" color="warningColor" style={styles.warningText}>
             {warning}
           </ThemedText>
         </View>
@@ -86,7 +88,7 @@ export const ImportResultCard = memo(function ImportResultCard({ entry, actions 
               options={TEXT_KIND_OPTIONS}
               value={switchableKind}
               onChange={(textKind) => actions.switchTextKind(entry, textKind)}
-              style={styles.kindSwitch}
+              style={[styles.action, { flexBasis: MIN_KIND_SWITCH_WIDTH * fontScale }]}
             />
           )}
           {description.actions.map(({ name, label }) => (
@@ -128,10 +130,17 @@ const createStyles = (colors) =>
       borderRadius: RADIUS.control,
     },
     texts: { flex: 1, gap: 2 },
-    titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    title: { flex: 1 },
+    // A long name takes the whole row, and the status moves below it.
+    titleRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACE.sm,
+      rowGap: SPACE.xs,
+    },
+    fileName: { flexGrow: 1, flexShrink: 1 },
+    warningText: { flex: 1 },
     warning: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
     actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
-    kindSwitch: { flexGrow: 1, flexBasis: 170, maxWidth: MAX_CONTROL_WIDTH },
-    action: { flexGrow: 1, maxWidth: MAX_CONTROL_WIDTH },
+    action: { flexGrow: 1, flexShrink: 1, maxWidth: MAX_CONTROL_WIDTH },
   });

@@ -36,7 +36,7 @@ export function ImportSources({
             Choose files
           </ThemedText>
           <ThemedText variant="detail" color="onAccentColor">
-            Any mix, as many as you like
+            Any mix, any number
           </ThemedText>
         </View>
         <Icon name="chevron-forward" size={20} color="onAccentColor" />

@@ -5,6 +5,10 @@ import { ROUTES } from '../../constants/routes';
 import { getTitleFromFileName } from '../../lib/text/fileNames';
 import { findBookWithIndex } from './findBookWithIndex';
 
+function isOnlyScore(result, scoreId) {
+  return result?.addedScores?.length === 1 && result.addedScores[0].id === scoreId;
+}
+
 /**
  * Returns the stable functions behind the buttons of the result cards. `openSheet({ name, entry })`
  * shows one of the screen's sheets.
@@ -14,10 +18,10 @@ export function useEntryActions(queue, openSheet) {
   const routeKey = useRoute().key;
 
   return useMemo(() => {
-    // The screen reports back to the entry's card through `useImportStep`.
-    function openStep(routeName, entry, params) {
-      const hasOtherFiles = queue.getEntries().length > 1;
-      const importStep = { routeKey, entryId: entry.id, hasOtherFiles };
+    // The screen reports back to the cards of `entries` through `useImportStep`.
+    function openStep(routeName, entries, params) {
+      const hasOtherFiles = queue.getEntries().length > entries.length;
+      const importStep = { routeKey, entryIds: entries.map(({ id }) => id), hasOtherFiles };
       navigation.navigate(routeName, { ...params, importStep });
     }
 
@@ -40,17 +44,21 @@ export function useEntryActions(queue, openSheet) {
       chooseBook(entry) {
         if (!openBookWithIndex(queue.getEntries())) openSheet({ name: 'book', entry });
       },
-      applyIndex: (entry, scoreId) =>
-        openStep(ROUTES.splitBook, entry, { scoreId, bookIndex: entry.result.bookIndex }),
+      applyIndex(entry, scoreId) {
+        const bookEntries = queue.getEntries().filter(({ result }) => isOnlyScore(result, scoreId));
+        const { bookIndex } = entry.result;
+        openStep(ROUTES.splitBook, [entry, ...bookEntries], { scoreId, bookIndex });
+      },
       openArchive: (entry) =>
-        openStep(ROUTES.archiveImport, entry, { pickedFile: entry.pickedFile }),
+        openStep(ROUTES.archiveImport, [entry], { pickedFile: entry.pickedFile }),
       splitBook(entry) {
         if (openBookWithIndex(queue.getEntries())) return;
-        openStep(ROUTES.splitBook, entry, { scoreId: entry.result.addedScores[0].id });
+        openStep(ROUTES.splitBook, [entry], { scoreId: entry.result.addedScores[0].id });
       },
       matchSetlists: (entry) =>
-        openStep(ROUTES.setlistMatch, entry, { setlistDrafts: entry.result.setlistDrafts }),
-      finishStep: ({ entryId, summary }) => queue.updateEntry(entryId, { stepSummary: summary }),
+        openStep(ROUTES.setlistMatch, [entry], { setlistDrafts: entry.result.setlistDrafts }),
+      finishStep: ({ entryIds, summary }) =>
+        entryIds.forEach((entryId) => queue.updateEntry(entryId, { stepSummary: summary })),
       openSetlist: ({ result }) =>
         navigation.popTo(ROUTES.tabs, {
           screen: ROUTES.setlists,
@@ -58,16 +66,16 @@ export function useEntryActions(queue, openSheet) {
         }),
     };
 
-    // When a batch has only one possible next step, it opens without a tap.
+    // When a batch has an evident next step, it opens without a tap.
     function openNextStep(batch) {
       if (!navigation.isFocused() || batch.some(({ status }) => status !== 'done')) return;
       const [entry] = batch;
       const { kind, isSwitchable, setlistDrafts, warnings } = entry.result;
       if (batch.every(({ result }) => result.kind === 'image')) {
         navigation.navigate(ROUTES.capture, { title: getTitleFromFileName(entry.pickedFile.name) });
-      } else if (batch.length === 2) {
+      } else if (batch.length > 1) {
         openBookWithIndex(batch);
-      } else if (batch.length === 1 && !isSwitchable && !warnings?.length) {
+      } else if (!isSwitchable && !warnings?.length) {
         if (kind === 'audio') actions.chooseAudioScore(entry);
         if (kind === 'archive') actions.openArchive(entry);
         if (setlistDrafts?.length > 0) actions.matchSetlists(entry);

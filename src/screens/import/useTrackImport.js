@@ -8,7 +8,7 @@ export function useTrackImport(finishStep) {
 
   async function attachTrack({ id, pickedFile }, score) {
     const isAttached = await runTask((reportProgress) => attach(score, pickedFile, reportProgress));
-    if (isAttached) finishStep({ entryId: id, summary: `Backing track for “${score.title}”` });
+    if (isAttached) finishStep({ entryIds: [id], summary: `Backing track for “${score.title}”` });
   }
 
   return { fraction, attachTrack, cancel: cancelTask };

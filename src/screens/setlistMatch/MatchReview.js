@@ -89,6 +89,11 @@ export function MatchReview({
   const openOptions = useCallback((row) => setSheet({ name: 'options', row }), []);
   const openScorePicker = useCallback((row) => setSheet({ name: 'scorePicker', row }), []);
 
+  function changeName(newName) {
+    onEdit();
+    setName(newName);
+  }
+
   async function saveRows() {
     setIsSaving(true);
     await onSave({ name: name.trim(), items: listItemDrafts(rows), mode });
@@ -107,7 +112,7 @@ export function MatchReview({
           maxLength={MAX_SETLIST_NAME_LENGTH}
           selectTextOnFocus
           returnKeyType="done"
-          onChangeText={setName}
+          onChangeText={changeName}
         />
       )}
       <MatchSummary counts={counts} />

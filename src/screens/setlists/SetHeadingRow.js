@@ -45,9 +45,12 @@ const createStyles = (colors) =>
     button: {
       flex: 1,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: SPACE.sm,
+      alignContent: 'center',
+      columnGap: SPACE.sm,
+      paddingVertical: SPACE.xs,
       paddingLeft: SPACE.xs,
     },
-    title: { flex: 1 },
+    title: { flexGrow: 1, flexShrink: 1 },
   });

@@ -11,6 +11,9 @@ import { formatEventDate } from '../../lib/setlists/eventDates';
 import { formatRunningTime, summarizeSongs } from '../../lib/setlists/setlistItems';
 import { formatCount } from '../../lib/text/formatValues';
 
+// The header does not scroll, so a larger title would take the songs' height.
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 function Fact({ icon, text, color = 'secondaryTextColor' }) {
   return (
     <View style={styles.fact}>
@@ -45,11 +48,17 @@ function Facts({ setlist: { eventDate, items }, onEditDate }) {
   );
 }
 
+/** The last buttons become icons in the top row where their labels would not fit. */
+function countLabelledButtons(buttons, { isShort, isNarrow }) {
+  if (isShort) return 0;
+  return isNarrow ? buttons.length - 1 : buttons.length;
+}
+
 /** A setlist's name, facts and buttons. `onBack` is set where the list of setlists is not beside it. */
 export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onOpenSheet }) {
   const isShort = useIsShortLayout();
   const hasSongs = setlist.items.some(({ kind }) => kind === 'song');
-  const actions = [
+  const buttons = [
     { icon: 'add', label: 'Add songs', onPress: () => onOpenSheet('addSongs') },
     { icon: 'clipboard-outline', label: 'Paste', onPress: onPaste },
     {
@@ -64,15 +73,14 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
       role="heading"
       variant={isShort ? 'heading' : 'pageTitle'}
       numberOfLines={2}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       style={[styles.title, !isWide && !isShort && styles.narrowTitle]}
     >
       {setlist.name}
     </ThemedText>
   );
   const hasTitleRow = Boolean(onBack) && !isShort;
-  // The last actions become icons in the top row where their labels would not fit.
-  const narrowLabelCount = onBack ? actions.length - 1 : actions.length;
-  const labelCount = isShort ? 0 : narrowLabelCount;
+  const labelCount = countLabelledButtons(buttons, { isShort, isNarrow: Boolean(onBack) });
 
   return (
     <View style={[styles.header, isWide && styles.wideHeader]}>
@@ -87,8 +95,8 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
           />
         )}
         <View style={styles.topRowFill}>{!hasTitleRow && title}</View>
-        {actions.slice(labelCount).map((action) => (
-          <IconButton key={action.label} {...action} />
+        {buttons.slice(labelCount).map((button) => (
+          <IconButton key={button.label} {...button} />
         ))}
         <IconButton
           icon="ellipsis-horizontal"
@@ -109,9 +117,9 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
         <View style={isWide && styles.wideDetails}>
           <Facts setlist={setlist} onEditDate={() => onOpenSheet('date')} />
           {setlist.items.length > 0 && (
-            <View style={styles.actions}>
-              {actions.slice(0, labelCount).map((action) => (
-                <ActionButton key={action.label} {...action} style={styles.action} />
+            <View style={styles.buttons}>
+              {buttons.slice(0, labelCount).map((button) => (
+                <ActionButton key={button.label} {...button} style={styles.button} />
               ))}
             </View>
           )}
@@ -138,6 +146,6 @@ const styles = StyleSheet.create({
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   dateButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  action: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LabeledField, PickerField } from '../../components/controls/LabeledField';
 import { NumberStepper } from '../../components/controls/NumberStepper';
@@ -14,6 +14,8 @@ import { formatKey, isMinorKey, transposeKey } from '../../lib/chords/keys';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { getItemKey } from '../../lib/setlists/setlistItems';
 
+const MIN_FIELD_WIDTH = 160;
+
 function describeCapo(capoFret, soundingKey) {
   if (capoFret === 0) return 'No capo';
   if (!soundingKey) return `Capo ${capoFret}`;
@@ -22,6 +24,10 @@ function describeCapo(capoFret, soundingKey) {
 
 function KeyAndCapoFields({ item, onChange }) {
   const [isPickingKey, setIsPickingKey] = useState(false);
+  const fieldStyle = [
+    styles.field,
+    { flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale },
+  ];
   const itemKey = getItemKey(item);
   const libraryKey = item.score && getSoundingKey(item.score);
   const libraryCapoFret = item.score?.capoFret ?? 0;
@@ -43,7 +49,7 @@ function KeyAndCapoFields({ item, onChange }) {
           label="Key for this gig"
           value={itemKey && formatKey(itemKey)}
           onPress={() => setIsPickingKey(true)}
-          style={styles.field}
+          style={fieldStyle}
         />
         <NumberStepper
           label="capo"
@@ -52,7 +58,7 @@ function KeyAndCapoFields({ item, onChange }) {
           min={0}
           max={MAX_CAPO_FRET}
           onChange={changeCapoFret}
-          style={styles.field}
+          style={fieldStyle}
         />
       </View>
       {isPickingKey && (
@@ -117,5 +123,5 @@ export function SetlistItemFields({ item, onChange, onChangeText }) {
 
 const styles = StyleSheet.create({
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -92,5 +92,5 @@ export function SetlistItemSheet({ item, editor, onOpenSheet, onClose }) {
 
 const styles = StyleSheet.create({
   moveButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  moveButton: { flexGrow: 1, flexBasis: 140 },
+  moveButton: { flexGrow: 1, minWidth: 140 },
 });

@@ -43,6 +43,7 @@ export function SongList({ split, onEditSong, onLoadIndex }) {
 
   const header = (
     <View style={styles.header}>
+      {split.hasIndex && <OffsetControl split={split} />}
       <View style={styles.buttons}>
         <ActionButton
           icon="add"
@@ -57,7 +58,6 @@ export function SongList({ split, onEditSong, onLoadIndex }) {
           style={styles.button}
         />
       </View>
-      {split.hasIndex && <OffsetControl split={split} />}
       {skippedTitles.length > 0 && (
         <ThemedText variant="detail" color="warningColor" numberOfLines={3}>
           {`The index gives no page for ${formatCount(skippedTitles.length, 'song')}: ${skippedTitles.join(', ')}`}

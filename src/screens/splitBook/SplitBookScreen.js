@@ -30,7 +30,7 @@ function SplitHeader({ bookTitle, onBack, children }) {
   return (
     <EditorHeader onBack={onBack}>
       <View style={styles.titles}>
-        <ThemedText role="heading" variant="rowTitle" numberOfLines={1}>
+        <ThemedText role="heading" variant="rowTitle" numberOfLines={2}>
           Split into songs
         </ThemedText>
         {bookTitle && (

@@ -88,12 +88,16 @@ describe('a key between a title and a singer, with no punctuation', () => {
     });
   });
 
+  test('is read from a song on the line of its heading', () => {
+    expect(listValues('Encore - New Tune F Joe', 'performanceKey')).toEqual([null, 'F']);
+  });
+
   test('can be A when the singer follows another key in the list', () => {
     expect(listValues('Avalon (F) Joe\nNew Tune A Joe', 'performanceKey')).toEqual(['F', 'A']);
   });
 
   test.each([
-    ['Dinah B Joe', 'B'],
+    ['Dinah B Maya', 'B'],
     ['Dinah Am Joe', 'Am'],
     ['Dinah in F Joe', 'F'],
   ])('is uncertain in %s, where a title could go on', (line, performanceKey) => {

@@ -1,3 +1,4 @@
+import { parseSetlistText } from '../parseSetlistText';
 import { listTitles, matchLine } from './matchFixtures';
 
 describe('spreadsheets', () => {
@@ -58,5 +59,15 @@ describe('spreadsheets', () => {
 
   test('takes the title, not the track number', () => {
     expect(matchLine('Track\tTitle\n1\tDinah').title).toBe('Dinah');
+  });
+
+  test.each([
+    ['Friday', 'Friday'],
+    ['# Friday', 'Friday'],
+    ['sep=;', ''],
+    ['```csv', ''],
+    ['# Exported: 2027-01-02', ''],
+  ])('reads %j above the header as the name %j', (line, expectedName) => {
+    expect(parseSetlistText(`${line}\nTitle;Key\nAvalon;F`).name).toBe(expectedName);
   });
 });

@@ -49,12 +49,22 @@ test('deletes every photo after Discard is confirmed', async () => {
   await waitFor(() => expect(storage.files.listPaths()).toEqual([]));
 });
 
-test('keeps the pages when the disk is too full to save them', async () => {
+async function saveToFullDisk() {
   const { storage } = await captureTwoPages();
   jest.spyOn(storage.files, 'getFreeBytes').mockResolvedValue(0);
   await pressEnabledButton('Save 2 pages');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Avalon');
   await pressEnabledButton('Save score');
   await screen.findByText('Not enough space to import');
+}
+
+test('keeps the pages when the disk is too full to save them', async () => {
+  await saveToFullDisk();
   expect(await screen.findByRole('button', { name: 'Save 2 pages' })).toBeOnTheScreen();
+});
+
+test('keeps the typed title after a failed save', async () => {
+  await saveToFullDisk();
+  await pressEnabledButton('Save 2 pages');
+  expect(await screen.findByDisplayValue('Avalon')).toBeOnTheScreen();
 });

@@ -180,6 +180,20 @@ describe('a fake-book index', () => {
     expect(await screen.findByRole('button', { name: 'Add 3 songs' })).toBeOnTheScreen();
   });
 
+  test('opens its book when other music was imported too', async () => {
+    const book = await createPickedPdf('Gig Book.pdf', 12);
+    await importFiles([createPickedFile('Grace.cho', '[G]la'), book, createIndexFile()]);
+    expect(await screen.findByRole('button', { name: 'Add 3 songs' })).toBeOnTheScreen();
+  });
+
+  test('stops offering to split its book once the songs are added', async () => {
+    await importFiles([await createPickedPdf('Gig Book.pdf', 12), createIndexFile()]);
+    await pressEnabledButton('Add 3 songs');
+    await pressEnabledButton('Add to library');
+    await screen.findByText('2 added');
+    expect(screen.queryByRole('button', { name: 'Split into songs' })).toBeNull();
+  });
+
   test('asks for its book when two were imported with it', async () => {
     const books = [await createPickedPdf('One.pdf', 12), await createPickedPdf('Two.pdf', 13)];
     await importFiles([...books, createIndexFile()]);

@@ -139,6 +139,18 @@ test('asks before discarding typed text', async () => {
   expect(await screen.findByText('Discard this list?')).toBeOnTheScreen();
 });
 
+test('asks before discarding the typed name of a new setlist', async () => {
+  getStringAsync.mockResolvedValue('Dinah');
+  await renderApp({ library: LIBRARY });
+  fireEvent.press(screen.getByRole('tab', { name: 'Setlists' }));
+  await pressButton('Paste a list');
+  await screen.findByDisplayValue('Dinah');
+  await pressButton('Find the songs');
+  fireEvent.changeText(await screen.findByLabelText('Setlist name'), 'Saturday');
+  await pressButton('Back');
+  expect(await screen.findByText('Discard your choices?')).toBeOnTheScreen();
+});
+
 test('says so when the clipboard gives no text', async () => {
   await openPasteField('');
   await pressButton('Paste');
