@@ -56,7 +56,7 @@ test('a B flat instrument reads A440 as B4', async ({ page, context }) => {
 
 test('the tuner opens over a score and keeps its page', async ({ page, context }) => {
   await context.grantPermissions(['microphone']);
-  const source = '| C | F | G | C |\n'.repeat(30);
+  const source = '| C | F | G | C |\n'.repeat(60);
   await launchApp(page, { library: { scores: [{ title: 'Avalon', source }] } });
   await openScore(page, 'Avalon');
   await tapStage(page, 0.9);

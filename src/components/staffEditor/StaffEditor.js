@@ -72,7 +72,15 @@ const SHEETS = {
  *
  * `headerStart` and `headerEnd` go at the ends of its header, and `heading` above the first system.
  */
-export function StaffEditor({ initialValue, onChange, onBack, headerStart, headerEnd, heading }) {
+export function StaffEditor({
+  initialValue,
+  onChange,
+  onBack,
+  headerStart,
+  headerEnd,
+  heading,
+  pageColors = PAGE_COLORS.day,
+}) {
   const editor = useStaffEditor(initialValue, onChange);
   const [sheetName, setSheetName] = useState(null);
   const [paperSize, setPaperSize] = useState(null);
@@ -101,12 +109,17 @@ export function StaffEditor({ initialValue, onChange, onBack, headerStart, heade
       <View
         testID="staff-paper"
         onLayout={({ nativeEvent }) => setPaperSize(nativeEvent.layout)}
-        style={[styles.paper, isWide && styles.widePaper]}
+        style={[
+          styles.paper,
+          isWide && styles.widePaper,
+          { backgroundColor: pageColors.background },
+        ]}
       >
         {paperSize?.width > 0 && (
           <SystemList
             editor={editor}
             heading={heading}
+            pageColors={pageColors}
             width={paperSize.width}
             height={paperSize.height}
           />
@@ -129,7 +142,7 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACE.sm,
       paddingVertical: 6,
     },
-    paper: { flex: 1, backgroundColor: PAGE_COLORS.day.background, overflow: 'hidden' },
+    paper: { flex: 1, overflow: 'hidden' },
     widePaper: {
       marginHorizontal: SPACE.md,
       marginTop: SPACE.sm,

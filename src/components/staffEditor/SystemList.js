@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { PAGE_COLORS } from '../../constants/pageColors';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { useStableCallback } from '../../hooks/useStableCallback';
@@ -41,11 +40,11 @@ function runAccessibilityAction(editor, system, actionName) {
   editor.select({ ...position, isEditing: true });
 }
 
-function AddMeasuresButton({ onPress }) {
+function AddMeasuresButton({ pageColors, onPress }) {
   return (
-    <PressableArea onPress={onPress} style={styles.addButton}>
-      <Icon name="add" color={PAGE_COLORS.day.accent} />
-      <ThemedText variant="label" style={styles.addLabel}>
+    <PressableArea onPress={onPress} style={[styles.addButton, { borderColor: pageColors.faint }]}>
+      <Icon name="add" color={pageColors.accent} />
+      <ThemedText variant="label" style={{ color: pageColors.accent }}>
         Add {ADDED_MEASURE_COUNT} bars
       </ThemedText>
     </PressableArea>
@@ -53,7 +52,7 @@ function AddMeasuresButton({ onPress }) {
 }
 
 /** The scrolling systems of a sheet of `width` by `height` points, under an optional `heading`. */
-export function SystemList({ editor, heading, width, height }) {
+export function SystemList({ editor, heading, pageColors, width, height }) {
   const { manuscript, selection } = editor;
   const geometry = useMemo(
     () => getSystemGeometry(width - 2 * PADDING, manuscript.timeSig),
@@ -107,6 +106,7 @@ export function SystemList({ editor, heading, width, height }) {
         <SystemRow
           system={getSystem(index)}
           systemIndex={index}
+          pageColors={pageColors}
           marker={index === activeIndex ? marker : null}
           onTap={handleTap}
           onAccessibilityAction={handleAccessibilityAction}
@@ -115,7 +115,7 @@ export function SystemList({ editor, heading, width, height }) {
       initialNumToRender={Math.ceil(height / geometry.height)}
       windowSize={3}
       ListHeaderComponent={<View style={{ height: headingHeight }}>{heading}</View>}
-      ListFooterComponent={<AddMeasuresButton onPress={addMeasures} />}
+      ListFooterComponent={<AddMeasuresButton pageColors={pageColors} onPress={addMeasures} />}
       contentContainerStyle={styles.content}
     />
   );
@@ -130,10 +130,8 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     minHeight: SIZE.touchTarget,
     marginTop: SPACE.sm,
-    borderColor: PAGE_COLORS.day.faint,
     borderRadius: RADIUS.control,
     borderWidth: SIZE.hairline,
     paddingHorizontal: SPACE.md,
   },
-  addLabel: { color: PAGE_COLORS.day.accent },
 });

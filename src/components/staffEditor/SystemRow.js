@@ -13,7 +13,7 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'decrement', label: 'Previous note' },
 ];
 
-function SystemRowView({ system, systemIndex, marker, onTap, onAccessibilityAction }) {
+function SystemRowView({ system, systemIndex, marker, pageColors, onTap, onAccessibilityAction }) {
   const { shapes, width, height, description } = system;
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
@@ -41,7 +41,7 @@ function SystemRowView({ system, systemIndex, marker, onTap, onAccessibilityActi
             viewBox={{ x: 0, y: 0, width, height }}
             width={width}
             height={height}
-            colors={PAGE_COLORS.day}
+            colors={pageColors}
           />
         </View>
       </GestureDetector>

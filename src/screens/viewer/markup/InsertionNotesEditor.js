@@ -6,6 +6,8 @@ import { ActionButton } from '../../../components/controls/ActionButton';
 import { LoadingPlaceholder } from '../../../components/feedback/LoadingPlaceholder';
 import { ScreenLayout } from '../../../components/layout/ScreenLayout';
 import { ThemedText } from '../../../components/theme/ThemedText';
+import { PAGE_COLORS } from '../../../constants/pageColors';
+import { useSettings } from '../../../contexts/SettingsContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { useBackButton } from '../../../hooks/useBackButton';
 import {
@@ -25,6 +27,7 @@ const StaffEditor = lazy(async () => ({
  */
 export function InsertionNotesEditor({ markup }) {
   const styles = useStyles(createStyles);
+  const { isNightMode } = useSettings().settings;
   const { selectedInsertion: insertion, score, viewOptions } = markup;
   const [initialManuscript] = useState(() => getInsertionManuscript(insertion, score, viewOptions));
   const [mergeKey] = useState(() => Symbol('notes'));
@@ -50,6 +53,7 @@ export function InsertionNotesEditor({ markup }) {
         >
           <StaffEditor
             initialValue={initialManuscript}
+            pageColors={isNightMode ? PAGE_COLORS.night : PAGE_COLORS.day}
             onChange={saveManuscript}
             onBack={markup.endTask}
             headerStart={
