@@ -73,6 +73,12 @@ async function visitCapture(page, capture) {
   await chooseFiles(page, () => pressButton(page, 'Camera'), [photo]);
   await page.getByRole('slider', { name: 'Top left corner' }).waitFor();
   await capture('page');
+  await pressButton(page, 'Remove');
+  await captureConfirmation(page, capture, 'remove', 'Remove page');
+  await page.getByText('No pages yet').waitFor();
+  await capture('no-pages');
+
+  await chooseFiles(page, () => pressButton(page, 'Take a page'), [photo]);
   await pressButton(page, 'Save 1 page');
   await page.getByRole('textbox', { name: 'Title' }).fill('Avalon');
   await capture('title');
@@ -80,10 +86,6 @@ async function visitCapture(page, capture) {
   await pressButton(page, 'Save score');
   await page.getByText(NO_SPACE_TEXT).waitFor();
   await capture('no-space');
-  await pressButton(page, 'Remove');
-  await captureConfirmation(page, capture, 'remove', 'Remove page');
-  await page.getByText('No pages yet').waitFor();
-  await capture('no-pages');
 }
 
 async function visitSplitBook(page, capture) {
