@@ -58,7 +58,7 @@ async function visitLibrary(page, capture) {
   await page.mouse.down();
   await capture('index');
   await page.mouse.up();
-  await pressScoreAction(page, 'St. Louis Blues', 'Select');
+  await pressScoreAction(page, TITLE, 'Select');
   await capture('selection');
   await pressButton(page, 'Delete selected');
   await captureConfirmation(page, capture, 'delete');

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { PressableArea } from '../controls/PressableArea';
 import { Icon } from '../theme/Icon';
-import { MAX_FONT_SCALE, ThemedText } from '../theme/ThemedText';
+import { ThemedText } from '../theme/ThemedText';
+import { useTextScale } from '../theme/useTextScale';
 
 // At the standard text size. With less, a label would break inside a word.
 const MIN_LABEL_WIDTH = 84;
@@ -23,11 +24,11 @@ export function ListRow({
   children,
   ...pressableProps
 }) {
-  const minWidth = MIN_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = MIN_LABEL_WIDTH * useTextScale();
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'errorColor' : 'accentColor'} />}
-      <View style={[styles.texts, !onPress && { minWidth }]}>
+      <View style={[styles.texts, (!onPress || Boolean(value)) && { minWidth }]}>
         <ThemedText variant="label" color={isDestructive ? 'errorColor' : 'primaryTextColor'}>
           {label}
         </ThemedText>
@@ -71,5 +72,5 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.sm },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { flexShrink: 1, maxWidth: '45%' },
 });

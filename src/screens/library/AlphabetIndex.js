@@ -54,9 +54,12 @@ export function AlphabetIndex({ sections, currentLetter, isHidden, onJump }) {
     if (section) onJump(section.offset);
   }
 
-  // A short strip, as on a phone in landscape, prints only every second or third letter.
+  // A short strip, as on a phone in landscape, prints only every second or third letter,
+  // and the current letter in place of the one before it.
   const letterStep = height ? Math.ceil((MIN_LETTER_HEIGHT * INDEX_LETTERS.length) / height) : 1;
   const shownLetters = INDEX_LETTERS.filter((_, letterIndex) => letterIndex % letterStep === 0);
+  const currentIndex = Math.max(INDEX_LETTERS.indexOf(currentLetter), 0);
+  if (currentLetter) shownLetters[Math.floor(currentIndex / letterStep)] = currentLetter;
 
   return (
     <View
@@ -67,7 +70,7 @@ export function AlphabetIndex({ sections, currentLetter, isHidden, onJump }) {
       aria-label="Jump to letter"
       aria-valuemin={0}
       aria-valuemax={LAST_LETTER_INDEX}
-      aria-valuenow={Math.max(INDEX_LETTERS.indexOf(currentLetter), 0)}
+      aria-valuenow={currentIndex}
       aria-valuetext={currentLetter ?? undefined}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}

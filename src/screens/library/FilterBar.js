@@ -8,13 +8,13 @@ import { SortButton } from './SortButton';
 import { useLibraryPanes } from './useLibraryPanes';
 
 export function FilterBar({ resultCount, ...chipProps }) {
-  const { isSpacious } = useLibraryPanes();
+  const { hasSidebar, isSpacious } = useLibraryPanes();
   return (
     <View style={styles.bar}>
       <FilterChips {...chipProps} />
       {isSpacious && (
         <View style={styles.summary}>
-          {resultCount !== null && (
+          {hasSidebar && resultCount !== null && (
             <ThemedText testID="result-count" variant="detail" color="tertiaryTextColor" isTabular>
               {formatCount(resultCount, 'score')}
             </ThemedText>

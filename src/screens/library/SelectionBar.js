@@ -40,27 +40,29 @@ export function SelectionBar({ selection, scores }) {
         />
         <ActionButton variant="text" label="Done" onPress={selection.endSelection} />
       </View>
-      <View style={[styles.row, !isSpacious && styles.wrappingRow]}>
+      <View style={[styles.actions, !isSpacious && styles.wrappingActions]}>
         <ActionButton
           label="Add to setlist"
           disabled={isEmpty}
           onPress={() => setOpenSheet('setlist')}
           style={styles.action}
         />
-        <ActionButton
-          label="Categories"
-          disabled={isEmpty}
-          onPress={() => setOpenSheet('categories')}
-          style={styles.action}
-        />
-        <IconButton
-          variant="raised"
-          icon="trash-outline"
-          color="errorColor"
-          label="Delete selected"
-          disabled={isEmpty}
-          onPress={deleteSelection}
-        />
+        <View style={[styles.actions, styles.action]}>
+          <ActionButton
+            label="Categories"
+            disabled={isEmpty}
+            onPress={() => setOpenSheet('categories')}
+            style={styles.action}
+          />
+          <IconButton
+            variant="raised"
+            icon="trash-outline"
+            color="errorColor"
+            label="Delete selected"
+            disabled={isEmpty}
+            onPress={deleteSelection}
+          />
+        </View>
       </View>
       {openSheet === 'setlist' && (
         <AddToSetlistSheet
@@ -88,6 +90,7 @@ const createStyles = (colors) =>
     singleLineBar: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     fill: { flex: 1 },
-    wrappingRow: { flexWrap: 'wrap', columnGap: SPACE.xs },
+    actions: { flexDirection: 'row', gap: SPACE.xs },
+    wrappingActions: { flexWrap: 'wrap' },
     action: { flexGrow: 1 },
   });
