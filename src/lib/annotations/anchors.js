@@ -31,18 +31,23 @@ export function createStoredAnchor(page, pageAnchor, revision) {
   };
 }
 
-/**
- * Returns the factor by which vertical distances from an anchor have changed since `oldBox`. Only
- * the bar of a chart has `scalesVertically`, because the rows around it grow with it.
- *
- * @example getAnchorScaleY({ height: 80 }, { height: 112, scalesVertically: true }) // 1.4
- */
-export function getAnchorScaleY(oldBox, newBox) {
+// Only the bar of a chart has `scalesVertically`, because the rows around it grow with it.
+function getAnchorScaleY(oldBox, newBox) {
   return newBox.scalesVertically ? newBox.height / oldBox.height : 1;
 }
 
 /**
- * Moves points that were drawn against `oldBox` to the same music in `newBox`.
+ * Moves a `y` that was measured against `oldBox` to the same music in `newBox`.
+ *
+ * @example followAnchorY(10, box, { ...box, y: box.y + 100 }) // 110
+ */
+export function followAnchorY(y, oldBox, newBox) {
+  return getCenter(newBox).y + (y - getCenter(oldBox).y) * getAnchorScaleY(oldBox, newBox);
+}
+
+/**
+ * Moves points that were drawn against `oldBox` to the same music in `newBox`, but never above the
+ * top of the page.
  *
  * @example followAnchor([[10, 10, 0.5]], box, { ...box, y: box.y + 100 }) // [[10, 110, 0.5]]
  */
@@ -53,10 +58,10 @@ export function followAnchor(points, oldBox, newBox) {
   const oldCenterX = getCenter(bounds).x;
   const newCenterX = newBox.x + (oldCenterX - oldBox.x) * boxScale;
   const scaleY = getAnchorScaleY(oldBox, newBox);
-  const offsetY = getCenter(newBox).y - getCenter(oldBox).y * scaleY;
+  const newTop = Math.max(0, followAnchorY(bounds.y, oldBox, newBox));
   return points.map(([x, y, pressure]) => [
     newCenterX + (x - oldCenterX) * strokeScale,
-    y * scaleY + offsetY,
+    newTop + (y - bounds.y) * scaleY,
     pressure,
   ]);
 }

@@ -1,11 +1,15 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
-import { getMarkPageIndex } from '../annotations/anchors';
+import { followAnchorY, getMarkPageIndex } from '../annotations/anchors';
+import { getBounds } from '../annotations/geometry';
 import { getInsertionManuscript } from '../annotations/insertions';
 import { placeAnnotation } from '../annotations/placeAnnotation';
 import { resolveAnchorIndex } from '../annotations/revisions';
 import { createBlankStaveShapes } from './insertedStaves';
 import { createSegments } from './pagePositions';
 import { getSplitY } from './splitLines';
+
+// The paper below a mark that lengthens its page, in page units. A stamp reaches about this far.
+const MARK_BOTTOM_MARGIN = 40;
 
 // Adding a stroke composes the page again, so each mark keeps its last layout.
 const placementsByAnnotation = new WeakMap();
@@ -32,6 +36,23 @@ function listSplits({ page, marks, markPageIndex, listPageAnchors }) {
   });
 }
 
+function findPageAnchor(anchor, listPageAnchors) {
+  return listPageAnchors(anchor).find(({ partId }) => partId === anchor.partId);
+}
+
+/** Returns the height of `page`, or more when an annotation has followed its anchor below that. */
+function getMarkedHeight({ page, marks, listPageAnchors }) {
+  let bottom = 0;
+  for (const { anchor, points } of marks.annotations) {
+    const pageAnchor = anchor && findPageAnchor(anchor, listPageAnchors);
+    if (!pageAnchor) continue;
+    const { y, height } = getBounds(points);
+    const drawnBottom = (y + height) * anchor.pageHeight;
+    bottom = Math.max(bottom, followAnchorY(drawnBottom, anchor.box, pageAnchor));
+  }
+  return Math.round(bottom) > page.height ? Math.round(bottom) + MARK_BOTTOM_MARGIN : page.height;
+}
+
 /** Returns what an annotation is attached to on this page, or null when it is not on the page. */
 function findAttachment(annotation, { segments, markPageIndex, listPageAnchors }) {
   const { insertionId, anchor } = annotation;
@@ -40,7 +61,7 @@ function findAttachment(annotation, { segments, markPageIndex, listPageAnchors }
     return insertionSegment ? { insertionSegment } : null;
   }
   if (anchor) {
-    const pageAnchor = listPageAnchors(anchor).find(({ partId }) => partId === anchor.partId);
+    const pageAnchor = findPageAnchor(anchor, listPageAnchors);
     return pageAnchor ? { pageAnchor } : null;
   }
   return annotation.page === markPageIndex ? {} : null;
@@ -111,7 +132,8 @@ export async function composePage(page, { score, marks, viewOptions, pageIndex =
     listPageAnchors: (anchor) =>
       anchorsByIndex.get(resolveAnchorIndex(anchor, score, marks.revisions)) ?? [],
   };
-  const segments = createSegments(page, listSplits({ page, marks, ...lookups }));
+  const markedPage = { ...page, height: getMarkedHeight({ page, marks, ...lookups }) };
+  const segments = createSegments(markedPage, listSplits({ page, marks, ...lookups }));
   const placedAnnotations = placeAnnotations({ page, marks, segments, ...lookups });
   const insertionShapes = await Promise.all(
     segments.map((segment) => createInsertionShapes(segment, score, viewOptions)),

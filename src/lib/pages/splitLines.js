@@ -1,7 +1,7 @@
 import {
   createStoredAnchor,
   findNearestAnchor,
-  getAnchorScaleY,
+  followAnchorY,
   getMarkPageIndex,
 } from '../annotations/anchors';
 import { findNearest, getCenter } from '../annotations/geometry';
@@ -57,11 +57,9 @@ export function createSplitFields({ page, pageIndex }, y, revision) {
  */
 export function getSplitY({ yOffset, anchor }, page, pageAnchor) {
   if (!pageAnchor) return yOffset * page.height;
-  const offsetY = yOffset * anchor.pageHeight - getCenter(anchor.box).y;
+  const y = followAnchorY(yOffset * anchor.pageHeight, anchor.box, pageAnchor);
   const anchorY = getCenter(pageAnchor).y;
-  if (!anchor.isInGap || offsetY < 0) {
-    return anchorY + offsetY * getAnchorScaleY(anchor.box, pageAnchor);
-  }
+  if (!anchor.isInGap || y < anchorY) return y;
 
   return listGeneratedSplitLines(page).find((lineY) => lineY > anchorY);
 }

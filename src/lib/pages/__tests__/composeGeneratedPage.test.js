@@ -145,3 +145,39 @@ describe('with a hidden part', () => {
     expect((await composePage(createPage(['voice']), { score, marks })).segments[1].top).toBe(180);
   });
 });
+
+describe('a mark far from its bar', () => {
+  const MARGIN_STROKES = {
+    top: [
+      [300, 2],
+      [340, 12],
+    ],
+    bottom: [
+      [300, 1250],
+      [340, 1280],
+    ],
+  };
+
+  async function composeOnTallPage(points) {
+    const marks = await drawStroke(points, createChartScene(SOURCE));
+    const { score, page } = createChartScene(SOURCE, { pageHeight: 1800 });
+    return composePage(page, { score, marks });
+  }
+
+  test.each(['top', 'bottom'])('stays whole in the %s margin when the bars grow', async (edge) => {
+    const [points] = listPlacedPieces(await composeOnTallPage(MARGIN_STROKES[edge]));
+    expect(points).toHaveLength(2);
+  });
+
+  test('stays on the page when its bar moves to the bottom', async () => {
+    const marks = await drawStroke(MARGIN_STROKES.bottom, createChartScene(SOURCE));
+    const scene = createChartScene('| D | E | D | E |\n'.repeat(6) + SOURCE);
+    expect(await listMarkedMeasures(marks, scene)).toEqual([29]);
+  });
+
+  test('does not lengthen the page that it was drawn on', async () => {
+    const { score, page } = createChartScene(SOURCE);
+    const marks = await drawStroke([[300, page.height]], { score, page });
+    expect((await composePage(page, { score, marks })).height).toBe(page.height);
+  });
+});
