@@ -6,7 +6,8 @@ import { formatNumbers } from './convertSvgPath';
 import { createCanvas } from './createCanvas';
 import { createPageEmbedder } from './createPageEmbedder';
 import { createTextPainter } from './createTextPainter';
-import { PAPER_SIZES } from './paperSizes';
+import { listSheetParts } from './listSheetParts';
+import { getPaperHeight, PAPER_SIZES } from './paperSizes';
 
 // Generated and cropped pages fill their width, and printers cannot reach the edge of the paper.
 const PRINT_MARGIN = 36;
@@ -15,6 +16,11 @@ const NO_HEADER = { height: 0, shapes: [] };
 
 function isTextOutside({ type, y, size }, box) {
   return type === 'text' && (y + size * TEXT_DESCENT < box.y || y - size > box.y + box.height);
+}
+
+// Clipped text would still be found by a search, once for each segment.
+function removeTextOutside(shapes, box) {
+  return shapes.filter((shape) => !isTextOutside(shape, box));
 }
 
 function addOutline({ context, catalog }, bookmarks) {
@@ -72,10 +78,20 @@ export async function createPdfWriter({ title, paperSize, typesetter }) {
 
   async function createShapeForm(page, sourceBox) {
     const canvas = createCanvas(pdfDocument.context);
-    // Clipped text would still be found by a search, once for each segment.
-    const shapes = page.shapes.filter((shape) => !isTextOutside(shape, sourceBox));
-    await drawShapes(canvas, shapes);
+    await drawShapes(canvas, removeTextOutside(page.shapes, sourceBox));
     return canvas.saveAsForm(page);
+  }
+
+  async function drawPart(canvas, { page, segments, shapes }, part, sourceForm) {
+    const box = { y: part.top, height: part.bottom - part.top };
+    canvas.write(`0 ${formatNumbers([box.y, PAGE_WIDTH, box.height])} re W n`);
+    for (const { kind, top, scale, sourceBox } of segments) {
+      if (kind !== 'source' || top < part.top || top >= part.bottom) continue;
+      const form = sourceForm ?? (await createShapeForm(page, sourceBox));
+      const offset = [-sourceBox.x * scale, top - sourceBox.y * scale];
+      canvas.drawXObject(form, [scale, 0, 0, scale, ...offset], sourceBox);
+    }
+    await drawShapes(canvas, removeTextOutside(shapes, box));
   }
 
   return {
@@ -86,30 +102,28 @@ export async function createPdfWriter({ title, paperSize, typesetter }) {
       addPage({ width: PAGE_WIDTH, height }, (canvas) => drawShapes(canvas, shapes)),
 
     /**
-     * Adds a result of `composePage` under `header`, which is `{ height, shapes }`. A page of a
-     * PDF needs the `sourceForm` that its page embedder returned.
+     * Adds a result of `composePage` under `header`, which is `{ height, shapes }`, on as many sheets
+     * as its insertions need. A page of a PDF needs the `sourceForm` that its page embedder returned.
      */
-    async addComposedPage({ page, height, segments, shapes }, { sourceForm, header = NO_HEADER }) {
+    async addComposedPage(composedPage, { sourceForm, header = NO_HEADER }) {
+      const { page } = composedPage;
       const margin = page.kind === 'pdf' && !page.cropBox ? 0 : PRINT_MARGIN;
-      const contentHeight = header.height + height;
-      const layout = {
-        width: PAGE_WIDTH + 2 * margin,
-        height: contentHeight + 2 * margin,
-        isLandscape: contentHeight < PAGE_WIDTH,
-      };
-      await addPage(layout, async (canvas) => {
-        canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
-        await drawShapes(canvas, header.shapes);
-        canvas.write(`1 0 0 1 0 ${formatNumbers([header.height])} cm`);
-        canvas.write(`0 0 ${formatNumbers([PAGE_WIDTH, height])} re W n`);
-        for (const { kind, top, scale, sourceBox } of segments) {
-          if (kind !== 'source') continue;
-          const form = sourceForm ?? (await createShapeForm(page, sourceBox));
-          const offset = [-sourceBox.x * scale, top - sourceBox.y * scale];
-          canvas.drawXObject(form, [scale, 0, 0, scale, ...offset], sourceBox);
-        }
-        await drawShapes(canvas, shapes);
-      });
+      const width = PAGE_WIDTH + 2 * margin;
+      const reservedHeight = header.height + 2 * margin;
+      const sheetHeight = (getPaperHeight(paperSize) * width) / PAGE_WIDTH;
+      const parts = listSheetParts(composedPage, sheetHeight - reservedHeight);
+      const partHeight = Math.max(...parts.map(({ top, bottom }) => bottom - top));
+      const isLandscape = header.height + composedPage.height < PAGE_WIDTH;
+
+      for (const part of parts) {
+        const sheetHeader = part === parts[0] ? header : NO_HEADER;
+        await addPage({ width, height: reservedHeight + partHeight, isLandscape }, async (canvas) => {
+          canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
+          await drawShapes(canvas, sheetHeader.shapes);
+          canvas.write(`1 0 0 1 0 ${formatNumbers([sheetHeader.height - part.top])} cm`);
+          await drawPart(canvas, composedPage, part, sourceForm);
+        });
+      }
     },
 
     addBookmark(bookmarkTitle, pageIndex) {

@@ -1,9 +1,10 @@
 import { PDFDocument, PDFHexString, PDFName } from '@cantoo/pdf-lib';
 
 import { createFakeTypesetter } from '../../../../testing/fakeTypesetting';
-import { PDF_PAGE, PDF_SCORE } from '../../../../testing/markFixtures';
+import { insertAt, PDF_PAGE, PDF_SCORE } from '../../../../testing/markFixtures';
 import { readPdfContent } from '../../../../testing/pdfContent';
 import { EMPTY_MARKS } from '../../annotations/marks';
+import { layoutChart } from '../../charts/layoutChart';
 import { loadPdfDocument } from '../../import/readPdf';
 import { composePage } from '../../pages/composePage';
 import { createPdfWriter } from '../createPdfWriter';
@@ -73,9 +74,34 @@ test('shrinks a page that is taller than the paper, and centres it', async () =>
 
 test('turns the paper for a page that is wider than it is tall', async () => {
   const writer = await createWriter();
-  await writer.addComposedPage({ page: PDF_PAGE, height: 700, segments: [], shapes: [] }, {});
+  const page = { ...layoutChart({ source: '' }).pages[0], height: 700 };
+  await writer.addComposedPage(await composePage(page, { marks: EMPTY_MARKS }), {});
   const { pdfDocument } = await readPdfContent(await writer.save());
   expect(pdfDocument.getPage(0).getSize()).toEqual({ width: 792, height: 612 });
+});
+
+describe('a page with an insertion', () => {
+  const score = { id: 'chart', type: 'chart', title: 'Tune', source: '| C |\n| F |' };
+  const [page] = layoutChart(score).pages;
+
+  async function countSheets({ rowIndex, height }) {
+    const marks = await insertAt(page.systemGaps[rowIndex], { height, page, score });
+    const writer = await createWriter();
+    await writer.addComposedPage(await composePage(page, { score, marks }), {});
+    return writer.getPageCount();
+  }
+
+  test('shrinks to one sheet while the insertion is small', async () => {
+    expect(await countSheets({ rowIndex: 0, height: 200 })).toBe(1);
+  });
+
+  test('continues on another sheet rather than shrink below 80%', async () => {
+    expect(await countSheets({ rowIndex: 0, height: 800 })).toBe(2);
+  });
+
+  test('takes no sheet for the blank paper below the music', async () => {
+    expect(await countSheets({ rowIndex: 1, height: 800 })).toBe(1);
+  });
 });
 
 test('exports a blank page', async () => {
