@@ -1,9 +1,10 @@
 import { LETTER_KEY, parseSongDetails } from './songDetails';
 import { removeListMarker } from './titleCandidates';
 
-// A title without any separator, a key, and further words. After "in", the key is the title's.
+// A title without any separator, a key, and further words. After "in" or an article, the letter
+// belongs to the title: "Study in C For You", "Air on the G String".
 const INLINE_KEY_PATTERN = new RegExp(
-  String.raw`^((?:(?![([\t|]| [-–—] ).)+)(?<!\b[Ii]n) (${LETTER_KEY}) (\p{L}.*)`,
+  String.raw`^((?:(?![([\t|]| [-–—] ).)+)(?<!\b(?:[Ii]n|[Aa]n?|[Tt]he)) (${LETTER_KEY}) (\p{L}.*)`,
   'u',
 );
 const KEY_SUFFIX_PATTERN = /^(?:flat|sharp|min|minor|maj|major|dur|moll)\b/i;

@@ -6,6 +6,7 @@ import { assertXmlLength } from './parseXml';
 export const PLACEHOLDER_NAME = 'measure-placeholder';
 
 const START_TAG_PATTERN = /<measure(?:\s[^<>]*)?(?<!\/)>/;
+const END_TAG_PATTERN = /<\/measure\s*>/;
 const END_TAG = '</measure>';
 
 function removeComments(text) {
@@ -21,7 +22,7 @@ function removeComments(text) {
  * // { outline: '<part><measure-placeholder/></part>', measureTexts: ['<measure>a</measure>'] }
  */
 export function splitMeasures(text) {
-  const pieces = removeComments(text).split(END_TAG);
+  const pieces = removeComments(text).split(END_TAG_PATTERN);
   if (pieces.length - 1 > MAX_PART_MEASURE_COUNT) {
     throw new ImportError('tooLarge', `measureCount must be at most ${MAX_PART_MEASURE_COUNT}`);
   }

@@ -104,12 +104,15 @@ describe('a key between a title and a singer, with no punctuation', () => {
     expect(matchLine(line, SCORES)).toMatchObject({ confidence: 'medium', performanceKey });
   });
 
-  test.each(['Like A Stranger', 'Here I Am Again', 'Study in C For You'])(
-    'is not read from the title %s',
-    (line) => {
-      expect(matchLine(line, SCORES)).toMatchObject({ title: line, performanceKey: null });
-    },
-  );
+  test.each([
+    'Like A Stranger',
+    'Here I Am Again',
+    'Study in C For You',
+    'Air on the G String',
+    'The E Street Shuffle',
+  ])('is not read from the title %s', (line) => {
+    expect(matchLine(line, SCORES)).toMatchObject({ title: line, performanceKey: null });
+  });
 
   test('is not read from a library title', () => {
     expect(matchLine('Big D Stomp', createScores(['Big D Stomp']))).toMatchObject({

@@ -150,6 +150,11 @@ describe('forms of the file', () => {
     expect(await readBytes(strToU8(xml))).toEqual(expected);
   });
 
+  it('reads a bar whose end tag has white space', async () => {
+    const xml = SONG_XML.replace('</measure>', '</measure\n>');
+    expect(await readBytes(strToU8(xml))).toEqual(expected);
+  });
+
   it('reads an empty bar that is one tag', async () => {
     const xml = SONG_XML.replaceAll('<measure number="2">', '<measure number="X"/>$&');
     expect((await readBytes(strToU8(xml))).notation.measures).toHaveLength(3);
