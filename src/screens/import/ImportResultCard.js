@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PressableArea } from '../../components/controls/PressableArea';
@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { StatusPill } from '../../components/feedback/StatusPill';
 import { Icon } from '../../components/theme/Icon';
 import { ThemedText } from '../../components/theme/ThemedText';
+import { useTextScale } from '../../components/theme/useTextScale';
 import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { describeEntry, getSwitchableKind } from './describeEntry';
@@ -54,7 +55,7 @@ function Summary({ fileName, description: { icon, status, detail, scoreId } }) {
 /** The result of one file. `actions` comes from `useEntryActions`. */
 export const ImportResultCard = memo(function ImportResultCard({ entry, actions }) {
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const description = describeEntry(entry);
   const switchableKind = getSwitchableKind(entry);
   const warnings = (entry.status === 'done' && entry.result.warnings) || [];
@@ -88,7 +89,7 @@ export const ImportResultCard = memo(function ImportResultCard({ entry, actions 
               options={TEXT_KIND_OPTIONS}
               value={switchableKind}
               onChange={(textKind) => actions.switchTextKind(entry, textKind)}
-              style={[styles.action, { flexBasis: MIN_KIND_SWITCH_WIDTH * fontScale }]}
+              style={[styles.action, { flexBasis: MIN_KIND_SWITCH_WIDTH * textScale }]}
             />
           )}
           {description.actions.map(({ name, label }) => (

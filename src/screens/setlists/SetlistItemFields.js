@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LabeledField, PickerField } from '../../components/controls/LabeledField';
 import { NumberStepper } from '../../components/controls/NumberStepper';
 import { KeyPickerSheet } from '../../components/keys/KeyPickerSheet';
+import { useTextScale } from '../../components/theme/useTextScale';
 import {
   MAX_CAPO_FRET,
   MAX_PERFORMANCE_NOTE_LENGTH,
@@ -24,10 +25,7 @@ function describeCapo(capoFret, soundingKey) {
 
 function KeyAndCapoFields({ item, onChange }) {
   const [isPickingKey, setIsPickingKey] = useState(false);
-  const fieldStyle = [
-    styles.field,
-    { flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale },
-  ];
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * useTextScale() }];
   const itemKey = getItemKey(item);
   const libraryKey = item.score && getSoundingKey(item.score);
   const libraryCapoFret = item.score?.capoFret ?? 0;
