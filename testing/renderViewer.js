@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '../App';
@@ -7,6 +7,7 @@ import { writeAllBytes } from '../src/services/files/fileBytes';
 import { saveResumePosition } from '../src/services/viewer/resumePosition';
 import { setlistItemTable, storedFileTable } from '../src/storage/tables';
 import { createTestStorage } from './createTestStorage';
+import { pressButton } from './pressButton';
 import { createFakeAdapters } from './renderApp';
 
 async function storePdfFile({ database, files }, { title, pageCount }) {
@@ -33,10 +34,6 @@ export async function createSetStorage({ scores, items = scores.map(({ title }) 
     setlists: [{ name: 'Friday', items }],
   });
   return storage;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Opens the viewer's controls and presses one of them. */

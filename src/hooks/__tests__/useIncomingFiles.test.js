@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createPickedPdf } from '../../../testing/createPickedPdf';
-import { performSet, pressButton, waitForPage } from '../../../testing/renderViewer';
+import { pressButton } from '../../../testing/pressButton';
+import { performSet, waitForPage } from '../../../testing/renderViewer';
 
 async function openFileDuringSet() {
   const viewer = await performSet({

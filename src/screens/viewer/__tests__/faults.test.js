@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPickedPdf } from '../../../../testing/createPickedPdf';
+import { pressButton } from '../../../../testing/pressButton';
 import {
   createSetStorage,
   performSet,
-  pressButton,
   pressControl,
   waitForPage,
 } from '../../../../testing/renderViewer';

@@ -3,10 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton } from '../../../../testing/pressButton';
 import {
   listShownPages,
   performSet,
-  pressButton,
   pressControl,
   waitForPage,
 } from '../../../../testing/renderViewer';

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../testing/pressButton';
 import {
   createSetStorage,
   listShownPages,
   performSet,
-  pressButton,
   waitForPage,
 } from '../../../../testing/renderViewer';
 
