@@ -40,7 +40,8 @@ describe('staff positions', () => {
 
   it('reports ink above the staff without moving the staff', () => {
     const { top, staves } = engraveAllMeasures(createMelody(['1:C7']), { y: 100 });
-    expect([staves[0].topY, top < 50]).toEqual([100, true]);
+    expect(top).toBeLessThan(50);
+    expect(staves[0].topY).toBe(100);
   });
 });
 
