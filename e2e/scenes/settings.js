@@ -70,7 +70,11 @@ async function visitSettings(page, capture) {
   await getButton(page, 'Go back').waitFor();
   await capture('restore-error');
   await pressButton(page, 'Go back');
-  await chooseBackup(await receiveSharedFile(page, startBackup));
+  const backupFile = await receiveSharedFile(page, startBackup);
+  // The restart removes the "Backup saved" message, which would cover the next two scenes.
+  await restartApp(page);
+  await pressButton(page, 'Settings');
+  await chooseBackup(backupFile);
   await getButton(page, 'Restore').waitFor();
   await capture('restore-review');
   await pressButton(page, 'Restore');
@@ -88,7 +92,27 @@ async function visitSettings(page, capture) {
   await visitRenderError(page, capture);
 }
 
-async function visitStartupError(page, capture) {
+async function visitLibraryLoadError(page, capture) {
+  // Only reads of the Score table fail, so the database still opens.
+  await page.addInitScript(() => {
+    Object.defineProperty(window, 'previewConnection', {
+      set(connection) {
+        const prepareAsync = connection.prepareAsync.bind(connection);
+        connection.prepareAsync = (sql) =>
+          sql.includes('FROM Score ')
+            ? Promise.reject(new Error('disk I/O error'))
+            : prepareAsync(sql);
+      },
+    });
+  });
+  await restartApp(page);
+  await page.getByText('This could not be loaded').waitFor();
+  await capture('library-error');
+}
+
+async function visitStartupErrors(page, capture) {
+  await visitLibraryLoadError(page, capture);
+
   // The preview's SQLite runs in a worker, so the database cannot open without one.
   await page.addInitScript(() => {
     window.Worker = undefined;
@@ -100,5 +124,5 @@ async function visitStartupError(page, capture) {
 
 export const settingsTours = [
   { name: 'settings', library: createDemoLibrary(), run: visitSettings },
-  { name: 'startup', run: visitStartupError },
+  { name: 'startup', run: visitStartupErrors },
 ];

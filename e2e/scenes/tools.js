@@ -71,12 +71,14 @@ async function visitTools(page, capture) {
   await pressButton(page, 'Play reference tone');
   await getButton(page, 'Stop reference tone').waitFor();
   await capture('reference-tone');
+  await pressButton(page, 'Stop reference tone');
 
   // A tablet in landscape shows both tools and has no selector.
   const selector = page.getByRole('radio', { name: 'Metronome' });
   if (await selector.isVisible()) await selector.click();
   await pressButton(page, 'Start');
-  await getButton(page, 'Stop').waitFor();
+  // A beat is lit only once the click has started to play.
+  await getButton(page, 'Remove the accent').locator('[style*="opacity: 1"]').first().waitFor();
   await capture('metronome');
 
   await openTab(page, 'Library');

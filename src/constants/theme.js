@@ -88,7 +88,7 @@ export const SIZE = {
   spaciousMinWidth: 1000,
   tallLayoutMinHeight: 500,
   // The bottom padding with which a list's last row scrolls clear of the floating metronome.
-  floatingControlClearance: 96,
+  floatingControlClearance: 108,
 };
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 };

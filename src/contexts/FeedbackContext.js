@@ -5,6 +5,7 @@ export const FeedbackContext = createContext(null);
 /**
  * Returns stable functions that talk to the user:
  * - `showMessage({ text, actionLabel, onAction })` shows a passing message, such as one with Undo.
+ *   `isError: true` marks it as a failure.
  * - `requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves
  *   to the user's answer.
  * - `runAction(task, failureText)` awaits `task()` and resolves to true, or shows the failure and

@@ -49,7 +49,7 @@ export function PlaybackProvider({ children }) {
       adapters,
       storage,
       metronomeOptions: getMetronomeOptions(settings),
-      onError: (error) => showMessage({ text: describePlaybackError(error) }),
+      onError: (error) => showMessage({ text: describePlaybackError(error), isError: true }),
     }),
   );
   useEffect(() => playback.stopAll, [playback]);

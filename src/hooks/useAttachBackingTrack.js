@@ -32,7 +32,7 @@ export function useAttachBackingTrack() {
       return true;
     } catch (error) {
       if (error.name === 'AbortError') return false;
-      showMessage({ text: describeImportError(error, pickedFile.name) });
+      showMessage({ text: describeImportError(error, pickedFile.name), isError: true });
       return false;
     }
   };

@@ -21,7 +21,7 @@ export function usePhotoCapture() {
     try {
       return await addCapturePage({ storage, camera }, photo, replacedPageId);
     } catch (error) {
-      showMessage({ text: describeImportError(error, photo.name) });
+      showMessage({ text: describeImportError(error, photo.name), isError: true });
       return null;
     } finally {
       await storage.files.deleteUri(photo.uri);

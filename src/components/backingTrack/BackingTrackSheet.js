@@ -51,6 +51,8 @@ export function BackingTrackSheet({ scoreId, onClose }) {
     await storage.files.deleteUri(pickedFile.uri);
   }
 
+  const chooseFile = () => runAction(pickAndAttach, 'The file could not be opened.');
+
   async function confirmAndRemove(track) {
     const isConfirmed = await requestConfirmation({
       title: 'Remove the backing track?',
@@ -65,25 +67,27 @@ export function BackingTrackSheet({ scoreId, onClose }) {
     if (fraction !== null) {
       return <ProgressFooter label="Adding the track" fraction={fraction} onCancel={cancelTask} />;
     }
-    return (
-      <>
+    if (!track) {
+      return (
         <ActionButton
           isLarge
-          variant={track ? 'secondary' : 'primary'}
+          variant="primary"
           icon="folder-open-outline"
-          label={track ? 'Replace track' : 'Choose audio file'}
-          onPress={() => runAction(pickAndAttach, 'The file could not be opened.')}
+          label="Choose audio file"
+          onPress={chooseFile}
         />
-        {track && (
-          <ActionButton
-            isLarge
-            variant="danger"
-            icon="trash-outline"
-            label="Remove track"
-            onPress={() => confirmAndRemove(track)}
-          />
-        )}
-      </>
+      );
+    }
+    return (
+      <RowGroup isRaised>
+        <ListRow icon="folder-open-outline" label="Replace track" onPress={chooseFile} />
+        <ListRow
+          icon="trash-outline"
+          label="Remove track"
+          isDestructive
+          onPress={() => confirmAndRemove(track)}
+        />
+      </RowGroup>
     );
   }
 

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
@@ -19,6 +20,7 @@ export function EmptyListMessage({ icon, title, message, isError = false, childr
   const color = isError ? colors.warningColor : colors.accentColor;
   const tint = getTint(color);
   const widthStyle = { maxWidth: isShort ? SIZE.formWidth : MAX_WIDTH };
+  const hasActionRow = isShort && Children.toArray(children).length > 1;
 
   return (
     <ScrollView
@@ -39,7 +41,15 @@ export function EmptyListMessage({ icon, title, message, isError = false, childr
         </ThemedText>
       )}
       {Boolean(children) && (
-        <View style={[styles.actions, widthStyle, isShort && styles.actionRow]}>{children}</View>
+        <View
+          style={[
+            styles.actions,
+            isShort && styles.shortLayoutActions,
+            hasActionRow && styles.actionRow,
+          ]}
+        >
+          {children}
+        </View>
       )}
     </ScrollView>
   );
@@ -60,11 +70,12 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 20, textAlign: 'center' },
   message: { marginTop: SPACE.sm, textAlign: 'center' },
-  actions: { width: '100%', gap: SPACE.sm, marginTop: SPACE.lg },
+  actions: { width: '100%', maxWidth: MAX_WIDTH, gap: SPACE.sm, marginTop: SPACE.lg },
+  shortLayoutActions: { marginTop: SPACE.md },
   actionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginTop: SPACE.md,
+    maxWidth: SIZE.formWidth,
   },
 });

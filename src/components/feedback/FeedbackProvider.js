@@ -61,7 +61,7 @@ export function FeedbackProvider({ children }) {
         await task();
         return true;
       } catch (error) {
-        showMessage({ text: failureText ?? describeSaveError(error) });
+        showMessage({ text: failureText ?? describeSaveError(error), isError: true });
         return false;
       }
     }
@@ -70,7 +70,8 @@ export function FeedbackProvider({ children }) {
   }, []);
 
   useEffect(() => {
-    if (settingsSaveError) feedback.showMessage({ text: describeSaveError(settingsSaveError) });
+    if (!settingsSaveError) return;
+    feedback.showMessage({ text: describeSaveError(settingsSaveError), isError: true });
   }, [settingsSaveError, feedback]);
 
   const dismissMessage = useCallback(() => setMessage(null), []);

@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { ActionButton } from '../controls/ActionButton';
+import { Icon } from '../theme/Icon';
 import { ThemedText } from '../theme/ThemedText';
 
 const DISPLAY_DURATION_MS = 6000;
@@ -25,7 +26,7 @@ function getAreaStyle(insets, isOnStage) {
  * A passing message with an optional action, which alone takes touches. With `isOnStage` it lies
  * over the viewer's header, and a tap dismisses it and does not reach the Back button under it.
  */
-export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }) {
+export function MessageBar({ text, isError, actionLabel, isOnStage, onAction, onDismiss }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   // Two small lines fit the header of an upright phone.
@@ -44,7 +45,10 @@ export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }
 
   return (
     <View style={[styles.area, getAreaStyle(insets, isOnStage)]}>
-      <View role="status" style={[styles.bar, !isOnStage && styles.floatingBar]}>
+      <View
+        role="status"
+        style={[styles.bar, !isOnStage && styles.floatingBar, isError && styles.errorBar]}
+      >
         {isOnStage && (
           <Pressable
             aria-hidden
@@ -52,6 +56,11 @@ export function MessageBar({ text, actionLabel, isOnStage, onAction, onDismiss }
             onPress={onDismiss}
             style={StyleSheet.absoluteFill}
           />
+        )}
+        {isError && (
+          <View style={styles.errorIcon}>
+            <Icon name="alert-circle" color="errorColor" />
+          </View>
         )}
         <View style={[styles.textArea, !isOnStage && styles.floatingTextArea]}>
           <ThemedText variant={isTextSmall ? 'detail' : 'label'}>{text}</ThemedText>
@@ -85,6 +94,8 @@ const createStyles = (colors) =>
       pointerEvents: 'box-none',
     },
     floatingBar: { maxWidth: SIZE.sheetWidth, boxShadow: `0 6px 20px ${colors.backdropColor}` },
+    errorBar: { borderColor: colors.errorColor },
+    errorIcon: { paddingLeft: SPACE.xs, pointerEvents: 'none' },
     textArea: {
       flex: 1,
       paddingHorizontal: SPACE.sm,

@@ -70,7 +70,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.sm },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    rowGap: SPACE.sm,
+  },
   texts: { flex: 1 },
   value: { flexShrink: 1, maxWidth: '45%' },
 });

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.sm },
   content: { gap: SPACE.sm + SPACE.xs, padding: SPACE.md, paddingTop: SPACE.xs },
   tallContent: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md },
   footer: { gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm },

@@ -21,6 +21,7 @@ import {
 } from './useTunerReading';
 
 const READOUT_FONT_SIZE = 28;
+const COMPACT_SCALE = 0.6;
 
 const STATUS_PILLS = {
   inTune: { label: 'In tune', icon: 'checkmark' },
@@ -83,9 +84,9 @@ function MicrophoneDeniedMessage() {
 
 /**
  * The meter and the note, or what takes their place. `scale` sizes them, and `isShort` sets them
- * side by side.
+ * side by side. `isCompact` sets the readouts beside the note.
  */
-export function TunerCard({ scale, isShort }) {
+export function TunerCard({ scale, isShort, isCompact }) {
   const styles = useStyles(createStyles);
   const microphoneStatus = useMicrophoneStatus();
   const tone = useReferenceTone();
@@ -112,12 +113,40 @@ export function TunerCard({ scale, isShort }) {
   }
 
   const meter = <CentsMeter scale={scale} />;
+  const status = (
+    <View style={styles.centeredRow}>
+      <TunerStatus microphoneStatus={microphoneStatus} />
+    </View>
+  );
+  const centsReadout = (
+    <Readout scale={scale} unit="cents" format={({ cents }) => formatCents(cents)} />
+  );
+  const frequencyReadout = (
+    <Readout scale={scale} unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
+  );
+
+  if (isCompact) {
+    return (
+      <ToolCard>
+        <View>
+          <CentsMeter scale={COMPACT_SCALE} />
+          <View style={styles.columns}>
+            {centsReadout}
+            <View style={styles.noteColumn}>
+              <NoteDisplay scale={COMPACT_SCALE} />
+            </View>
+            {frequencyReadout}
+          </View>
+          {status}
+        </View>
+      </ToolCard>
+    );
+  }
+
   const note = (
     <View>
       <NoteDisplay scale={scale} hasNeighbors={!isShort} />
-      <View style={styles.centeredRow}>
-        <TunerStatus microphoneStatus={microphoneStatus} />
-      </View>
+      {status}
     </View>
   );
   return (
@@ -134,9 +163,9 @@ export function TunerCard({ scale, isShort }) {
         </>
       )}
       <View style={styles.centeredRow}>
-        <Readout scale={scale} unit="cents" format={({ cents }) => formatCents(cents)} />
+        {centsReadout}
         <View style={styles.divider} />
-        <Readout scale={scale} unit="Hz" format={({ frequencyHz }) => frequencyHz.toFixed(1)} />
+        {frequencyReadout}
       </View>
     </ToolCard>
   );

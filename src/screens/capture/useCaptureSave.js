@@ -29,7 +29,7 @@ export function useCaptureSave() {
         onAction: () => navigation.navigate(ROUTES.viewer, { scoreId: score.id }),
       });
     } catch (error) {
-      showMessage({ text: describeImportError(error, 'a page') });
+      showMessage({ text: describeImportError(error, 'a page'), isError: true });
     }
   }
 

@@ -38,7 +38,7 @@ export function CategoriesScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout>
+    <ScreenLayout edges={['top']}>
       <ScreenHeader title="Categories" isCentered onBack={navigation.goBack} />
       <QueryContent query={categoryQuery}>
         {(categories) => (

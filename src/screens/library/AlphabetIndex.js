@@ -13,6 +13,12 @@ const CURRENT_LETTER_SIZE = 19;
 const LAST_LETTER_INDEX = INDEX_LETTERS.length - 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** Returns 1 when every letter fits `height`, else a step that leaves room for the current one. */
+function getLetterStep(height) {
+  if (height === 0 || height >= MIN_LETTER_HEIGHT * INDEX_LETTERS.length) return 1;
+  return Math.ceil((CURRENT_LETTER_SIZE * INDEX_LETTERS.length) / height);
+}
+
 const IndexLetter = memo(function IndexLetter({ letter, isUnused, isCurrent }) {
   const styles = useStyles(createStyles);
   return (
@@ -54,9 +60,9 @@ export function AlphabetIndex({ sections, currentLetter, isHidden, onJump }) {
     if (section) onJump(section.offset);
   }
 
-  // A short strip, as on a phone in landscape, prints only every second or third letter,
+  // A short strip, as on a phone in landscape, prints only every `letterStep`th letter,
   // and the current letter in place of the one before it.
-  const letterStep = height ? Math.ceil((MIN_LETTER_HEIGHT * INDEX_LETTERS.length) / height) : 1;
+  const letterStep = getLetterStep(height);
   const shownLetters = INDEX_LETTERS.filter((_, letterIndex) => letterIndex % letterStep === 0);
   const currentIndex = Math.max(INDEX_LETTERS.indexOf(currentLetter), 0);
   if (currentLetter) shownLetters[Math.floor(currentIndex / letterStep)] = currentLetter;

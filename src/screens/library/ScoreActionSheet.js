@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BackingTrackSheet } from '../../components/backingTrack/BackingTrackSheet';
 import { ListRow } from '../../components/layout/ListRow';
@@ -11,8 +12,10 @@ import { ShareScoreSheet } from '../../components/sharing/ShareScoreSheet';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { EDITOR_ROUTES, ROUTES } from '../../constants/routes';
 import { SCORE_TYPES } from '../../constants/scoreTypes';
+import { SPACE } from '../../constants/theme';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useDatabase } from '../../contexts/StorageContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { listCategoryNames } from '../../lib/scores/listCategoryNames';
 import { duplicateScore } from '../../services/duplicateScore';
 import { AssignCategoriesSheet } from './AssignCategoriesSheet';
@@ -24,6 +27,7 @@ export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
   const database = useDatabase();
   const { runAction, showMessage } = useFeedback();
   const confirmAndDeleteScores = useDeleteScores();
+  const isShort = useIsShortLayout();
   const [nextSheet, setNextSheet] = useState(null);
   const scoreId = score.id;
 
@@ -63,7 +67,7 @@ export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
     return confirmAndDeleteScores([scoreId], `“${score.title}”`);
   }
 
-  const details = [score.tempoBpm && `${score.tempoBpm} BPM`, SCORE_TYPES[score.type].label];
+  const details = [score.tempoBpm ? `${score.tempoBpm} BPM` : SCORE_TYPES[score.type].label];
   const canSplit = ['pdf', 'image'].includes(score.type) && score.pageCount > 1;
 
   return (
@@ -72,46 +76,56 @@ export function ScoreActionSheet({ score, categories, onSelect, onClose }) {
       header={<ScoreSummary score={score} details={details} />}
       onClose={onClose}
     >
-      <RowGroup isRaised>
-        <ListRow icon="create-outline" label="Edit" onPress={editScore} />
-        <ListRow
-          icon="list-outline"
-          label="Add to setlist"
-          onPress={() => setNextSheet('setlist')}
-        />
-        <ListRow
-          icon="pricetag-outline"
-          label="Categories"
-          value={listCategoryNames(score, categories).join(', ')}
-          onPress={() => setNextSheet('categories')}
-        />
-        <ListRow
-          icon="headset-outline"
-          label="Backing track"
-          value={score.hasBackingTrack ? 'Attached' : ''}
-          onPress={() => setNextSheet('track')}
-        />
-        <ListRow
-          icon="information-circle-outline"
-          label="Details and notes"
-          onPress={() => setNextSheet('details')}
-        />
-        {canSplit && (
+      <View style={[styles.groups, isShort && styles.columns]}>
+        <RowGroup isRaised style={isShort && styles.column}>
+          <ListRow icon="create-outline" label="Edit" onPress={editScore} />
           <ListRow
-            icon="cut-outline"
-            label="Split into songs"
-            onPress={() => openRoute(ROUTES.splitBook)}
+            icon="list-outline"
+            label="Add to setlist"
+            onPress={() => setNextSheet('setlist')}
           />
-        )}
-      </RowGroup>
-      <RowGroup isRaised>
-        <ListRow icon="checkmark-circle-outline" label="Select" onPress={startSelection} />
-        <ListRow icon="copy-outline" label="Duplicate" onPress={copyScore} />
-        <ListRow icon="share-outline" label="Share" onPress={() => setNextSheet('share')} />
-      </RowGroup>
-      <RowGroup isRaised>
-        <ListRow icon="trash-outline" label="Delete" isDestructive onPress={deleteScore} />
-      </RowGroup>
+          <ListRow
+            icon="pricetag-outline"
+            label="Categories"
+            value={listCategoryNames(score, categories).join(', ')}
+            onPress={() => setNextSheet('categories')}
+          />
+          <ListRow
+            icon="headset-outline"
+            label="Backing track"
+            value={score.hasBackingTrack ? 'Attached' : ''}
+            onPress={() => setNextSheet('track')}
+          />
+          <ListRow
+            icon="information-circle-outline"
+            label="Details and notes"
+            onPress={() => setNextSheet('details')}
+          />
+          {canSplit && (
+            <ListRow
+              icon="cut-outline"
+              label="Split into songs"
+              onPress={() => openRoute(ROUTES.splitBook)}
+            />
+          )}
+        </RowGroup>
+        <View style={[styles.groups, isShort && styles.column]}>
+          <RowGroup isRaised>
+            <ListRow icon="checkmark-circle-outline" label="Select" onPress={startSelection} />
+            <ListRow icon="copy-outline" label="Duplicate" onPress={copyScore} />
+            <ListRow icon="share-outline" label="Share" onPress={() => setNextSheet('share')} />
+          </RowGroup>
+          <RowGroup isRaised>
+            <ListRow icon="trash-outline" label="Delete" isDestructive onPress={deleteScore} />
+          </RowGroup>
+        </View>
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { gap: SPACE.sm },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -2,7 +2,9 @@ import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { SettingsButton } from '../../components/settings/SettingsButton';
 import { ROUTES } from '../../constants/routes';
 import { CategorySidebar } from './CategorySidebar';
 import { EmptyLibrary } from './EmptyLibrary';
@@ -21,6 +23,7 @@ export function ScoreLibraryScreen({ navigation }) {
   const library = useLibrarySearch();
   const selection = useSelection();
   const [actionScoreId, setActionScoreId] = useState(null);
+  const hasLoadFailed = Boolean(library.search.error) && !library.search.data;
 
   const openScore = useCallback(
     (scoreId) => {
@@ -81,7 +84,12 @@ export function ScoreLibraryScreen({ navigation }) {
   }
 
   return (
-    <ScreenLayout edges={[]}>
+    <ScreenLayout edges={hasLoadFailed ? ['top'] : []}>
+      {hasLoadFailed && (
+        <ScreenHeader title="Library">
+          <SettingsButton />
+        </ScreenHeader>
+      )}
       <QueryContent query={library.search}>{renderLibrary}</QueryContent>
     </ScreenLayout>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { IconButton } from '../../components/controls/IconButton';
@@ -15,12 +16,21 @@ import { useLibraryPanes } from './useLibraryPanes';
 /** The actions on the selected scores. `scores` are the listed ones, for "Select all". */
 export function SelectionBar({ selection, scores }) {
   const styles = useStyles(createStyles);
-  const { isSpacious } = useLibraryPanes();
+  const insets = useSafeAreaInsets();
+  const { hasSidebar, isSpacious } = useLibraryPanes();
   const confirmAndDeleteScores = useDeleteScores();
   const [openSheet, setOpenSheet] = useState(null);
   const scoreIds = [...selection.selectedIds];
   const isEmpty = scoreIds.length === 0;
   const closeSheet = () => setOpenSheet(null);
+  const leftInset = hasSidebar ? 0 : insets.left;
+  // The background extends into the side insets, as the tab bar's does.
+  const insetStyle = {
+    marginLeft: -leftInset,
+    marginRight: -insets.right,
+    paddingLeft: leftInset + SPACE.md,
+    paddingRight: insets.right + SPACE.md,
+  };
 
   async function deleteSelection() {
     const description = formatCount(scoreIds.length, 'score');
@@ -28,7 +38,7 @@ export function SelectionBar({ selection, scores }) {
   }
 
   return (
-    <View style={[styles.bar, isSpacious && styles.singleLineBar]}>
+    <View style={[styles.bar, insetStyle, isSpacious && styles.singleLineBar]}>
       <View style={[styles.row, isSpacious && styles.fill]}>
         <ThemedText variant="rowTitle" isTabular numberOfLines={1} style={styles.fill}>
           {scoreIds.length} selected
@@ -85,7 +95,6 @@ const createStyles = (colors) =>
       borderTopColor: colors.dividerColor,
       borderTopWidth: SIZE.hairline,
       paddingBottom: SPACE.sm,
-      paddingHorizontal: SPACE.md,
     },
     singleLineBar: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

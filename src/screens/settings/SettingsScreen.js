@@ -13,7 +13,7 @@ import { StorageGroup } from './StorageGroup';
 
 export function SettingsScreen({ navigation }) {
   return (
-    <ScreenLayout>
+    <ScreenLayout edges={['top']}>
       <ScreenHeader title="Settings" isCentered onBack={navigation.goBack} />
       <FormScroll>
         <AppearanceGroup />

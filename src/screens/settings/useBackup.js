@@ -40,6 +40,7 @@ export function useBackup() {
         text: isStorageFullError(error)
           ? 'Not enough space for a backup. Free some space and try again.'
           : 'The backup could not be saved. Try another folder.',
+        isError: true,
       });
     }
   }

@@ -42,9 +42,9 @@ export function useSplitActions(book, split) {
     try {
       const bookIndex = await readBookIndex(storage.files, pickedFile);
       if (bookIndex) split.applyIndex(bookIndex);
-      else showMessage({ text: NOT_AN_INDEX_TEXT });
+      else showMessage({ text: NOT_AN_INDEX_TEXT, isError: true });
     } catch (error) {
-      showMessage({ text: describeImportError(error, pickedFile.name) });
+      showMessage({ text: describeImportError(error, pickedFile.name), isError: true });
     }
   }
 

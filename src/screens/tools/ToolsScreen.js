@@ -28,7 +28,7 @@ const TEXT_ONLY_TOOL_OPTIONS = TOOL_OPTIONS.map(({ value, label }) => ({ value, 
 export function ToolsScreen() {
   const isFocused = useIsFocused();
   const { metronome, tuner } = usePlayback();
-  const { showsBothTools, isShort, hasSelectorIcons, scale } =
+  const { showsBothTools, isShort, isCompact, hasSelectorIcons, scale } =
     getToolsLayout(useWindowDimensions());
   const [selectedTool, setSelectedTool] = useState('tuner');
   const showsTuner = showsBothTools || selectedTool === 'tuner';
@@ -70,7 +70,7 @@ export function ToolsScreen() {
             <ToolPane
               title={showsBothTools && 'Tuner'}
               isSplit={isShort}
-              card={<TunerCard scale={scale} isShort={isShort} />}
+              card={<TunerCard scale={scale} isShort={isShort} isCompact={isCompact} />}
               options={<TunerOptions />}
               buttons={<TunerButtons />}
             />

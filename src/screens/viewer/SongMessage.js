@@ -56,10 +56,13 @@ function MissingFileMessage({ score }) {
     try {
       if (!(await reattachFile(storage, score.id, pickedFile))) {
         const pages = formatCount(score.pageSizes.length, 'page');
-        showMessage({ text: `${pickedFile.name} is too short. The missing file had ${pages}.` });
+        showMessage({
+          text: `${pickedFile.name} is too short. The missing file had ${pages}.`,
+          isError: true,
+        });
       }
     } catch (error) {
-      showMessage({ text: describeImportError(error, pickedFile.name) });
+      showMessage({ text: describeImportError(error, pickedFile.name), isError: true });
     } finally {
       await storage.files.deleteUri(pickedFile.uri);
     }

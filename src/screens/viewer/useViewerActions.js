@@ -90,7 +90,7 @@ export function useViewerActions({ performance, markup, overlays, setOverlays, r
 
     reportControlFailure() {
       setOverlays(INITIAL_OVERLAYS);
-      showMessage({ text: 'That could not be shown. The music is not affected.' });
+      showMessage({ text: 'That could not be shown. The music is not affected.', isError: true });
     },
 
     closeSheet: () => updateOverlays({ sheetName: null }),

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createTestStorage } from '../../../../testing/createTestStorage';
 import { pressButton } from '../../../../testing/pressButton';
 import { renderApp } from '../../../../testing/renderApp';
 import { getScore } from '../../../storage/scores';
@@ -76,4 +77,14 @@ test('keeps typed details on screen when the disk is full', async () => {
   await pressButton('Save');
   await screen.findByText(/Not enough space to save/);
   expect(screen.getByDisplayValue('capo 3')).toBeOnTheScreen();
+});
+
+test('offers Settings when the scores cannot be read', async () => {
+  const storage = await createTestStorage(LIBRARY);
+  await storage.connection.execAsync('ALTER TABLE Score RENAME TO UnreadableScore');
+
+  await renderApp({ storage });
+
+  await screen.findByText('This could not be loaded');
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });

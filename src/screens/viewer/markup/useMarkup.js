@@ -35,7 +35,7 @@ export function useMarkup({ score, viewOptions, marks, onMarksChange, isActive }
   useEffect(() => {
     if (!saveError || isActive) return;
     const text = 'Your latest markings are not saved.';
-    showMessage({ text, actionLabel: 'Try again', onAction: retrySave });
+    showMessage({ text, isError: true, actionLabel: 'Try again', onAction: retrySave });
   }, [saveError, isActive, retrySave, showMessage]);
 
   const startTask = (fields) => setTask({ scoreId: score.id, ...fields });
