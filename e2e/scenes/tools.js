@@ -9,21 +9,7 @@ import {
   pressScoreAction,
   restartApp,
 } from '../support/app';
-import { closeSheet } from '../support/scenes';
-
-/** Grants the microphone and replaces its signal with a sine wave of `frequencyHz`. */
-async function playIntoMicrophone(page, frequencyHz) {
-  await page.context().grantPermissions(['microphone']);
-  await page.evaluate((frequency) => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      const audioContext = new AudioContext();
-      const oscillator = new OscillatorNode(audioContext, { frequency });
-      const destination = oscillator.connect(audioContext.createMediaStreamDestination());
-      oscillator.start();
-      return destination.stream;
-    };
-  }, frequencyHz);
-}
+import { closeSheet, playIntoMicrophone } from '../support/scenes';
 
 /** Grants the microphone and makes it fail to start, as it does during a call. */
 async function occupyMicrophone(page) {

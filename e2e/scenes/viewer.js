@@ -15,6 +15,7 @@ import {
   closeSheet,
   failDatabaseWrites,
   getSheet,
+  playIntoMicrophone,
   pressSheetRow,
 } from '../support/scenes';
 import { getStaff } from '../support/staffEditor';
@@ -69,11 +70,14 @@ async function visitPerformance(page, capture) {
     ['Song menu', 'menu'],
     ['Find a song', 'request'],
     ['Insert', 'insert'],
-    ['Tuner', 'tuner'],
   ]) {
     await pressControl(page, buttonName);
     await captureSheet(page, capture, name);
   }
+  await playIntoMicrophone(page, 440);
+  await pressControl(page, 'Tuner');
+  await page.getByText('In tune').waitFor();
+  await captureSheet(page, capture, 'tuner');
   await pressControl(page, 'Song menu');
   await pressSheetRow(page, 'Metronome');
   await captureSheet(page, capture, 'metronome');

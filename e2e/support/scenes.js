@@ -93,3 +93,17 @@ export async function waitForPaint(page) {
     await new Promise(requestAnimationFrame);
   });
 }
+
+/** Grants the microphone and replaces its signal with a sine wave of `frequencyHz`. */
+export async function playIntoMicrophone(page, frequencyHz) {
+  await page.context().grantPermissions(['microphone']);
+  await page.evaluate((frequency) => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const audioContext = new AudioContext();
+      const oscillator = new OscillatorNode(audioContext, { frequency });
+      const destination = oscillator.connect(audioContext.createMediaStreamDestination());
+      oscillator.start();
+      return destination.stream;
+    };
+  }, frequencyHz);
+}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import {
   formatKey,
   getSemitonesBetweenKeys,
@@ -32,12 +33,12 @@ function listTranspositionTargets([lowestKey], value) {
   });
 }
 
-function KeyGroup({ label, keys, value, onSelect }) {
+function KeyGroup({ label, keys, value, onSelect, style }) {
   const styles = useStyles(createStyles);
   // Either count of keys fills three rows.
   const flexBasis = keys.length === MAJOR_KEYS.length ? '17%' : '22%';
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, style]}>
       <ThemedText role="heading" variant="sectionLabel" color="tertiaryTextColor">
         {label}
       </ThemedText>
@@ -79,6 +80,10 @@ export function KeyPickerSheet({
   onChange,
   onClose,
 }) {
+  const styles = useStyles(createStyles);
+  // A short sheet has no room for the minor keys under the major ones.
+  const isSideBySide = useIsShortLayout();
+
   function selectKey(musicKey) {
     onClose();
     onChange(musicKey);
@@ -91,21 +96,27 @@ export function KeyPickerSheet({
       onClose={onClose}
     >
       {Boolean(message) && <ThemedText color="secondaryTextColor">{message}</ThemedText>}
-      {KEY_GROUPS.filter((group) => !mode || group.mode === mode).map(({ label, keys }) => (
-        <KeyGroup
-          key={label}
-          label={label}
-          keys={mode ? listTranspositionTargets(keys, value) : keys}
-          value={value}
-          onSelect={selectKey}
-        />
-      ))}
+      <View style={[styles.groups, isSideBySide && styles.groupRow]}>
+        {KEY_GROUPS.filter((group) => !mode || group.mode === mode).map(({ label, keys }) => (
+          <KeyGroup
+            key={label}
+            label={label}
+            keys={mode ? listTranspositionTargets(keys, value) : keys}
+            value={value}
+            onSelect={selectKey}
+            style={isSideBySide && styles.groupInRow}
+          />
+        ))}
+      </View>
     </BottomSheet>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    groups: { gap: SPACE.sm + SPACE.xs },
+    groupRow: { flexDirection: 'row', gap: SPACE.lg },
+    groupInRow: { flex: 1 },
     group: { gap: SPACE.sm },
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     key: {

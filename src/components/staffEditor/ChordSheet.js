@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
+import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { useStyles } from '../../contexts/ThemeContext';
 import { formatAccidentals } from '../../lib/chords/notes';
 import { listChordSuggestions, readChordInput } from '../../lib/manuscripts/chordInput';
 import { setChordSymbol } from '../../lib/manuscripts/editNotes';
 import { describeSelection } from '../../lib/manuscripts/selection';
 import { ActionButton } from '../controls/ActionButton';
-import { FilterChip } from '../controls/FilterChip';
 import { LabeledField } from '../controls/LabeledField';
+import { PressableArea } from '../controls/PressableArea';
 import { BottomSheet } from '../sheets/BottomSheet';
+import { ThemedText } from '../theme/ThemedText';
 
 const MAX_SYMBOL_LENGTH = 24;
 
 function ChordForm({ editor, onSubmit }) {
+  const styles = useStyles(createStyles);
   const { manuscript, selection, note } = editor;
   const [text, setText] = useState(note.chordSymbol ?? '');
   const [error, setError] = useState(null);
@@ -46,11 +49,11 @@ function ChordForm({ editor, onSubmit }) {
       />
       <View style={styles.suggestions}>
         {listChordSuggestions(manuscript).map((symbol) => (
-          <FilterChip
-            key={symbol}
-            label={formatAccidentals(symbol)}
-            onPress={() => onSubmit(symbol)}
-          />
+          <PressableArea key={symbol} onPress={() => onSubmit(symbol)} style={styles.suggestion}>
+            <ThemedText maxFontSizeMultiplier={1.2} style={styles.symbol}>
+              {formatAccidentals(symbol)}
+            </ThemedText>
+          </PressableArea>
         ))}
       </View>
       <ActionButton variant="primary" isLarge label="Set chord" onPress={submitText} />
@@ -75,6 +78,20 @@ export function ChordSheet({ editor, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+    suggestion: {
+      flexGrow: 1,
+      minWidth: SIZE.touchTarget,
+      minHeight: SIZE.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.raisedBackground,
+      borderColor: colors.dividerColor,
+      borderRadius: RADIUS.control,
+      borderWidth: SIZE.hairline,
+      paddingHorizontal: SPACE.xs,
+    },
+    symbol: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },
+  });

@@ -8,7 +8,7 @@ import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { listBarlineKeys } from './paletteGroups';
-import { PaletteKey } from './PaletteKey';
+import { KEY_PADDING, PaletteKey } from './PaletteKey';
 
 /** Chooses a bar, sets its barline, and inserts or deletes bars. */
 export function MeasureSheet({ editor, onClose }) {
@@ -60,5 +60,5 @@ export function MeasureSheet({ editor, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  barlines: { flexDirection: 'row' },
+  barlines: { flexDirection: 'row', margin: -KEY_PADDING },
 });

@@ -10,7 +10,7 @@ import { ListRow } from '../layout/ListRow';
 import { RowGroup } from '../layout/RowGroup';
 import { BottomSheet } from '../sheets/BottomSheet';
 import { ThemedText } from '../theme/ThemedText';
-import { PaletteKey } from './PaletteKey';
+import { KEY_PADDING, PaletteKey } from './PaletteKey';
 
 const EIGHTH_TICKS = getValueTicks(8);
 
@@ -69,7 +69,7 @@ export function TimeSheet({ editor, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_PADDING },
   cell: { flexDirection: 'row', width: '20%' },
   stepper: { minWidth: 180 },
 });

@@ -32,7 +32,14 @@ function ChartDetailsFieldsView({
   const composerField = (
     <LabeledField label="Composer" style={textCellStyle} {...bindText('composer')} />
   );
-  const feelField = <LabeledField label="Feel" style={textCellStyle} {...bindText('styleLabel')} />;
+  const feelField = (
+    <LabeledField
+      label="Feel"
+      placeholder="Ballad"
+      style={textCellStyle}
+      {...bindText('styleLabel')}
+    />
+  );
 
   return (
     <View style={styles.rows}>

@@ -38,7 +38,7 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
   );
   const [openSheet, setOpenSheet] = useState(null);
   const panes = useEditorPanes(!score);
-  const { isTablet, isLandscape, isCrowded, hasToolsInHeader } = panes;
+  const { isTablet, isLandscape, isCrowded, hasToolsInHeader, hasSaveStatusInHeader } = panes;
 
   const {
     chart,
@@ -61,7 +61,7 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
   );
 
   const title = isTablet ? (
-    <EditorTitle isNew={!score} autosave={autosave} />
+    <EditorTitle isNew={!score} autosave={hasSaveStatusInHeader ? autosave : null} />
   ) : (
     <DetailsToggle
       draft={draft}
@@ -134,7 +134,7 @@ export function ChartEditor({ score, initialTitle, setlistItemId }) {
             {(panes.showsStatus || autosave.status === 'failed') && (
               <SourceStatus
                 chart={chart}
-                autosave={isTablet ? null : autosave}
+                autosave={hasSaveStatusInHeader ? null : autosave}
                 onJump={moveCaret}
                 onShowHelp={() => setOpenSheet('help')}
               />

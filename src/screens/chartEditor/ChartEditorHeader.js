@@ -48,14 +48,14 @@ export function DetailsToggle({ draft, soundingKey, isExpanded, onPress }) {
   );
 }
 
-/** The screen's name and the state of the autosave, for a header with room for them. */
+/** The screen's name on a tablet. `autosave` is null where the bar under the source shows it. */
 export function EditorTitle({ isNew, autosave }) {
   return (
     <View style={styles.editorTitle}>
       <ThemedText role="heading" variant="heading" numberOfLines={1}>
         {isNew ? 'New chart' : 'Edit chart'}
       </ThemedText>
-      <SaveStatus autosave={autosave} />
+      {autosave && <SaveStatus autosave={autosave} />}
     </View>
   );
 }

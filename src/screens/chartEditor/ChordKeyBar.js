@@ -32,6 +32,9 @@ function ChordKeyBarView({ isOneRow, onPressKey }) {
   const pages = getKeyPages(isOneRow, width - insets.left - insets.right - KEY_GAP);
   const rows = pages[pageIndex % pages.length];
 
+  // The bar's background extends over the screen's bottom padding, under the home indicator.
+  const bottomInsetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom };
+
   // A root or a barline nearly always comes next, and those are on the first page.
   function pressKey(key) {
     onPressKey(key);
@@ -39,7 +42,11 @@ function ChordKeyBarView({ isOneRow, onPressKey }) {
   }
 
   return (
-    <View role="toolbar" aria-label="Chord keys" style={[styles.bar, edgeToEdgeStyle]}>
+    <View
+      role="toolbar"
+      aria-label="Chord keys"
+      style={[styles.bar, edgeToEdgeStyle, bottomInsetStyle]}
+    >
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"

@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { SIZE } from '../../constants/theme';
 
 const TABLET_MIN_SIDE = 600;
+// In a narrower header, the message of a failed save would truncate the title.
+const HEADER_SAVE_STATUS_MIN_WIDTH = 1000;
 // Below this height, which an open keyboard leaves, the focused field takes room from the rest.
 const MIN_UNCROWDED_HEIGHT = 380;
 // The body needs this height to show the status bar under the source.
@@ -33,6 +35,7 @@ export function useEditorPanes(isNewChart) {
     isCrowded,
     isSourceFocused,
     hasToolsInHeader,
+    hasSaveStatusInHeader: isTablet && width >= HEADER_SAVE_STATUS_MIN_WIDTH,
     hasToolsInBody: !hasToolsInHeader && !isCrowded && !(isShort && showsDetails),
     canHideKeyboard: isCrowded && !isLandscape && !isTablet,
     showsDetails,

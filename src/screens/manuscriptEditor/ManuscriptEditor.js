@@ -23,25 +23,29 @@ export function ManuscriptEditor({ score, onClose }) {
   const isWide = useIsWideLayout() && !isShort;
   const title = draft.title.trim() || 'Untitled';
   const openDetails = () => setIsDetailsOpen(true);
+  // The retry button under the title would make the header taller, and move the staff during entry.
+  const showsTitle = isWide || autosave.status !== 'failed';
 
   const titleArea = (
     <View style={isWide && styles.wideTitleArea}>
-      <PressableArea
-        aria-label={`Title and composer: ${title}`}
-        hitSlop={{ top: SPACE.sm, bottom: SPACE.md }}
-        onPress={openDetails}
-        style={[styles.titleButton, isWide && styles.wideTitleButton]}
-      >
-        <ThemedText
-          variant="rowTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={styles.title}
+      {showsTitle && (
+        <PressableArea
+          aria-label={`Title and composer: ${title}`}
+          hitSlop={{ top: SPACE.sm, bottom: SPACE.md }}
+          onPress={openDetails}
+          style={[styles.titleButton, isWide && styles.wideTitleButton]}
         >
-          {title}
-        </ThemedText>
-        <Icon name="pencil" size={14} color="tertiaryTextColor" />
-      </PressableArea>
+          <ThemedText
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}
+          >
+            {title}
+          </ThemedText>
+          <Icon name="pencil" size={14} color="tertiaryTextColor" />
+        </PressableArea>
+      )}
       <SaveStatus autosave={autosave} />
     </View>
   );

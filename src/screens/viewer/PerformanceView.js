@@ -15,11 +15,13 @@ import { formatPageRange } from '../../lib/viewer/formatPageRange';
 import { describeSong, getSongKey } from '../../lib/viewer/songs';
 import { BottomBar } from './controls/BottomBar';
 import { ViewerHeader } from './controls/ViewerHeader';
+import { InsetTurnZones } from './InsetTurnZones';
 import { MarkupControls } from './markup/MarkupControls';
 import { useMarkup } from './markup/useMarkup';
 import { TOOLBAR_CLEARANCE } from './markup/useScrollToInsertion';
 import { PageArea } from './PageArea';
 import { ViewerSheet } from './sheets/ViewerSheet';
+import { getBackdropColor } from './Stage';
 import { usePerformance } from './usePerformance';
 import { useOpenedRecord, useResumeRecord } from './useProgressRecord';
 import { INITIAL_OVERLAYS, useViewerActions } from './useViewerActions';
@@ -105,7 +107,12 @@ export function PerformanceView({ setlist, entries, startIndex, startPageIndex }
         areControlsShown={areControlsShown}
         actions={actions}
       />
-      <View collapsable={false} style={styles.body}>
+      <View
+        collapsable={false}
+        testID="viewer-body"
+        style={[styles.body, { backgroundColor: getBackdropColor(song, settings.isNightMode) }]}
+      >
+        {!isAnnotating && <InsetTurnZones onTurn={actions.turnPage} />}
         <PageArea
           performance={performance}
           scheduler={scheduler}

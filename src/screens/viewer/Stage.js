@@ -9,7 +9,7 @@ import { useColors } from '../../contexts/ThemeContext';
 import { hasPdfPages } from '../../lib/pages/pdfPages';
 import { getRasterZoom } from '../../lib/viewer/viewTransform';
 import { PageFailures } from './PageFailures';
-import { PageSlice } from './PageSlice';
+import { getSliceFrame, PageSlice } from './PageSlice';
 import { useHalfTurnGaps } from './useHalfTurnGaps';
 import { useRenderedPages } from './useRenderedPages';
 
@@ -21,6 +21,23 @@ function useTransformStyle({ zoom, x, y }) {
   }));
 }
 
+function HalfPageDivider({ slice, top }) {
+  const { accentBackground } = useColors();
+  const { left, width } = getSliceFrame(slice);
+  return (
+    <View
+      testID="half-page-divider"
+      style={[styles.divider, { left, top, width, backgroundColor: accentBackground }]}
+    />
+  );
+}
+
+/** Returns the colour around the pages. Generated music has no sheet, so its paper fills the screen. */
+export function getBackdropColor(song, isNightMode) {
+  if (song.status !== 'ready' || hasPdfPages(song.score)) return 'transparent';
+  return (isNightMode ? PAGE_COLORS.night : PAGE_COLORS.day).background;
+}
+
 /**
  * The page area, in three layers with one transform: the native PDF views, everything drawn over
  * them, and the messages of failed pages. `renderOverlay(slice, capturePixels)` adds to each shown
@@ -28,7 +45,6 @@ function useTransformStyle({ zoom, x, y }) {
  */
 export function Stage({ performance, scheduler, gesture, isNightMode, renderOverlay, onTurn }) {
   const { song, plan, transform, retryFailedPages } = performance;
-  const { accentBackground } = useColors();
   const colors = isNightMode ? PAGE_COLORS.night : PAGE_COLORS.day;
   const rasterZoom = getRasterZoom(transform.settledZoom);
   const { slices, layerProps, capturePixels } = useRenderedPages(
@@ -77,8 +93,6 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
     );
   }
 
-  // Generated music has no sheet of its own, so its paper fills the screen.
-  const fillsScreen = song.status === 'ready' && !hasPdfPages(song.score);
   const failedSlices = slices.filter((slice) => slice.isVisible && hasFailed(slice));
 
   return (
@@ -86,13 +100,13 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
       <GestureDetector gesture={gesture}>
         <View collapsable={false} testID="stage" style={styles.stage}>
           <PdfTileLayer {...layerProps} isInverted={isNightMode} contentStyle={transformStyle} />
-          <View style={[styles.fill, fillsScreen && { backgroundColor: colors.background }]} />
+          <View style={[styles.fill, { backgroundColor: getBackdropColor(song, isNightMode) }]} />
           <Animated.View style={[styles.layer, transformStyle]}>
             {slices.map(renderSlice)}
             {plan.dividerY !== null && (
-              <View
-                testID="half-page-divider"
-                style={[styles.divider, { top: plan.dividerY, backgroundColor: accentBackground }]}
+              <HalfPageDivider
+                slice={slices.find(({ isVisible }) => isVisible)}
+                top={plan.dividerY}
               />
             )}
           </Animated.View>
@@ -116,8 +130,6 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
   divider: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     height: DIVIDER_HEIGHT,
     marginTop: -DIVIDER_HEIGHT / 2,
     pointerEvents: 'none',

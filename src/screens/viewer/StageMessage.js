@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/theme/Icon';
+import { IconBadge } from '../../components/feedback/IconBadge';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 const MAX_LARGE_TITLE_LENGTH = 30;
+const MAX_MESSAGE_WIDTH = 340;
 
 /**
  * Stands in place of a page. Only `children`, its buttons, take touches, so the turn zones around
@@ -17,7 +18,7 @@ export function StageMessage({ icon, title, isTitleCard = false, details, messag
     <View style={styles.area}>
       <View style={styles.background} />
       <View style={styles.texts}>
-        {icon && <Icon name={icon} size={40} color="warningColor" />}
+        {icon && <IconBadge icon={icon} isError />}
         <ThemedText
           role="heading"
           variant={isTitleCard ? 'pageTitle' : 'heading'}
@@ -60,7 +61,7 @@ const createStyles = (colors) =>
     texts: { flexShrink: 1, alignItems: 'center', gap: SPACE.sm + SPACE.xs, pointerEvents: 'none' },
     text: { maxWidth: SIZE.formWidth, textAlign: 'center' },
     cardTitle: { fontSize: 40, lineHeight: 46, letterSpacing: -1 },
-    message: { maxWidth: SIZE.sheetWidth },
+    message: { maxWidth: MAX_MESSAGE_WIDTH },
     // One column keeps the buttons out of the turn zones at the sides.
     actions: { gap: SPACE.sm },
   });

@@ -10,6 +10,7 @@ import {
   pressControl,
   waitForPage,
 } from '../../../../testing/renderViewer';
+import { PAGE_COLORS } from '../../../constants/pageColors';
 import { saveSettings } from '../../../services/settings';
 import { scoreTable, setlistItemTable } from '../../../storage/tables';
 
@@ -186,4 +187,28 @@ describe('the next launch', () => {
     await waitFor(() => expect(listShownPages()).toEqual([]));
     expect(await AsyncStorage.getItem('resumePosition')).toBeNull();
   });
+});
+
+describe('the area around the page', () => {
+  test('has the colour of the paper for a chart', async () => {
+    await performSet({ scores: [AVALON] });
+    await waitForPage('Avalon, page 1');
+    expect(screen.getByTestId('viewer-body')).toHaveStyle({
+      backgroundColor: PAGE_COLORS.day.background,
+    });
+  });
+
+  test('is transparent for a PDF', async () => {
+    await performSet({ scores: [SONATA] });
+    await waitForPage('Sonata, page 1');
+    expect(screen.getByTestId('viewer-body')).toHaveStyle({ backgroundColor: 'transparent' });
+  });
+});
+
+test('the controls repeat a note that is too long for the header', async () => {
+  const performanceNote = 'Maya sings. Wait for the toast to end.';
+  await performSet({ scores: [AVALON], items: [{ title: 'Avalon', performanceNote }] });
+  await waitForPage('Avalon, page 1');
+  await pressButton('Show controls');
+  expect(screen.getAllByText(performanceNote)).toHaveLength(2);
 });

@@ -160,14 +160,16 @@ export const ViewerHeader = memo(function ViewerHeader({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    bar: { backgroundColor: colors.cardBackground },
+    bar: {
+      backgroundColor: colors.cardBackground,
+      borderBottomColor: colors.dividerColor,
+      borderBottomWidth: SIZE.hairline,
+    },
     row: {
-      height: HEADER_HEIGHT,
+      height: HEADER_HEIGHT - SIZE.hairline,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.sm,
-      borderBottomColor: colors.dividerColor,
-      borderBottomWidth: SIZE.hairline,
       paddingLeft: SPACE.xs,
       paddingRight: SPACE.sm,
     },

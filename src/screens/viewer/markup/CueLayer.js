@@ -104,7 +104,7 @@ export function CueLayer({ markup, composedPage, view, pageColors, simultaneousG
       onDragEnd={handleDragEnd}
       onTap={handleTap}
     >
-      {!hasCue && <PageHint text="Tap where the cue goes" />}
+      {!hasCue && !markup.cueDraft && <PageHint text="Tap where the cue goes" />}
       {draggedPlacement && (
         <DraggedCue placement={draggedPlacement} drag={drag} view={view} pageColors={pageColors} />
       )}

@@ -13,6 +13,7 @@ import { RowGroup } from '../../../components/layout/RowGroup';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { getSourceKey } from '../../../lib/scores/scoreKeys';
 import { getSongKey, togglePart } from '../../../lib/viewer/songs';
+import { useIsNarrowWindow } from '../useViewerFrame';
 
 function PartRows({ song, onChange }) {
   const { parts } = song.score;
@@ -41,6 +42,7 @@ function PartRows({ song, onChange }) {
 export function KeyAndPartsSheet({ song, onChange, onClose }) {
   const { score, item, viewOptions } = song;
   const { transposeSemitones, accidentalPref, capoFret } = viewOptions;
+  const isNarrow = useIsNarrowWindow();
   const hasParts = score.parts?.length > 1;
 
   return (
@@ -55,7 +57,7 @@ export function KeyAndPartsSheet({ song, onChange, onClose }) {
             semitones={transposeSemitones}
             accidentalPref={accidentalPref}
             onChange={(semitones) => onChange({ transposeSemitones: semitones })}
-            style={styles.control}
+            style={isNarrow ? styles.fullWidthControl : styles.control}
           />
         </ListRow>
         <CapoRow
@@ -76,4 +78,5 @@ export function KeyAndPartsSheet({ song, onChange, onClose }) {
 
 const styles = StyleSheet.create({
   control: { minWidth: 196 },
+  fullWidthControl: { width: '100%' },
 });
