@@ -3,6 +3,7 @@ import { importTours } from './import';
 import { libraryTours } from './library';
 import { setlistTours } from './setlists';
 import { settingsTours } from './settings';
+import { sharedPackTours } from './sharedPack';
 import { toolTours } from './tools';
 import { viewerTours } from './viewer';
 
@@ -19,4 +20,5 @@ export const TOURS = [
   ...viewerTours,
   ...toolTours,
   ...settingsTours,
+  ...sharedPackTours,
 ];

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
@@ -6,7 +7,9 @@ import { LoadingPlaceholder } from '../../components/feedback/LoadingPlaceholder
 import { ProgressFooter } from '../../components/feedback/ProgressFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { SPACE } from '../../constants/theme';
 import { useStorage } from '../../contexts/StorageContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { describeImportError } from '../../lib/import/ImportError';
 import { ArchiveResult } from './ArchiveResult';
 import { ArchiveReview } from './ArchiveReview';
@@ -16,6 +19,7 @@ import { useArchiveImport } from './useArchiveImport';
 export function ArchiveImportScreen({ navigation, route }) {
   const { pickedFile, ownsFile } = route.params;
   const { files } = useStorage();
+  const isShort = useIsShortLayout();
   const { plan, result, error, fraction, cancel, addToLibrary } = useArchiveImport(pickedFile);
   const [userChoices, setUserChoices] = useState({ declinedIds: [] });
 
@@ -26,6 +30,17 @@ export function ArchiveImportScreen({ navigation, route }) {
 
   const isBackup = plan?.manifest.kind === 'backup';
   const choices = { restoresSettings: isBackup && plan.isLibraryEmpty, ...userChoices };
+
+  const isReviewing = Boolean(plan) && !result && !error && fraction === null;
+  const addButton = isReviewing && (
+    <ActionButton
+      variant="primary"
+      isLarge={!isShort}
+      label={isBackup ? 'Restore' : 'Add to library'}
+      onPress={() => addToLibrary(choices)}
+      style={isShort && styles.headerButton}
+    />
+  );
 
   function renderContent() {
     if (result) return <ArchiveResult result={result} />;
@@ -56,21 +71,19 @@ export function ArchiveImportScreen({ navigation, route }) {
       const label = plan ? 'Adding to your library' : 'Checking the file';
       return <ProgressFooter label={label} fraction={fraction} onCancel={cancel} />;
     }
-    if (!plan || result || error) return null;
-    return (
-      <ActionButton
-        variant="primary"
-        isLarge
-        label={isBackup ? 'Restore' : 'Add to library'}
-        onPress={() => addToLibrary(choices)}
-      />
-    );
+    return isShort ? null : addButton;
   }
 
   return (
     <ScreenLayout footer={renderFooter()}>
-      <ScreenHeader title={isBackup ? 'Restore' : 'Import'} isCentered onBack={navigation.goBack} />
+      <ScreenHeader title={isBackup ? 'Restore' : 'Import'} isCentered onBack={navigation.goBack}>
+        {isShort && addButton}
+      </ScreenHeader>
       {renderContent()}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { marginRight: SPACE.sm },
+});

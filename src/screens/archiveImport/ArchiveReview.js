@@ -1,15 +1,13 @@
-import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ThemedText } from '../../components/theme/ThemedText';
+import { KEPT_COPY_SUFFIX } from '../../lib/gigpack/compareScores';
 import { formatDate } from '../../lib/text/formatValues';
+import { ConflictRow } from './ConflictRow';
 
-const CONFLICT_OPTIONS = [
-  { value: 'both', label: 'Keep both' },
-  { value: 'mine', label: 'Keep mine' },
-];
+const CONFLICT_HINT = `Keep both adds the file’s version with “${KEPT_COPY_SUFFIX.trim()}” after its title. `;
 
 /** Says what an archive holds, and asks about each score that differs from the library's. */
 export function ArchiveReview({ fileName, plan, choices, onChange }) {
@@ -48,19 +46,18 @@ export function ArchiveReview({ fileName, plan, choices, onChange }) {
       </RowGroup>
       {conflicts.length > 0 && (
         <RowGroup title="Different from your copy">
-          {conflicts.map(({ id, title, composer }) => (
-            <ListRow key={id} label={title} detail={composer}>
-              <SegmentedControl
-                label={title}
-                options={CONFLICT_OPTIONS}
-                value={choices.declinedIds.includes(id) ? 'mine' : 'both'}
-                onChange={(resolution) => resolveConflict(id, resolution)}
-              />
-            </ListRow>
+          {conflicts.map((score) => (
+            <ConflictRow
+              key={score.id}
+              score={score}
+              resolution={choices.declinedIds.includes(score.id) ? 'mine' : 'both'}
+              onChange={(resolution) => resolveConflict(score.id, resolution)}
+            />
           ))}
         </RowGroup>
       )}
       <ThemedText variant="detail" color="secondaryTextColor">
+        {conflicts.length > 0 && CONFLICT_HINT}
         Nothing in your library is overwritten or removed.
       </ThemedText>
     </FormScroll>
