@@ -52,7 +52,7 @@ async function visitImport(page, capture) {
     createTextFile('index.csv', 'Avalon,1,2\nDinah,3,4\nIndiana,5,6'),
     { ...playlist, name: 'Standards again.html' },
   ]);
-  await page.getByText(/1 already here/).waitFor();
+  await page.getByText('1 already here').waitFor();
   await capture('next-steps');
 
   await setFreeByteCount(page, 0);

@@ -3,15 +3,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PressableArea } from '../../components/controls/PressableArea';
 import { Icon } from '../../components/theme/Icon';
 import { ThemedText } from '../../components/theme/ThemedText';
-import { RADIUS, SIZE } from '../../constants/theme';
+import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 
 // With larger system text, the six labels need two rows.
 const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
+function useHasTwoRows() {
+  return useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+}
+
 function ToolButton({ icon, label, color = 'accentColor', ...pressableProps }) {
   const styles = useStyles(createStyles);
-  const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const hasTwoRows = useHasTwoRows();
   return (
     <PressableArea
       aria-label={label}
@@ -29,9 +33,10 @@ function ToolButton({ icon, label, color = 'accentColor', ...pressableProps }) {
 /** The edits of the selected page. `draft` comes from `useCaptureDraft`. */
 export function PageTools({ draft }) {
   const styles = useStyles(createStyles);
+  const hasTwoRows = useHasTwoRows();
   const { pages, page, pageIndex } = draft;
   return (
-    <View style={styles.tools}>
+    <View style={[styles.tools, hasTwoRows && styles.wrappingTools]}>
       <ToolButton icon="refresh-outline" label="Rotate" onPress={draft.rotate} />
       <ToolButton
         icon="scan-outline"
@@ -66,17 +71,20 @@ const createStyles = (colors) =>
   StyleSheet.create({
     tools: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
+      paddingHorizontal: SPACE.xs,
       backgroundColor: colors.cardBackground,
       borderColor: colors.dividerColor,
       borderWidth: SIZE.hairline,
       borderRadius: RADIUS.card,
     },
+    wrappingTools: { flexWrap: 'wrap' },
     tool: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
+      minWidth: SIZE.touchTarget,
       minHeight: SIZE.stageControl,
     },
     wideTool: { minWidth: '33%' },

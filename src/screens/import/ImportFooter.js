@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ProgressFooter } from '../../components/feedback/ProgressFooter';
 import { ThemedText } from '../../components/theme/ThemedText';
+import { SPACE } from '../../constants/theme';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { sumValues } from '../../lib/numbers';
 import { formatCount } from '../../lib/text/formatValues';
 import { summarizeEntries } from './describeEntry';
@@ -11,6 +13,7 @@ import { summarizeEntries } from './describeEntry';
 /** Progress while files are read. Afterwards, the button that finishes the import. */
 export function ImportFooter({ importQueue, trackImport, onAddChart }) {
   const navigation = useNavigation();
+  const isShort = useIsShortLayout();
   const { queue, entries, activeEntries, unsavedCharts } = importQueue;
 
   if (trackImport.fraction !== null) {
@@ -39,27 +42,32 @@ export function ImportFooter({ importQueue, trackImport, onAddChart }) {
   const hasUnsavedCharts = unsavedCharts.length > 0;
   const addCharts = () => unsavedCharts.forEach((entry) => onAddChart(entry));
   return (
-    <>
+    <View style={isShort ? styles.row : styles.column}>
       {summary !== '' && (
         <ThemedText
           accessibilityLiveRegion="polite"
           variant="detail"
           color="secondaryTextColor"
-          style={styles.summary}
+          style={isShort ? styles.rowSummary : styles.columnSummary}
         >
           {summary}
         </ThemedText>
       )}
       <ActionButton
         variant="primary"
-        isLarge
+        isLarge={!isShort}
         label={hasUnsavedCharts ? `Add ${formatCount(unsavedCharts.length, 'chart')}` : 'Done'}
         onPress={hasUnsavedCharts ? addCharts : () => navigation.goBack()}
+        style={isShort && styles.rowButton}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { textAlign: 'center' },
+  column: { gap: SPACE.sm },
+  columnSummary: { textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.md },
+  rowSummary: { flex: 1 },
+  rowButton: { minWidth: 180 },
 });

@@ -12,8 +12,6 @@ import { getTint, RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { describeEntry, getSwitchableKind } from './describeEntry';
 
-// Controls fill a phone's card, and keep to the right of a tablet's.
-const MAX_CONTROL_WIDTH = 340;
 const MIN_KIND_SWITCH_WIDTH = 170;
 
 const TEXT_KIND_OPTIONS = [
@@ -52,13 +50,17 @@ function Summary({ fileName, description: { icon, status, detail, scoreId } }) {
   );
 }
 
-/** The result of one file. `actions` comes from `useEntryActions`. */
-export const ImportResultCard = memo(function ImportResultCard({ entry, actions }) {
+/**
+ * The result of one file. `actions` comes from `useEntryActions`. The controls fill the card, or
+ * with `isWide` keep their own width and align with the text.
+ */
+export const ImportResultCard = memo(function ImportResultCard({ entry, actions, isWide }) {
   const styles = useStyles(createStyles);
   const textScale = useTextScale();
   const description = describeEntry(entry);
   const switchableKind = getSwitchableKind(entry);
   const warnings = (entry.status === 'done' && entry.result.warnings) || [];
+  const actionStyle = isWide ? styles.wideCardAction : styles.action;
   const summary = <Summary fileName={entry.pickedFile.name} description={description} />;
 
   return (
@@ -82,14 +84,14 @@ export const ImportResultCard = memo(function ImportResultCard({ entry, actions 
         </View>
       ))}
       {(switchableKind !== null || description.actions.length > 0) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isWide && styles.wideCardActions]}>
           {switchableKind && (
             <SegmentedControl
               label={`Read ${entry.pickedFile.name} as`}
               options={TEXT_KIND_OPTIONS}
               value={switchableKind}
               onChange={(textKind) => actions.switchTextKind(entry, textKind)}
-              style={[styles.action, { flexBasis: MIN_KIND_SWITCH_WIDTH * textScale }]}
+              style={[actionStyle, { flexBasis: MIN_KIND_SWITCH_WIDTH * textScale }]}
             />
           )}
           {description.actions.map(({ name, label }) => (
@@ -97,7 +99,7 @@ export const ImportResultCard = memo(function ImportResultCard({ entry, actions 
               key={name}
               label={label}
               onPress={() => actions[name](entry)}
-              style={styles.action}
+              style={actionStyle}
             />
           ))}
         </View>
@@ -142,6 +144,8 @@ const createStyles = (colors) =>
     fileName: { flexGrow: 1, flexShrink: 1 },
     warningText: { flex: 1 },
     warning: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.xs },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
-    action: { flexGrow: 1, flexShrink: 1, maxWidth: MAX_CONTROL_WIDTH },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+    action: { flexGrow: 1, flexShrink: 1 },
+    wideCardActions: { paddingLeft: SIZE.touchTarget + SPACE.sm + SPACE.xs },
+    wideCardAction: { flexShrink: 1, minWidth: 132 },
   });

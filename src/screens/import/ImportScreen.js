@@ -12,6 +12,7 @@ import { SPACE } from '../../constants/theme';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useCapturePages } from '../../hooks/useCapturePages';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { usePhotoCapture } from '../../hooks/usePhotoCapture';
 import { formatCount } from '../../lib/text/formatValues';
@@ -44,6 +45,7 @@ export function ImportScreen({ navigation, route }) {
   const actions = useEntryActions(importQueue.queue, setSheet);
   const trackImport = useTrackImport(actions.finishStep);
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
   const photoCapture = usePhotoCapture();
   const draftPageCount = useCapturePages().data?.length ?? 0;
   const { entries } = importQueue;
@@ -73,6 +75,11 @@ export function ImportScreen({ navigation, route }) {
     if (pageId) navigation.navigate(ROUTES.capture, { pageId });
   }
 
+  const cameraNotice = photoCapture.isCameraDenied ? <CameraDeniedNotice /> : null;
+  // Under the sources of a short window, the notice's button would be out of view.
+  const resultPaneNotice = isWide && isShort ? cameraNotice : null;
+  const wideEmptyMessage = resultPaneNotice ? null : NoResultsMessage;
+
   const sources = (
     <View style={styles.sources}>
       <ImportSources
@@ -82,7 +89,7 @@ export function ImportScreen({ navigation, route }) {
         onPickPhotos={() => openCaptureAfter(photoCapture.pickPhotos)}
         onPasteLink={() => setSheet({ name: 'link' })}
       />
-      {photoCapture.isCameraDenied && <CameraDeniedNotice />}
+      {!resultPaneNotice && cameraNotice}
       {draftPageCount > 0 && (
         <RowGroup>
           <ListRow
@@ -120,9 +127,11 @@ export function ImportScreen({ navigation, route }) {
         <FlatList
           data={entries}
           keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => <ImportResultCard entry={item} actions={actions} />}
-          ListHeaderComponent={isWide ? null : sources}
-          ListEmptyComponent={isWide ? NoResultsMessage : SupportedFormats}
+          renderItem={({ item }) => (
+            <ImportResultCard entry={item} actions={actions} isWide={isWide && !isShort} />
+          )}
+          ListHeaderComponent={isWide ? resultPaneNotice : sources}
+          ListEmptyComponent={isWide ? wideEmptyMessage : SupportedFormats}
           style={styles.resultPane}
           contentContainerStyle={styles.content}
         />

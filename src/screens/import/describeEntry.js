@@ -5,6 +5,8 @@ import { getTitleFromFileName } from '../../lib/text/fileNames';
 import { formatCount } from '../../lib/text/formatValues';
 import { isBook } from './findBookWithIndex';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const STATUSES = {
   waiting: { label: 'Waiting', icon: 'time-outline', color: 'secondaryTextColor' },
   running: { label: 'Reading', icon: 'sync-outline', color: 'accentColor' },
@@ -158,7 +160,7 @@ export function summarizeEntries(entries) {
   return Object.entries(SUMMARY_TEXTS)
     .map(([name, text]) => [statuses.filter((status) => status === STATUSES[name]).length, text])
     .filter(([count]) => count > 0)
-    .map(([count, text]) => `${count} ${text}`)
+    .map(([count, text]) => `${count} ${text}`.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
 

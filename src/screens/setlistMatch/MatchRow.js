@@ -29,7 +29,7 @@ function SongTexts({ row }) {
   const styles = useStyles(createStyles);
   const { performanceKey, capoFret, performanceNote, scoreId } = row;
   const details = [
-    performanceKey && formatKey(performanceKey),
+    performanceKey && `Key of ${formatKey(performanceKey)}`,
     capoFret && `Capo ${capoFret}`,
     performanceNote,
   ];

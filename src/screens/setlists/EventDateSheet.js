@@ -11,8 +11,9 @@ export function EventDateSheet({ eventDate, onChange, onClose }) {
 
   return (
     <BottomSheet title="Date of the gig" onClose={onClose}>
-      <MonthCalendar selectedDate={eventDate} onSelect={selectDate} />
-      {eventDate && <ActionButton label="Remove the date" onPress={() => selectDate(null)} />}
+      <MonthCalendar selectedDate={eventDate} onSelect={selectDate}>
+        {eventDate && <ActionButton label="Remove the date" onPress={() => selectDate(null)} />}
+      </MonthCalendar>
     </BottomSheet>
   );
 }

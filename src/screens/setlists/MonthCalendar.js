@@ -6,6 +6,7 @@ import { PressableArea } from '../../components/controls/PressableArea';
 import { ThemedText } from '../../components/theme/ThemedText';
 import { RADIUS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import {
   addMonths,
   createEventDate,
@@ -18,6 +19,7 @@ import {
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 // Seven columns fill a phone's width, so their text cannot grow as far as other text.
 const MAX_GRID_FONT_SCALE = 1.2;
+const SIDE_COLUMN_WIDTH = 220;
 
 function DayButton({ eventDate, isSelected, isToday, onSelect }) {
   const styles = useStyles(createStyles);
@@ -42,22 +44,11 @@ function DayButton({ eventDate, isSelected, isToday, onSelect }) {
   );
 }
 
-/** The days of one month, at first that of `selectedDate` or of today. Dates are event dates. */
-export function MonthCalendar({ selectedDate, onSelect }) {
+function MonthGrid({ shownDate, selectedDate, onSelect }) {
   const styles = useStyles(createStyles);
   const todayDate = createEventDate(new Date());
-  const [shownDate, setShownDate] = useState(selectedDate ?? todayDate);
-  const moveMonths = (monthCount) => setShownDate(addMonths(shownDate, monthCount));
-
   return (
-    <View style={styles.calendar}>
-      <View style={styles.monthRow}>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => moveMonths(-1)} />
-        <ThemedText role="heading" variant="rowTitle" style={styles.centeredText}>
-          {formatMonth(shownDate)}
-        </ThemedText>
-        <IconButton icon="chevron-forward" label="Next month" onPress={() => moveMonths(1)} />
-      </View>
+    <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdayRow]}>
         {WEEKDAY_LABELS.map((label) => (
           <ThemedText
@@ -92,10 +83,60 @@ export function MonthCalendar({ selectedDate, onSelect }) {
   );
 }
 
+/**
+ * The days of one month, at first that of `selectedDate` or of today. Dates are event dates.
+ * `children` are buttons, shown under the days, or beside them in a short window.
+ */
+export function MonthCalendar({ selectedDate, onSelect, children }) {
+  const styles = useStyles(createStyles);
+  const isShort = useIsShortLayout();
+  const [shownDate, setShownDate] = useState(selectedDate ?? createEventDate(new Date()));
+  const moveMonths = (monthCount) => setShownDate(addMonths(shownDate, monthCount));
+
+  const monthRow = (
+    <View style={styles.monthRow}>
+      <IconButton icon="chevron-back" label="Previous month" onPress={() => moveMonths(-1)} />
+      <ThemedText role="heading" variant="rowTitle" style={styles.centeredText}>
+        {formatMonth(shownDate)}
+      </ThemedText>
+      <IconButton icon="chevron-forward" label="Next month" onPress={() => moveMonths(1)} />
+    </View>
+  );
+  const grid = <MonthGrid shownDate={shownDate} selectedDate={selectedDate} onSelect={onSelect} />;
+
+  if (isShort) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.sideColumn}>
+          {monthRow}
+          {children}
+        </View>
+        <View style={styles.gridColumn}>{grid}</View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <View>
+        {monthRow}
+        {grid}
+      </View>
+      {children}
+    </>
+  );
+}
+
 const createStyles = (colors) =>
   StyleSheet.create({
-    // The negative margin keeps each day 44 points wide in a window of 320.
-    calendar: { marginHorizontal: -(SPACE.sm + 2) },
+    columns: { flexDirection: 'row', gap: SPACE.md },
+    sideColumn: { width: SIDE_COLUMN_WIDTH, maxWidth: '36%', justifyContent: 'space-between' },
+    gridColumn: { flex: 1 },
+    // In a window of 320, the minimum width extends the grid into the sheet's padding.
+    grid: {
+      alignSelf: 'center',
+      width: '100%',
+      minWidth: WEEKDAY_LABELS.length * SIZE.touchTarget,
+    },
     monthRow: { flexDirection: 'row', alignItems: 'center' },
     centeredText: { flex: 1, textAlign: 'center' },
     week: { flexDirection: 'row' },

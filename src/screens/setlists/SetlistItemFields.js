@@ -11,6 +11,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../constants/limits';
 import { SPACE } from '../../constants/theme';
+import { useColors } from '../../contexts/ThemeContext';
 import { formatKey, isMinorKey, transposeKey } from '../../lib/chords/keys';
 import { getSoundingKey } from '../../lib/scores/scoreKeys';
 import { getItemKey } from '../../lib/setlists/setlistItems';
@@ -24,6 +25,7 @@ function describeCapo(capoFret, soundingKey) {
 }
 
 function KeyAndCapoFields({ item, onChange }) {
+  const colors = useColors();
   const [isPickingKey, setIsPickingKey] = useState(false);
   const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * useTextScale() }];
   const itemKey = getItemKey(item);
@@ -56,7 +58,7 @@ function KeyAndCapoFields({ item, onChange }) {
           min={0}
           max={MAX_CAPO_FRET}
           onChange={changeCapoFret}
-          style={fieldStyle}
+          style={[fieldStyle, { backgroundColor: colors.raisedBackground }]}
         />
       </View>
       {isPickingKey && (

@@ -27,17 +27,12 @@ function Subtitle({ item: { score, capoFret } }) {
   );
 }
 
-function PerformanceNote({ text, lineCount, style }) {
+function PerformanceNote({ text, style }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.note, style]}>
       <Icon name="mic-outline" size={14} color="noteColor" />
-      <ThemedText
-        variant="detail"
-        color="noteColor"
-        numberOfLines={lineCount}
-        style={styles.noteText}
-      >
+      <ThemedText variant="detail" color="noteColor" numberOfLines={2} style={styles.noteText}>
         {text}
       </ThemedText>
     </View>
@@ -102,12 +97,10 @@ export const SetlistItemRow = memo(function SetlistItemRow({
             {item.title}
           </ThemedText>
           <Subtitle item={item} />
-          {!hasColumns && Boolean(performanceNote) && (
-            <PerformanceNote text={performanceNote} lineCount={1} />
-          )}
+          {!hasColumns && Boolean(performanceNote) && <PerformanceNote text={performanceNote} />}
         </View>
         {hasColumns && Boolean(performanceNote) && (
-          <PerformanceNote text={performanceNote} lineCount={2} style={styles.noteColumn} />
+          <PerformanceNote text={performanceNote} style={styles.noteColumn} />
         )}
         {hasColumns && score && <TempoAndLength score={score} />}
       </PressableArea>

@@ -47,10 +47,13 @@ function NoSetlistsMessage({ onCreate, onPaste, onImport }) {
 export function SetlistsScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const database = useDatabase();
-  const paneStyle = { paddingTop: useSafeAreaInsets().top };
-  const isDetailWide = useWindowDimensions().width - SIDEBAR_WIDTH >= MIN_WIDE_DETAIL_WIDTH;
+  const insets = useSafeAreaInsets();
+  const paneStyle = { paddingTop: insets.top };
   const isShort = useIsShortLayout();
-  const hasTwoPanes = useIsWideLayout() && !isShort;
+  const isWide = useIsWideLayout();
+  const hasTwoPanes = isWide && !isShort;
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const detailWidth = hasTwoPanes ? safeWidth - SIDEBAR_WIDTH : safeWidth;
   const query = useSetlistGroups();
   const setlists = Object.values(query.data ?? {}).flat();
   const { selectedId, selectSetlist } = useSelectedSetlist(setlists, hasTwoPanes);
@@ -101,7 +104,7 @@ export function SetlistsScreen({ navigation }) {
           <View style={[styles.pane, paneStyle]}>
             <SetlistDetail
               setlistId={selectedId}
-              isWide={isDetailWide}
+              isWide={isWide && detailWidth >= MIN_WIDE_DETAIL_WIDTH}
               onBack={hasTwoPanes ? undefined : () => selectSetlist(undefined)}
               onSelectSetlist={selectSetlist}
             />

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { NumberStepper } from '../../components/controls/NumberStepper';
+import { EmptyListMessage } from '../../components/feedback/EmptyListMessage';
 import { ListRow } from '../../components/layout/ListRow';
 import { RowGroup } from '../../components/layout/RowGroup';
 import { ThemedText } from '../../components/theme/ThemedText';
@@ -11,6 +12,18 @@ import { formatCount } from '../../lib/text/formatValues';
 import { SongRow } from './SongRow';
 
 const MAX_PAGE_OFFSET = 999;
+// In a narrower window, the two buttons share a row only without their icons.
+const BUTTON_ICON_MIN_WINDOW_WIDTH = 360;
+
+function NoSongsMessage() {
+  return (
+    <EmptyListMessage
+      icon="book-outline"
+      title="No songs yet"
+      message="Turn to a song’s first page and add it, or load a CSV index of titles and pages. Your markings come along."
+    />
+  );
+}
 
 function OffsetControl({ split }) {
   const { pageOffset, selectedSong } = split;
@@ -40,19 +53,20 @@ function OffsetControl({ split }) {
 /** The songs to create, under the controls that add them. `split` comes from `useBookSongs`. */
 export function SongList({ split, onEditSong, onLoadIndex }) {
   const { songs, pageNumber, selectedSong, skippedTitles } = split;
+  const hasButtonIcons = useWindowDimensions().width >= BUTTON_ICON_MIN_WINDOW_WIDTH;
 
   const header = (
     <View style={styles.header}>
       {split.hasIndex && <OffsetControl split={split} />}
       <View style={styles.buttons}>
         <ActionButton
-          icon="add"
+          icon={hasButtonIcons ? 'add' : undefined}
           label="Song starts here"
           onPress={() => onEditSong({ startPage: pageNumber, endPage: pageNumber })}
           style={styles.button}
         />
         <ActionButton
-          icon="list-outline"
+          icon={hasButtonIcons ? 'list-outline' : undefined}
           label="Load index"
           onPress={onLoadIndex}
           style={styles.button}
@@ -61,12 +75,6 @@ export function SongList({ split, onEditSong, onLoadIndex }) {
       {skippedTitles.length > 0 && (
         <ThemedText variant="detail" color="warningColor" numberOfLines={3}>
           {`The index gives no page for ${formatCount(skippedTitles.length, 'song')}: ${skippedTitles.join(', ')}`}
-        </ThemedText>
-      )}
-      {songs.length === 0 && (
-        <ThemedText color="secondaryTextColor" style={styles.hint}>
-          Turn to the first page of a song and add it, or load a CSV index with a title and a page
-          on each row. Your markings come along.
         </ThemedText>
       )}
     </View>
@@ -85,6 +93,7 @@ export function SongList({ split, onEditSong, onLoadIndex }) {
         />
       )}
       ListHeaderComponent={header}
+      ListEmptyComponent={NoSongsMessage}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
@@ -96,5 +105,4 @@ const styles = StyleSheet.create({
   header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   button: { flexGrow: 1 },
-  hint: { padding: SPACE.md, textAlign: 'center' },
 });
