@@ -1,4 +1,5 @@
 import { PAGE_WIDTH } from '../../constants/pageColors';
+import { BOTTOM_MARGIN } from './layout/pageMetrics';
 import { translateShape } from './layout/primitives';
 import { describePlacements, layoutChartBlocks } from './layoutChartBlocks';
 
@@ -30,10 +31,12 @@ function createPage({ placements, height }, firstAnchorIndex) {
       });
     }
   }
+  const lastPlacement = placements.at(-1);
   return {
     kind: 'generated',
     width: PAGE_WIDTH,
     height,
+    contentBottom: lastPlacement.y + lastPlacement.block.bottom + BOTTOM_MARGIN,
     shapes,
     anchors,
     noteheads: [],
@@ -44,7 +47,7 @@ function createPage({ placements, height }, firstAnchorIndex) {
 
 /**
  * Lays out every page of a chord chart. A page's `description` is its music as plain text, with
- * the chords as shown.
+ * the chords as shown. It is blank below its `contentBottom`.
  *
  * @example layoutChart({ source: '| C | Am |' }, { transposeSemitones: 2 }).pages[0].description // '| D | Bm |'
  */

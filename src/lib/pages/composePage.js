@@ -107,12 +107,22 @@ function listAnnotationShapes(placedAnnotations) {
   );
 }
 
+function getContentBottom(page, segments, placedAnnotations) {
+  if (page.contentBottom === undefined || segments.length > 1) return Infinity;
+  return placedAnnotations.reduce(
+    (bottom, { bounds }) => Math.max(bottom, bounds.y + bounds.height + MARK_BOTTOM_MARGIN),
+    page.contentBottom,
+  );
+}
+
 /**
  * Crops a page, splits it at its insertions and positions its annotations. The viewer and PDF export
  * only draw the result: each source segment, and then `shapes` over the whole composed page.
  *
- * Resolves to `{ page, pageIndex, width, height, segments, shapes, placedAnnotations }`, in
- * composed page units:
+ * Resolves to `{ page, pageIndex, width, height, contentBottom, segments, shapes,
+ * placedAnnotations }`, in composed page units:
+ * - Below `contentBottom` the page is blank. It equals `height`, except on a chart page without
+ *   insertions.
  * - `segments` run from top to bottom and none is empty. A source segment is
  *   `{ kind: 'source', top, height, scale, sourceBox }`: it shows `sourceBox` of the page, in source
  *   page units, magnified by `scale` to the full width. The other kind is
@@ -139,12 +149,14 @@ export async function composePage(page, { score, marks, viewOptions, pageIndex =
     segments.map((segment) => createInsertionShapes(segment, score, viewOptions)),
   );
   const lastSegment = segments.at(-1);
+  const height = lastSegment.top + lastSegment.height;
 
   return {
     page,
     pageIndex,
     width: PAGE_WIDTH,
-    height: lastSegment.top + lastSegment.height,
+    height,
+    contentBottom: Math.min(height, getContentBottom(page, segments, placedAnnotations)),
     segments,
     shapes: [...insertionShapes.flat(), ...listAnnotationShapes(placedAnnotations)],
     placedAnnotations,

@@ -183,6 +183,12 @@ export function getStepCount(scene, songIndex, pageIndex) {
   return listPartSlices(scene, songIndex, pageIndex).length + (hasHalfTurn ? 1 : 0);
 }
 
+// Returns the y at which the content of `slice` ends, so no turn scrolls through blank paper.
+function getContentBottomY(scene, slice) {
+  const { contentBottom = Infinity } = scene.getPage(slice.songIndex, slice.pageIndex);
+  return slice.y + (Math.min(slice.bottom, contentBottom) - slice.top) * slice.scale;
+}
+
 const ARRANGERS = {
   page: arrangeSinglePage,
   half: arrangeSinglePage,
@@ -193,14 +199,15 @@ const ARRANGERS = {
 /**
  * Returns what the screen shows at `position`: its `slices`, the most urgent first; `dividerY`
  * between the halves of a half-page turn, or null; and `bounds`. `bounds.top` and `bounds.bottom`
- * enclose the slices, and a drag may go on to `bounds.scrollBottom`.
+ * enclose the content of the slices, and a drag may go on to `bounds.scrollBottom`.
  *
  * @example arrangeScreen(scene, { songIndex: 0, pageIndex: 2, stepIndex: 0, pageTop: 0 })
  */
 export function arrangeScreen(scene, position) {
   const { slices, dividerY = null, minScrollBottom } = ARRANGERS[scene.mode](scene, position);
   const top = Math.min(...slices.map((slice) => slice.y));
-  const bottom = Math.max(...slices.map(getSliceBottom));
-  const scrollBottom = Math.max(bottom, minScrollBottom ?? bottom);
+  const paperBottom = Math.max(...slices.map(getSliceBottom));
+  const bottom = scene.mode === 'page' ? getContentBottomY(scene, slices[0]) : paperBottom;
+  const scrollBottom = Math.max(paperBottom, minScrollBottom ?? paperBottom);
   return { slices, dividerY, bounds: { top, bottom, scrollBottom } };
 }

@@ -181,3 +181,26 @@ describe('a mark far from its bar', () => {
     expect((await composePage(page, { score, marks })).height).toBe(page.height);
   });
 });
+
+describe('contentBottom of a short chart', () => {
+  const scene = createChartScene(SOURCE);
+  const { score, page } = scene;
+
+  test('is just below its last row', async () => {
+    const { contentBottom } = await composePage(page, { score, marks: EMPTY_MARKS });
+    const { y, height } = page.anchors.at(-1);
+    expect(contentBottom).toBeGreaterThan(y + height);
+    expect(contentBottom).toBeLessThan(y + 2 * height);
+  });
+
+  test('is below a mark on the blank paper', async () => {
+    const marks = await drawStroke(
+      [
+        [300, 900],
+        [320, 920],
+      ],
+      scene,
+    );
+    expect((await composePage(page, { score, marks })).contentBottom).toBeGreaterThan(920);
+  });
+});

@@ -26,6 +26,15 @@ describe('page view', () => {
     expect(arrangeScreen(scene, createPosition(0)).bounds.bottom).toBe(1300);
   });
 
+  test('ends turns at the content of a page, and drags at its paper', () => {
+    const page = { ...createComposedPage(), contentBottom: 400 };
+    const scene = createScene({ page, viewport: { width: 1000, height: 600 }, fit: 'width' });
+    expect(arrangeScreen(scene, createPosition(0)).bounds).toMatchObject({
+      bottom: 400,
+      scrollBottom: 1300,
+    });
+  });
+
   test('shrinks a page with an insertion while it keeps 80% of its size', () => {
     const page = createComposedPage({ insertions: [{ y: 600, height: 300 }] });
     const { slices } = arrangeScreen(createScene({ page }), createPosition(0));
