@@ -15,9 +15,12 @@ import { ArchiveResult } from './ArchiveResult';
 import { ArchiveReview } from './ArchiveReview';
 import { useArchiveImport } from './useArchiveImport';
 
-/** Opens a .gigpack. With `ownsFile`, leaving the screen deletes the temporary `pickedFile`. */
+/**
+ * Opens a .gigpack. With `ownsFile`, leaving the screen deletes the temporary `pickedFile`.
+ * `expectsBackup` selects the title while the file's kind is unknown.
+ */
 export function ArchiveImportScreen({ navigation, route }) {
-  const { pickedFile, ownsFile } = route.params;
+  const { pickedFile, ownsFile, expectsBackup = false } = route.params;
   const { files } = useStorage();
   const isShort = useIsShortLayout();
   const { plan, result, error, fraction, cancel, addToLibrary } = useArchiveImport(pickedFile);
@@ -28,8 +31,8 @@ export function ArchiveImportScreen({ navigation, route }) {
     return () => files.deleteUri(pickedFile.uri).catch(console.warn);
   }, [ownsFile, files, pickedFile]);
 
-  const isBackup = plan?.manifest.kind === 'backup';
-  const choices = { restoresSettings: isBackup && plan.isLibraryEmpty, ...userChoices };
+  const isBackup = plan ? plan.manifest.kind === 'backup' : expectsBackup;
+  const choices = { restoresSettings: isBackup && plan?.isLibraryEmpty, ...userChoices };
 
   const isReviewing = Boolean(plan) && !result && !error && fraction === null;
   const addButton = isReviewing && (

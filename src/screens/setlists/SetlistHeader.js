@@ -72,7 +72,7 @@ export function SetlistHeader({ setlist, isWide, onBack, onPerform, onPaste, onO
     <ThemedText
       role="heading"
       variant={isShort ? 'heading' : 'pageTitle'}
-      numberOfLines={2}
+      numberOfLines={isShort ? 1 : 2}
       maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       style={[styles.title, !isWide && !isShort && styles.narrowTitle]}
     >

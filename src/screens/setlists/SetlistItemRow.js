@@ -20,7 +20,7 @@ function Subtitle({ item: { score, capoFret } }) {
     <ThemedText
       variant="detail"
       color={score ? 'secondaryTextColor' : 'warningColor'}
-      numberOfLines={1}
+      numberOfLines={score ? 1 : 2}
     >
       {text}
     </ThemedText>
