@@ -79,7 +79,7 @@ export function PracticeControls({ trackId }) {
         <NumberStepper
           label="speed"
           value={speedPercent}
-          valueText={`${speedPercent}%`}
+          valueText={`${speedPercent / 100}×`}
           min={MIN_SPEED_PERCENT}
           max={MAX_SPEED_PERCENT}
           step={SPEED_STEP_PERCENT}

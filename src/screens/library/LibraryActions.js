@@ -53,7 +53,7 @@ export const LibraryActions = memo(function LibraryActions() {
               icon="musical-notes-outline"
               label="New manuscript"
               aria-label="New manuscript"
-              detail="Write notes on a staff"
+              detail="Write notes on a stave"
               hasChevron
               onPress={() => openRoute(ROUTES.manuscriptEditor)}
             />
