@@ -20,6 +20,7 @@ import {
 } from '../../lib/viewer/positions';
 import { createScoreEntry, getChartPageHeight } from '../../lib/viewer/songs';
 import { getTurnScrollY } from '../../lib/viewer/viewTransform';
+import { useChartReflow } from './useChartReflow';
 import { usePagePlan } from './usePagePlan';
 import { useSongs } from './useSongs';
 import { useViewTransform } from './useViewTransform';
@@ -56,6 +57,10 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
     );
   }
 
+  function goToPage(pageIndex) {
+    move((from) => createPosition(from.songIndex, pageIndex));
+  }
+
   function turnPage(direction) {
     const scrollY = getTurnScrollY(transform.values.read(), direction, plan.bounds, viewport);
     if (scrollY !== null) transform.values.y.set(scrollY);
@@ -79,6 +84,9 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
   }
 
   const { songIndex } = position;
+  const song = songs[songIndex];
+  useChartReflow({ song, scene, position }, goToPage);
+
   const pageCount = scene.getPageCount(songIndex);
   const { firstIndex, lastIndex } = getScreenPageRange(scene, position.pageIndex);
   const getSong = (target) => target && songs[target.songIndex];
@@ -88,7 +96,7 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
     transform,
     songs,
     songCount,
-    song: songs[songIndex],
+    song,
     pageRange: {
       firstIndex,
       lastIndex: Math.min(lastIndex, (pageCount ?? Infinity) - 1),
@@ -102,7 +110,7 @@ export function usePerformance({ setEntries, startIndex, startPageIndex, viewpor
       turnPage,
       requestScore,
       followScroll,
-      goToPage: (pageIndex) => move((from) => createPosition(from.songIndex, pageIndex)),
+      goToPage,
       goToSong: (index) => move(() => createPosition(index)),
       goToNextSong: () => move((from) => getNextSongPosition(scene, from.songIndex)),
       goToPreviousSong: () => move((from) => getPreviousSongPosition(scene, from.songIndex)),

@@ -102,6 +102,37 @@ describe('a setlist item', () => {
   });
 });
 
+describe('a rotation on a later page of a chart', () => {
+  const UPRIGHT = { width: 390, height: 844 };
+  // Tall enough to fit a whole page, so that one press is one turn.
+  const LANDSCAPE = { width: 844, height: 600 };
+  const source = Array.from({ length: 120 }, (_, index) => `[C]Line ${index} ends`).join('\n');
+
+  function resizeViewer(layout) {
+    return act(async () =>
+      fireEvent(screen.getByTestId('viewer'), 'layout', { nativeEvent: { layout } }),
+    );
+  }
+
+  test.each([
+    ['to landscape', UPRIGHT, LANDSCAPE],
+    ['to upright', LANDSCAPE, UPRIGHT],
+  ])('%s keeps the first line of that page on screen', async (_, firstSize, secondSize) => {
+    const { pressKey } = await performSet({ scores: [{ title: 'Ballad', source }] });
+    await resizeViewer(firstSize);
+    await waitForPage('page 1');
+    for (const pageNumber of [2, 3, 4]) {
+      await pressKey('PageDown');
+      await waitForPage(`page ${pageNumber}`);
+    }
+    const [firstLine] = listShownPages()[0].match(/Line \d+ ends/);
+
+    await resizeViewer(secondSize);
+    await waitFor(() => expect(listShownPages()[0]).not.toContain('page 4'));
+    await waitForPage(firstLine);
+  });
+});
+
 test('the song list jumps to any song', async () => {
   const scores = ['One', 'Two', 'Three', 'Four', 'Five'].map((title) => ({ title }));
   await performSet({ scores });
