@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { FONTS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import {
@@ -14,6 +14,7 @@ import {
 import { ActionButton } from '../controls/ActionButton';
 import { PressableArea } from '../controls/PressableArea';
 import { BottomSheet } from '../sheets/BottomSheet';
+import { createKeyFaceStyle } from '../theme/sharedStyles';
 import { ThemedText } from '../theme/ThemedText';
 
 const KEY_GROUPS = [
@@ -122,12 +123,7 @@ const createStyles = (colors) =>
     key: {
       flexGrow: 1,
       minHeight: SIZE.touchTarget + SPACE.xs,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.raisedBackground,
-      borderColor: colors.dividerColor,
-      borderRadius: RADIUS.control,
-      borderWidth: SIZE.hairline,
+      ...createKeyFaceStyle(colors),
     },
     selectedKey: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
     keyLabel: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },

@@ -5,6 +5,7 @@ import { SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { IconButton } from '../controls/IconButton';
+import { createHeaderBarStyle } from '../theme/sharedStyles';
 
 /** The slim bar of an editor: a back button, then `children`. It extends under the status bar. */
 export function EditorHeader({ onBack, children }) {
@@ -23,11 +24,7 @@ export function EditorHeader({ onBack, children }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    bar: {
-      backgroundColor: colors.cardBackground,
-      borderBottomColor: colors.dividerColor,
-      borderBottomWidth: SIZE.hairline,
-    },
+    bar: createHeaderBarStyle(colors),
     row: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FONTS, RADIUS, SIZE, SPACE } from '../../constants/theme';
+import { FONTS, SIZE, SPACE } from '../../constants/theme';
 import { useStyles } from '../../contexts/ThemeContext';
 import { formatAccidentals } from '../../lib/chords/notes';
 import { listChordSuggestions, readChordInput } from '../../lib/manuscripts/chordInput';
@@ -11,6 +11,7 @@ import { ActionButton } from '../controls/ActionButton';
 import { LabeledField } from '../controls/LabeledField';
 import { PressableArea } from '../controls/PressableArea';
 import { BottomSheet } from '../sheets/BottomSheet';
+import { createKeyFaceStyle } from '../theme/sharedStyles';
 import { ThemedText } from '../theme/ThemedText';
 
 const MAX_SYMBOL_LENGTH = 24;
@@ -85,12 +86,7 @@ const createStyles = (colors) =>
       flexGrow: 1,
       minWidth: SIZE.touchTarget,
       minHeight: SIZE.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.raisedBackground,
-      borderColor: colors.dividerColor,
-      borderRadius: RADIUS.control,
-      borderWidth: SIZE.hairline,
+      ...createKeyFaceStyle(colors),
       paddingHorizontal: SPACE.xs,
     },
     symbol: { fontFamily: FONTS.chord, fontSize: 22, lineHeight: 28 },

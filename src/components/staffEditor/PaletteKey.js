@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE } from '../../constants/theme';
 import { useColors, useStyles } from '../../contexts/ThemeContext';
 import { PressableArea } from '../controls/PressableArea';
 import { ShapeCanvas } from '../pages/ShapeCanvas';
 import { Icon } from '../theme/Icon';
+import { createKeyFaceStyle } from '../theme/sharedStyles';
 import { ThemedText } from '../theme/ThemedText';
 import { KEY_ICON_SIZE } from './keyIcons';
 
@@ -64,12 +64,7 @@ const createStyles = (colors) =>
     key: { flex: 1, padding: KEY_PADDING },
     face: {
       height: 48,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.raisedBackground,
-      borderColor: colors.dividerColor,
-      borderRadius: RADIUS.control,
-      borderWidth: SIZE.hairline,
+      ...createKeyFaceStyle(colors),
     },
     activeFace: { backgroundColor: colors.accentBackground, borderColor: colors.accentBackground },
   });

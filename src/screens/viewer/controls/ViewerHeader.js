@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { PressableArea } from '../../../components/controls/PressableArea';
 import { KeyBadge } from '../../../components/keys/KeyBadge';
 import { MetronomeToggle } from '../../../components/metronome/MetronomeToggle';
+import { createHeaderBarStyle } from '../../../components/theme/sharedStyles';
 import { ThemedText } from '../../../components/theme/ThemedText';
 import { SIZE, SPACE } from '../../../constants/theme';
 import { useStyles } from '../../../contexts/ThemeContext';
@@ -160,11 +161,7 @@ export const ViewerHeader = memo(function ViewerHeader({
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    bar: {
-      backgroundColor: colors.cardBackground,
-      borderBottomColor: colors.dividerColor,
-      borderBottomWidth: SIZE.hairline,
-    },
+    bar: createHeaderBarStyle(colors),
     row: {
       height: HEADER_HEIGHT - SIZE.hairline,
       flexDirection: 'row',
