@@ -93,7 +93,9 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
     );
   }
 
-  const failedSlices = slices.filter((slice) => slice.isVisible && hasFailed(slice));
+  // A song that is still loading has no slices.
+  const visibleSlices = slices.filter((slice) => slice.isVisible);
+  const failedSlices = visibleSlices.filter(hasFailed);
 
   return (
     <>
@@ -103,11 +105,8 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
           <View style={[styles.fill, { backgroundColor: getBackdropColor(song, isNightMode) }]} />
           <Animated.View style={[styles.layer, transformStyle]}>
             {slices.map(renderSlice)}
-            {plan.dividerY !== null && (
-              <HalfPageDivider
-                slice={slices.find(({ isVisible }) => isVisible)}
-                top={plan.dividerY}
-              />
+            {plan.dividerY !== null && visibleSlices.length > 0 && (
+              <HalfPageDivider slice={visibleSlices[0]} top={plan.dividerY} />
             )}
           </Animated.View>
         </View>
@@ -115,7 +114,7 @@ export function Stage({ performance, scheduler, gesture, isNightMode, renderOver
       {failedSlices.length > 0 && (
         <PageFailures
           slices={failedSlices}
-          isOnlyPage={slices.filter((slice) => slice.isVisible).length === 1}
+          isOnlyPage={visibleSlices.length === 1}
           layerStyle={[styles.layer, transformStyle]}
           onRetry={retryPages}
         />

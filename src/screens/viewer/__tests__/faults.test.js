@@ -8,6 +8,7 @@ import {
   pressControl,
   waitForPage,
 } from '../../../../testing/renderViewer';
+import { saveSettings } from '../../../services/settings';
 
 jest.mock('../../../lib/charts/layoutChart', () => {
   const { layoutChart } = jest.requireActual('../../../lib/charts/layoutChart');
@@ -49,6 +50,15 @@ test('a sheet that fails closes, and the pedal still turns', async () => {
   await screen.findByText('That could not be shown. The music is not affected.');
   await pressKey('PageDown');
   await waitForPage('Sonata, page 1');
+});
+
+test('a half-page turn in a song that is still loading keeps the viewer open', async () => {
+  await saveSettings({ viewMode: 'half' });
+  const storage = await createSetStorage({ scores: [SONATA] });
+  jest.spyOn(storage.files, 'getSize').mockReturnValue(new Promise(() => {}));
+  const { pressKey } = await performSet({ storage });
+  await pressKey('PageDown');
+  expect(screen.getByTestId('viewer')).toBeOnTheScreen();
 });
 
 describe('a PDF page that cannot be drawn', () => {
