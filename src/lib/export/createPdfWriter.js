@@ -117,12 +117,15 @@ export async function createPdfWriter({ title, paperSize, typesetter }) {
 
       for (const part of parts) {
         const sheetHeader = part === parts[0] ? header : NO_HEADER;
-        await addPage({ width, height: reservedHeight + partHeight, isLandscape }, async (canvas) => {
-          canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
-          await drawShapes(canvas, sheetHeader.shapes);
-          canvas.write(`1 0 0 1 0 ${formatNumbers([sheetHeader.height - part.top])} cm`);
-          await drawPart(canvas, composedPage, part, sourceForm);
-        });
+        await addPage(
+          { width, height: reservedHeight + partHeight, isLandscape },
+          async (canvas) => {
+            canvas.write(`1 0 0 1 ${formatNumbers([margin, margin])} cm`);
+            await drawShapes(canvas, sheetHeader.shapes);
+            canvas.write(`1 0 0 1 0 ${formatNumbers([sheetHeader.height - part.top])} cm`);
+            await drawPart(canvas, composedPage, part, sourceForm);
+          },
+        );
       }
     },
 

@@ -21,12 +21,12 @@ export function BackupGroup() {
 
   async function pickBackup() {
     const [pickedFile] = await documentPicker.pickFiles();
-    if (pickedFile)
-      navigation.navigate(ROUTES.archiveImport, {
-        pickedFile,
-        ownsFile: true,
-        expectsBackup: true,
-      });
+    if (!pickedFile) return;
+    navigation.navigate(ROUTES.archiveImport, {
+      pickedFile,
+      ownsFile: true,
+      expectsBackup: true,
+    });
   }
 
   return (
